@@ -1,0 +1,4 @@
+import { setTimeZone } from './setTimeZone';
+
+setTimeZone('UTC');
+afterEach(() => setTimeZone('UTC'));

@@ -1,0 +1,18 @@
+export const MIN_FREQUENCY_HZ = 250;
+export const MAX_FREQUENCY_HZ = 16_000;
+
+/** The pitch of tuned sounds until the user saves a match. */
+export const DEFAULT_FREQUENCY_HZ = 4000;
+
+export const FREQUENCY_RANGE_OCT = Math.log2(
+  MAX_FREQUENCY_HZ / MIN_FREQUENCY_HZ,
+);
+
+/** Maps `frequencyHz` to its position in [0, 1] on the logarithmic pitch axis. */
+export function convertFrequencyToPosition(frequencyHz: number): number {
+  return Math.log2(frequencyHz / MIN_FREQUENCY_HZ) / FREQUENCY_RANGE_OCT;
+}
+
+export function convertPositionToFrequency(position: number): number {
+  return MIN_FREQUENCY_HZ * 2 ** (position * FREQUENCY_RANGE_OCT);
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { earCalibrationSchema } from './calibration';
+import { cbtRecordSchema, exerciseDraftsSchema } from './cbt';
+import { entitlementSchema } from './entitlement';
+import { intakeDraftSchema } from './intake';
+import { journalDraftSchema, journalEntrySchema } from './journal';
+import { musicFileSchema } from './musicFile';
+import { planStepSchema } from './plan';
+import { folderSchema, presetSchema } from './preset';
+import { dateTimeSchema } from './primitives';
+import { profileSchema } from './profile';
+import { programProgressSchema } from './program';
+import { reliefScoreSchema } from './relief';
+import { reminderSchema } from './reminder';
+import { sessionSchema } from './session';
+import { settingsSchema } from './settings';
+
+/** The data that a backup holds. */
+export const userDataSchema = z.object({
+  profile: profileSchema,
+  calibrations: z.array(earCalibrationSchema),
+  presets: z.array(presetSchema),
+  folders: z.array(folderSchema),
+  /** Finished sessions, ascending by `startedAt`. */
+  sessions: z.array(sessionSchema),
+  programs: z.array(programProgressSchema),
+  /** Ascending by `createdAt`. */
+  cbt: z.array(cbtRecordSchema),
+  /** Ascending by `date`. */
+  journal: z.array(journalEntrySchema),
+  relief: z.array(reliefScoreSchema),
+  reminders: z.array(reminderSchema),
+  plan: z.array(planStepSchema).default([]),
+  settings: settingsSchema.prefault({}),
+});
+export type UserData = z.infer<typeof userDataSchema>;
+
+/** The data that stays on this phone. */
+export const deviceDataSchema = z.object({
+  entitlement: entitlementSchema.prefault({}),
+  activeSession: sessionSchema.nullable().default(null),
+  intakeDraft: intakeDraftSchema.default({}),
+  journalDrafts: z.array(journalDraftSchema).default([]),
+  exerciseDrafts: exerciseDraftsSchema.default({}),
+  musicFile: musicFileSchema.nullable().default(null),
+  lastBackupAt: dateTimeSchema.nullable().default(null),
+  /** The layout direction that the last restart was meant to apply. */
+  restartDirection: z.enum(['ltr', 'rtl']).nullable().default(null),
+});
+
+/** Everything that is stored. Each field is one storage key. */
+export const appDataSchema = userDataSchema.extend(deviceDataSchema.shape);
+export type AppData = z.infer<typeof appDataSchema>;

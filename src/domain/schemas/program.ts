@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { countSchema, localDateSchema } from './primitives';
+
+export const PROGRAM_IDS = ['sleepReset', 'habituation', 'focus'] as const;
+export type ProgramId = (typeof PROGRAM_IDS)[number];
+
+export const PROGRAM_DAY_COUNTS: Record<ProgramId, number> = {
+  sleepReset: 7,
+  habituation: 21,
+  focus: 10,
+};
+
+export const programProgressSchema = z
+  .object({
+    programId: z.enum(PROGRAM_IDS),
+    startedAt: localDateSchema,
+    /** Day numbers, starting at 1. A restart clears them. */
+    completedDays: z.array(z.int().min(1)),
+    /** Every date with a completed day, ascending. A restart keeps them. */
+    completedDates: z.array(localDateSchema).default([]),
+    /** The streak as of the last completed date. */
+    currentStreak: countSchema,
+    longestStreak: countSchema,
+  })
+  .refine(
+    ({ programId, completedDays }) =>
+      completedDays.every(
+        dayNumber => dayNumber <= PROGRAM_DAY_COUNTS[programId],
+      ),
+    {
+      path: ['completedDays'],
+      error: 'A day number exceeds the program length',
+    },
+  );
+export type ProgramProgress = z.infer<typeof programProgressSchema>;

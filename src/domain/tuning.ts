@@ -1,0 +1,33 @@
+import { DEFAULT_FREQUENCY_HZ } from './frequency';
+import type { Ear } from './schemas/calibration';
+import type { Profile } from './schemas/profile';
+import { DEFAULT_SOUND, type NoiseType, type Sound } from './schemas/sound';
+
+export type Tuning = Pick<Sound, 'centerHz' | 'leftCenterHz' | 'rightCenterHz'>;
+
+/** Returns whether the pitch affects how `noiseType` sounds. */
+export function isTunedNoiseType(noiseType: NoiseType): boolean {
+  return noiseType === 'notched' || noiseType === 'narrowband';
+}
+
+export function getProfileTuning(profile: Profile): Tuning {
+  return {
+    centerHz: profile.matchedFreqHz ?? DEFAULT_FREQUENCY_HZ,
+    leftCenterHz: profile.leftMatchedFreqHz,
+    rightCenterHz: profile.rightMatchedFreqHz,
+  };
+}
+
+export function getEarCenterHz(tuning: Tuning, ear: Ear): number {
+  const earCenterHz =
+    ear === 'left' ? tuning.leftCenterHz : tuning.rightCenterHz;
+  return earCenterHz ?? tuning.centerHz;
+}
+
+/** Returns `noiseType` at the user's pitch and the default volume, with no layers. */
+export function createTunedSound(
+  noiseType: NoiseType,
+  profile: Profile,
+): Sound {
+  return { ...DEFAULT_SOUND, ...getProfileTuning(profile), noiseType };
+}

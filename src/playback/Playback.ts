@@ -1,0 +1,34 @@
+import type { ReadonlyStore } from '../state/ReadonlyStore';
+import type {
+  PlaybackRequest,
+  PlaybackSource,
+  PlaybackState,
+} from './PlaybackState';
+
+/**
+ * The single owner of sound. Commands update `stateStore` synchronously and
+ * never throw; the last command wins.
+ */
+export interface Playback {
+  readonly stateStore: ReadonlyStore<PlaybackState>;
+  /** Replaces the current sound and starts a new listening session. */
+  play(request: PlaybackRequest): void;
+  /**
+   * Changes the sound within the current listening session, keeping the timer
+   * and the status. A volume change glides; any other change crossfades. Safe
+   * to call on every slider event. Does nothing while stopped.
+   */
+  updateSource(source: PlaybackSource): void;
+  /** Restarts the countdown at `timerMin`. */
+  setTimer(timerMin: number | null): void;
+  pause(): void;
+  /** Continues after a pause, or retries after a failure. */
+  resume(): void;
+  stop(): void;
+  /** Returns null without a timer. */
+  getRemainingSec(): number | null;
+  getMusicPositionSec(): number;
+  seekMusic(positionSec: number): void;
+  /** Resolves to null when the file cannot be decoded. Does not affect playback. */
+  readMusicDurationSec(path: string): Promise<number | null>;
+}

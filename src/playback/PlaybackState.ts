@@ -1,0 +1,51 @@
+import type { Sound } from '../domain/schemas/sound';
+import type { Tone } from '../domain/tone';
+
+export interface Music {
+  title: string;
+  path: string;
+  centerHz: number;
+  notchWidthOct: number;
+  volume: number;
+  shouldRepeat: boolean;
+}
+
+export type PlaybackSource =
+  | { kind: 'noise'; sound: Sound; presetId: string | null }
+  | { kind: 'tone'; tone: Tone }
+  | { kind: 'music'; music: Music };
+
+/** The feature that started playback. It determines the listening session's `mode`. */
+export type PlaybackOrigin =
+  | 'tune'
+  | 'guidedMatch'
+  | 'calibration'
+  | 'sounds'
+  | 'program'
+  | 'reliefEngine'
+  | 'sleep'
+  | 'quickRelief'
+  | 'music';
+
+export interface PlaybackRequest {
+  origin: PlaybackOrigin;
+  source: PlaybackSource;
+  /** Null plays until stopped. */
+  timerMin: number | null;
+}
+
+export type PauseReason =
+  'user' | 'interruption' | 'otherAudio' | 'headphonesDisconnected';
+
+export type FailureReason = 'audioUnavailable' | 'unplayableFile';
+
+export type PlaybackState =
+  | { status: 'stopped'; request: null }
+  | { status: 'starting' | 'playing'; request: PlaybackRequest }
+  | { status: 'paused'; request: PlaybackRequest; reason: PauseReason }
+  | { status: 'failed'; request: PlaybackRequest; reason: FailureReason };
+
+/** Returns whether a play control should offer to pause. */
+export function isPlayingOrStarting({ status }: PlaybackState): boolean {
+  return status === 'starting' || status === 'playing';
+}

@@ -1,0 +1,5 @@
+import type { AudioRoute } from './AudioRoute';
+
+export interface AudioServices {
+  audioRoute: AudioRoute;
+}

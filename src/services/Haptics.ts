@@ -1,0 +1,5 @@
+export type HapticEffect = 'light' | 'medium' | 'success';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}

@@ -1,0 +1,30 @@
+import type { RandomSource } from '../domain/random';
+import type { AppLifecycle } from './AppLifecycle';
+import type { AudioServices } from './AudioServices';
+import type { BillingService } from './BillingService';
+import type { Clock } from './Clock';
+import type { DateTimePicker } from './DateTimePicker';
+import type { FileService } from './FileService';
+import type { Haptics } from './Haptics';
+import type { KeyValueStore } from './KeyValueStore';
+import type { Localization } from './Localization';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { PdfExporter } from './PdfExporter';
+import type { ReminderScheduler } from './ReminderScheduler';
+
+/** Everything that the app needs from its host. An entry point passes it to `App`. */
+export interface Services extends AudioServices {
+  appLifecycle: AppLifecycle;
+  billing: BillingService;
+  clock: Clock;
+  dateTimePicker: DateTimePicker;
+  files: FileService;
+  haptics: Haptics;
+  /** Two independent instances that mirror each other. */
+  keyValueStores: readonly [KeyValueStore, KeyValueStore];
+  localization: Localization;
+  network: NetworkMonitor;
+  pdfExporter: PdfExporter;
+  random: RandomSource;
+  reminderScheduler: ReminderScheduler;
+}

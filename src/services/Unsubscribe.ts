@@ -1,0 +1,2 @@
+/** Removes the listener that the returning call added. */
+export type Unsubscribe = () => void;
