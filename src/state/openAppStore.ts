@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createInitialData } from '../domain/initialData';
+import type { AppData } from '../domain/schemas/appData';
+import type { Services } from '../services/Services';
+import { AppDataStorage } from '../storage/AppDataStorage';
+import type { AppStore } from './AppStore';
+
+export type UnreadableCause = 'corrupt' | 'newerVersion' | 'readFailed';
+
+export type OpenAppStoreResult =
+  | { status: 'ready'; store: AppStore }
+  | { status: 'unreadable'; cause: UnreadableCause };
+
+/** Loads the stored data. Never throws, and never writes over unreadable data. */
+export function openAppStore({
+  keyValueStores,
+  clock,
+  random,
+}: Pick<Services, 'keyValueStores' | 'clock' | 'random'>): OpenAppStoreResult {
+  try {
+    const storage = new AppDataStorage(keyValueStores);
+    const result = storage.loadData();
+    if (result.status === 'corrupt' || result.status === 'newerVersion') {
+      return { status: 'unreadable', cause: result.status };
+    }
+    const data =
+      result.status === 'loaded'
+        ? result.data
+        : createInitialData(clock.getNow(), random);
+    return { status: 'ready', store: createAppStore(storage, data) };
+  } catch {
+    return { status: 'unreadable', cause: 'readFailed' };
+  }
+}
+
+/** Replaces whatever is stored, readable or not. No `AppStore` may be open. */
+export function overwriteStoredData(
+  { keyValueStores }: Pick<Services, 'keyValueStores'>,
+  data: AppData,
+): void {
+  new AppDataStorage(keyValueStores).replaceData(data);
+}
+
+function createAppStore(
+  storage: AppDataStorage,
+  initialData: AppData,
+): AppStore {
+  const { setState, ...readonlyStore } = createStore(() => initialData);
+  return {
+    ...readonlyStore,
+    commitChanges(changes) {
+      const previousData = readonlyStore.getState();
+      const data = { ...previousData, ...changes };
+      if (!shallow(data, previousData)) {
+        storage.saveData(data);
+        setState(data, true);
+      }
+    },
+    replaceData(data) {
+      storage.replaceData(data);
+      setState(data, true);
+    },
+  };
+}
