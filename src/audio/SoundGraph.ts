@@ -24,3 +24,11 @@ export interface SoundGraph extends AudioGraph {
 export interface FilterGraph extends AudioGraph {
   readonly input: AudioNode;
 }
+
+export interface ToneGraph extends SoundGraph {
+  /**
+   * Glides a pure tone to `frequencyHz`. Call it only while the graph is
+   * rendering. Null for a narrowband tone, whose filter cannot be retuned.
+   */
+  readonly setFrequency: ((frequencyHz: number) => void) | null;
+}

@@ -1,0 +1,43 @@
+declare module 'digital-filter/iir/biquad.js' {
+  /** H(z) = (b0 + b1·z⁻¹ + b2·z⁻²) / (1 + a1·z⁻¹ + a2·z⁻²) */
+  export interface FilterSection {
+    b0: number;
+    b1: number;
+    b2: number;
+    a1: number;
+    a2: number;
+  }
+
+  type BiquadDesigner = (
+    frequencyHz: number,
+    q: number,
+    sampleRate: number,
+  ) => FilterSection;
+
+  export const lowpass: BiquadDesigner;
+  export const highpass: BiquadDesigner;
+  export const bandpass: BiquadDesigner;
+}
+
+declare module 'digital-filter/iir/elliptic.js' {
+  import type { FilterSection } from 'digital-filter/iir/biquad.js';
+
+  export default function elliptic(
+    order: number,
+    passEdgesHz: number | [number, number],
+    sampleRate: number,
+    rippleDb: number,
+    attenuationDb: number,
+    type: 'lowpass' | 'bandpass' | 'bandstop',
+  ): FilterSection[];
+}
+
+declare module 'digital-filter/core/freqz.js' {
+  import type { FilterSection } from 'digital-filter/iir/biquad.js';
+
+  export default function freqz(
+    sections: readonly FilterSection[],
+    frequenciesHz: readonly number[],
+    sampleRate: number,
+  ): { magnitude: Float64Array };
+}

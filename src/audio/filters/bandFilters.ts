@@ -1,0 +1,68 @@
+import elliptic from 'digital-filter/iir/elliptic.js';
+import type { Sound } from '../../domain/schemas/sound';
+import type { Filter } from './Filter';
+
+export type Notch = Pick<Sound, 'centerHz' | 'notchWidthOct'>;
+
+const NOTCH_DESIGN = { order: 16, rippleDb: 0.01, attenuationDb: 90 };
+/** The distance from each edge of the stop band to its pass edge. */
+const NOTCH_TRANSITION_OCT = 1 / 24;
+
+const NARROWBAND_DESIGN = { order: 8, rippleDb: 0.1, attenuationDb: 80 };
+/** Puts the half-power points a third of an octave apart. */
+const NARROWBAND_PASS_WIDTH_OCT = 0.32;
+
+const MAX_AUDIBLE_HZ = 20_000;
+const MAX_EDGE_TO_NYQUIST_RATIO = 0.95;
+
+function getMaxEdgeHz(sampleRate: number): number {
+  return Math.min(MAX_AUDIBLE_HZ, (MAX_EDGE_TO_NYQUIST_RATIO * sampleRate) / 2);
+}
+
+/**
+ * Designs a filter that removes `centerHz · 2^(±notchWidthOct / 2)`. It is a
+ * low-pass when no usable band remains above the notch.
+ */
+export function designNotchFilter(
+  { centerHz, notchWidthOct }: Notch,
+  sampleRate: number,
+): Filter {
+  const { order, rippleDb, attenuationDb } = NOTCH_DESIGN;
+  const edgeRatio = 2 ** (notchWidthOct / 2 + NOTCH_TRANSITION_OCT);
+  const maxEdgeHz = getMaxEdgeHz(sampleRate);
+  const lowerEdgeHz = Math.min(centerHz / edgeRatio, maxEdgeHz);
+  const upperEdgeHz = centerHz * edgeRatio;
+  const hasUpperBand = upperEdgeHz <= maxEdgeHz;
+  return elliptic(
+    order,
+    hasUpperBand ? [lowerEdgeHz, upperEdgeHz] : lowerEdgeHz,
+    sampleRate,
+    rippleDb,
+    attenuationDb,
+    hasUpperBand ? 'bandstop' : 'lowpass',
+  );
+}
+
+/**
+ * Designs a third-octave band-pass. A band that `sampleRate` cannot represent
+ * moves down to the highest one that it can.
+ */
+export function designNarrowbandFilter(
+  centerHz: number,
+  sampleRate: number,
+): Filter {
+  const { order, rippleDb, attenuationDb } = NARROWBAND_DESIGN;
+  const upperEdgeHz = Math.min(
+    centerHz * 2 ** (NARROWBAND_PASS_WIDTH_OCT / 2),
+    getMaxEdgeHz(sampleRate),
+  );
+  const lowerEdgeHz = upperEdgeHz / 2 ** NARROWBAND_PASS_WIDTH_OCT;
+  return elliptic(
+    order,
+    [lowerEdgeHz, upperEdgeHz],
+    sampleRate,
+    rippleDb,
+    attenuationDb,
+    'bandpass',
+  );
+}
