@@ -15,19 +15,22 @@ import { reminderSchema } from './reminder';
 import { sessionSchema } from './session';
 import { settingsSchema } from './settings';
 
-/** The data that a backup holds. */
+/**
+ * The data that a backup holds. The collections that grow with use are
+ * compiled, because every launch validates all their records.
+ */
 export const userDataSchema = z.object({
   profile: profileSchema,
   calibrations: z.array(earCalibrationSchema),
   presets: z.array(presetSchema),
   folders: z.array(folderSchema),
   /** Finished sessions, ascending by `startedAt`. */
-  sessions: z.array(sessionSchema),
+  sessions: z.compile(z.array(sessionSchema)),
   programs: z.array(programProgressSchema),
   /** Ascending by `createdAt`. */
-  cbt: z.array(cbtRecordSchema),
+  cbt: z.compile(z.array(cbtRecordSchema)),
   /** Ascending by `date`. */
-  journal: z.array(journalEntrySchema),
+  journal: z.compile(z.array(journalEntrySchema)),
   relief: z.array(reliefScoreSchema),
   reminders: z.array(reminderSchema),
   plan: z.array(planStepSchema).default([]),

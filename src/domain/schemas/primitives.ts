@@ -16,4 +16,12 @@ export const localDateSchema = z.iso.date();
 /** Accepts any UTC offset and yields `toISOString()` form, so string order is time order. */
 export const dateTimeSchema = z.iso
   .datetime({ offset: true })
-  .overwrite(value => new Date(value).toJSON() ?? value);
+  .overwrite(normalizeDateTime);
+
+const ISO_STRING_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+
+function normalizeDateTime(value: string): string {
+  // Stored values are already normal; reformatting them would dominate the launch time.
+  const isNormal = value.length === ISO_STRING_LENGTH && value.endsWith('Z');
+  return isNormal ? value : (new Date(value).toJSON() ?? value);
+}
