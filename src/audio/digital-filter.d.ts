@@ -17,6 +17,12 @@ declare module 'digital-filter/iir/biquad.js' {
   export const lowpass: BiquadDesigner;
   export const highpass: BiquadDesigner;
   export const bandpass: BiquadDesigner;
+  export function highshelf(
+    frequencyHz: number,
+    q: number,
+    sampleRate: number,
+    gainDb: number,
+  ): FilterSection;
 }
 
 declare module 'digital-filter/iir/elliptic.js' {
