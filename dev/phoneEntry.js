@@ -1,0 +1,18 @@
+// The entry file of debug builds: the phone's services, with a fake store.
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../app.json';
+import { App } from '../src/App';
+import { createPlatformServices } from '../src/platform/createPlatformServices';
+import { FakeBilling } from './FakeBilling';
+
+const platformServices = createPlatformServices();
+const services = {
+  ...platformServices,
+  billing: new FakeBilling(platformServices.clock),
+};
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

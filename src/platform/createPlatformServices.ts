@@ -1,0 +1,69 @@
+import * as fileSystem from '@dr.pogodin/react-native-fs';
+import * as notifeeLibrary from '@notifee/react-native';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import NetInfo from '@react-native-community/netinfo';
+import * as documentPicker from '@react-native-documents/picker';
+import { AppState, I18nManager, Linking, Platform } from 'react-native';
+import { trigger as triggerFeedback } from 'react-native-haptic-feedback';
+import { generatePDF } from 'react-native-html-to-pdf';
+import * as localize from 'react-native-localize';
+import { createMMKV } from 'react-native-mmkv';
+import Restart from 'react-native-restart';
+import share from 'react-native-share';
+import type { Services } from '../services/Services';
+import { createPlatformAudioServices } from './audio/createPlatformAudioServices';
+import { createBillingService } from './billing/createBillingService';
+import { NativeStoreBilling } from './billing/NativeStoreBilling';
+import { createAppLifecycle } from './createAppLifecycle';
+import { createHaptics } from './createHaptics';
+import { createKeyValueStores } from './createKeyValueStores';
+import { createLocalization } from './createLocalization';
+import { createNetworkMonitor } from './createNetworkMonitor';
+import { createAndroidDateTimePicker } from './dateTimePicker/createAndroidDateTimePicker';
+import { createIosDateTimePicker } from './dateTimePicker/createIosDateTimePicker';
+import { createFileService } from './files/createFileService';
+import { createPdfExporter } from './files/createPdfExporter';
+import { createReminderScheduler } from './reminders/createReminderScheduler';
+import { systemClock } from './systemClock';
+
+/** Call once, while the entry file loads: the adapters register process-wide handlers. */
+export function createPlatformServices(): Services {
+  const isAndroid = Platform.OS === 'android';
+  const files = createFileService({ fileSystem, documentPicker, share });
+
+  return {
+    ...createPlatformAudioServices(),
+    appLifecycle: createAppLifecycle(AppState),
+    billing: createBillingService(NativeStoreBilling, systemClock),
+    clock: systemClock,
+    dateTimePicker: isAndroid
+      ? createAndroidDateTimePicker(DateTimePickerAndroid)
+      : createIosDateTimePicker(NativeDateTimePicker),
+    files,
+    haptics: createHaptics(triggerFeedback),
+    keyValueStores: createKeyValueStores(createMMKV, fileSystem),
+    localization: createLocalization({
+      localize,
+      i18nManager: I18nManager,
+      restartApp: () => Restart.restart(),
+    }),
+    network: createNetworkMonitor(NetInfo),
+    pdfExporter: createPdfExporter({
+      // Metro loads an import at its first use. This one creates a WKWebView, which would delay launch.
+      convertHtml: options => generatePDF(options),
+      fileSystem,
+      files,
+    }),
+    random: Math.random,
+    reminderScheduler: createReminderScheduler({
+      notifeeLibrary,
+      clock: systemClock,
+      openSystemSettings: () =>
+        isAndroid
+          ? notifeeLibrary.default.openNotificationSettings()
+          : Linking.openSettings(),
+    }),
+  };
+}

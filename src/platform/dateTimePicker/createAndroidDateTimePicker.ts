@@ -1,0 +1,41 @@
+import type { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import type {
+  DateTimePicker,
+  DateTimePickerProps,
+} from '../../services/DateTimePicker';
+
+/** The dialog takes its colours from the activity's theme, and its language and hour cycle from the phone. */
+export function createAndroidDateTimePicker(
+  dialog: typeof DateTimePickerAndroid,
+): DateTimePicker {
+  function DateTimeDialog({
+    mode,
+    value,
+    maximumDate,
+    onValueChange,
+    onDismiss,
+  }: DateTimePickerProps) {
+    const handleValueChange = useEffectEvent(onValueChange);
+    const handleDismiss = useEffectEvent(onDismiss);
+    // Reopening the dialog on a re-render would reset the user's selection.
+    const getInitialOptions = useEffectEvent(() => ({ value, maximumDate }));
+
+    useEffect(() => {
+      dialog.open({
+        ...getInitialOptions(),
+        mode,
+        onValueChange: (_event, date) => handleValueChange(date),
+        onDismiss: () => handleDismiss(),
+        onError: () => handleDismiss(),
+      });
+      return () => {
+        dialog.dismiss(mode);
+      };
+    }, [mode]);
+
+    return null;
+  }
+
+  return { presentation: 'dialog', Component: DateTimeDialog };
+}

@@ -1,0 +1,84 @@
+import { FakeFileSystem } from '../../../../dev/FakeFileSystem';
+import { createPdfExporter } from '../createPdfExporter';
+
+const PDF = {
+  html: '<p>Report</p>',
+  fileName: 'report.pdf',
+  pageWidthPt: 595,
+  pageHeightPt: 842,
+  pageMarginPt: 36,
+};
+const UNSETTLED_PROMISE = new Promise(() => {});
+
+function setUpExporter() {
+  const fileSystem = new FakeFileSystem();
+  const convertHtml = jest.fn().mockImplementation(async () => {
+    fileSystem.addFile('/tmp/PDF_1.pdf', '%PDF');
+    return { filePath: '/tmp/PDF_1.pdf' };
+  });
+  const files = {
+    getPath: (directory: string, fileName: string) =>
+      `/Caches/${directory}/${fileName}`,
+    shareFile: jest.fn().mockResolvedValue('shared'),
+  };
+  const exporter = createPdfExporter({ convertHtml, fileSystem, files });
+  return { exporter, convertHtml, fileSystem, files };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+it('shares the PDF under its file name', async () => {
+  const { exporter, files } = setUpExporter();
+
+  await exporter.sharePdf(PDF);
+
+  expect(files.shareFile).toHaveBeenCalledWith(
+    '/Caches/transfer/report.pdf',
+    'application/pdf',
+  );
+});
+
+it('leaves one file after two exports', async () => {
+  const { exporter, fileSystem } = setUpExporter();
+
+  await exporter.sharePdf(PDF);
+  await exporter.sharePdf(PDF);
+
+  expect(fileSystem.textByPath).toEqual({
+    '/Caches/transfer/report.pdf': '%PDF',
+  });
+});
+
+it('rejects a conversion that does not settle within 30 s', async () => {
+  const { exporter, convertHtml } = setUpExporter();
+  convertHtml.mockReturnValue(UNSETTLED_PROMISE);
+  const onRejected = jest.fn();
+
+  exporter.sharePdf(PDF).catch(onRejected);
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(onRejected).toHaveBeenCalledWith(
+    new Error('Timed out after 30000 ms'),
+  );
+});
+
+it('rejects a second export during a conversion', async () => {
+  const { exporter, convertHtml } = setUpExporter();
+  convertHtml.mockReturnValue(UNSETTLED_PROMISE);
+  exporter.sharePdf(PDF);
+
+  await expect(exporter.sharePdf(PDF)).rejects.toThrow('already in progress');
+});
+
+it('exports again after a failed conversion', async () => {
+  const { exporter, convertHtml } = setUpExporter();
+  convertHtml.mockRejectedValueOnce(new Error('WEBVIEW_ERROR'));
+  await expect(exporter.sharePdf(PDF)).rejects.toThrow('WEBVIEW_ERROR');
+
+  expect(await exporter.sharePdf(PDF)).toBe('shared');
+});

@@ -1,0 +1,105 @@
+import type * as DocumentPicker from '@react-native-documents/picker';
+import type Share from 'react-native-share';
+import type { AppDirectory, FileService } from '../../services/FileService';
+import {
+  deleteIfExists,
+  getParentPath,
+  prepareDestination,
+} from './fileOperations';
+import type { FileSystem } from './FileSystem';
+
+const FILE_SCHEME = 'file://';
+
+interface FileLibraries {
+  fileSystem: FileSystem;
+  documentPicker: Pick<
+    typeof DocumentPicker,
+    'isErrorWithCode' | 'keepLocalCopy' | 'pick'
+  > & {
+    errorCodes: { OPERATION_CANCELED: string };
+    types: { allFiles: string; audio: string };
+  };
+  share: Pick<typeof Share, 'open'>;
+}
+
+export function createFileService({
+  fileSystem,
+  documentPicker,
+  share,
+}: FileLibraries): FileService {
+  const directoryPaths: Record<AppDirectory, string> = {
+    music: `${fileSystem.DocumentDirectoryPath}/music`,
+    // Android shares files from the cache directory only.
+    transfer: `${fileSystem.CachesDirectoryPath}/transfer`,
+  };
+
+  function isCancellation(error: unknown): boolean {
+    return (
+      documentPicker.isErrorWithCode(error) &&
+      error.code === documentPicker.errorCodes.OPERATION_CANCELED
+    );
+  }
+
+  return {
+    getPath: (directory, fileName) =>
+      `${directoryPaths[directory]}/${fileName}`,
+
+    async pickFile(fileType) {
+      const { audio, allFiles } = documentPicker.types;
+      try {
+        const [{ uri, name, size }] = await documentPicker.pick({
+          type: fileType === 'audio' ? audio : allFiles,
+        });
+        return { uri, name, sizeBytes: size };
+      } catch (error) {
+        if (isCancellation(error)) {
+          return null;
+        }
+        throw error;
+      }
+    },
+
+    async copyPickedFile({ uri }, path) {
+      const [copy] = await documentPicker.keepLocalCopy({
+        files: [{ uri, fileName: 'picked-file' }],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') {
+        throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+      }
+      const copyPath = decodeURIComponent(
+        copy.localUri.slice(FILE_SCHEME.length),
+      );
+      try {
+        await prepareDestination(fileSystem, path);
+        await fileSystem.moveFile(copyPath, path);
+      } finally {
+        // keepLocalCopy creates a new directory on each call.
+        await fileSystem.unlink(getParentPath(copyPath));
+      }
+    },
+
+    getSizeBytes: async path => (await fileSystem.stat(path)).size,
+
+    readText: path => fileSystem.readFile(path, 'utf8'),
+
+    async writeText(path, text) {
+      await prepareDestination(fileSystem, path);
+      await fileSystem.writeFile(path, text, 'utf8');
+    },
+
+    deleteFile: path => deleteIfExists(fileSystem, path),
+
+    clearDirectory: directory =>
+      deleteIfExists(fileSystem, directoryPaths[directory]),
+
+    async shareFile(path, mimeType) {
+      const { success } = await share.open({
+        url: FILE_SCHEME + encodeURI(path),
+        type: mimeType,
+        failOnCancel: false,
+      });
+      return success ? 'shared' : 'cancelled';
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { generatePDF } from 'react-native-html-to-pdf';
+import { withTimeout } from '../../domain/withTimeout';
+import type { FileService } from '../../services/FileService';
+import type { PdfDocument, PdfExporter } from '../../services/PdfExporter';
+import { prepareDestination } from './fileOperations';
+import type { FileSystem } from './FileSystem';
+
+/** iOS never settles a conversion whose page fails to load. */
+const CONVERSION_TIMEOUT_MS = 30_000;
+const PAGE_COLOR = '#FFFFFF';
+
+interface PdfDependencies {
+  convertHtml: typeof generatePDF;
+  fileSystem: FileSystem;
+  files: Pick<FileService, 'getPath' | 'shareFile'>;
+}
+
+export function createPdfExporter({
+  convertHtml,
+  fileSystem,
+  files,
+}: PdfDependencies): PdfExporter {
+  // The native module holds a single promise, which a second call would replace.
+  let isConverting = false;
+
+  async function printToTemporaryFile(pdf: PdfDocument): Promise<string> {
+    if (isConverting) {
+      throw new Error('A PDF conversion is already in progress');
+    }
+    isConverting = true;
+    try {
+      const conversion = convertHtml({
+        html: pdf.html,
+        width: pdf.pageWidthPt,
+        height: pdf.pageHeightPt,
+        padding: pdf.pageMarginPt,
+        bgColor: PAGE_COLOR,
+      });
+      return (await withTimeout(conversion, CONVERSION_TIMEOUT_MS)).filePath;
+    } finally {
+      isConverting = false;
+    }
+  }
+
+  return {
+    async sharePdf(pdf) {
+      const path = files.getPath('transfer', pdf.fileName);
+      await prepareDestination(fileSystem, path);
+      await fileSystem.moveFile(await printToTemporaryFile(pdf), path);
+      return files.shareFile(path, 'application/pdf');
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { FileSystem } from './FileSystem';
+
+export function getParentPath(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
+
+/**
+ * Creates the directory if it is missing, and excludes it from iOS backups.
+ * On Android, the manifest excludes all of the app's files.
+ */
+export function createBackupExcludedDirectory(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<void> {
+  return fileSystem.mkdir(path, { NSURLIsExcludedFromBackupKey: true });
+}
+
+/** Deletes a file, or a directory with its contents. */
+export async function deleteIfExists(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<void> {
+  if (await fileSystem.exists(path)) {
+    await fileSystem.unlink(path);
+  }
+}
+
+/** Creates the parent directory and deletes any file at `path`, because a move on iOS does not overwrite. */
+export async function prepareDestination(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<void> {
+  await createBackupExcludedDirectory(fileSystem, getParentPath(path));
+  await deleteIfExists(fileSystem, path);
+}

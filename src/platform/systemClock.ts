@@ -1,0 +1,21 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Clock } from '../services/Clock';
+
+export const systemClock: Clock = {
+  getNow: () => new Date(),
+  addTickListener(listener) {
+    let timeout: ReturnType<typeof setTimeout>;
+
+    function scheduleTick() {
+      const delayMs =
+        millisecondsInMinute - (Date.now() % millisecondsInMinute);
+      timeout = setTimeout(() => {
+        scheduleTick();
+        listener();
+      }, delayMs);
+    }
+
+    scheduleTick();
+    return () => clearTimeout(timeout);
+  },
+};
