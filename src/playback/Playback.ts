@@ -28,6 +28,7 @@ export interface Playback {
   /** Returns null without a timer. */
   getRemainingSec(): number | null;
   getMusicPositionSec(): number;
+  /** `play` starts at position 0, so seek after it to start elsewhere. */
   seekMusic(positionSec: number): void;
   /** Resolves to null when the file cannot be decoded. Does not affect playback. */
   readMusicDurationSec(path: string): Promise<number | null>;

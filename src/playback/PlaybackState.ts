@@ -1,3 +1,4 @@
+import type { EarGains } from '../domain/earGains';
 import type { Sound } from '../domain/schemas/sound';
 import type { Tone } from '../domain/tone';
 
@@ -10,10 +11,19 @@ export interface Music {
   shouldRepeat: boolean;
 }
 
-export type PlaybackSource =
-  | { kind: 'noise'; sound: Sound; presetId: string | null }
-  | { kind: 'tone'; tone: Tone }
-  | { kind: 'music'; music: Music };
+export type SynthesizedSource =
+  | {
+      kind: 'noise';
+      sound: Sound;
+      presetId: string | null;
+      /** Overrides the stored calibration, for a before/after comparison. */
+      earGains?: EarGains;
+    }
+  | { kind: 'tone'; tone: Tone };
+
+export type MusicSource = { kind: 'music'; music: Music };
+
+export type PlaybackSource = SynthesizedSource | MusicSource;
 
 /** The feature that started playback. It determines the listening session's `mode`. */
 export type PlaybackOrigin =
@@ -34,6 +44,10 @@ export interface PlaybackRequest {
   timerMin: number | null;
 }
 
+/**
+ * Only `interruption` can end by itself. It becomes `otherAudio` when the
+ * system ends the interruption without allowing playback to resume.
+ */
 export type PauseReason =
   'user' | 'interruption' | 'otherAudio' | 'headphonesDisconnected';
 

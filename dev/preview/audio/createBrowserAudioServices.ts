@@ -1,0 +1,21 @@
+import type { AudioServices } from '../../../src/services/AudioServices';
+import { FakeAudioRoute } from '../../audio/FakeAudioRoute';
+import { FakeAudioSession } from '../../audio/FakeAudioSession';
+import { createBrowserAudioOutput } from './createBrowserAudioOutput';
+import { createBrowserLockScreenControls } from './createBrowserLockScreenControls';
+
+/** Real Web Audio. A browser reveals neither calls nor the output device, so those are fakes. */
+export function createBrowserAudioServices(
+  getFileUrl: (path: string) => Promise<string>,
+): AudioServices {
+  const audioSession = new FakeAudioSession();
+  const audioRoute = new FakeAudioRoute(audioSession);
+  // Headphones keep calibration reachable in the preview.
+  audioRoute.connectHeadphones();
+  return {
+    audioOutput: createBrowserAudioOutput(getFileUrl),
+    audioRoute,
+    audioSession,
+    lockScreenControls: createBrowserLockScreenControls(),
+  };
+}

@@ -1,0 +1,23 @@
+import { Image, Platform } from 'react-native';
+import * as audioLibrary from 'react-native-audio-api';
+import type { AudioServices } from '../../services/AudioServices';
+import { createAudioOutput } from './createAudioOutput';
+import { createAudioRoute } from './createAudioRoute';
+import { createAudioSession } from './createAudioSession';
+import { createLockScreenControls } from './createLockScreenControls';
+
+export function createPlatformAudioServices(): AudioServices {
+  const { AudioManager, PlaybackNotificationManager } = audioLibrary;
+  const artwork = Image.resolveAssetSource(
+    require('../../assets/images/lock-screen-artwork.png'),
+  );
+  return {
+    audioOutput: createAudioOutput(audioLibrary),
+    audioRoute: createAudioRoute(AudioManager, Platform.OS),
+    audioSession: createAudioSession(AudioManager, Platform.OS),
+    lockScreenControls: createLockScreenControls(
+      PlaybackNotificationManager,
+      artwork.uri,
+    ),
+  };
+}

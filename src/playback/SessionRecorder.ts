@@ -1,0 +1,128 @@
+import { toLocalDate } from '../domain/localDate';
+import { calculateSum } from '../domain/math';
+import { createId } from '../domain/random';
+import type { Session } from '../domain/schemas/session';
+import {
+  closeUnfinishedSession,
+  finishSession,
+  saveActiveSession,
+} from '../state/sessionActions';
+import type { StateContext } from '../state/StateContext';
+import { StorageWriteError } from '../storage/StorageWriteError';
+import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
+import { SESSION_MODE_BY_ORIGIN } from './requestRules';
+
+/** The audible time of one sound within a session. */
+type SoundUsage = Pick<Session, 'noiseType' | 'presetId' | 'durationSec'>;
+
+interface Recording {
+  header: Omit<Session, keyof SoundUsage>;
+  usages: SoundUsage[];
+  currentUsage: SoundUsage;
+  /** The value of `getAudibleSec()` up to which `usages` is complete. */
+  countedUntilSec: number;
+}
+
+function createUsage(source: PlaybackSource): SoundUsage {
+  return source.kind === 'noise'
+    ? {
+        noiseType: source.sound.noiseType,
+        presetId: source.presetId,
+        durationSec: 0,
+      }
+    : { noiseType: null, presetId: null, durationSec: 0 };
+}
+
+/** A full disk must not stop the sound. Every write is complete, so the next one catches up. */
+function ignoreWriteError(write: () => void): void {
+  try {
+    write();
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) {
+      throw error;
+    }
+  }
+}
+
+/** Records listening sessions. A session is attributed to the sound that played longest in it. */
+export class SessionRecorder {
+  private recording: Recording | null = null;
+
+  constructor(
+    private readonly context: StateContext,
+    private readonly getAudibleSec: () => number,
+  ) {
+    ignoreWriteError(() => closeUnfinishedSession(context));
+  }
+
+  /** Finishes the current session, if any, and starts one for `request`. */
+  start({ origin, source }: PlaybackRequest): void {
+    this.finish();
+    const { clock, random } = this.context.services;
+    const now = clock.getNow();
+    const usage = createUsage(source);
+    this.recording = {
+      header: {
+        id: createId(now, random),
+        startedAt: now.toISOString(),
+        endedAt: null,
+        date: toLocalDate(now),
+        mode: SESSION_MODE_BY_ORIGIN[origin],
+      },
+      usages: [usage],
+      currentUsage: usage,
+      countedUntilSec: this.getAudibleSec(),
+    };
+    this.saveCheckpoint();
+  }
+
+  setSource(source: PlaybackSource): void {
+    const { recording } = this;
+    if (!recording) {
+      return;
+    }
+    this.countAudibleTime(recording);
+    const newUsage = createUsage(source);
+    const existingUsage = recording.usages.find(
+      ({ noiseType, presetId }) =>
+        noiseType === newUsage.noiseType && presetId === newUsage.presetId,
+    );
+    if (!existingUsage) {
+      recording.usages.push(newUsage);
+    }
+    recording.currentUsage = existingUsage ?? newUsage;
+  }
+
+  saveCheckpoint(): void {
+    if (this.recording) {
+      const session = this.buildSession(this.recording);
+      ignoreWriteError(() => saveActiveSession(this.context, session));
+    }
+  }
+
+  finish(): void {
+    if (this.recording) {
+      const session = this.buildSession(this.recording);
+      const now = this.context.services.clock.getNow();
+      this.recording = null;
+      ignoreWriteError(() => finishSession(this.context, session, now));
+    }
+  }
+
+  private countAudibleTime(recording: Recording): void {
+    const audibleSec = this.getAudibleSec();
+    recording.currentUsage.durationSec +=
+      audibleSec - recording.countedUntilSec;
+    recording.countedUntilSec = audibleSec;
+  }
+
+  private buildSession(recording: Recording): Session {
+    this.countAudibleTime(recording);
+    const { header, usages } = recording;
+    const longestUsage = usages.reduce((longest, usage) =>
+      usage.durationSec > longest.durationSec ? usage : longest,
+    );
+    const totalSec = calculateSum(usages.map(usage => usage.durationSec));
+    return { ...header, ...longestUsage, durationSec: Math.round(totalSec) };
+  }
+}

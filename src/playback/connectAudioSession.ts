@@ -1,0 +1,60 @@
+import type { AudioServices } from '../services/AudioServices';
+import type { PlaybackController } from './PlaybackController';
+
+/** Pauses, ducks and resumes playback as the system's audio session demands. */
+export function connectAudioSession(
+  controller: PlaybackController,
+  { audioRoute, audioSession }: AudioServices,
+): void {
+  let hadHeadphones = Promise.resolve(false);
+  let interruptionCount = 0;
+
+  function handleInterruptionBegan(): void {
+    interruptionCount += 1;
+    if (!controller.isInterrupted()) {
+      hadHeadphones = audioRoute.hasHeadphones();
+    }
+    controller.pauseWithReason('interruption');
+  }
+
+  /** A disconnection during a call is not always reported, so the routes are compared. */
+  async function resumeOnSameRoute(): Promise<void> {
+    const initialInterruptionCount = interruptionCount;
+    const hasLostHeadphones =
+      (await hadHeadphones) && !(await audioRoute.hasHeadphones());
+    if (
+      !controller.isInterrupted() ||
+      interruptionCount !== initialInterruptionCount
+    ) {
+      return;
+    }
+    if (hasLostHeadphones) {
+      controller.pauseWithReason('headphonesDisconnected');
+    } else {
+      controller.resume();
+    }
+  }
+
+  function handleInterruptionEnded(shouldResume: boolean): void {
+    if (!controller.isInterrupted()) {
+      controller.setDucked(false);
+    } else if (shouldResume) {
+      resumeOnSameRoute();
+    } else {
+      controller.pauseWithReason('otherAudio');
+    }
+  }
+
+  audioSession.addEventListener(event => {
+    switch (event.type) {
+      case 'interruptionBegan':
+        return handleInterruptionBegan();
+      case 'interruptionEnded':
+        return handleInterruptionEnded(event.shouldResume);
+      case 'duckingBegan':
+        return controller.setDucked(true);
+      case 'headphonesDisconnected':
+        return controller.pauseWithReason('headphonesDisconnected');
+    }
+  });
+}

@@ -1,0 +1,43 @@
+import type { AppData } from '../domain/schemas/appData';
+import type { StateContext } from '../state/StateContext';
+import { connectAudioSession } from './connectAudioSession';
+import { connectLockScreen } from './connectLockScreen';
+import type { Playback } from './Playback';
+import { PlaybackController } from './PlaybackController';
+import { SESSION_MODE_BY_ORIGIN } from './requestRules';
+
+function hasOutputSettingChanged(data: AppData, previous: AppData): boolean {
+  return (
+    data.calibrations !== previous.calibrations ||
+    data.settings.isVolumeCapEnabled !== previous.settings.isVolumeCapEnabled ||
+    data.settings.shouldMixWithOtherAudio !==
+      previous.settings.shouldMixWithOtherAudio
+  );
+}
+
+/** Call it once per process: playback outlives every screen, and its listeners are never removed. */
+export function createPlayback(context: StateContext): Playback {
+  const { services, store } = context;
+  const controller = new PlaybackController(context);
+  connectAudioSession(controller, services);
+  connectLockScreen(controller, context);
+
+  store.subscribe((data, previous) => {
+    if (hasOutputSettingChanged(data, previous)) {
+      controller.refreshOutput();
+    }
+  });
+
+  // A failed stream emits no event, so it is checked whenever JavaScript gets to run.
+  services.clock.addTickListener(() => controller.refreshOutput());
+  services.appLifecycle.addChangeListener(isInForeground => {
+    const { request } = controller.stateStore.getState();
+    if (isInForeground) {
+      controller.refreshOutput();
+    } else if (request && SESSION_MODE_BY_ORIGIN[request.origin] === 'tune') {
+      controller.stop();
+    }
+  });
+
+  return controller;
+}

@@ -1,0 +1,70 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { SoundGraph } from '../../audio/SoundGraph';
+import type { SoundGraphFactory } from '../../audio/SoundGraphFactory';
+import type { EarGains } from '../../domain/earGains';
+import type { Sound } from '../../domain/schemas/sound';
+import type { Tone } from '../../domain/tone';
+import type { SynthesizedSource } from '../PlaybackState';
+
+/** A graph, and the changes that it can follow without being rebuilt. */
+export interface Voice {
+  readonly graph: SoundGraph;
+  /** Returns false, and changes nothing, when `source` needs a new graph. */
+  tryUpdate(source: SynthesizedSource, earGains: EarGains): boolean;
+}
+
+function createNoiseVoice(
+  graphFactory: SoundGraphFactory,
+  initialSound: Sound,
+  initialEarGains: EarGains,
+): Voice {
+  const graph = graphFactory.createNoiseGraph(initialSound, initialEarGains);
+  return {
+    graph,
+    tryUpdate(source, earGains) {
+      if (source.kind !== 'noise' || !shallow(earGains, initialEarGains)) {
+        return false;
+      }
+      const { volume, ambienceVolume } = source.sound;
+      if (!shallow(source.sound, { ...initialSound, volume, ambienceVolume })) {
+        return false;
+      }
+      graph.setVolumes({ volume, ambienceVolume });
+      return true;
+    },
+  };
+}
+
+function createToneVoice(
+  graphFactory: SoundGraphFactory,
+  initialTone: Tone,
+  initialEarGains: EarGains,
+): Voice {
+  const graph = graphFactory.createToneGraph(initialTone, initialEarGains);
+  return {
+    graph,
+    tryUpdate(source, earGains) {
+      if (source.kind !== 'tone' || !shallow(earGains, initialEarGains)) {
+        return false;
+      }
+      const { volume, frequencyHz } = source.tone;
+      const changes = graph.setFrequency ? { volume, frequencyHz } : { volume };
+      if (!shallow(source.tone, { ...initialTone, ...changes })) {
+        return false;
+      }
+      graph.setVolumes({ volume });
+      graph.setFrequency?.(frequencyHz);
+      return true;
+    },
+  };
+}
+
+export function createVoice(
+  graphFactory: SoundGraphFactory,
+  source: SynthesizedSource,
+  earGains: EarGains,
+): Voice {
+  return source.kind === 'noise'
+    ? createNoiseVoice(graphFactory, source.sound, earGains)
+    : createToneVoice(graphFactory, source.tone, earGains);
+}

@@ -1,0 +1,86 @@
+import { calculateEarGains, type EarGains } from '../domain/earGains';
+import type { AppData } from '../domain/schemas/appData';
+import type { Session } from '../domain/schemas/session';
+import type { OutputConfig } from './engine/OutputConfig';
+import type {
+  PlaybackOrigin,
+  PlaybackRequest,
+  PlaybackSource,
+} from './PlaybackState';
+
+export const SESSION_MODE_BY_ORIGIN: Record<PlaybackOrigin, Session['mode']> = {
+  tune: 'tune',
+  guidedMatch: 'tune',
+  calibration: 'tune',
+  sounds: 'sounds',
+  program: 'sounds',
+  reliefEngine: 'sounds',
+  sleep: 'sleep',
+  quickRelief: 'quickRelief',
+  music: 'music',
+};
+
+function getHighestVolume(source: PlaybackSource): number {
+  switch (source.kind) {
+    case 'noise':
+      return Math.max(source.sound.volume, source.sound.ambienceVolume);
+    case 'tone':
+      return source.tone.volume;
+    case 'music':
+      return source.music.volume;
+  }
+}
+
+function capSourceVolumes(
+  source: PlaybackSource,
+  maxVolume: number,
+): PlaybackSource {
+  switch (source.kind) {
+    case 'noise': {
+      const volume = Math.min(source.sound.volume, maxVolume);
+      const ambienceVolume = Math.min(source.sound.ambienceVolume, maxVolume);
+      return { ...source, sound: { ...source.sound, volume, ambienceVolume } };
+    }
+    case 'tone': {
+      const volume = Math.min(source.tone.volume, maxVolume);
+      return { ...source, tone: { ...source.tone, volume } };
+    }
+    case 'music': {
+      const volume = Math.min(source.music.volume, maxVolume);
+      return { ...source, music: { ...source.music, volume } };
+    }
+  }
+}
+
+/** Returns `request` itself when no volume exceeds `maxVolume`. */
+export function capVolumes(
+  request: PlaybackRequest,
+  maxVolume: number,
+): PlaybackRequest {
+  return getHighestVolume(request.source) > maxVolume
+    ? { ...request, source: capSourceVolumes(request.source, maxVolume) }
+    : request;
+}
+
+function getEarGains(
+  { origin, source }: PlaybackRequest,
+  { calibrations }: AppData,
+): EarGains {
+  if (source.kind === 'noise' && source.earGains) {
+    return source.earGains;
+  }
+  // An earlier calibration must not bias the tones that measure a new one.
+  const isCalibrationTone = origin === 'calibration' && source.kind === 'tone';
+  return calculateEarGains(isCalibrationTone ? [] : calibrations);
+}
+
+export function createOutputConfig(
+  request: PlaybackRequest,
+  data: AppData,
+): OutputConfig {
+  return {
+    source: request.source,
+    earGains: getEarGains(request, data),
+    shouldMixWithOtherAudio: data.settings.shouldMixWithOtherAudio,
+  };
+}

@@ -1,0 +1,16 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export type AudioSessionEvent =
+  | { type: 'interruptionBegan' }
+  /** Also ends ducking. The system may never send it when another app keeps playing. */
+  | { type: 'interruptionEnded'; shouldResume: boolean }
+  | { type: 'duckingBegan' }
+  | { type: 'headphonesDisconnected' };
+
+/** The app's claim on the output: the audio session on iOS, audio focus on Android. */
+export interface AudioSession {
+  /** Rejects when the system refuses, as iOS does during a call. */
+  activate(shouldMixWithOtherAudio: boolean): Promise<void>;
+  deactivate(): Promise<void>;
+  addEventListener(listener: (event: AudioSessionEvent) => void): Unsubscribe;
+}
