@@ -47,8 +47,6 @@ export const deviceDataSchema = z.object({
   exerciseDrafts: exerciseDraftsSchema.default({}),
   musicFile: musicFileSchema.nullable().default(null),
   lastBackupAt: dateTimeSchema.nullable().default(null),
-  /** The layout direction that the last restart was meant to apply. */
-  restartDirection: z.enum(['ltr', 'rtl']).nullable().default(null),
 });
 
 /** Everything that is stored. Each field is one storage key. */

@@ -1,0 +1,39 @@
+import type { AppData } from '../../src/domain/schemas/appData';
+import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import type { AppStore } from '../../src/state/AppStore';
+import {
+  openAppStore,
+  overwriteStoredData,
+} from '../../src/state/openAppStore';
+import { createSeededRandom } from '../createSeededRandom';
+import { FakeClock } from '../FakeClock';
+import { FakeKeyValueStore } from '../FakeKeyValueStore';
+
+/** Returns the services that `openAppStore` needs, with `data` already stored. */
+export function createStorageServices(data?: AppData) {
+  const services = {
+    keyValueStores: [new FakeKeyValueStore(), new FakeKeyValueStore()] as const,
+    clock: new FakeClock(),
+    random: createSeededRandom(1),
+  };
+  if (data) {
+    overwriteStoredData(services, data);
+  }
+  return services;
+}
+
+export function openReadyStore(
+  services: Parameters<typeof openAppStore>[0],
+): AppStore {
+  const result = openAppStore(services);
+  if (result.status !== 'ready') {
+    throw new Error(`Expected status ready, received cause ${result.cause}`);
+  }
+  return result.store;
+}
+
+export function readAllValues(instance: KeyValueStore): Record<string, string> {
+  return Object.fromEntries(
+    instance.getAllKeys().map(key => [key, instance.getString(key) ?? '']),
+  );
+}

@@ -1,0 +1,55 @@
+import {
+  assertBackupSize,
+  type Backup,
+  createRestoredData,
+  getBackupFileName,
+  parseBackup,
+  serializeBackup,
+} from '../domain/backup';
+import { BackupReadError } from '../domain/BackupReadError';
+import type { FileService, ShareOutcome } from '../services/FileService';
+import type { StateContext } from './StateContext';
+
+const PICKED_FILE_NAME = 'picked-backup.json';
+
+export async function exportBackup({
+  store,
+  services: { clock, files },
+}: StateContext): Promise<ShareOutcome> {
+  const now = clock.getNow();
+  const path = files.getPath('transfer', getBackupFileName(now));
+  await files.writeText(path, serializeBackup(store.getState(), now));
+  // The file stays until the next launch, since Android's share target may read it later.
+  const outcome = await files.shareFile(path, 'application/json');
+  if (outcome === 'shared') {
+    store.commitChanges({ lastBackupAt: now.toISOString() });
+  }
+  return outcome;
+}
+
+/** Resolves to null when the user cancels, and rejects with `BackupReadError` for an unusable file. */
+export async function pickBackup(files: FileService): Promise<Backup | null> {
+  const file = await files.pickFile('any');
+  if (file === null) {
+    return null;
+  }
+  assertBackupSize(file.sizeBytes ?? 0);
+  const path = files.getPath('transfer', PICKED_FILE_NAME);
+  try {
+    await files.copyPickedFile(file, path).catch(() => {
+      throw new BackupReadError('copyFailed');
+    });
+    assertBackupSize(await files.getSizeBytes(path));
+    const text = await files.readText(path).catch(() => {
+      throw new BackupReadError('notText');
+    });
+    return parseBackup(text);
+  } finally {
+    await files.deleteFile(path);
+  }
+}
+
+/** Stop playback first, or its session would be written into the restored data. */
+export function restoreBackup({ store }: StateContext, backup: Backup): void {
+  store.replaceData(createRestoredData(backup, store.getState()));
+}
