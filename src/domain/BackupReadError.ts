@@ -1,7 +1,5 @@
 export type BackupErrorCode =
-  | 'copyFailed'
   | 'tooLarge'
-  | 'notText'
   | 'empty'
   | 'malformed'
   | 'notBackup'

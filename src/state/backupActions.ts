@@ -27,7 +27,10 @@ export async function exportBackup({
   return outcome;
 }
 
-/** Resolves to null when the user cancels, and rejects with `BackupReadError` for an unusable file. */
+/**
+ * Resolves to null when the user cancels. Rejects with `BackupReadError` for
+ * invalid content, and with the error of `files` when the file is inaccessible.
+ */
 export async function pickBackup(files: FileService): Promise<Backup | null> {
   const file = await files.pickFile('any');
   if (file === null) {
@@ -36,14 +39,10 @@ export async function pickBackup(files: FileService): Promise<Backup | null> {
   assertBackupSize(file.sizeBytes ?? 0);
   const path = files.getPath('transfer', PICKED_FILE_NAME);
   try {
-    await files.copyPickedFile(file, path).catch(() => {
-      throw new BackupReadError('copyFailed');
-    });
+    await files.copyPickedFile(file, path);
+    // Some providers report no size.
     assertBackupSize(await files.getSizeBytes(path));
-    const text = await files.readText(path).catch(() => {
-      throw new BackupReadError('notText');
-    });
-    return parseBackup(text);
+    return parseBackup(await files.readText(path));
   } finally {
     await files.deleteFile(path);
   }

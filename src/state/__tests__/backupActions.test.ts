@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import { FakeFileService } from '../../../dev/FakeFileService';
+import { createBackupText } from '../../../dev/testing/backups/backupFixtures';
+import { createTestContext } from '../../../dev/testing/createTestContext';
+import { openReadyStore } from '../../../dev/testing/storageServices';
+import { userDataArbitrary } from '../../../dev/testing/userDataArbitrary';
+import { parseBackup } from '../../domain/backup';
+import { exportBackup, pickBackup, restoreBackup } from '../backupActions';
+
+describe('exportBackup', () => {
+  it('shares a JSON file named after the date', async () => {
+    const context = createTestContext();
+
+    await exportBackup(context);
+
+    expect(context.services.files.sharedFiles).toMatchObject([
+      { name: 'sotto-backup-2027-01-08.json', mimeType: 'application/json' },
+    ]);
+  });
+
+  it.each([
+    ['shared', '2027-01-08T20:00:00.000Z'],
+    ['cancelled', null],
+  ] as const)(
+    'with the outcome %s has lastBackupAt %s',
+    async (shareOutcome, expectedTime) => {
+      const context = createTestContext();
+      context.services.files.shareOutcome = shareOutcome;
+
+      await exportBackup(context);
+
+      expect(context.store.getState().lastBackupAt).toBe(expectedTime);
+    },
+  );
+});
+
+describe('pickBackup', () => {
+  function createFiles(file: Partial<FakeFileService['nextPickedFile']>) {
+    const files = new FakeFileService();
+    files.nextPickedFile = {
+      name: 'backup.json',
+      text: createBackupText(),
+      ...file,
+    };
+    return files;
+  }
+
+  it('resolves to null when the user cancels', async () => {
+    expect(await pickBackup(new FakeFileService())).toBeNull();
+  });
+
+  it.each(['Copy of diary (2).txt', '../نسخة', null])(
+    'reads a file named %s',
+    async name => {
+      expect(await pickBackup(createFiles({ name }))).toMatchObject({
+        exportedAt: '2027-01-05T09:30:00.000Z',
+      });
+    },
+  );
+
+  it('refuses a file over 25 MB without copying it', async () => {
+    const files = createFiles({ sizeBytes: 25_000_001 });
+    const copySpy = jest.spyOn(files, 'copyPickedFile');
+
+    await expect(pickBackup(files)).rejects.toMatchObject({ code: 'tooLarge' });
+    expect(copySpy).not.toHaveBeenCalled();
+  });
+
+  it('refuses a file over 25 MB of unreported size without reading it', async () => {
+    const files = createFiles({
+      sizeBytes: null,
+      text: ' '.repeat(25_000_001),
+    });
+    const readSpy = jest.spyOn(files, 'readText');
+
+    await expect(pickBackup(files)).rejects.toMatchObject({ code: 'tooLarge' });
+    expect(readSpy).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['valid', createBackupText()],
+    ['malformed', '{'],
+  ])('keeps no copy of a %s file', async (_description, text) => {
+    const files = createFiles({ text });
+
+    await Promise.allSettled([pickBackup(files)]);
+
+    expect(files.textsByPath.size).toBe(0);
+  });
+});
+
+describe('restoreBackup', () => {
+  it('keeps the subscription of this phone', () => {
+    const context = createTestContext({ scenario: 'premium' });
+
+    restoreBackup(context, parseBackup(createBackupText()));
+
+    expect(context.store.getState().entitlement.premium).toBe(true);
+  });
+
+  it('ignores an entitlement in the file', () => {
+    const context = createTestContext({ scenario: 'free' });
+
+    restoreBackup(
+      context,
+      parseBackup(createBackupText({ entitlement: { premium: true } })),
+    );
+
+    expect(context.store.getState().entitlement.premium).toBe(false);
+  });
+
+  it('drops the drafts of the replaced data', () => {
+    const context = createTestContext({
+      data: { exerciseDrafts: { reframing: ['Draft'] } },
+    });
+
+    restoreBackup(context, parseBackup(createBackupText()));
+
+    expect(context.store.getState().exerciseDrafts).toEqual({});
+  });
+
+  it('reproduces any exported data on another phone', async () => {
+    await fc.assert(
+      fc.asyncProperty(userDataArbitrary, async data => {
+        const source = createTestContext({ data });
+        const target = createTestContext();
+
+        await exportBackup(source);
+        const fileBytes = Buffer.from(
+          source.services.files.sharedFiles[0]?.text ?? '',
+        );
+        restoreBackup(target, parseBackup(fileBytes.toString()));
+
+        expect(openReadyStore(target.services).getState()).toMatchObject({
+          ...data,
+        });
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+});
