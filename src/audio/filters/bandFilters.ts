@@ -33,7 +33,7 @@ export function designNotchFilter(
   const lowerEdgeHz = Math.min(centerHz / edgeRatio, maxEdgeHz);
   const upperEdgeHz = centerHz * edgeRatio;
   const hasUpperBand = upperEdgeHz <= maxEdgeHz;
-  return elliptic(
+  const sections = elliptic(
     order,
     hasUpperBand ? [lowerEdgeHz, upperEdgeHz] : lowerEdgeHz,
     sampleRate,
@@ -41,6 +41,9 @@ export function designNotchFilter(
     attenuationDb,
     hasUpperBand ? 'bandstop' : 'lowpass',
   );
+  // The most resonant sections go first, so that the zeros of the others remove
+  // their rounding noise from the stop band.
+  return sections.reverse();
 }
 
 /**
