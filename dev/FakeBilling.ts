@@ -1,0 +1,124 @@
+import { addMonths } from 'date-fns/addMonths';
+import type { ProductId } from '../src/domain/schemas/entitlement';
+import type {
+  BillingService,
+  Product,
+  PurchaseOutcome,
+  StoreEntitlement,
+} from '../src/services/BillingService';
+import type { Clock } from '../src/services/Clock';
+import { ListenerSet } from './ListenerSet';
+
+/**
+ * `cancel`, `pending` and `refuse` affect only a purchase. `timeout` leaves
+ * every call unanswered, and `fail` rejects every call.
+ */
+export const BILLING_BEHAVIORS = [
+  'succeed',
+  'cancel',
+  'pending',
+  'refuse',
+  'timeout',
+  'fail',
+] as const;
+
+const PRODUCTS: Product[] = [
+  {
+    id: 'sotto.premium.annual',
+    displayPrice: '$29.99',
+    price: 29.99,
+    currencyCode: 'USD',
+  },
+  {
+    id: 'sotto.premium.monthly',
+    displayPrice: '$4.99',
+    price: 4.99,
+    currencyCode: 'USD',
+  },
+];
+
+const PERIOD_MONTHS: Record<ProductId, number> = {
+  'sotto.premium.annual': 12,
+  'sotto.premium.monthly': 1,
+};
+
+const NO_ENTITLEMENT: StoreEntitlement = {
+  premium: false,
+  expiresAt: null,
+  isExpiryEstimated: false,
+  productId: null,
+};
+
+export class FakeBilling implements BillingService {
+  behavior: (typeof BILLING_BEHAVIORS)[number] = 'succeed';
+  entitlement = NO_ENTITLEMENT;
+  managementOpenCount = 0;
+  private readonly transactionListeners = new ListenerSet();
+
+  constructor(private readonly clock: Clock) {}
+
+  async getProducts() {
+    await this.contactStore();
+    return PRODUCTS;
+  }
+
+  async purchase(productId: ProductId): Promise<PurchaseOutcome> {
+    await this.contactStore();
+    switch (this.behavior) {
+      case 'cancel':
+        return 'cancelled';
+      case 'pending':
+        return 'pending';
+      case 'refuse':
+        throw new Error(`The store refused productId "${productId}"`);
+      default:
+        this.entitlement = this.createEntitlement(productId);
+        return 'purchased';
+    }
+  }
+
+  restore() {
+    return this.getEntitlement();
+  }
+
+  async getEntitlement() {
+    await this.contactStore();
+    return this.entitlement;
+  }
+
+  addTransactionListener(listener: () => void) {
+    return this.transactionListeners.add(listener);
+  }
+
+  async openSubscriptionManagement() {
+    this.managementOpenCount += 1;
+  }
+
+  /** Starts or renews a subscription outside the app, as an approved pending purchase does. */
+  grantSubscription(productId: ProductId) {
+    this.entitlement = this.createEntitlement(productId);
+    this.transactionListeners.emit();
+  }
+
+  revokeSubscription() {
+    this.entitlement = NO_ENTITLEMENT;
+    this.transactionListeners.emit();
+  }
+
+  private createEntitlement(productId: ProductId): StoreEntitlement {
+    const expiresAt = addMonths(
+      this.clock.getNow(),
+      PERIOD_MONTHS[productId],
+    ).toISOString();
+    return { premium: true, expiresAt, isExpiryEstimated: false, productId };
+  }
+
+  private async contactStore() {
+    if (this.behavior === 'fail') {
+      throw new Error('The store is unreachable');
+    }
+    if (this.behavior === 'timeout') {
+      await new Promise(() => {});
+    }
+  }
+}

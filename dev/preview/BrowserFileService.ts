@@ -1,0 +1,92 @@
+import type {
+  AppDirectory,
+  FileService,
+  PickedFile,
+  ShareOutcome,
+} from '../../src/services/FileService';
+
+/** Keeps files in the browser's Cache Storage, one cache per directory. */
+export class BrowserFileService implements FileService {
+  getPath(directory: AppDirectory, fileName: string) {
+    return `/${directory}/${fileName}`;
+  }
+
+  pickFile(fileType: 'audio' | 'any') {
+    return new Promise<PickedFile | null>(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.accept = fileType === 'audio' ? 'audio/*' : '';
+      input.oncancel = () => resolve(null);
+      input.onchange = () => {
+        const file = input.files?.[0];
+        resolve(
+          file
+            ? {
+                uri: URL.createObjectURL(file),
+                name: file.name,
+                sizeBytes: file.size,
+              }
+            : null,
+        );
+      };
+      input.click();
+    });
+  }
+
+  async copyPickedFile(file: PickedFile, path: string) {
+    const cache = await openCache(path);
+    await cache.put(path, await fetch(file.uri));
+  }
+
+  async getSizeBytes(path: string) {
+    return (await readBlob(path)).size;
+  }
+
+  async readText(path: string) {
+    return (await readBlob(path)).text();
+  }
+
+  async writeText(path: string, text: string) {
+    const cache = await openCache(path);
+    await cache.put(path, new Response(text));
+  }
+
+  async deleteFile(path: string) {
+    const cache = await openCache(path);
+    await cache.delete(path);
+  }
+
+  async clearDirectory(directory: AppDirectory) {
+    await caches.delete(directory);
+  }
+
+  /** Downloads the file. */
+  async shareFile(path: string): Promise<ShareOutcome> {
+    const link = document.createElement('a');
+    link.href = await this.getFileUrl(path);
+    link.download = splitPath(path).fileName;
+    link.click();
+    return 'shared';
+  }
+
+  async getFileUrl(path: string) {
+    return URL.createObjectURL(await readBlob(path));
+  }
+}
+
+function splitPath(path: string) {
+  const [, directory = '', fileName = ''] = path.split('/');
+  return { directory, fileName };
+}
+
+function openCache(path: string): Promise<Cache> {
+  return caches.open(splitPath(path).directory);
+}
+
+async function readBlob(path: string): Promise<Blob> {
+  const response = await caches.match(path);
+  if (!response) {
+    throw new Error(`No file at path "${path}"`);
+  }
+  return response.blob();
+}

@@ -1,0 +1,35 @@
+import {
+  type LayoutDirection,
+  resolveLanguage,
+} from '../../src/domain/language';
+import { FakeLocalization } from '../FakeLocalization';
+import type { PreviewOptions } from './previewOptions';
+
+const DIRECTION_KEY = 'sotto.direction';
+
+export class BrowserLocalization extends FakeLocalization {
+  private readonly isPersistent: boolean;
+
+  constructor(
+    { locale, scenario }: PreviewOptions,
+    private readonly restartApp: () => void,
+  ) {
+    super(locale ?? resolveLanguage(navigator.language, 'en'));
+    this.isPersistent = !locale && !scenario;
+    const storedDirection = localStorage.getItem(DIRECTION_KEY);
+    if (
+      this.isPersistent &&
+      (storedDirection === 'ltr' || storedDirection === 'rtl')
+    ) {
+      this.layoutDirection = storedDirection;
+    }
+  }
+
+  override restartWithDirection(direction: LayoutDirection) {
+    super.restartWithDirection(direction);
+    if (this.isPersistent) {
+      localStorage.setItem(DIRECTION_KEY, direction);
+    }
+    this.restartApp();
+  }
+}

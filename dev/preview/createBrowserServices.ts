@@ -1,0 +1,49 @@
+import type { Services } from '../../src/services/Services';
+import { FakeAppLifecycle } from '../FakeAppLifecycle';
+import { FakeBilling } from '../FakeBilling';
+import { FakeHaptics } from '../FakeHaptics';
+import { FakeNetworkMonitor } from '../FakeNetworkMonitor';
+import { FakeScheduler } from '../FakeScheduler';
+import { createBrowserAudioServices } from './audio/createBrowserAudioServices';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserFileService } from './BrowserFileService';
+import { BrowserLocalization } from './BrowserLocalization';
+import { browserPdfExporter } from './browserPdfExporter';
+import { createBrowserStores } from './createBrowserStores';
+import type { PreviewOptions } from './previewOptions';
+
+export function createBrowserServices(
+  options: PreviewOptions,
+  clock: Services['clock'],
+  restartApp: () => void,
+): Services {
+  const files = new BrowserFileService();
+
+  const billing = new FakeBilling(clock);
+  billing.behavior = options.billing ?? 'succeed';
+
+  const network = new FakeNetworkMonitor();
+  network.setIsConnected(options.network !== 'offline');
+
+  const reminderScheduler = new FakeScheduler();
+  reminderScheduler.promptResponse = options.notifications ?? 'granted';
+
+  return {
+    ...createBrowserAudioServices(path => files.getFileUrl(path)),
+    appLifecycle: new FakeAppLifecycle(),
+    billing,
+    clock,
+    dateTimePicker: {
+      presentation: 'inline',
+      Component: BrowserDateTimePicker,
+    },
+    files,
+    haptics: new FakeHaptics(),
+    keyValueStores: createBrowserStores(options, billing, clock.getNow()),
+    localization: new BrowserLocalization(options, restartApp),
+    network,
+    pdfExporter: browserPdfExporter,
+    random: Math.random,
+    reminderScheduler,
+  };
+}

@@ -1,0 +1,117 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import {
+  addLocalDays,
+  type LocalDate,
+  parseLocalDate,
+  toLocalDate,
+} from '../../src/domain/localDate';
+import { clamp, createRange } from '../../src/domain/math';
+import type { RandomSource } from '../../src/domain/random';
+import type { AppData } from '../../src/domain/schemas/appData';
+import {
+  type JournalEntry,
+  MAX_RATING,
+} from '../../src/domain/schemas/journal';
+import type { Session } from '../../src/domain/schemas/session';
+import { createSeededRandom } from '../createSeededRandom';
+
+/** Ten years give 15,000 sessions. */
+const SESSIONS_PER_DAY = 15_000 / 3650;
+
+const DAILY_SESSIONS = [
+  { startHour: 8, mode: 'sounds', noiseType: 'notched', maxDurationMin: 30 },
+  { startHour: 13, mode: 'quickRelief', noiseType: 'pink', maxDurationMin: 10 },
+  { startHour: 16, mode: 'sounds', noiseType: 'brown', maxDurationMin: 25 },
+  { startHour: 21, mode: 'sleep', noiseType: 'pink', maxDurationMin: 60 },
+  { startHour: 22.5, mode: 'music', noiseType: null, maxDurationMin: 20 },
+] as const;
+
+const NOTES = [
+  'Barely noticed it on my walk.',
+  '',
+  'Louder after a long day. Rain helped.',
+  '',
+  'Slept through the night.',
+];
+
+interface HistoryOptions {
+  now: Date;
+  dayCount: number;
+}
+
+/** Creates listening sessions and one journal entry for each of the `dayCount` days before today. */
+export function createHistory({
+  now,
+  dayCount,
+}: HistoryOptions): Pick<AppData, 'sessions' | 'journal'> {
+  const random = createSeededRandom(dayCount);
+  const dates = createRange(dayCount).map(index =>
+    addLocalDays(toLocalDate(now), index - dayCount),
+  );
+  return {
+    sessions: dates.flatMap((date, index) =>
+      createSessions(date, index, random),
+    ),
+    journal: dates.map((date, index) => ({
+      ...createJournalEntry(date, index / dayCount, random),
+      note: NOTES[index % NOTES.length] ?? '',
+    })),
+  };
+}
+
+function createSessions(
+  date: LocalDate,
+  dayIndex: number,
+  random: RandomSource,
+): Session[] {
+  const sessionCount =
+    Math.round((dayIndex + 1) * SESSIONS_PER_DAY) -
+    Math.round(dayIndex * SESSIONS_PER_DAY);
+  return DAILY_SESSIONS.slice(0, sessionCount).map(
+    ({ startHour, mode, noiseType, maxDurationMin }) => {
+      const startTime = addSeconds(
+        parseLocalDate(date),
+        startHour * 3600 + Math.floor(random() * 1200),
+      );
+      const durationSec = Math.round(
+        maxDurationMin * 60 * (0.2 + 0.8 * random()),
+      );
+      return {
+        id: `session-${date}-${startHour}`,
+        startedAt: startTime.toISOString(),
+        endedAt: addSeconds(startTime, durationSec).toISOString(),
+        date,
+        mode,
+        presetId: null,
+        noiseType,
+        durationSec,
+      };
+    },
+  );
+}
+
+/** The ratings improve as `progress` goes from 0 to 1. */
+function createJournalEntry(
+  date: LocalDate,
+  progress: number,
+  random: RandomSource,
+): Omit<JournalEntry, 'note'> {
+  const createRating = (firstRating: number, lastRating: number) =>
+    clamp(
+      Math.round(
+        firstRating + (lastRating - firstRating) * progress + 2 * random() - 1,
+      ),
+      0,
+      MAX_RATING,
+    );
+  return {
+    id: `entry-${date}`,
+    date,
+    loudness: createRating(7, 6),
+    distress: createRating(7, 3),
+    sleep: createRating(4, 7),
+    stress: createRating(6, 4),
+    mood: createRating(4, 7),
+    updatedAt: addSeconds(parseLocalDate(date), 20 * 3600).toISOString(),
+  };
+}

@@ -1,0 +1,33 @@
+import { calibrationFlows } from './calibration';
+import { dataFlows } from './data';
+import { exercisesFlows } from './exercises';
+import { homeFlows } from './home';
+import { insightsFlows } from './insights';
+import { journalFlows } from './journal';
+import { musicFlows } from './music';
+import { onboardingFlows } from './onboarding';
+import { paywallFlows } from './paywall';
+import { playerFlows } from './player';
+import { programsFlows } from './programs';
+import { reliefFlows } from './relief';
+import { settingsFlows } from './settings';
+import { soundsFlows } from './sounds';
+import { tuneFlows } from './tune';
+
+export const screenFlows = [
+  calibrationFlows,
+  dataFlows,
+  exercisesFlows,
+  homeFlows,
+  insightsFlows,
+  journalFlows,
+  musicFlows,
+  onboardingFlows,
+  paywallFlows,
+  playerFlows,
+  programsFlows,
+  reliefFlows,
+  settingsFlows,
+  soundsFlows,
+  tuneFlows,
+].flat();

@@ -1,0 +1,3 @@
+import type { ScreenFlow } from './ScreenFlow';
+
+export const reliefFlows: ScreenFlow[] = [];

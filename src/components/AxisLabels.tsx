@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../theme/colors';
+import { AppText } from './AppText';
+import { Row } from './Row';
+
+/** Spreads `labels` from left to right under a slider or a chart. */
+export function AxisLabels({ labels }: { labels: readonly string[] }) {
+  return (
+    <Row aria-hidden isAlwaysLtr justify="space-between" style={styles.row}>
+      {labels.map(label => (
+        <AppText
+          key={label}
+          variant="caption"
+          color={colors.textSecondary}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,26 @@
+import { Dialog, type DialogProps } from './Dialog';
+import { DialogButtons, type DialogButtonsProps } from './DialogButtons';
+
+type ConfirmDialogProps = DialogProps & DialogButtonsProps;
+
+/** Asks one question. `onConfirm` does not close it; the caller does. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  children,
+  ...buttonProps
+}: ConfirmDialogProps) {
+  return (
+    <Dialog
+      isVisible={isVisible}
+      title={title}
+      message={message}
+      palette={buttonProps.palette}
+      onDismiss={buttonProps.onDismiss}
+    >
+      {children}
+      <DialogButtons {...buttonProps} />
+    </Dialog>
+  );
+}

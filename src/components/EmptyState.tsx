@@ -1,0 +1,48 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ArtworkSubject } from '../theme/artwork';
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/layout';
+import { AppText } from './AppText';
+import { Thumbnail } from './artwork/Thumbnail';
+
+const ARTWORK_SIZE = 160;
+
+interface EmptyStateProps extends PropsWithChildren {
+  subject: ArtworkSubject;
+  title: string;
+  message: string;
+}
+
+/** Centred artwork, title and message for an empty, finished or failed screen. */
+export function EmptyState({
+  subject,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.artwork}>
+        <Thumbnail isRound subject={subject} size={ARTWORK_SIZE} />
+      </View>
+      <AppText role="heading" variant="section" align="center">
+        {title}
+      </AppText>
+      <AppText align="center" color={colors.textSecondary}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+  artwork: { alignItems: 'center', marginBottom: spacing.md },
+});

@@ -1,0 +1,42 @@
+import { colors } from '../theme/colors';
+import { sizes } from '../theme/layout';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { PressableScale } from './PressableScale';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  size?: number;
+  color?: string;
+  backgroundColor?: string;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+export function IconButton({
+  icon,
+  label,
+  size = sizes.touchTarget,
+  color = colors.textPrimary,
+  backgroundColor,
+  isDisabled = false,
+  onPress,
+}: IconButtonProps) {
+  return (
+    <PressableScale
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+    >
+      <IconDisc
+        name={icon}
+        size={size}
+        color={isDisabled ? colors.textDisabled : color}
+        backgroundColor={backgroundColor}
+      />
+    </PressableScale>
+  );
+}

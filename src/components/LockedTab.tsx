@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ArtworkSubject } from '../theme/artwork';
+import { radii, spacing } from '../theme/layout';
+import { AppText } from './AppText';
+import { Artwork } from './artwork/Artwork';
+import { Badge } from './Badge';
+import { Button } from './Button';
+import { Card } from './Card';
+import { IconList, type IconListItem } from './IconList';
+import { PageTitle } from './PageTitle';
+import { Screen } from './Screen';
+
+interface LockedTabProps {
+  title: string;
+  subtitle: string;
+  subject: ArtworkSubject;
+  headline: string;
+  features: readonly IconListItem[];
+}
+
+/** What a premium tab shows to a free user. */
+export function LockedTab({
+  title,
+  subtitle,
+  subject,
+  headline,
+  features,
+}: LockedTabProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.seePremium')}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      }
+    >
+      <PageTitle title={title} subtitle={subtitle} />
+      <View style={styles.banner}>
+        <Artwork subject={subject} composition="banner" />
+        <Badge icon="lock-closed" label={t('common.premium')} />
+        <AppText role="heading" variant="section">
+          {headline}
+        </AppText>
+      </View>
+      <Card>
+        <IconList items={features} />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    justifyContent: 'space-between',
+    gap: 96,
+    minHeight: 210,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+});

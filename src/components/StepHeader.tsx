@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { createRange } from '../domain/math';
+import { useBackButton } from '../hooks/useBackButton';
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/layout';
+import { AppText } from './AppText';
+import type { BackButtonProps } from './BackButton';
+import { Row } from './Row';
+import { ScreenHeader } from './ScreenHeader';
+
+interface StepHeaderProps extends BackButtonProps {
+  stepIndex: number;
+  stepCount: number;
+  /** Also handles Android's Back. */
+  onBack(): void;
+}
+
+/** The header of a screen with steps. */
+export function StepHeader({
+  stepIndex,
+  stepCount,
+  backIcon,
+  onBack,
+}: StepHeaderProps) {
+  const { t } = useTranslation();
+  useBackButton(useIsFocused(), onBack);
+  return (
+    <ScreenHeader
+      backIcon={backIcon}
+      onBack={onBack}
+      center={
+        <Row gap={spacing.xs}>
+          {createRange(stepCount).map(index => (
+            <View
+              key={index}
+              style={[
+                styles.segment,
+                index <= stepIndex && styles.reachedSegment,
+              ]}
+            />
+          ))}
+        </Row>
+      }
+      trailing={
+        <AppText variant="caption" color={colors.textSecondary}>
+          {t('common.stepProgress', { stepNumber: stepIndex + 1, stepCount })}
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: {
+    flex: 1,
+    height: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
+  reachedSegment: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsRtl, useLanguage } from '../hooks/useLocale';
+import { colors } from '../theme/colors';
+import { radii, spacing } from '../theme/layout';
+import { getTextStyle, TEXT_VARIANTS } from '../theme/typography';
+import { AppText } from './AppText';
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'autoFocus'
+  | 'inputMode'
+  | 'maxLength'
+  | 'multiline'
+  | 'onBlur'
+  | 'onFocus'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'selectTextOnFocus'
+>;
+
+interface TextFieldProps extends InputProps {
+  label: string;
+  /** Set it when the label is already on screen, as a question. */
+  isLabelHidden?: boolean;
+  value: string;
+  errorMessage?: string | null;
+  onChangeText(text: string): void;
+}
+
+/** A labelled input. It shows a character counter when it has a `maxLength`. */
+export function TextField({
+  label,
+  isLabelHidden = false,
+  errorMessage = null,
+  ...inputProps
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const textStyle = getTextStyle(useLanguage(), 'body');
+  // Unlike Text, a native input does not swap `left` and `right` in a right-to-left layout.
+  const textAlign = useIsRtl() ? 'right' : 'left';
+  const { maxLength, multiline, value } = inputProps;
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="label">
+          {label}
+        </AppText>
+      )}
+      <TextInput
+        {...inputProps}
+        mode="outlined"
+        accessibilityLabel={label}
+        error={errorMessage !== null}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+        placeholderTextColor={colors.textSecondary}
+        style={[styles.input, { textAlign }]}
+        outlineStyle={styles.outline}
+        contentStyle={[textStyle, multiline && styles.multilineContent]}
+      />
+      {errorMessage !== null && (
+        <AppText role="alert" variant="caption" color={colors.error}>
+          {errorMessage}
+        </AppText>
+      )}
+      {maxLength !== undefined && (
+        <AppText
+          variant="caption"
+          color={colors.textSecondary}
+          style={styles.counter}
+        >
+          {t('common.characterCount', { length: value.length, maxLength })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  input: { backgroundColor: colors.surface },
+  outline: { borderRadius: radii.field },
+  multilineContent: {
+    minHeight: 112,
+    maxHeight: 220,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  counter: { alignSelf: 'flex-end' },
+});

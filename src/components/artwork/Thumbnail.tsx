@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import type { ArtworkSubject } from '../../theme/artwork';
+import { radii, sizes } from '../../theme/layout';
+import { Artwork } from './Artwork';
+
+interface ThumbnailProps {
+  subject: ArtworkSubject;
+  size?: number;
+  isRound?: boolean;
+}
+
+export function Thumbnail({
+  subject,
+  size = sizes.thumbnail,
+  isRound = false,
+}: ThumbnailProps) {
+  return (
+    <View
+      style={[
+        styles.thumbnail,
+        isRound && styles.round,
+        { width: size, height: size },
+      ]}
+    >
+      <Artwork subject={subject} composition="square" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { borderRadius: radii.thumbnail, overflow: 'hidden' },
+  round: { borderRadius: radii.pill },
+});

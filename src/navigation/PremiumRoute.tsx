@@ -1,0 +1,21 @@
+import { type PropsWithChildren, useState } from 'react';
+import { useIsPremium } from '../hooks/usePremiumGate';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+
+/**
+ * Shows the Paywall in place of a premium screen, so a purchase continues to
+ * the screen that the user asked for. A screen that is open stays open when
+ * the subscription lapses.
+ */
+function PremiumRoute({ children }: PropsWithChildren) {
+  const isPremium = useIsPremium();
+  const [isUnlocked, setIsUnlocked] = useState(isPremium);
+  if (isPremium && !isUnlocked) {
+    setIsUnlocked(true);
+  }
+  return isUnlocked ? children : <PaywallScreen />;
+}
+
+export function renderPremiumRoute({ children }: PropsWithChildren) {
+  return <PremiumRoute>{children}</PremiumRoute>;
+}

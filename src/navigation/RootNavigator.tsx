@@ -1,0 +1,112 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useAppData } from '../hooks/useAppData';
+import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
+import { DoctorAdviceScreen } from '../screens/doctorAdvice/DoctorAdviceScreen';
+import { ExerciseRecordScreen } from '../screens/exercises/ExerciseRecordScreen';
+import { ExerciseRecordsScreen } from '../screens/exercises/ExerciseRecordsScreen';
+import { ExerciseScreen } from '../screens/exercises/ExerciseScreen';
+import { ExercisesScreen } from '../screens/exercises/ExercisesScreen';
+import { GuidedMatchScreen } from '../screens/guidedMatch/GuidedMatchScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { SessionHistoryScreen } from '../screens/insights/SessionHistoryScreen';
+import { JournalEntryScreen } from '../screens/journal/JournalEntryScreen';
+import { LegalDocumentScreen } from '../screens/legal/LegalDocumentScreen';
+import { LicensesScreen } from '../screens/legal/LicensesScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { NotchedMusicScreen } from '../screens/music/NotchedMusicScreen';
+import { IntakeAdviceScreen } from '../screens/onboarding/IntakeAdviceScreen';
+import { IntakeScreen } from '../screens/onboarding/IntakeScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PlanScreen } from '../screens/plan/PlanScreen';
+import { PlayerScreen } from '../screens/player/PlayerScreen';
+import { ProgramDayScreen } from '../screens/programs/ProgramDayScreen';
+import { ProgramScreen } from '../screens/programs/ProgramScreen';
+import { QuickReliefScreen } from '../screens/relief/QuickReliefScreen';
+import { ReliefEngineScreen } from '../screens/relief/ReliefEngineScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
+import { SleepModeScreen } from '../screens/sleep/SleepModeScreen';
+import { renderPremiumRoute } from './PremiumRoute';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // A back swipe from anywhere would compete with the sliders.
+  fullScreenGestureEnabled: false,
+};
+const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+};
+const SLEEP_MODE_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'fade',
+  autoHideHomeIndicator: true,
+};
+
+export function RootNavigator() {
+  const isOnboarded = useAppData(data => data.profile.intake !== null);
+  return (
+    <Stack.Navigator
+      initialRouteName={isOnboarded ? 'Tabs' : 'Welcome'}
+      screenOptions={DEFAULT_OPTIONS}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="Intake" component={IntakeScreen} />
+      <Stack.Screen name="IntakeAdvice" component={IntakeAdviceScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="GuidedMatch" component={GuidedMatchScreen} />
+      <Stack.Screen
+        name="Player"
+        component={PlayerScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <Stack.Screen
+        name="SleepMode"
+        component={SleepModeScreen}
+        options={SLEEP_MODE_OPTIONS}
+      />
+      <Stack.Screen name="More" component={MoreScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="DoctorAdvice" component={DoctorAdviceScreen} />
+      <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <Stack.Group screenLayout={renderPremiumRoute}>
+        <Stack.Screen
+          name="QuickRelief"
+          component={QuickReliefScreen}
+          options={SLIDE_UP_OPTIONS}
+        />
+        <Stack.Screen name="ReliefEngine" component={ReliefEngineScreen} />
+        <Stack.Screen name="NotchedMusic" component={NotchedMusicScreen} />
+        <Stack.Screen name="Calibration" component={CalibrationScreen} />
+        <Stack.Screen name="Program" component={ProgramScreen} />
+        <Stack.Screen name="ProgramDay" component={ProgramDayScreen} />
+        <Stack.Screen name="Exercises" component={ExercisesScreen} />
+        <Stack.Screen name="Exercise" component={ExerciseScreen} />
+        <Stack.Screen
+          name="ExerciseRecords"
+          component={ExerciseRecordsScreen}
+        />
+        <Stack.Screen name="ExerciseRecord" component={ExerciseRecordScreen} />
+        <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
+        <Stack.Screen name="Insights" component={InsightsScreen} />
+        <Stack.Screen name="SessionHistory" component={SessionHistoryScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+export const motion = {
+  pressedScale: 0.96,
+  pressSpring: { duration: 180, dampingRatio: 0.8 },
+  overlayOpenMs: 300,
+  overlayCloseMs: 250,
+};

@@ -1,0 +1,62 @@
+import type { TextStyle } from 'react-native';
+import type { LanguageCode } from '../domain/language';
+
+const FONT_WEIGHTS = {
+  regular: { fileSuffix: 'Regular', fontWeight: '400' },
+  semiBold: { fileSuffix: 'SemiBold', fontWeight: '600' },
+  bold: { fileSuffix: 'Bold', fontWeight: '700' },
+} as const;
+export type FontWeight = keyof typeof FONT_WEIGHTS;
+
+/** `maxScale` limits the system text size for text that is large already or has a fixed width. */
+export const TEXT_VARIANTS = {
+  display: { fontSize: 46, lineHeight: 56, weight: 'bold', maxScale: 1.2 },
+  title: { fontSize: 30, lineHeight: 38, weight: 'bold', maxScale: 1.4 },
+  section: { fontSize: 22, lineHeight: 28, weight: 'bold', maxScale: 1.7 },
+  heading: { fontSize: 18, lineHeight: 24, weight: 'bold', maxScale: 1.8 },
+  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 2 },
+  label: { fontSize: 15, lineHeight: 20, weight: 'semiBold', maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
+  tab: { fontSize: 12, lineHeight: 16, weight: 'semiBold', maxScale: 1.2 },
+} as const;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+interface Typeface {
+  /** The prefix of the files in assets/fonts, or null for the system font. */
+  familyName: string | null;
+  /** The smallest line height, in em, that does not clip the script. */
+  minLineHeightEm: number;
+}
+
+const LATIN: Typeface = { familyName: 'NunitoSans', minLineHeightEm: 1.2 };
+const SYSTEM_CJK: Typeface = { familyName: null, minLineHeightEm: 1.4 };
+
+const TYPEFACES: Record<LanguageCode, Typeface> = {
+  en: LATIN,
+  es: LATIN,
+  fr: LATIN,
+  vi: { ...LATIN, minLineHeightEm: 1.4 },
+  pa: { familyName: 'NotoSansGurmukhi', minLineHeightEm: 1.5 },
+  ar: { familyName: 'NotoSansArabic', minLineHeightEm: 1.7 },
+  ur: { familyName: 'NotoNastaliqUrdu', minLineHeightEm: 2.2 },
+  zh: SYSTEM_CJK,
+  ja: SYSTEM_CJK,
+};
+
+export function getTextStyle(
+  language: LanguageCode,
+  variant: TextVariant,
+  weight: FontWeight = TEXT_VARIANTS[variant].weight,
+): TextStyle & { fontSize: number; lineHeight: number } {
+  const { familyName, minLineHeightEm } = TYPEFACES[language];
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { fileSuffix, fontWeight } = FONT_WEIGHTS[weight];
+  return {
+    // Each bundled weight is its own family; with `fontWeight` too, Android uses the system font.
+    ...(familyName
+      ? { fontFamily: `${familyName}-${fileSuffix}` }
+      : { fontWeight }),
+    fontSize,
+    lineHeight: Math.max(lineHeight, Math.round(fontSize * minLineHeightEm)),
+  };
+}
