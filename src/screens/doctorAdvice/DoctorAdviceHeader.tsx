@@ -1,0 +1,22 @@
+import { IconDisc } from '../../components/IconDisc';
+import { Row } from '../../components/Row';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { colors } from '../../theme/colors';
+import { sizes } from '../../theme/layout';
+
+export function DoctorAdviceHeader() {
+  return (
+    <ScreenHeader
+      center={
+        <Row justify="center">
+          <IconDisc
+            name="medkit-outline"
+            size={sizes.button}
+            color={colors.warning}
+            backgroundColor={colors.warningTint}
+          />
+        </Row>
+      }
+    />
+  );
+}

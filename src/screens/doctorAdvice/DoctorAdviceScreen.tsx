@@ -1,0 +1,13 @@
+import { Screen } from '../../components/Screen';
+import { useAppData } from '../../hooks/useAppData';
+import { DoctorAdvice } from './DoctorAdvice';
+import { DoctorAdviceHeader } from './DoctorAdviceHeader';
+
+export function DoctorAdviceScreen() {
+  const intake = useAppData(data => data.profile.intake);
+  return (
+    <Screen header={<DoctorAdviceHeader />}>
+      <DoctorAdvice intake={intake} />
+    </Screen>
+  );
+}

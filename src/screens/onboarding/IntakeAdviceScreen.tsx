@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { PressableCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Screen } from '../../components/Screen';
+import type { StackScreenProps } from '../../navigation/routes';
+import { iconSizes } from '../../theme/layout';
+import { DoctorAdvice } from '../doctorAdvice/DoctorAdvice';
+import { DoctorAdviceHeader } from '../doctorAdvice/DoctorAdviceHeader';
+import { useFinishIntake } from './useFinishIntake';
+
+export function IntakeAdviceScreen({
+  route,
+}: StackScreenProps<'IntakeAdvice'>) {
+  const { intake } = route.params;
+  const { t } = useTranslation();
+  const finishIntake = useFinishIntake();
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+
+  return (
+    <Screen
+      header={<DoctorAdviceHeader />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          isDisabled={!isAcknowledged}
+          onPress={() => finishIntake(intake)}
+        />
+      }
+    >
+      <DoctorAdvice intake={intake} />
+      <PressableCard
+        role="checkbox"
+        aria-checked={isAcknowledged}
+        isActive={isAcknowledged}
+        style={styles.checkbox}
+        onPress={() => setIsAcknowledged(!isAcknowledged)}
+      >
+        <Icon
+          name={isAcknowledged ? 'checkbox' : 'square-outline'}
+          size={iconSizes.lg}
+        />
+        <AppText style={styles.checkboxLabel}>
+          {t('doctorAdvice.acknowledge')}
+        </AppText>
+      </PressableCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { flexDirection: 'row', alignItems: 'center', marginTop: 'auto' },
+  checkboxLabel: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RadioGroup } from '../../components/RadioGroup';
+import { Screen } from '../../components/Screen';
+import { StepHeader } from '../../components/StepHeader';
+import { getRedFlags } from '../../domain/redFlags';
+import { intakeSchema } from '../../domain/schemas/intake';
+import { useAction } from '../../hooks/useAction';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppData } from '../../hooks/useAppData';
+import type { StackScreenProps } from '../../navigation/routes';
+import { saveIntakeAnswers } from '../../state/intakeActions';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { getIntakeQuestion, INTAKE_FIELDS } from './intakeQuestions';
+import { useFinishIntake } from './useFinishIntake';
+
+export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
+  const { t } = useTranslation();
+  const previousIntake = useAppData(data => data.profile.intake);
+  const draft = useAppData(data => data.intakeDraft);
+  const saveAnswers = useAction(saveIntakeAnswers);
+  const finishIntake = useFinishIntake();
+
+  const answers = { ...previousIntake, ...draft };
+  const firstUnansweredField = INTAKE_FIELDS.find(
+    name => answers[name] === undefined,
+  );
+  const [field, setField] = useState(firstUnansweredField ?? 'duration');
+  const stepIndex = INTAKE_FIELDS.indexOf(field);
+  const title = t(`intake.question.${field}`);
+  const { hint, options } = getIntakeQuestion(field, t);
+  useAnnouncement(title);
+
+  function handleBack() {
+    const previousField = INTAKE_FIELDS[stepIndex - 1];
+    if (previousField) {
+      setField(previousField);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function handleContinue() {
+    const nextField = INTAKE_FIELDS[stepIndex + 1];
+    if (nextField) {
+      setField(nextField);
+      return;
+    }
+    const intake = intakeSchema.parse(answers);
+    if (getRedFlags(intake).length > 0) {
+      navigation.navigate('IntakeAdvice', { intake });
+    } else {
+      finishIntake(intake);
+    }
+  }
+
+  return (
+    <Screen
+      scrollKey={field}
+      header={
+        <StepHeader
+          stepIndex={stepIndex}
+          stepCount={INTAKE_FIELDS.length}
+          onBack={handleBack}
+        />
+      }
+      footer={
+        <Button
+          label={t('common.continue')}
+          isDisabled={answers[field] === undefined}
+          onPress={handleContinue}
+        />
+      }
+    >
+      <View style={styles.question}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {hint ? <AppText color={colors.textSecondary}>{hint}</AppText> : null}
+      </View>
+      <RadioGroup
+        label={title}
+        options={options}
+        selectedValue={answers[field]}
+        onSelect={value => saveAnswers({ [field]: value })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

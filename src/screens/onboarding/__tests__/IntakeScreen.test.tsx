@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { answerIntake } from '../../../../dev/testing/answerIntake';
+import { pressButton, selectRadio } from '../../../../dev/testing/interactions';
+import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+
+async function openIntake() {
+  const app = await renderApp({ scenario: 'firstLaunch' });
+  await pressButton('Get started');
+  return app;
+}
+
+describe('IntakeScreen', () => {
+  it('comes after the not-a-medical-device notice', async () => {
+    await renderApp({ scenario: 'firstLaunch' });
+
+    expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
+  });
+
+  it('disables Continue until the question is answered', async () => {
+    await openIntake();
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('keeps an answer when the user goes back', async () => {
+    await openIntake();
+    await selectRadio('Over a year');
+    await pressButton('Continue');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('radio', { name: 'Over a year' })).toBeChecked();
+  });
+
+  it('resumes at the first unanswered question after a restart', async () => {
+    const { services } = await openIntake();
+    await selectRadio('Over a year');
+
+    await restartApp(services);
+    await pressButton('Get started');
+
+    expect(screen.getByText('2 of 8')).toBeOnTheScreen();
+  });
+
+  it('goes straight to the plan when there is no red flag', async () => {
+    await openIntake();
+
+    await answerIntake();
+
+    expect(
+      screen.getByRole('heading', { name: 'Your starting plan' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens Home at the next launch once it is complete', async () => {
+    const { services } = await openIntake();
+    await answerIntake();
+
+    await restartApp(services);
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('shows an error when an answer cannot be saved', async () => {
+    const { services } = await openIntake();
+    services.keyValueStores[0].isFull = true;
+
+    await selectRadio('Over a year');
+
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { Button } from '../../components/Button';
+import { HeroScreen } from '../../components/HeroScreen';
+import { Icon } from '../../components/Icon';
+import { LinkRow } from '../../components/LinkRow';
+import { PageTitle } from '../../components/PageTitle';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { getNextPlanStep, isPremiumPlanStep } from '../../domain/plan';
+import { useAppData } from '../../hooks/useAppData';
+import { useIsPremium } from '../../hooks/usePremiumGate';
+import type { StackScreenProps } from '../../navigation/routes';
+import { colors } from '../../theme/colors';
+import { useOpenPlanStep } from './useOpenPlanStep';
+
+const STEP_SUBJECTS = {
+  tune: 'narrowband',
+  sleep: 'sleep',
+  program: 'focus',
+  journal: 'pink',
+  cbt: 'relief',
+} as const;
+
+export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
+  const { t } = useTranslation();
+  const plan = useAppData(data => data.plan);
+  const isPremium = useIsPremium();
+  const openStep = useOpenPlanStep();
+  const nextStep = getNextPlanStep(plan);
+  const isNew = route.params?.isNew;
+
+  const doneIcon = (
+    <View role="img" aria-label={t('common.done')}>
+      <Icon name="checkmark-circle" color={colors.success} />
+    </View>
+  );
+
+  return (
+    <HeroScreen
+      subject="notched"
+      header={!isNew && <ScreenHeader />}
+      footer={
+        <>
+          {nextStep && (
+            <Button
+              label={t(`plan.step.${nextStep.kind}.action`)}
+              onPress={() => openStep(nextStep)}
+            />
+          )}
+          {isNew && (
+            <Button
+              variant="text"
+              label={t('plan.goHome')}
+              onPress={navigation.goBack}
+            />
+          )}
+        </>
+      }
+    >
+      <PageTitle
+        title={t('plan.title')}
+        subtitle={
+          nextStep
+            ? t('plan.subtitle', { count: plan.length })
+            : t('plan.completedSubtitle')
+        }
+      />
+      {plan.map((step, index) => (
+        <LinkRow
+          key={step.id}
+          title={t('plan.numberedStep', {
+            stepNumber: index + 1,
+            title: t(`plan.step.${step.kind}.title`),
+          })}
+          subtitle={t(`plan.step.${step.kind}.description`)}
+          leading={<Thumbnail subject={STEP_SUBJECTS[step.kind]} />}
+          trailing={step.done ? doneIcon : undefined}
+          isActive={step === nextStep}
+          isLocked={!isPremium && isPremiumPlanStep(step)}
+          onPress={() => openStep(step)}
+        />
+      ))}
+    </HeroScreen>
+  );
+}

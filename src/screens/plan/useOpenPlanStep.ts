@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PlanStep } from '../../domain/schemas/plan';
+import { PLAN_EXERCISE_ID, PLAN_PROGRAM_ID } from '../../domain/plan';
+import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useStartSleepMode } from '../sleep/useStartSleepMode';
+
+export function useOpenPlanStep(): (step: PlanStep) => void {
+  const navigation = useNavigation();
+  const { requirePremium } = usePremiumGate();
+  const startSleepMode = useStartSleepMode();
+
+  return ({ kind }) => {
+    switch (kind) {
+      case 'tune':
+        return navigation.navigate('Tabs', { screen: 'Tune' }, { pop: true });
+      case 'sleep':
+        return startSleepMode();
+      case 'program':
+        return navigation.navigate('Program', { programId: PLAN_PROGRAM_ID });
+      case 'cbt':
+        return navigation.navigate('Exercise', {
+          exerciseId: PLAN_EXERCISE_ID,
+        });
+      case 'journal':
+        return requirePremium(() =>
+          navigation.navigate('Tabs', { screen: 'Journal' }, { pop: true }),
+        );
+    }
+  };
+}
