@@ -44,15 +44,8 @@ export class FakeAudioContext implements AudioOutputContext {
     return this.createNode('createIIRFilter', [feedforward, feedback]);
   }
 
-  createBuffer(channelCount: number, frameCount: number, sampleRate: number) {
-    const buffer = new FakeAudioBuffer(channelCount, frameCount);
-    this.callLog.recordCall(
-      this,
-      'createBuffer',
-      [channelCount, frameCount, sampleRate],
-      buffer,
-    );
-    return buffer;
+  createBuffer(channelCount: number, frameCount: number) {
+    return new FakeAudioBuffer(channelCount, frameCount);
   }
 
   async openMusicStream(path: string) {

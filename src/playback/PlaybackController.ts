@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { getMaxVolume } from '../domain/volume';
 import type { StateContext } from '../state/StateContext';
 import { AudioDevice } from './engine/AudioDevice';
@@ -20,8 +20,8 @@ const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
 const SECONDS_PER_MINUTE = 60;
 
 /**
- * The playback state machine. Each command changes the sound first and writes
- * to storage last, so that a slow write never delays what the user hears.
+ * The playback state machine. A command instructs the engine before it writes
+ * to storage, so that saving a long history never delays a fade.
  */
 export class PlaybackController implements Playback {
   readonly stateStore = createStore<PlaybackState>(() => STOPPED_STATE);
@@ -48,8 +48,8 @@ export class PlaybackController implements Playback {
     const state = this.startOutput(request);
     this.engine.seekMusic(0);
     this.restartTimer(request.timerMin);
-    this.setState(state);
     this.recorder.start(request);
+    this.setState(state);
   };
 
   updateSource = (source: PlaybackSource): void => {
@@ -118,6 +118,7 @@ export class PlaybackController implements Playback {
       this.engine.pause();
     }
     if (isPlayingOrStarting(state) || this.isInterrupted()) {
+      this.recorder.saveCheckpoint();
       this.updateState(request => ({ status: 'paused', request, reason }));
     }
   }
@@ -131,10 +132,18 @@ export class PlaybackController implements Playback {
     this.engine.setDucked(isDucked);
   }
 
-  /** Applies the current settings and calibration, and restarts a stream that has failed. */
+  /** Applies the current settings and calibration to the playing sound. */
   refreshOutput(): void {
     if (isPlayingOrStarting(this.stateStore.getState())) {
       this.resume();
+    }
+  }
+
+  /** Continues on a new audio context if the device's stream has failed. */
+  recoverOutput(): void {
+    if (this.engine.isStalled()) {
+      this.engine.silenceImmediately();
+      this.refreshOutput();
     }
   }
 

@@ -29,11 +29,11 @@ export function createPlayback(context: StateContext): Playback {
   });
 
   // A failed stream emits no event, so it is checked whenever JavaScript gets to run.
-  services.clock.addTickListener(() => controller.refreshOutput());
+  services.clock.addTickListener(() => controller.recoverOutput());
   services.appLifecycle.addChangeListener(isInForeground => {
     const { request } = controller.stateStore.getState();
     if (isInForeground) {
-      controller.refreshOutput();
+      controller.recoverOutput();
     } else if (request && SESSION_MODE_BY_ORIGIN[request.origin] === 'tune') {
       controller.stop();
     }

@@ -15,6 +15,11 @@ interface NativeContext extends BaseNativeContext {
   ): ConstructorParameters<AudioLibrary['AudioNode']>[1];
 }
 
+interface NativeMusicStream extends MusicStream {
+  /** Held so that it is not garbage-collected, which would disconnect it. */
+  readonly mediaSource: unknown;
+}
+
 /** How far the old position can advance before the audio thread sees a seek. */
 const SEEK_LATENCY_SEC = 0.5;
 
@@ -48,13 +53,13 @@ function createSeekControls(
  *     file ─► mediaSource ─► output
  *
  * Disconnecting `mediaSource` would route a playing file straight to the
- * speakers, unfiltered and at full level. Callers therefore only see `output`.
+ * speakers, unfiltered and at full level. Callers reconnect `output` instead.
  */
 export function openMusicStream(
   library: Pick<AudioLibrary, 'AudioNode' | 'AudioScheduledSourceNode'>,
   context: AudioContext,
   path: string,
-): MusicStream | null {
+): NativeMusicStream | null {
   const nativeContext = context.context as NativeContext;
   const file = nativeContext.createFileSource({ source: path });
   if (!file || file.duration <= 0) {
@@ -70,6 +75,7 @@ export function openMusicStream(
 
   return {
     ...createSeekControls(file),
+    mediaSource,
     output: output as AudioNode,
     start(onEnded) {
       source.onEnded = onEnded;

@@ -6,8 +6,9 @@ import type {
 import type { PlaybackSource } from '../PlaybackState';
 import { Fader } from './Fader';
 
-const FADE_IN_SEC = { noise: 2, tone: 0.1, music: 0.3 };
 const FADE_OUT_SEC = 0.2;
+/** None is shorter than `FADE_OUT_SEC`, so a start that overlaps a stop never overshoots. */
+const FADE_IN_SEC = { noise: 2, tone: 0.2, music: 0.3 };
 const TIMER_FADE_SEC = 60;
 /** Time to regain the full level after ducking, or after a fading timer is extended. */
 const RECOVERY_SEC = 2;

@@ -79,6 +79,13 @@ export class PlaybackEngine {
     this.setState({ status: 'stopped' });
   }
 
+  /** Returns whether the device's stream has stopped under a playing or fading sound. */
+  isStalled(): boolean {
+    return [this.player, ...this.fadingPlayers].some(
+      player => player && !player.isRendering(),
+    );
+  }
+
   /** Returns the total audible time since launch, measured on the audio clock. */
   getAudibleSec(): number {
     return this.pastAudibleSec + (this.player?.getElapsedSec() ?? 0);
@@ -144,12 +151,15 @@ export class PlaybackEngine {
   }
 
   private failStart(state: StartingState, reason: FailureReason): void {
-    if (this.state === state) {
-      this.stop();
+    if (this.state !== state) {
+      return;
+    }
+    this.stop();
+    if (reason === 'audioUnavailable') {
       // Closing the context also frees a partly built graph.
       this.abortFades();
-      this.listener.onFailed(reason);
     }
+    this.listener.onFailed(reason);
   }
 
   /** Returns false when the player must be replaced. */
@@ -171,6 +181,9 @@ export class PlaybackEngine {
     this.state = state;
     if (player) {
       this.fadeOutPlayer(player);
+    }
+    if (this.isStalled()) {
+      this.abortFades();
     } else {
       this.releaseIdleDevice();
     }
@@ -180,10 +193,6 @@ export class PlaybackEngine {
     this.pastAudibleSec += player.getElapsedSec();
     this.musicPositionSec = player.getMusicPositionSec();
     this.fadingPlayers.add(player);
-    if (!player.isRendering()) {
-      this.abortFades();
-      return;
-    }
     player.fadeOut(() => {
       player.disconnect();
       this.fadingPlayers.delete(player);
