@@ -1,0 +1,69 @@
+import { createProvisionalReply } from '../domain/entitlement';
+import type { ProductId } from '../domain/schemas/entitlement';
+import { withTimeout } from '../domain/withTimeout';
+import type { Product } from '../services/BillingService';
+import { checkEntitlement, type CheckResult } from './checkEntitlement';
+import type { StateContext } from './StateContext';
+
+/** Does not apply to the store's purchase and sign-in sheets, which wait for the user. */
+const STORE_TIMEOUT_MS = 10_000;
+
+export type ProductsResult =
+  | { status: 'loaded'; products: Product[] }
+  | { status: 'offline' | 'unreachable' };
+
+export type BillingResult = CheckResult | 'pending' | 'cancelled' | 'refused';
+
+/** Rechecks the subscription. Resolves within `STORE_TIMEOUT_MS` and never rejects. */
+export async function refreshEntitlement(context: StateContext): Promise<void> {
+  await checkWithTimeout(context);
+}
+
+export async function loadProducts({
+  services: { billing, network },
+}: StateContext): Promise<ProductsResult> {
+  try {
+    if (!(await network.isConnected())) {
+      return { status: 'offline' };
+    }
+    const products = await withTimeout(billing.getProducts(), STORE_TIMEOUT_MS);
+    return { status: 'loaded', products };
+  } catch {
+    return { status: 'unreachable' };
+  }
+}
+
+/** Never rejects. Once the store has taken the payment, the result is never `refused`. */
+export async function purchaseProduct(
+  context: StateContext,
+  productId: ProductId,
+): Promise<BillingResult> {
+  const { billing, clock } = context.services;
+  const outcome = await billing
+    .purchase(productId)
+    .catch(() => 'refused' as const);
+  if (outcome !== 'purchased') {
+    return outcome;
+  }
+  const result = await checkWithTimeout(context);
+  if (result === 'offline' || result === 'unreachable') {
+    return checkEntitlement(context, async () =>
+      createProvisionalReply(productId, clock.getNow()),
+    );
+  }
+  // Google Play also reports `purchased` for an owned product that is not paid for yet.
+  return result === 'notSubscribed' ? 'pending' : result;
+}
+
+/** Never rejects. */
+export function restorePurchases(context: StateContext): Promise<CheckResult> {
+  return checkEntitlement(context, () => context.services.billing.restore());
+}
+
+/** A reply that arrives after the timeout is still cached. */
+function checkWithTimeout(context: StateContext): Promise<CheckResult> {
+  const check = checkEntitlement(context, () =>
+    context.services.billing.getEntitlement(),
+  );
+  return withTimeout(check, STORE_TIMEOUT_MS).catch(() => 'unreachable');
+}
