@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { NoiseSpectrum } from '../audio/filters/noiseFilter';
+import { convertFrequencyToPosition } from '../domain/frequency';
+import { getPitchSource } from '../domain/pitchSource';
+import { isTunedNoiseType } from '../domain/tuning';
+import { useAppData } from '../hooks/useAppData';
+import { useFormatters } from '../hooks/useFormatters';
+import { colors } from '../theme/colors';
+import { spacing } from '../theme/layout';
+import { AppText } from './AppText';
+import { AxisLabels } from './AxisLabels';
+import { CURVE_HEIGHT, CURVE_WIDTH } from './responseCurvePath';
+import { ResponseCurveTrace } from './ResponseCurveTrace';
+import { Row } from './Row';
+
+const AXIS_FREQUENCIES_HZ = [250, 1000, 4000, 16_000];
+const TRACE_COLORS = {
+  both: { color: colors.success, markerColor: colors.warning },
+  left: { color: colors.accent, markerColor: colors.accent },
+  right: { color: colors.success, markerColor: colors.success },
+};
+
+interface ResponseCurveProps extends NoiseSpectrum {
+  leftCenterHz?: number | null;
+  rightCenterHz?: number | null;
+}
+
+/** Plots the filter that is applied to a sound, once per ear when their pitches differ. */
+export function ResponseCurve({
+  noiseType,
+  notchWidthOct,
+  centerHz,
+  leftCenterHz,
+  rightCenterHz,
+}: ResponseCurveProps) {
+  const { t } = useTranslation();
+  const { formatAxisFrequency, formatFrequency } = useFormatters();
+  const leftHz = leftCenterHz ?? centerHz;
+  const rightHz = rightCenterHz ?? centerHz;
+  const pitchSource = useAppData(data => getPitchSource(leftHz, data.profile));
+  const isTuned = isTunedNoiseType(noiseType);
+  const isPerEar = isTuned && leftHz !== rightHz;
+  const traces = isPerEar
+    ? ([
+        { name: 'left', centerHz: leftHz, ...TRACE_COLORS.left },
+        { name: 'right', centerHz: rightHz, ...TRACE_COLORS.right },
+      ] as const)
+    : [{ name: pitchSource, centerHz: leftHz, ...TRACE_COLORS.both }];
+  // Dividing the free space in this ratio keeps the label over its marker and inside the plot.
+  const labelPosition =
+    isTuned && !isPerEar ? convertFrequencyToPosition(leftHz) : 0.5;
+
+  return (
+    <View style={styles.container}>
+      <Row isAlwaysLtr gap={0}>
+        <View style={{ flexGrow: labelPosition }} />
+        <Row isAlwaysLtr style={styles.label}>
+          {traces.map(trace => (
+            <AppText
+              key={trace.name}
+              variant="caption"
+              weight="semiBold"
+              color={isTuned ? trace.markerColor : colors.textSecondary}
+              style={styles.label}
+            >
+              {isTuned
+                ? t(`sound.pitch.${trace.name}`, {
+                    frequency: formatFrequency(trace.centerHz),
+                  })
+                : t(`sound.noiseName.${noiseType}`)}
+            </AppText>
+          ))}
+        </Row>
+        <View style={{ flexGrow: 1 - labelPosition }} />
+      </Row>
+      <View accessible role="img" aria-label={t(`sound.curve.${noiseType}`)}>
+        <Svg
+          width="100%"
+          height={CURVE_HEIGHT}
+          viewBox={`0 0 ${CURVE_WIDTH} ${CURVE_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          {traces.map(({ name, ...traceProps }) => (
+            <ResponseCurveTrace
+              key={name}
+              noiseType={noiseType}
+              notchWidthOct={notchWidthOct}
+              {...traceProps}
+            />
+          ))}
+        </Svg>
+      </View>
+      <AxisLabels labels={AXIS_FREQUENCIES_HZ.map(formatAxisFrequency)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xxs },
+  label: { flexShrink: 1 },
+});
