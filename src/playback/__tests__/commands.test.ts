@@ -44,7 +44,7 @@ describe('stop', () => {
     const { playback, audioOutput, audioSession, lockScreenControls } =
       await startPlayback({ timerMin: 30 });
     playback.stop();
-    await audioOutput.advanceTime(0.3);
+    await audioOutput.advanceTime(1);
     expect(audioOutput.countConnectedNodes()).toBe(0);
     expect(audioOutput.contexts.map(({ state }) => state)).toEqual([
       'suspended',

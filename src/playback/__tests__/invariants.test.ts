@@ -55,7 +55,9 @@ const ACTIONS = {
 
 const stepsArbitrary = fc.array(
   fc.record({
-    action: fc.constantFrom(...Object.values(ACTIONS)),
+    actionName: fc.constantFrom(
+      ...(Object.keys(ACTIONS) as (keyof typeof ACTIONS)[]),
+    ),
     source: fc.constantFrom(...createSources(1)),
     /** Null runs the next action before any promise has settled. */
     delaySec: fc.constantFrom(null, 0, 0.03, 0.15, 1, 70),
@@ -110,8 +112,8 @@ function checkSequences(
   const property = fc.asyncProperty(stepsArbitrary, async steps => {
     const fixture = createPlaybackFixture();
     const observer = createObserver(fixture);
-    for (const { action, source, delaySec } of steps) {
-      action(fixture, source);
+    for (const { actionName, source, delaySec } of steps) {
+      ACTIONS[actionName](fixture, source);
       if (delaySec !== null) {
         await fixture.audioOutput.advanceTime(delaySec);
       }

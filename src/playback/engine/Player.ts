@@ -8,6 +8,8 @@ import type { SourcePlayer } from './SourcePlayer';
 import { SynthesisPlayer } from './SynthesisPlayer';
 
 const CHECKPOINT_INTERVAL_SEC = 60;
+/** Lets the device play out its buffer, which a suspend would cut off and replay later. */
+const OUTPUT_DRAIN_SEC = 0.5;
 
 export interface PlayerListener {
   /** The timer ran out or the music file ended. */
@@ -101,7 +103,7 @@ export class Player {
     const endTimeSec = this.envelope.fadeOut();
     this.sourcePlayer.stop(endTimeSec);
     this.checkpointTimer.cancel();
-    this.endTimer.schedule(endTimeSec, onSilent);
+    this.endTimer.schedule(endTimeSec + OUTPUT_DRAIN_SEC, onSilent);
   }
 
   disconnect(): void {
