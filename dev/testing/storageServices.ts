@@ -37,3 +37,12 @@ export function readAllValues(instance: KeyValueStore): Record<string, string> {
     instance.getAllKeys().map(key => [key, instance.getString(key) ?? '']),
   );
 }
+
+export function setDiskFull(
+  { keyValueStores }: { keyValueStores: readonly FakeKeyValueStore[] },
+  isFull: boolean,
+): void {
+  keyValueStores.forEach(instance => {
+    instance.isFull = isFull;
+  });
+}

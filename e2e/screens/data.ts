@@ -1,3 +1,51 @@
+import { createBackupText } from '../../dev/testing/backups/backupFixtures';
+import { chooseBackupFile } from '../support/chooseBackupFile';
 import type { ScreenFlow } from './ScreenFlow';
 
-export const dataFlows: ScreenFlow[] = [];
+export const dataFlows: ScreenFlow[] = [
+  {
+    name: 'backup',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t, page } = app;
+      await app.openMoreItem(t('more.settings'));
+      await app.pressButton(t('data.backup.action'));
+      await page.getByText(t('data.backup.done')).waitFor();
+      await captureState('created');
+
+      await chooseBackupFile(
+        app,
+        createBackupText().replace('"mood":7', '"mood":70'),
+      );
+      await page.getByText(t('data.unreadable.title')).waitFor();
+      await captureState('unreadable');
+
+      await chooseBackupFile(
+        app,
+        createBackupText(),
+        t('data.unreadable.chooseAnother'),
+      );
+      await page.getByText(t('data.restore.title')).waitFor();
+      await captureState('replace');
+
+      await app.pressButton(t('common.cancel'));
+      await app.pressButton(t('data.delete.action'));
+      await captureState('delete');
+
+      await app.pressButton(t('data.delete.confirm'));
+      await page.getByRole('button', { name: t('welcome.start') }).waitFor();
+      await chooseBackupFile(app, createBackupText());
+      await page.getByText(t('data.restore.title')).waitFor();
+      await captureState('welcome');
+    },
+  },
+  {
+    name: 'recovery',
+    options: { scenario: 'free', storage: 'corrupt' },
+    async visitStates(app, captureState) {
+      await captureState('default');
+      await app.pressButton(app.t('data.recovery.startOver'));
+      await captureState('startOver');
+    },
+  },
+];

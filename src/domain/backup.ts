@@ -10,6 +10,7 @@ import {
   type UserData,
   userDataSchema,
 } from './schemas/appData';
+import type { JournalEntry } from './schemas/journal';
 import { dateTimeSchema } from './schemas/primitives';
 
 export const MAX_BACKUP_SIZE_MB = 25;
@@ -88,6 +89,19 @@ export function createRestoredData(
       lastBackupAt: exportedAt,
     }),
   };
+}
+
+/** Counts the entries of `journal` that `backup` lacks or holds in an older form. */
+export function countLostEntries(
+  journal: readonly JournalEntry[],
+  backup: Backup,
+): number {
+  const updateTimesByDate = new Map(
+    backup.userData.journal.map(entry => [entry.date, entry.updatedAt]),
+  );
+  return journal.filter(
+    entry => entry.updatedAt > (updateTimesByDate.get(entry.date) ?? ''),
+  ).length;
 }
 
 function parseJson(text: string): unknown {

@@ -7,7 +7,11 @@ import {
   serializeBackup,
 } from '../domain/backup';
 import { BackupReadError } from '../domain/BackupReadError';
-import type { FileService, ShareOutcome } from '../services/FileService';
+import type {
+  FileService,
+  PickedFile,
+  ShareOutcome,
+} from '../services/FileService';
 import type { StateContext } from './StateContext';
 
 const PICKED_FILE_NAME = 'picked-backup.json';
@@ -28,14 +32,13 @@ export async function exportBackup({
 }
 
 /**
- * Resolves to null when the user cancels. Rejects with `BackupReadError` for
- * invalid content, and with the error of `files` when the file is inaccessible.
+ * Rejects with `BackupReadError` for invalid content, and with the error of
+ * `files` when `file` is inaccessible.
  */
-export async function pickBackup(files: FileService): Promise<Backup | null> {
-  const file = await files.pickFile('any');
-  if (file === null) {
-    return null;
-  }
+export async function readBackupFile(
+  files: FileService,
+  file: PickedFile,
+): Promise<Backup> {
   assertBackupSize(file.sizeBytes ?? 0);
   const path = files.getPath('transfer', PICKED_FILE_NAME);
   try {

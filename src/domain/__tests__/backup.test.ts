@@ -4,7 +4,12 @@ import {
   VERSION_1_BACKUP,
 } from '../../../dev/testing/backups/backupFixtures';
 import { setTimeZone } from '../../../dev/testing/setTimeZone';
-import { getBackupFileName, parseBackup, serializeBackup } from '../backup';
+import {
+  countLostEntries,
+  getBackupFileName,
+  parseBackup,
+  serializeBackup,
+} from '../backup';
 
 const text = createBackupText();
 
@@ -71,6 +76,11 @@ describe('parseBackup', () => {
       'a timestamp with an offset',
       text.replace('2027-01-03T22:00:00.000Z', '2027-01-04T03:30:00+05:30'),
     ],
+    [
+      'an offset without a colon',
+      text.replace('T22:00:00.000Z', 'T17:00:00-0500'),
+    ],
+    ['a space between date and time', text.replace('T22:00', ' 22:00')],
     ['timestamps without milliseconds', text.replace(/\.000Z/g, 'Z')],
     ['timestamps with 7 decimals', text.replace(/\.000Z/g, '.0000000Z')],
   ])('reads a file with %s like the original', (_description, variantText) => {
@@ -134,4 +144,22 @@ describe('parseBackup', () => {
       );
     },
   );
+});
+
+describe('countLostEntries', () => {
+  it.each([
+    ['an unchanged entry', 0, {}],
+    ['an entry on a date that the backup lacks', 1, { date: '2026-06-01' }],
+    [
+      'an entry edited after the backup',
+      1,
+      { updatedAt: '2027-01-07T08:00:00.000Z' },
+    ],
+  ])('counts %s as %i', (_description, expectedCount, overrides) => {
+    const journal = VERSION_1_BACKUP.journal
+      .slice(0, 1)
+      .map(entry => ({ ...entry, ...overrides }));
+
+    expect(countLostEntries(journal, parseBackup(text))).toBe(expectedCount);
+  });
 });

@@ -14,14 +14,27 @@ export const frequencyHzSchema = z
 export const localDateSchema = z.iso.date();
 
 /** Accepts any UTC offset and yields `toISOString()` form, so string order is time order. */
-export const dateTimeSchema = z.iso
-  .datetime({ offset: true })
-  .overwrite(normalizeDateTime);
+export const dateTimeSchema = z
+  .string()
+  .overwrite(normalizeDateTime)
+  .pipe(z.iso.datetime({ precision: z.TimePrecision.Millisecond }));
 
 const ISO_STRING_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+const offsetDateTimeSchema = z.iso.datetime({ offset: true });
 
+/** Returns an invalid `value` unchanged. */
 function normalizeDateTime(value: string): string {
   // Stored values are already normal; reformatting them would dominate the launch time.
-  const isNormal = value.length === ISO_STRING_LENGTH && value.endsWith('Z');
-  return isNormal ? value : (new Date(value).toJSON() ?? value);
+  if (
+    value.length === ISO_STRING_LENGTH &&
+    value.includes('T') &&
+    value.endsWith('Z')
+  ) {
+    return value;
+  }
+  // Other tools write a space for the `T`, or no colon in the offset.
+  const isoText = value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+  return offsetDateTimeSchema.safeParse(isoText).success
+    ? new Date(isoText).toISOString()
+    : value;
 }

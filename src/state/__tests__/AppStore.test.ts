@@ -2,6 +2,7 @@ import { createBackupAppData } from '../../../dev/testing/backups/backupFixtures
 import {
   createStorageServices,
   openReadyStore,
+  setDiskFull,
 } from '../../../dev/testing/storageServices';
 import type { AppData } from '../../domain/schemas/appData';
 import { StorageWriteError } from '../../storage/StorageWriteError';
@@ -10,11 +11,7 @@ const data = createBackupAppData();
 
 function openStoreWithData() {
   const services = createStorageServices(data);
-  const setDiskFull = (isFull: boolean) =>
-    services.keyValueStores.forEach(instance => {
-      instance.isFull = isFull;
-    });
-  return { services, store: openReadyStore(services), setDiskFull };
+  return { services, store: openReadyStore(services) };
 }
 
 describe('commitChanges', () => {
@@ -88,12 +85,12 @@ describe.each(['commitChanges', 'replaceData'] as const)(
   '%s on a full disk',
   methodName => {
     function failWrite() {
-      const { services, store, setDiskFull } = openStoreWithData();
-      setDiskFull(true);
+      const { services, store } = openStoreWithData();
+      setDiskFull(services, true);
       expect(() => store[methodName]({ ...data, journal: [] })).toThrow(
         StorageWriteError,
       );
-      setDiskFull(false);
+      setDiskFull(services, false);
       return { services, store };
     }
 

@@ -1,6 +1,9 @@
 import { createBackupAppData } from '../../../dev/testing/backups/backupFixtures';
 import { createTestContext } from '../../../dev/testing/createTestContext';
-import { readAllValues } from '../../../dev/testing/storageServices';
+import {
+  readAllValues,
+  setDiskFull,
+} from '../../../dev/testing/storageServices';
 import { StorageWriteError } from '../../storage/StorageWriteError';
 import { deleteAllData } from '../dataActions';
 
@@ -64,10 +67,9 @@ describe('deleteAllData', () => {
 
   it('keeps the music file when the write fails', async () => {
     const context = createTestContext();
-    const { files, keyValueStores } = context.services;
+    const { files } = context.services;
     await files.writeText(files.getPath('music', 'file'), 'content');
-    keyValueStores[0].isFull = true;
-    keyValueStores[1].isFull = true;
+    setDiskFull(context.services, true);
 
     await expect(deleteAllData(context)).rejects.toThrow(StorageWriteError);
     expect(files.textsByPath.size).toBe(1);

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Backup } from '../../domain/backup';
+import { showToast } from '../../hooks/showToast';
+import { useServices } from '../../hooks/useServices';
+import type { PickedFile } from '../../services/FileService';
+import { readBackupFile } from '../../state/backupActions';
+import { waitForPaint } from './waitForPaint';
+
+type RestoreState =
+  | { status: 'idle' | 'picking' | 'reading' | 'restoring' }
+  | { status: 'confirming'; backup: Backup; hasWriteFailed: boolean }
+  | { status: 'unreadable'; error: unknown };
+
+export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
+
+/** The steps that `RestoreDialog` shows. `applyBackup` throws when its write fails. */
+export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const [state, setState] = useState<RestoreState>({ status: 'idle' });
+
+  async function chooseFile() {
+    if (state.status === 'picking') {
+      return;
+    }
+    setState({ status: 'picking' });
+    try {
+      const file = await files.pickFile('any');
+      if (file === null) {
+        setState({ status: 'idle' });
+      } else {
+        await readFile(file);
+      }
+    } catch (error) {
+      setState({ status: 'unreadable', error });
+    }
+  }
+
+  async function readFile(file: PickedFile) {
+    const readingState: RestoreState = { status: 'reading' };
+    setState(readingState);
+    const result = await readBackupFile(files, file).then(
+      (backup): RestoreState => ({
+        status: 'confirming',
+        backup,
+        hasWriteFailed: false,
+      }),
+      (error): RestoreState => ({ status: 'unreadable', error }),
+    );
+    // The user may have cancelled during a slow download from cloud storage.
+    setState(currentState =>
+      currentState === readingState ? result : currentState,
+    );
+  }
+
+  async function confirmRestore(backup: Backup) {
+    setState({ status: 'restoring' });
+    await waitForPaint();
+    try {
+      applyBackup(backup);
+      setState({ status: 'idle' });
+      showToast(t('data.restore.done'));
+    } catch {
+      setState({ status: 'confirming', backup, hasWriteFailed: true });
+    }
+  }
+
+  function cancelRestore() {
+    if (state.status !== 'restoring') {
+      setState({ status: 'idle' });
+    }
+  }
+
+  return { state, chooseFile, confirmRestore, cancelRestore };
+}
