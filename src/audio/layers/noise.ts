@@ -18,11 +18,12 @@ export function addWhiteNoise(
   return builder.addGain([noise], amplitude);
 }
 
-/** Adds noise with the spectrum of `filter`, at full-volume loudness. */
+/** Adds noise with the spectrum of `filter`, at `gain` times the full-volume level. */
 export function addFilteredNoise(
   builder: GraphBuilder,
   filter: Filter,
+  gain = 1,
 ): AudioNode {
-  const gain = calculateNoiseLoudnessGain(filter, builder.sampleRate);
-  return builder.addFilter(addWhiteNoise(builder, gain), filter);
+  const loudnessGain = calculateNoiseLoudnessGain(filter, builder.sampleRate);
+  return builder.addFilter(addWhiteNoise(builder, gain * loudnessGain), filter);
 }

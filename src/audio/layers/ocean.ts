@@ -1,43 +1,102 @@
-import { highpass } from 'digital-filter/iir/biquad.js';
+import { highpass, lowpass } from 'digital-filter/iir/biquad.js';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import { designOnePoleLowPass } from '../filters/colorFilters';
 import type { GraphBuilder } from '../GraphBuilder';
-import { addFilteredNoise } from './noise';
+import { addFilteredNoise, addWhiteNoise } from './noise';
 
-const BASE = { lowPassHz: 180, highPassHz: 100, gain: 0.25 };
-const SHELF = { frequencyHz: 120, troughDb: -14, swellDb: 30 };
+/** A high shelf whose gain rises and falls with each wave. */
+interface SwellShelf {
+  frequencyHz: number;
+  /** The corners of the one-pole filters that slow the rise and the fall. */
+  smoothingHz: number[];
+  /** The shelf gain at evenly spaced envelope values from 0 to 1. */
+  gainCurveDb: number[];
+}
+
+const RUMBLE = { highPassHz: 100, cornerHz: 110, lowPassHz: 7500, gain: 0.72 };
+
+const BREAKER: SwellShelf = {
+  frequencyHz: 80,
+  smoothingHz: [0.07],
+  gainCurveDb: [-14, -5.5, -1.5, 0, 1],
+};
+
+/** Peaks after the breaker and decays more slowly. */
+const FOAM: SwellShelf = {
+  frequencyHz: 1600,
+  smoothingHz: [0.08, 0.12],
+  gainCurveDb: [-7, 1, 3.5, 4, 4],
+};
+
 const WAVE_RATE_HZ = 0.1;
-const SMOOTHING_HZ = 0.064;
-const RATE_MODULATORS = [
-  { rateHz: 0.0171, depthHz: 0.02 },
-  { rateHz: 0.0413, depthHz: 0.015 },
-];
+/** Unrelated to WAVE_RATE_HZ by any simple ratio, so the wave intervals vary. */
+const WAVE_RATE_MODULATION = { rateHz: 0.02763, depthHz: 0.028 };
+/** Passes the top of each sine cycle as a pulse. */
+const CREST_CURVE = [0, 0, 0, 0, 1];
 
+const TURBULENCE = { cornerHz: 3, deviationDb: 0.8 };
+
+function addWavePulses(builder: GraphBuilder): AudioNode {
+  const { rateHz, depthHz } = WAVE_RATE_MODULATION;
+  const wave = builder.addSine(WAVE_RATE_HZ);
+  builder.modulateParam(
+    wave.frequency,
+    builder.addSine(rateHz, depthHz).output,
+  );
+  return builder.addWaveShaper(wave.output, CREST_CURVE);
+}
+
+/** Adds a slow random signal, in dB, that roughens the envelope. */
+function addTurbulence(builder: GraphBuilder): AudioNode {
+  const { sampleRate } = builder;
+  // The standard deviation of unit uniform noise after a one-pole low-pass.
+  const deviation = Math.sqrt(
+    (Math.PI * TURBULENCE.cornerHz) / (3 * sampleRate),
+  );
+  const noise = addWhiteNoise(builder, TURBULENCE.deviationDb / deviation);
+  return builder.addFilter(noise, [
+    designOnePoleLowPass(TURBULENCE.cornerHz, sampleRate),
+  ]);
+}
+
+function addSwellShelf(
+  builder: GraphBuilder,
+  input: AudioNode,
+  { frequencyHz, smoothingHz, gainCurveDb }: SwellShelf,
+) {
+  const envelope = builder.addFilter(
+    addWavePulses(builder),
+    smoothingHz.map(cornerHz =>
+      designOnePoleLowPass(cornerHz, builder.sampleRate),
+    ),
+  );
+  // A curve spans [−1, 1]; the envelope never reaches its negative half.
+  const curve = [...gainCurveDb.slice(1).reverse(), ...gainCurveDb];
+  const shelf = builder.addBiquad(input, 'highshelf', frequencyHz);
+  builder.modulateParam(shelf.gain, builder.addWaveShaper(envelope, curve));
+  return shelf;
+}
+
+/**
+ * Adds mono surf. Every wave generator starts in phase, so the two shelves and
+ * the two ears stay synchronised without sharing a node.
+ *
+ *     rumble ─► breaker shelf ─► foam shelf ─► output
+ *                 ▲       ▲          ▲
+ *         turbulence    waves      waves
+ */
 export function addOcean(builder: GraphBuilder): AudioNode {
   const { sampleRate } = builder;
-  const base = addFilteredNoise(builder, [
-    designOnePoleLowPass(BASE.lowPassHz, sampleRate),
-    highpass(BASE.highPassHz, Math.SQRT1_2, sampleRate),
-  ]);
-  const wave = builder.addSine(WAVE_RATE_HZ);
-  for (const { rateHz, depthHz } of RATE_MODULATORS) {
-    builder.modulateParam(
-      wave.frequency,
-      builder.addSine(rateHz, depthHz).output,
-    );
-  }
-  const crests = builder.addWaveShaper(wave.output, [
-    0,
-    0,
-    0,
-    0,
-    SHELF.swellDb,
-  ]);
-  const shelf = builder.addBiquad(base, 'highshelf', SHELF.frequencyHz);
-  shelf.gain.value = SHELF.troughDb;
-  builder.modulateParam(
-    shelf.gain,
-    builder.addFilter(crests, [designOnePoleLowPass(SMOOTHING_HZ, sampleRate)]),
+  const rumble = addFilteredNoise(
+    builder,
+    [
+      highpass(RUMBLE.highPassHz, Math.SQRT1_2, sampleRate),
+      designOnePoleLowPass(RUMBLE.cornerHz, sampleRate),
+      lowpass(RUMBLE.lowPassHz, Math.SQRT1_2, sampleRate),
+    ],
+    RUMBLE.gain,
   );
-  return builder.addGain([shelf], BASE.gain);
+  const breaker = addSwellShelf(builder, rumble, BREAKER);
+  builder.modulateParam(breaker.gain, addTurbulence(builder));
+  return addSwellShelf(builder, breaker, FOAM);
 }
