@@ -47,3 +47,13 @@ declare module 'digital-filter/core/freqz.js' {
     sampleRate: number,
   ): { magnitude: Float64Array };
 }
+
+declare module 'digital-filter/core/filter.js' {
+  import type { FilterSection } from 'digital-filter/iir/biquad.js';
+
+  /** Filters `samples` in place and returns them. */
+  export default function filter(
+    samples: Float32Array,
+    params: { coefs: readonly FilterSection[] },
+  ): Float32Array;
+}

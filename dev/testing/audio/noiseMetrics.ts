@@ -1,4 +1,6 @@
+import filter from 'digital-filter/core/filter.js';
 import { highpass, highshelf } from 'digital-filter/iir/biquad.js';
+import elliptic from 'digital-filter/iir/elliptic.js';
 import type { Notch } from '../../../src/audio/filters/bandFilters';
 import { calculateMagnitudes } from '../../../src/audio/filters/Filter';
 import {
@@ -8,10 +10,16 @@ import {
 } from '../../../src/domain/math';
 import { convertPowerToDb } from './levels';
 import type { Signal, StereoSignal } from './Signal';
-import { createBand, getBinPowers, measureSpectrum } from './spectrum';
+import {
+  type Band,
+  createBand,
+  getBinPowers,
+  measureSpectrum,
+} from './spectrum';
 
 const INNER_STOP_BAND_FRACTION = 0.8;
 const LOUDNESS_OFFSET_DB = -0.691;
+const BAND_FILTER_DESIGN = { order: 4, rippleDb: 0.1, attenuationDb: 60 };
 
 /** The third-octave bands from 100 Hz to 16 kHz, in octaves from the middle one. */
 const BAND_POSITIONS_OCT = createRange(23).map(index => (index - 11) / 3);
@@ -53,6 +61,23 @@ export function measureSpectralSlope({ left, right }: StereoSignal) {
     Math.abs(levelDb - meanDb - slopeDbPerOct * positionOct),
   );
   return { slopeDbPerOct, maxDeviationDb: Math.max(...deviationsDb) };
+}
+
+/** Returns the part of the signal that lies inside the band. */
+export function filterBand(
+  { samples, sampleRate }: Signal,
+  [lowHz, highHz]: Band,
+): Signal {
+  const { order, rippleDb, attenuationDb } = BAND_FILTER_DESIGN;
+  const coefs = elliptic(
+    order,
+    [lowHz, highHz],
+    sampleRate,
+    rippleDb,
+    attenuationDb,
+    'bandpass',
+  );
+  return { samples: filter(samples.slice(), { coefs }), sampleRate };
 }
 
 function measureKWeightedPower(signal: Signal): number {

@@ -18,6 +18,8 @@ interface GraphRenderOptions<Graph> extends RenderOptions {
   controlGraph?: (graph: Graph, scheduleAction: ActionScheduler) => void;
 }
 
+export const STANDARD_SAMPLE_RATES = [44_100, 48_000];
+
 export const EQUAL_EAR_GAINS: EarGains = { left: 1, right: 1 };
 
 const DEFAULT_TONE: Tone = {

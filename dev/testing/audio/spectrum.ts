@@ -59,13 +59,14 @@ export function createBand(centerHz: number, widthOct: number): Band {
   return [centerHz / 2 ** (widthOct / 2), centerHz * 2 ** (widthOct / 2)];
 }
 
-export function getBinPowers(
-  spectrum: Spectrum,
-  [lowHz, highHz]: Band,
-): number[] {
-  return spectrum
-    .filter(({ frequencyHz }) => frequencyHz >= lowHz && frequencyHz < highHz)
-    .map(({ power }) => power);
+function sliceSpectrum(spectrum: Spectrum, [lowHz, highHz]: Band): Spectrum {
+  return spectrum.filter(
+    ({ frequencyHz }) => frequencyHz >= lowHz && frequencyHz < highHz,
+  );
+}
+
+export function getBinPowers(spectrum: Spectrum, band: Band): number[] {
+  return sliceSpectrum(spectrum, band).map(({ power }) => power);
 }
 
 export function getBandLevelDb(spectrum: Spectrum, band: Band): number {
@@ -78,10 +79,13 @@ export function getBandPowerFraction(spectrum: Spectrum, band: Band): number {
 }
 
 /** Returns the power-weighted mean frequency; for a pure tone, its frequency. */
-export function getCentroidHz(spectrum: Spectrum): number {
+export function getCentroidHz(
+  spectrum: Spectrum,
+  band: Band = [0, Infinity],
+): number {
+  const bins = sliceSpectrum(spectrum, band);
   return (
-    calculateSum(
-      spectrum.map(({ frequencyHz, power }) => frequencyHz * power),
-    ) / calculateSum(spectrum.map(({ power }) => power))
+    calculateSum(bins.map(({ frequencyHz, power }) => frequencyHz * power)) /
+    calculateSum(bins.map(({ power }) => power))
   );
 }

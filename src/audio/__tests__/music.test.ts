@@ -1,0 +1,44 @@
+import { measureLevelDb, measurePeak } from '../../../dev/testing/audio/levels';
+import { renderMusic } from '../../../dev/testing/audio/renderMusic';
+import { sliceSignal } from '../../../dev/testing/audio/Signal';
+import { clamp } from '../../domain/math';
+
+const generateSine = (frameIndex: number) => Math.sin(frameIndex / 20);
+const generateClippedSine = (frameIndex: number) =>
+  clamp(4 * generateSine(frameIndex), -1, 1);
+const generateSilence = () => 0;
+
+describe('the music graph', () => {
+  it.each([
+    [1, -9.03],
+    [0.5, -21.07],
+  ])(
+    'at volume %d plays a full-scale sine at %d dB',
+    async (volume, expectedDb) => {
+      const { left } = await renderMusic(
+        { volume },
+        { durationSec: 1, channels: [generateSine] },
+      );
+
+      expect(measureLevelDb(sliceSignal(left, 0.5))).toBeCloseTo(expectedDb, 1);
+    },
+  );
+
+  it('keeps the channels separate when the ear gains are equal', async () => {
+    const { right } = await renderMusic(
+      {},
+      { durationSec: 1, channels: [generateSine, generateSilence] },
+    );
+
+    expect(measurePeak(right)).toBe(0);
+  });
+
+  it('keeps a clipped recording below full scale', async () => {
+    const { left } = await renderMusic(
+      {},
+      { durationSec: 1, channels: [generateClippedSine] },
+    );
+
+    expect(measurePeak(left)).toBeLessThan(1);
+  });
+});

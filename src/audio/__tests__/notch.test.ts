@@ -1,0 +1,117 @@
+import { createSeededRandom } from '../../../dev/createSeededRandom';
+import {
+  calculateSpread,
+  convertPowerToDb,
+} from '../../../dev/testing/audio/levels';
+import { measureNotchDepthDb } from '../../../dev/testing/audio/noiseMetrics';
+import {
+  renderNoise,
+  STANDARD_SAMPLE_RATES,
+} from '../../../dev/testing/audio/renderGraphs';
+import { renderMusic } from '../../../dev/testing/audio/renderMusic';
+import { sliceSignal } from '../../../dev/testing/audio/Signal';
+import {
+  createBand,
+  getBinPowers,
+  measureSpectrum,
+} from '../../../dev/testing/audio/spectrum';
+
+/** Lets the transient of the abrupt start decay. */
+const SETTLE_SEC = 0.5;
+
+describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
+  const options = { durationSec: 3, sampleRate };
+
+  describe.each([
+    { centerHz: 250, notchWidthOct: 0.5, minDepthDb: 65 },
+    { centerHz: 250, notchWidthOct: 2, minDepthDb: 65 },
+    { centerHz: 1000, notchWidthOct: 0.5, minDepthDb: 80 },
+    { centerHz: 1000, notchWidthOct: 2, minDepthDb: 80 },
+    { centerHz: 9500, notchWidthOct: 2, minDepthDb: 80 },
+    { centerHz: 16_000, notchWidthOct: 0.5, minDepthDb: 80 },
+    { centerHz: 16_000, notchWidthOct: 2, minDepthDb: 80 },
+  ])(
+    'a $notchWidthOct octave notch at $centerHz Hz',
+    ({ minDepthDb, ...notch }) => {
+      it(`attenuates noise by ${minDepthDb} dB`, async () => {
+        const { left } = await renderNoise(
+          { noiseType: 'notched', ...notch },
+          options,
+        );
+
+        expect(
+          measureNotchDepthDb(sliceSignal(left, SETTLE_SEC), notch),
+        ).toBeGreaterThan(minDepthDb);
+      });
+
+      it(`attenuates music by ${minDepthDb} dB`, async () => {
+        const random = createSeededRandom(2);
+        const { left } = await renderMusic(notch, {
+          ...options,
+          channels: [() => random() - 0.5],
+        });
+
+        expect(
+          measureNotchDepthDb(sliceSignal(left, SETTLE_SEC), notch),
+        ).toBeGreaterThan(minDepthDb);
+      });
+
+      it('is flat within 0.1 dB from 1/6 octave outside its edges', async () => {
+        // An impulse at the peak of one long analysis window gives the frequency response.
+        const fftSize = 2 ** 17;
+        const { left } = await renderMusic(notch, {
+          ...options,
+          channels: [frameIndex => Number(frameIndex === fftSize / 2)],
+        });
+
+        const response = measureSpectrum(left, fftSize);
+        const [lowHz, highHz] = createBand(
+          notch.centerHz,
+          notch.notchWidthOct + 2 / 6,
+        );
+        const passBandPowers = [
+          ...getBinPowers(response, [20, lowHz]),
+          ...getBinPowers(response, [highHz, 22_000]),
+        ];
+        expect(
+          calculateSpread(passBandPowers.map(convertPowerToDb)),
+        ).toBeLessThan(0.1);
+      });
+    },
+  );
+
+  describe.each(['rain', 'ocean'] as const)('with %s', ambience => {
+    it.each([
+      { centerHz: 1000, notchWidthOct: 0.5 },
+      { centerHz: 4000, notchWidthOct: 1 },
+      { centerHz: 16_000, notchWidthOct: 2 },
+    ])('the notch at $centerHz Hz stays 75 dB deep', async notch => {
+      const { left } = await renderNoise(
+        { noiseType: 'notched', volume: 0.3, ambience, ...notch },
+        options,
+      );
+
+      expect(
+        measureNotchDepthDb(sliceSignal(left, SETTLE_SEC), notch),
+      ).toBeGreaterThan(75);
+    });
+  });
+
+  it.each([
+    { ear: 'left', centerHz: 2000 },
+    { ear: 'right', centerHz: 8000 },
+  ] as const)(
+    'the $ear ear has its own notch at $centerHz Hz',
+    async ({ ear, centerHz }) => {
+      const output = await renderNoise(
+        { noiseType: 'notched', leftCenterHz: 2000, rightCenterHz: 8000 },
+        options,
+      );
+
+      const signal = sliceSignal(output[ear], SETTLE_SEC);
+      expect(
+        measureNotchDepthDb(signal, { centerHz, notchWidthOct: 1 }),
+      ).toBeGreaterThan(80);
+    },
+  );
+});
