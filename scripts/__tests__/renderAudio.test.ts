@@ -1,0 +1,89 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { measureLevelDb } from '../../dev/testing/audio/levels';
+import { type Signal, sliceSignal } from '../../dev/testing/audio/Signal';
+
+const SAMPLE_RATE = 16_000;
+const WAV_HEADER_BYTES = 44;
+
+const outputDirectory = mkdtempSync(join(tmpdir(), 'render-audio-'));
+const outputPath = join(outputDirectory, 'output.wav');
+
+function runRenderAudio(args: string[]) {
+  return spawnSync(
+    process.execPath,
+    [
+      '--import=tsx',
+      'scripts/renderAudio.ts',
+      `--output=${outputPath}`,
+      ...args,
+    ],
+    { encoding: 'utf8' },
+  );
+}
+
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
+
+describe('rendering white noise with a two-minute timer', () => {
+  let file: Buffer;
+  let left: Signal;
+
+  function measureRelativeLevelDb(timeSec: number): number {
+    const window = sliceSignal(left, timeSec - 0.1, timeSec + 0.1);
+    return measureLevelDb(window) - measureLevelDb(sliceSignal(left, 10, 50));
+  }
+
+  beforeAll(() => {
+    runRenderAudio([
+      '--preset-json={"noiseType":"white","timerMin":2}',
+      '--duration-sec=121',
+      `--sample-rate=${SAMPLE_RATE}`,
+    ]);
+    file = readFileSync(outputPath);
+    const interleaved = new Float32Array(
+      new Uint8Array(file).buffer,
+      WAV_HEADER_BYTES,
+    );
+    left = {
+      samples: interleaved.filter((_, index) => index % 2 === 0),
+      sampleRate: SAMPLE_RATE,
+    };
+  });
+
+  it('writes 32-bit float stereo of the requested length', () => {
+    expect({
+      formatTag: file.readUInt16LE(20),
+      channelCount: file.readUInt16LE(22),
+      sampleRate: file.readUInt32LE(24),
+      bitDepth: file.readUInt16LE(34),
+      durationSec: left.samples.length / SAMPLE_RATE,
+    }).toEqual({
+      formatTag: 3,
+      channelCount: 2,
+      sampleRate: 16_000,
+      bitDepth: 32,
+      durationSec: 121,
+    });
+  });
+
+  it('is at half amplitude halfway through the fade-in', () => {
+    expect(measureRelativeLevelDb(1)).toBeCloseTo(-6, 0);
+  });
+
+  it('is at half amplitude 30 s before the timer ends', () => {
+    expect(measureRelativeLevelDb(90)).toBeCloseTo(-6, 0);
+  });
+});
+
+it.each([
+  ['--preset-json={', 'SyntaxError'],
+  ['--preset-json={"centerHz":20}', 'centerHz'],
+  ['--duration-sec=0', 'at ["duration-sec"]'],
+])('rejects %s and names the cause', (argument, expectedMessage) => {
+  expect(runRenderAudio([argument])).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining(expectedMessage),
+  });
+});
