@@ -1,3 +1,76 @@
+import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 
-export const playerFlows: ScreenFlow[] = [];
+/** Makes the first sound fail to start. */
+async function disableAudio({ page }: AppDriver) {
+  await page.evaluate(() => {
+    AudioContext.prototype.resume = () =>
+      Promise.reject(new Error('The audio device is unavailable'));
+    Object.defineProperty(AudioContext.prototype, 'state', {
+      value: 'suspended',
+    });
+  });
+}
+
+export const playerFlows: ScreenFlow[] = [
+  {
+    name: 'player',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      await app.openTab('Sounds');
+      await app.pressButton(t('sounds.ambience'));
+      await app.selectRadio(t('sound.ambienceName.rain'));
+      await app.pressButton(t('common.play'));
+      await app.pressButton(t('common.done'));
+      await app.openTab('Home');
+      await app.pressButton(t('common.pause'));
+      await captureState('mini-paused');
+      await app.pressButton(t('sound.noiseName.notched'));
+      await captureState('paused');
+      await app.pressButton(t('common.play'));
+      await captureState('playing');
+      await app.pressButton(t('player.timer.title'));
+      await captureState('timer');
+    },
+  },
+  {
+    name: 'player-failure',
+    options: { scenario: 'free' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      await disableAudio(app);
+      await app.pressButton(t('sleep.title'));
+      await app.page.getByRole('button', { name: t('common.retry') }).waitFor();
+      await captureState('sleep');
+      await app.pressButton(t('common.close'));
+      await app.openTab('Sounds');
+      await app.selectRadio(t('sound.noiseShortName.white'));
+      await app.pressButton(t('common.play'));
+      await app.pressButton(t('player.reason.audioUnavailable'));
+      await captureState('full');
+    },
+  },
+  {
+    name: 'sleep',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      await app.pressButton(t('sleep.title'));
+      await captureState('playing');
+      await app.pressButton(
+        t('sleep.changeSound', { name: t('sound.noiseName.pink') }),
+      );
+      await app.selectRadio('Night rain');
+      await captureState('sounds');
+      await app.pressButton(t('common.done'));
+      await app.selectRadio(t('sleep.allNight'));
+      await captureState('all-night');
+      await app.setSlider(t('common.volume'), 1);
+      await captureState('volume-warning');
+      await app.pressButton(t('common.volumeCap.cancel'));
+      await app.pressButton(t('common.stop'));
+      await captureState('ended');
+    },
+  },
+];

@@ -1,5 +1,3 @@
-import { hasPremiumAccess } from './entitlement';
-import type { AppData } from './schemas/appData';
 import type { Folder, Preset } from './schemas/preset';
 import { soundSchema, type SoundSelection } from './schemas/sound';
 
@@ -15,12 +13,10 @@ export type PresetListItem =
   | { kind: 'folder'; folder: Folder; presetCount: number };
 
 export function canCreatePreset(
-  { presets, entitlement }: AppData,
-  now: Date,
+  presetCount: number,
+  isPremium: boolean,
 ): boolean {
-  return (
-    presets.length < FREE_PRESET_LIMIT || hasPremiumAccess(entitlement, now)
-  );
+  return isPremium || presetCount < FREE_PRESET_LIMIT;
 }
 
 export function createPresetSelection(preset: Preset): SoundSelection {

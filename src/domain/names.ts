@@ -1,0 +1,36 @@
+import { nameSchema } from './schemas/primitives';
+
+export type NameError = 'empty' | 'tooLong' | 'duplicate';
+
+/** Trims `text` and collapses its whitespace, including pasted line breaks. */
+export function normalizeName(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+function isDuplicateName(name: string, usedNames: readonly string[]): boolean {
+  const lowerCaseName = name.toLowerCase();
+  return usedNames.some(usedName => usedName.toLowerCase() === lowerCaseName);
+}
+
+/** Validates the normalized `name` of a preset or a folder. */
+export function getNameError(
+  name: string,
+  usedNames: readonly string[],
+): NameError | null {
+  if (!nameSchema.safeParse(name).success) {
+    return name === '' ? 'empty' : 'tooLong';
+  }
+  return isDuplicateName(name, usedNames) ? 'duplicate' : null;
+}
+
+/** Returns `baseName`, followed by the lowest number that makes it unique if it is in use. */
+export function createUniqueName(
+  baseName: string,
+  usedNames: readonly string[],
+): string {
+  let name = baseName;
+  for (let suffix = 2; isDuplicateName(name, usedNames); suffix++) {
+    name = `${baseName} ${suffix}`;
+  }
+  return name;
+}

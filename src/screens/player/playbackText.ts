@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePlaybackState } from '../../hooks/usePlayback';
+import { getNoiseSound } from './playerSelectors';
+import { useRemainingSec } from './useRemainingSec';
+import { useSoundLabels } from './useSoundLabels';
+
+const SECONDS_PER_MINUTE = 60;
+
+// Each hook selects a string, so a volume change does not re-render its caller.
+
+export function useSourceName(): string {
+  const presets = useAppData(data => data.presets);
+  const { getSoundName } = useSoundLabels();
+  return usePlaybackState(({ request }) => {
+    switch (request?.source.kind) {
+      case 'noise':
+        return getSoundName(request.source, presets);
+      case 'music':
+        return request.source.music.title;
+      default:
+        return '';
+    }
+  });
+}
+
+/** Returns why the sound is paused or has failed, or null otherwise. */
+export function useReasonText(): string | null {
+  const { t } = useTranslation();
+  return usePlaybackState(state => {
+    switch (state.status) {
+      case 'paused':
+        return t(`lockScreen.reason.${state.reason}`);
+      case 'failed':
+        return t(`player.reason.${state.reason}`);
+      default:
+        return null;
+    }
+  });
+}
+
+/** Says when the sound ends. Returns null for music without a timer, which may end with its file. */
+export function useTimerText(
+  countdownKey: 'player.timeLeft' | 'player.fadesOutIn',
+): string | null {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const remainingSec = useRemainingSec(SECONDS_PER_MINUTE);
+  const isNoise = usePlaybackState(state => getNoiseSound(state) !== null);
+  if (remainingSec !== null) {
+    return t(countdownKey, { duration: formatDuration(remainingSec) });
+  }
+  return isNoise ? t('player.untilStopped') : null;
+}

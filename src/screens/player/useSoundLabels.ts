@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { findMatchingPreset } from '../../domain/presets';
+import type { Preset } from '../../domain/schemas/preset';
+import type { Sound, SoundSelection } from '../../domain/schemas/sound';
+import { getEarCenterHz, isTunedNoiseType } from '../../domain/tuning';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Returns the functions that put a sound into words. A label that does not apply is null. */
+export function useSoundLabels() {
+  const { t } = useTranslation();
+  const { formatFrequency } = useFormatters();
+
+  function getSoundName(
+    selection: Pick<SoundSelection, 'sound' | 'presetId'>,
+    presets: readonly Preset[],
+  ): string {
+    return (
+      findMatchingPreset(presets, selection)?.name ??
+      t(`sound.noiseName.${selection.sound.noiseType}`)
+    );
+  }
+
+  function getPitchLabel(sound: Sound): string | null {
+    if (!isTunedNoiseType(sound.noiseType)) {
+      return null;
+    }
+    const centersHz = new Set([
+      getEarCenterHz(sound, 'left'),
+      getEarCenterHz(sound, 'right'),
+    ]);
+    return [...centersHz].map(formatFrequency).join(' / ');
+  }
+
+  function getAmbienceLabel({ ambience }: Sound): string | null {
+    return ambience === 'none' ? null : t(`sound.withAmbience.${ambience}`);
+  }
+
+  function getDetailLabels(sound: Sound): (string | null)[] {
+    return [
+      getPitchLabel(sound),
+      getAmbienceLabel(sound),
+      sound.binaural === 'none' ? null : t('sound.binauralBeats'),
+    ];
+  }
+
+  function getTimerLabel(timerMin: number | null): string | null {
+    return timerMin === null ? null : t('units.minutes', { count: timerMin });
+  }
+
+  return { getSoundName, getAmbienceLabel, getDetailLabels, getTimerLabel };
+}

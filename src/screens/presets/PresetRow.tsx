@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { Card } from '../../components/Card';
+import { PlayDisc } from '../../components/PlayDisc';
+import { PressableScale } from '../../components/PressableScale';
+import { RowText } from '../../components/RowText';
+import { createPresetSelection } from '../../domain/presets';
+import type { Preset } from '../../domain/schemas/preset';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePlaybackState } from '../../hooks/usePlayback';
+import { useRuntime } from '../../hooks/useRuntime';
+import { isPlayingOrStarting } from '../../playback/PlaybackState';
+import { playSelection } from '../../playback/selectionPlayback';
+import { selectEditorPreset } from '../../state/selectionActions';
+import { sizes, spacing } from '../../theme/layout';
+import { useSoundLabels } from '../player/useSoundLabels';
+import { OptionsButton } from './OptionsButton';
+
+const PLAY_DISC_SIZE = 36;
+
+interface PresetRowProps {
+  preset: Preset;
+  onOpenOptions(): void;
+}
+
+export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { joinDetails } = useFormatters();
+  const { getDetailLabels, getTimerLabel } = useSoundLabels();
+  const isLargeText = useIsLargeText();
+  const selectPreset = useAction(selectEditorPreset);
+  const isActive = usePlaybackState(
+    ({ request }) =>
+      request?.origin === 'sounds' &&
+      request.source.kind === 'noise' &&
+      request.source.presetId === preset.id,
+  );
+  const isPlaying = usePlaybackState(
+    state => isActive && isPlayingOrStarting(state),
+  );
+  const { name } = preset;
+  const details = joinDetails([
+    t(`sound.noiseShortName.${preset.noiseType}`),
+    ...getDetailLabels(preset),
+    getTimerLabel(preset.timerMin),
+  ]);
+
+  function togglePlayback() {
+    if (isPlaying) {
+      runtime.playback.pause();
+    } else if (isActive) {
+      runtime.playback.resume();
+    } else {
+      // Playing comes first, so that a failed write cannot prevent it.
+      playSelection(runtime, 'sounds', createPresetSelection(preset));
+      selectPreset(preset);
+    }
+  }
+
+  return (
+    <Card isActive={isActive} style={styles.card}>
+      <PressableScale
+        role="button"
+        aria-label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
+          name,
+        })}
+        accessibilityHint={details}
+        style={styles.summary}
+        onPress={togglePlayback}
+      >
+        {!isLargeText && (
+          <Thumbnail
+            subject={
+              preset.ambience === 'none' ? preset.noiseType : preset.ambience
+            }
+            size={sizes.button}
+          />
+        )}
+        <RowText title={name} subtitle={details} />
+        <PlayDisc isPlaying={isPlaying} size={PLAY_DISC_SIZE} />
+      </PressableScale>
+      <OptionsButton name={name} onPress={onOpenOptions} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    marginTop: spacing.sm,
+    padding: 0,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.md,
+    paddingVertical: spacing.md,
+  },
+});

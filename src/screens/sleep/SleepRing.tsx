@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ProgressRing } from '../../components/ProgressRing';
+import { clamp } from '../../domain/math';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePlaybackState } from '../../hooks/usePlayback';
+import { sleepColors } from '../../theme/colors';
+import { iconSizes, spacing } from '../../theme/layout';
+import { useReasonText } from '../player/playbackText';
+import { useRemainingSec } from '../player/useRemainingSec';
+
+const SECONDS_PER_MINUTE = 60;
+const FULL_SIZE = 252;
+const MIN_SIZE = 132;
+/** The window height that the header and the controls take. */
+const RESERVED_HEIGHT = 470;
+
+/** The countdown. It is the only component that re-renders each second. */
+export function SleepRing({ isActive }: { isActive: boolean }) {
+  const { t } = useTranslation();
+  const { formatTimecode } = useFormatters();
+  const remainingSec = useRemainingSec(1);
+  const reasonText = useReasonText();
+  const timerMin = usePlaybackState(({ request }) => request?.timerMin ?? null);
+  const size = clamp(
+    useWindowDimensions().height - RESERVED_HEIGHT,
+    MIN_SIZE,
+    FULL_SIZE,
+  );
+  const isCaptionInside = !useIsLargeText() && size === FULL_SIZE;
+  const hasCountdown = isActive && remainingSec !== null && timerMin !== null;
+  const activeText =
+    reasonText ?? t(hasCountdown ? 'sleep.fadesOut' : 'player.untilStopped');
+
+  const caption = (
+    <AppText
+      variant="label"
+      weight="regular"
+      align="center"
+      color={sleepColors.textSecondary}
+      style={styles.caption}
+    >
+      {isActive ? activeText : t('player.ended')}
+    </AppText>
+  );
+
+  return (
+    <View accessible style={styles.container}>
+      <ProgressRing
+        size={size}
+        progress={
+          hasCountdown ? remainingSec / (timerMin * SECONDS_PER_MINUTE) : 1
+        }
+        color={isActive ? sleepColors.textSecondary : sleepColors.outline}
+        trackColor={sleepColors.surface}
+      >
+        {hasCountdown ? (
+          <AppText
+            role="timer"
+            variant={size === FULL_SIZE ? 'display' : 'title'}
+            maxFontSizeMultiplier={1}
+            weight="regular"
+            color={sleepColors.textPrimary}
+            style={styles.digits}
+          >
+            {formatTimecode(remainingSec)}
+          </AppText>
+        ) : (
+          <Icon
+            name={isActive ? 'infinite-outline' : 'cloudy-night-outline'}
+            size={iconSizes.xl}
+            color={sleepColors.textPrimary}
+          />
+        )}
+        {isCaptionInside && caption}
+      </ProgressRing>
+      {!isCaptionInside && caption}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  digits: { fontVariant: ['tabular-nums'] },
+  caption: { paddingHorizontal: spacing.xxl },
+});

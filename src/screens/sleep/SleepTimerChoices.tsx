@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressableScale } from '../../components/PressableScale';
+import { Row } from '../../components/Row';
+import { TIMER_OPTIONS_MIN } from '../../domain/schemas/sound';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSelectionControls } from '../../hooks/useSelectionControls';
+import { sleepColors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/layout';
+import { useSoundLabels } from '../player/useSoundLabels';
+
+export function SleepTimerChoices() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { getTimerLabel } = useSoundLabels();
+  const { changeTimer } = useSelectionControls('sleep');
+  const selectedTimerMin = useAppData(
+    data => data.settings.sleepSelection.timerMin,
+  );
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={t('player.timer.title')}
+      gap={spacing.xs}
+      style={styles.group}
+    >
+      {[...TIMER_OPTIONS_MIN, null].map(timerMin => {
+        const isSelected = timerMin === selectedTimerMin;
+        return (
+          <PressableScale
+            key={String(timerMin)}
+            role="radio"
+            aria-label={getTimerLabel(timerMin) ?? t('sleep.allNight')}
+            aria-checked={isSelected}
+            style={[styles.choice, isSelected && styles.selected]}
+            onPress={() => changeTimer(timerMin)}
+          >
+            <AppText
+              variant="label"
+              align="center"
+              color={
+                isSelected ? sleepColors.textPrimary : sleepColors.textSecondary
+              }
+            >
+              {timerMin === null ? t('sleep.allNight') : formatNumber(timerMin)}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexWrap: 'wrap' },
+  choice: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: sizes.border,
+    borderColor: sleepColors.outline,
+  },
+  selected: {
+    borderColor: sleepColors.textPrimary,
+    backgroundColor: sleepColors.surface,
+  },
+});

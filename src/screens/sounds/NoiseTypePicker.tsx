@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { PressableScale } from '../../components/PressableScale';
+import { NOISE_TYPES } from '../../domain/schemas/sound';
+import { useAction } from '../../hooks/useAction';
+import { useAppData } from '../../hooks/useAppData';
+import { selectEditorNoiseType } from '../../state/selectionActions';
+import { colors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/layout';
+
+const THUMBNAIL_SIZE = 56;
+const COMPACT_THUMBNAIL_SIZE = 40;
+/** Below this width, five full-size tiles do not fit in one row. */
+const COMPACT_WIDTH = 340;
+
+export function NoiseTypePicker() {
+  const { t } = useTranslation();
+  const selectNoiseType = useAction(selectEditorNoiseType);
+  const selectedType = useAppData(
+    data => data.settings.editorSelection.sound.noiseType,
+  );
+  const [isCompact, setIsCompact] = useState(false);
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('sounds.noiseType')}
+      style={styles.group}
+      onLayout={event =>
+        setIsCompact(event.nativeEvent.layout.width < COMPACT_WIDTH)
+      }
+    >
+      {NOISE_TYPES.map(noiseType => {
+        const isSelected = noiseType === selectedType;
+        return (
+          <PressableScale
+            key={noiseType}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.tile}
+            onPress={() => selectNoiseType(noiseType)}
+          >
+            <View style={[styles.ring, isSelected && styles.selectedRing]}>
+              <Thumbnail
+                subject={noiseType}
+                size={isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+              />
+            </View>
+            <AppText
+              variant="caption"
+              weight="semiBold"
+              align="center"
+              color={isSelected ? colors.textPrimary : colors.textSecondary}
+            >
+              {t(`sound.noiseShortName.${noiseType}`)}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xxs,
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
+  },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  ring: {
+    padding: spacing.xxs,
+    borderRadius: radii.field,
+    borderWidth: spacing.xxs,
+    borderColor: colors.transparent,
+  },
+  selectedRing: { borderColor: colors.accent },
+});

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { PageTitle } from '../../components/PageTitle';
+import { Screen } from '../../components/Screen';
+import { isTunedNoiseType } from '../../domain/tuning';
+import { useAppData } from '../../hooks/useAppData';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePlaybackState } from '../../hooks/usePlayback';
+import { useSelectionControls } from '../../hooks/useSelectionControls';
+import { useSoundLabels } from '../player/useSoundLabels';
+import { PresetList } from '../presets/PresetList';
+import { DefaultPitchNotice } from './DefaultPitchNotice';
+import { NoiseTypePicker } from './NoiseTypePicker';
+import { SoundCard } from './SoundCard';
+import { SoundOptions } from './SoundOptions';
+
+export function SoundsScreen() {
+  // Once the shown sound has started, the mini player takes the play button's position.
+  const isStarted = usePlaybackState(
+    ({ request }) => request?.origin === 'sounds',
+  );
+  return (
+    <Screen isScrollable={false} footer={!isStarted && <PlaySoundButton />}>
+      <PresetList>
+        <SoundsTitle />
+        <NoiseTypePicker />
+        <SoundCard />
+        <DefaultPitchNotice />
+        <SoundOptions />
+      </PresetList>
+    </Screen>
+  );
+}
+
+function SoundsTitle() {
+  const { t } = useTranslation();
+  const isMatched = useAppData(({ profile, settings }) => {
+    const { noiseType, centerHz } = settings.editorSelection.sound;
+    return isTunedNoiseType(noiseType) && centerHz === profile.matchedFreqHz;
+  });
+  return (
+    <PageTitle
+      title={t('tabs.Sounds')}
+      subtitle={t(isMatched ? 'sounds.matchedSubtitle' : 'sounds.subtitle')}
+    />
+  );
+}
+
+function PlaySoundButton() {
+  const { t } = useTranslation();
+  const { getSoundName } = useSoundLabels();
+  const { startPlayback } = useSelectionControls('sounds');
+  const isLargeText = useIsLargeText();
+  const name = useAppData(data =>
+    getSoundName(data.settings.editorSelection, data.presets),
+  );
+  return (
+    <Button
+      icon="play"
+      label={isLargeText ? t('common.play') : t('common.playNamed', { name })}
+      onPress={startPlayback}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+export const AMBIENCE_ICONS = {
+  none: 'rainy-outline',
+  rain: 'rainy-outline',
+  ocean: 'water-outline',
+} as const;
+
+export const BINAURAL_ICONS = {
+  none: 'close',
+  focus: 'bulb-outline',
+  relax: 'leaf-outline',
+  deepSleep: 'moon-outline',
+} as const;

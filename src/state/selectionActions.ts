@@ -1,0 +1,84 @@
+import { createPresetSelection } from '../domain/presets';
+import type { Preset } from '../domain/schemas/preset';
+import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
+import {
+  limitSoundVolume,
+  SELECTION_KEYS,
+  type SelectionOrigin,
+} from '../domain/soundSelection';
+import { createTunedSound, getProfileTuning } from '../domain/tuning';
+import { updateSettings } from './settingsActions';
+import type { StateContext } from './StateContext';
+
+function getSelection(
+  { store }: StateContext,
+  origin: SelectionOrigin,
+): SoundSelection {
+  return store.getState().settings[SELECTION_KEYS[origin]];
+}
+
+export function updateSelection(
+  context: StateContext,
+  origin: SelectionOrigin,
+  changes: Partial<SoundSelection>,
+): void {
+  updateSettings(context, {
+    [SELECTION_KEYS[origin]]: { ...getSelection(context, origin), ...changes },
+  });
+}
+
+export function updateSelectedSound(
+  context: StateContext,
+  origin: SelectionOrigin,
+  changes: Partial<Sound>,
+): void {
+  updateSelection(context, origin, {
+    sound: { ...getSelection(context, origin).sound, ...changes },
+  });
+}
+
+/** Switches to `noiseType` at the user's current pitch, keeping the volume and the layers. */
+export function selectEditorNoiseType(
+  context: StateContext,
+  noiseType: NoiseType,
+): void {
+  const tuning = getProfileTuning(context.store.getState().profile);
+  updateSelectedSound(context, 'sounds', { ...tuning, noiseType });
+}
+
+export function selectEditorPreset(
+  context: StateContext,
+  preset: Preset,
+): void {
+  updateSettings(context, {
+    editorSelection: createPresetSelection(preset),
+    lastPresetId: preset.id,
+  });
+}
+
+/** Switches to `noiseType` without layers, keeping the volume and the timer. */
+export function selectSleepNoiseType(
+  context: StateContext,
+  noiseType: NoiseType,
+): void {
+  const sound = createTunedSound(noiseType, context.store.getState().profile);
+  const { volume } = getSelection(context, 'sleep').sound;
+  updateSelection(context, 'sleep', {
+    sound: { ...sound, volume },
+    presetId: null,
+  });
+}
+
+/** Keeps the timer, and never raises the volume: a daytime preset must not startle at night. */
+export function selectSleepPreset(context: StateContext, preset: Preset): void {
+  const { sound, timerMin } = getSelection(context, 'sleep');
+  const presetSound = createPresetSelection(preset).sound;
+  updateSettings(context, {
+    sleepSelection: {
+      sound: limitSoundVolume(presetSound, sound.volume),
+      presetId: preset.id,
+      timerMin,
+    },
+    lastPresetId: preset.id,
+  });
+}
