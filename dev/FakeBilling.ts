@@ -91,6 +91,7 @@ export class FakeBilling implements BillingService {
   }
 
   async openSubscriptionManagement() {
+    await this.contactStore();
     this.managementOpenCount += 1;
   }
 

@@ -10,6 +10,8 @@ export class FakeScheduler implements ReminderScheduler {
   permission: NotificationPermission = 'undetermined';
   /** The user's answer to the system's permission prompt. */
   promptResponse: NotificationPermission = 'granted';
+  /** Makes `schedule` reject. */
+  shouldFail = false;
   settingsOpenCount = 0;
   readonly scheduledReminders = new Map<
     ReminderKind,
@@ -29,6 +31,11 @@ export class FakeScheduler implements ReminderScheduler {
   }
 
   async schedule(kind: ReminderKind, time: string, content: ReminderContent) {
+    if (this.shouldFail) {
+      throw new Error(`Failed to schedule kind "${kind}"`);
+    }
+    // The phone's scheduler also needs more than one asynchronous step.
+    await Promise.resolve();
     this.scheduledReminders.set(kind, { time, ...content });
   }
 

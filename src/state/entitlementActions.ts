@@ -56,8 +56,16 @@ export async function purchaseProduct(
 }
 
 /** Never rejects. */
-export function restorePurchases(context: StateContext): Promise<CheckResult> {
-  return checkEntitlement(context, () => context.services.billing.restore());
+export async function restorePurchases(
+  context: StateContext,
+): Promise<CheckResult> {
+  try {
+    const reply = await context.services.billing.restore();
+    // The check starts only now, so that it supersedes any made during sign-in.
+    return await checkEntitlement(context, async () => reply);
+  } catch {
+    return 'unreachable';
+  }
 }
 
 /** A reply that arrives after the timeout is still cached. */

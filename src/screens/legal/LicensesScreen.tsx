@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import licenseData from '../../assets/licenses.json';
+import { AppText } from '../../components/AppText';
+import { LinkRow } from '../../components/LinkRow';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import type { LicensedPackage } from './LicenseData';
+import { LicenseSheet } from './LicenseSheet';
+
+export function LicensesScreen() {
+  const { t } = useTranslation();
+  const { isolateText, joinDetails } = useFormatters();
+  const [selectedPackage, setSelectedPackage] =
+    useState<LicensedPackage | null>(null);
+
+  function renderPackage({ item }: { item: LicensedPackage }) {
+    return (
+      <View style={styles.item}>
+        <LinkRow
+          title={isolateText(item.name)}
+          subtitle={joinDetails(item.licenseIds)}
+          titleLanguage="en"
+          onPress={() => setSelectedPackage(item)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={t('legal.licenses.title')} />}
+    >
+      <FlashList
+        data={licenseData.packages}
+        keyExtractor={({ name }) => name}
+        renderItem={renderPackage}
+        ListHeaderComponent={
+          <AppText color={colors.textSecondary} style={styles.item}>
+            {t('legal.licenses.summary')}
+          </AppText>
+        }
+      />
+      <LicenseSheet
+        licensedPackage={selectedPackage}
+        licenseTexts={licenseData.licenseTexts}
+        onDismiss={() => setSelectedPackage(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

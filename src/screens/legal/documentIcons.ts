@@ -1,0 +1,10 @@
+import type { IconName } from '../../components/Icon';
+import type { RootStackParamList } from '../../navigation/routes';
+
+export type DocumentId = RootStackParamList['LegalDocument']['documentId'];
+
+export const DOCUMENT_ICONS: Record<DocumentId, IconName> = {
+  privacy: 'shield-checkmark-outline',
+  terms: 'reader-outline',
+  disclaimer: 'document-text-outline',
+};

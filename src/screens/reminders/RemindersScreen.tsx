@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { HeroScreen } from '../../components/HeroScreen';
+import { Notice } from '../../components/Notice';
+import { PageTitle } from '../../components/PageTitle';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { REMINDER_KINDS } from '../../domain/schemas/reminder';
+import { showToast } from '../../hooks/showToast';
+import { useAppData } from '../../hooks/useAppData';
+import { useServices } from '../../hooks/useServices';
+import { ReminderCard } from './ReminderCard';
+import { useNotificationPermission } from './useNotificationPermission';
+
+export function RemindersScreen() {
+  const { t } = useTranslation();
+  const { reminderScheduler } = useServices();
+  const { permission, isPermissionMissing, requestPermission } =
+    useNotificationPermission();
+  const hasEnabledReminder = useAppData(data =>
+    data.reminders.some(({ enabled }) => enabled),
+  );
+
+  function openSystemSettings() {
+    reminderScheduler
+      .openSystemSettings()
+      .catch(() => showToast(t('common.error.title'), 'error'));
+  }
+
+  // A restored backup can enable a reminder before the first prompt, and until
+  // then iOS lists no notification setting for the app.
+  const permissionAction =
+    permission === 'undetermined'
+      ? { label: t('reminders.allowNotifications'), onPress: requestPermission }
+      : { label: t('reminders.openSettings'), onPress: openSystemSettings };
+
+  return (
+    <HeroScreen subject="sleep" header={<ScreenHeader />}>
+      <PageTitle
+        title={t('reminders.title')}
+        subtitle={t('reminders.privacyNote')}
+      />
+      {hasEnabledReminder && isPermissionMissing && (
+        <Notice
+          variant="warning"
+          icon="notifications-off-outline"
+          title={t('reminders.notificationsOff')}
+          message={t('reminders.notificationsOffMessage')}
+          action={permissionAction}
+        />
+      )}
+      {REMINDER_KINDS.map(kind => (
+        <ReminderCard
+          key={kind}
+          kind={kind}
+          requestPermission={requestPermission}
+        />
+      ))}
+    </HeroScreen>
+  );
+}

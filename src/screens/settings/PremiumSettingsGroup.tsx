@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsRow } from '../../components/SettingsRow';
+import { Spinner } from '../../components/Spinner';
+import { BILLING_PERIODS } from '../../domain/entitlement';
+import { useAppData } from '../../hooks/useAppData';
+import { useIsPremium } from '../../hooks/usePremiumGate';
+import { colors } from '../../theme/colors';
+import { BillingResultDialog } from '../paywall/BillingResultDialog';
+import { useBillingRequest } from '../paywall/useBillingRequest';
+
+export function PremiumSettingsGroup() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const productId = useAppData(data => data.entitlement.productId);
+  const { activeRequest, result, clearResult, startRestore } =
+    useBillingRequest();
+  const productName = productId
+    ? t(`paywall.${BILLING_PERIODS[productId]}.name`)
+    : t('common.premium');
+
+  return (
+    <>
+      <SettingsGroup title={t('common.premium')}>
+        <SettingsRow
+          icon="sparkles-outline"
+          label={t('settings.subscription.title')}
+          value={isPremium ? productName : t('settings.subscription.free')}
+          onPress={() => navigation.navigate('Subscription')}
+        />
+        <SettingsRow
+          icon="bag-check-outline"
+          label={t('paywall.restore')}
+          trailing={
+            activeRequest ? (
+              <Spinner color={colors.accent} />
+            ) : (
+              <DisclosureIcon />
+            )
+          }
+          onPress={startRestore}
+        />
+      </SettingsGroup>
+      <BillingResultDialog result={result} onDismiss={clearResult} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { version } from '../../../package.json';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { InfoRow, SettingsRow } from '../../components/SettingsRow';
+import type { StackScreenProps } from '../../navigation/routes';
+import { DataSettingsGroup } from '../data/DataSettingsGroup';
+import { DeleteDataGroup } from '../data/DeleteDataGroup';
+import { LanguageSettingsRow } from '../language/LanguageSettingsRow';
+import { LegalSettingsRow } from '../legal/LegalSettingsRow';
+import { ReminderSettingsRow } from '../reminders/ReminderSettingsRow';
+import { PremiumSettingsGroup } from './PremiumSettingsGroup';
+import { SoundSettingsGroup } from './SoundSettingsGroup';
+
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('more.settings')} />}>
+      <SettingsGroup title={t('settings.general')}>
+        <LanguageSettingsRow />
+        <ReminderSettingsRow kind="bedtime" />
+        <ReminderSettingsRow kind="streak" />
+      </SettingsGroup>
+      <SoundSettingsGroup />
+      <PremiumSettingsGroup />
+      <DataSettingsGroup />
+      <SettingsGroup title={t('settings.health')}>
+        <SettingsRow
+          icon="medkit-outline"
+          label={t('doctorAdvice.title')}
+          onPress={() => navigation.navigate('DoctorAdvice')}
+        />
+        <SettingsRow
+          icon="clipboard-outline"
+          label={t('settings.retakeIntake')}
+          description={t('settings.retakeIntakeDescription')}
+          onPress={() => navigation.navigate('Intake')}
+        />
+        <LegalSettingsRow documentId="disclaimer" />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.about')}>
+        <LegalSettingsRow documentId="privacy" />
+        <LegalSettingsRow documentId="terms" />
+        <SettingsRow
+          icon="code-slash-outline"
+          label={t('legal.licenses.title')}
+          onPress={() => navigation.navigate('Licenses')}
+        />
+        <InfoRow
+          icon="information-circle-outline"
+          label={t('settings.version')}
+          value={version}
+        />
+      </SettingsGroup>
+      <DeleteDataGroup />
+    </Screen>
+  );
+}

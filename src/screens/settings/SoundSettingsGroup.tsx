@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsRow } from '../../components/SettingsRow';
+import { VolumeCapDialog } from '../../components/VolumeCapDialog';
+import { VOLUME_CAP } from '../../domain/volume';
+import { useAction } from '../../hooks/useAction';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useFormatters';
+import { updateSettings } from '../../state/settingsActions';
+
+export function SoundSettingsGroup() {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { isVolumeCapEnabled, shouldMixWithOtherAudio } = useAppData(
+    data => data.settings,
+  );
+  const saveSettings = useAction(updateSettings);
+  const [isWarningVisible, setIsWarningVisible] = useState(false);
+
+  function toggleVolumeCap() {
+    if (isVolumeCapEnabled) {
+      setIsWarningVisible(true);
+    } else {
+      saveSettings({ isVolumeCapEnabled: true });
+    }
+  }
+
+  return (
+    <>
+      <SettingsGroup title={t('settings.sound')}>
+        <SettingsRow
+          icon="volume-medium-outline"
+          label={t('settings.volumeCap')}
+          description={t('settings.volumeCapDescription', {
+            cap: formatPercent(VOLUME_CAP),
+          })}
+          isChecked={isVolumeCapEnabled}
+          onPress={toggleVolumeCap}
+        />
+        <SettingsRow
+          icon="layers-outline"
+          label={t('settings.mixAudio')}
+          description={t('settings.mixAudioDescription')}
+          isChecked={shouldMixWithOtherAudio}
+          onPress={() =>
+            saveSettings({ shouldMixWithOtherAudio: !shouldMixWithOtherAudio })
+          }
+        />
+      </SettingsGroup>
+      <VolumeCapDialog
+        isVisible={isWarningVisible}
+        onDismiss={() => setIsWarningVisible(false)}
+      />
+    </>
+  );
+}

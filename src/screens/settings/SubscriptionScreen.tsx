@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { HeroScreen } from '../../components/HeroScreen';
+import { AppText } from '../../components/AppText';
+import { PageTitle } from '../../components/PageTitle';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { getSubscriptionStatus } from '../../domain/entitlement';
+import { showToast } from '../../hooks/showToast';
+import { useAppData } from '../../hooks/useAppData';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { StackScreenProps } from '../../navigation/routes';
+import { refreshEntitlement } from '../../state/entitlementActions';
+import { BillingResultDialog } from '../paywall/BillingResultDialog';
+import { PremiumFeatureList } from '../paywall/PremiumFeatureList';
+import { useBillingRequest } from '../paywall/useBillingRequest';
+import { SubscriptionDetails } from './SubscriptionDetails';
+
+export function SubscriptionScreen({
+  navigation,
+}: StackScreenProps<'Subscription'>) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const entitlement = useAppData(data => data.entitlement);
+  const status = useClockValue(now => getSubscriptionStatus(entitlement, now));
+  const { activeRequest, result, clearResult, startRestore } =
+    useBillingRequest();
+  const canSubscribe = status === 'free' || status === 'lapsed';
+
+  async function manageSubscription() {
+    try {
+      await runtime.services.billing.openSubscriptionManagement();
+      // On iOS this is a sheet inside the app, so no foreground event follows it.
+      await refreshEntitlement(runtime);
+    } catch {
+      showToast(t('paywall.notice.unreachable.title'), 'error');
+    }
+  }
+
+  return (
+    <HeroScreen
+      subject="relief"
+      header={<ScreenHeader />}
+      footer={
+        <>
+          {canSubscribe && (
+            <Button
+              label={t('common.seePremium')}
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          )}
+          {status !== 'free' && (
+            <Button
+              variant="secondary"
+              label={t('settings.subscription.manage')}
+              onPress={manageSubscription}
+            />
+          )}
+          <Button
+            variant="text"
+            label={t('paywall.restore')}
+            isLoading={activeRequest !== null}
+            onPress={startRestore}
+          />
+        </>
+      }
+    >
+      <PageTitle
+        title={t(`settings.subscription.status.${status}.title`)}
+        subtitle={t(`settings.subscription.status.${status}.message`)}
+      />
+      {status === 'active' && <SubscriptionDetails entitlement={entitlement} />}
+      <Card>
+        {status !== 'active' && (
+          <AppText role="heading" variant="heading">
+            {t('paywall.title')}
+          </AppText>
+        )}
+        <PremiumFeatureList />
+      </Card>
+      <BillingResultDialog result={result} onDismiss={clearResult} />
+    </HeroScreen>
+  );
+}
