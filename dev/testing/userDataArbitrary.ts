@@ -179,6 +179,7 @@ const settings = fc.record({
   sleepSelection: selection,
   lastPresetId: fc.option(id),
   reliefVolume: fraction,
+  programVolume: fraction,
   musicVolume: fraction,
   musicNotchWidthOct: notchWidthOct,
   shouldRepeatMusic: fc.boolean(),

@@ -6,7 +6,6 @@ import {
   parseBackup,
   serializeBackup,
 } from '../domain/backup';
-import { BackupReadError } from '../domain/BackupReadError';
 import type {
   FileService,
   PickedFile,

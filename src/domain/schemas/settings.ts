@@ -21,6 +21,8 @@ export const settingsSchema = z.object({
   lastPresetId: idSchema.nullable().default(null),
   /** The volume of the Relief Engine and of its top-ranked sound in Quick Relief. */
   reliefVolume: volumeSchema.default(DEFAULT_SOUND.volume),
+  /** The volume of listen tasks in programs. */
+  programVolume: volumeSchema.default(DEFAULT_SOUND.volume),
   musicVolume: volumeSchema.default(0.5),
   musicNotchWidthOct: notchWidthSchema.default(1),
   shouldRepeatMusic: z.boolean().default(false),
