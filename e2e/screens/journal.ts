@@ -1,3 +1,48 @@
 import type { ScreenFlow } from './ScreenFlow';
 
-export const journalFlows: ScreenFlow[] = [];
+export const journalFlows: ScreenFlow[] = [
+  {
+    name: 'journal-premium',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      await app.openTab('Journal');
+      await captureState('default');
+      await app.pressButton(t('journal.addDay'));
+      await captureState('date');
+      await app.pressButton(t('common.done'));
+      await app.setSlider(t('journal.metric.distress.name'), 0.9);
+      await captureState('entry');
+      await app.pressButton(t('journal.discard'));
+      await captureState('discard');
+      await app.pressButton(t('journal.keepEditing'));
+      await app.pressButton(t('journal.delete'));
+      await captureState('delete');
+      await app.pressButton(t('common.cancel'));
+      await app.pressButton(t('common.back'));
+      await captureState('draft');
+    },
+  },
+  {
+    name: 'journal-new',
+    options: { scenario: 'newSubscriber' },
+    async visitStates(app, captureState) {
+      const { t, page } = app;
+      await app.openTab('Journal');
+      await captureState('empty');
+      await app.setSlider(t('journal.metric.distress.name'), 0.3);
+      await app.setSlider(t('journal.metric.mood.name'), 0.7);
+      await page.getByRole('textbox').fill('Barely noticed it on my walk.');
+      await app.pressButton(t('journal.saveToday'));
+      await captureState('saved');
+    },
+  },
+  {
+    name: 'journal-free',
+    options: { scenario: 'free' },
+    async visitStates(app, captureState) {
+      await app.openTab('Journal');
+      await captureState('locked');
+    },
+  },
+];

@@ -1,0 +1,50 @@
+import type { LocalDate } from '../../src/domain/localDate';
+import type {
+  JournalDraft,
+  JournalEntry,
+} from '../../src/domain/schemas/journal';
+import { type Session, sessionSchema } from '../../src/domain/schemas/session';
+
+export function createTestDraft(
+  date: LocalDate,
+  fields: Partial<JournalDraft> = {},
+): JournalDraft {
+  return {
+    date,
+    loudness: 5,
+    distress: 5,
+    sleep: 5,
+    stress: 5,
+    mood: 5,
+    note: '',
+    ...fields,
+  };
+}
+
+export function createTestEntry(
+  date: LocalDate,
+  fields: Partial<JournalDraft> = {},
+): JournalEntry {
+  return {
+    ...createTestDraft(date, fields),
+    id: `entry-${date}`,
+    updatedAt: `${date}T12:00:00.000Z`,
+  };
+}
+
+/** The session's `date` is the local date of `startedAt` in the current time zone. */
+export function createTestSession(
+  startedAt: string,
+  fields: Partial<Session> = {},
+): Session {
+  return sessionSchema.parse({
+    id: `session-${startedAt}`,
+    startedAt,
+    endedAt: startedAt,
+    mode: 'sounds',
+    presetId: null,
+    noiseType: 'pink',
+    durationSec: 600,
+    ...fields,
+  });
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { endOfDay } from 'date-fns/endOfDay';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../components/Button';
+import { DateTimePickerSheet } from '../../components/DateTimePickerSheet';
+import {
+  addLocalDays,
+  parseLocalDate,
+  toLocalDate,
+} from '../../domain/localDate';
+import { useToday } from '../../hooks/useClockValue';
+
+export function AddDayButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
+
+  return (
+    <>
+      <Button
+        variant="text"
+        icon="add"
+        label={t('journal.addDay')}
+        onPress={openPicker}
+      />
+      <DateTimePickerSheet
+        isVisible={isPickerVisible}
+        mode="date"
+        title={t('journal.addDay')}
+        value={parseLocalDate(addLocalDays(today, -1))}
+        maximumDate={endOfDay(parseLocalDate(today))}
+        onConfirm={value =>
+          navigation.navigate('JournalEntry', { date: toLocalDate(value) })
+        }
+        onDismiss={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressableCard } from '../../components/Card';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+
+/** Links to the doctor advice without an alert, a warning colour or an announcement. */
+export function SupportLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <PressableCard
+      role="button"
+      style={styles.card}
+      onPress={() => navigation.navigate('DoctorAdvice')}
+    >
+      <Row>
+        <Icon name="heart-outline" />
+        <AppText
+          variant="label"
+          weight="regular"
+          color={colors.textBody}
+          style={styles.text}
+        >
+          {t('journal.support')}
+        </AppText>
+        <DisclosureIcon />
+      </Row>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md, backgroundColor: colors.primaryTint },
+  text: { flex: 1 },
+});

@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+import type { FakeServices } from '../../../../dev/createFakeServices';
+import {
+  openTab,
+  pickDateTime,
+  pressButton,
+  runAndRender,
+  typeText,
+} from '../../../../dev/testing/interactions';
+import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+
+const NOTE = 'Louder after the concert';
+
+async function openJournal() {
+  const app = await renderApp({ scenario: 'newSubscriber' });
+  await openTab('Journal');
+  return app;
+}
+
+async function openPastDay() {
+  const app = await openJournal();
+  await pressButton('Add a day');
+  await pickDateTime(new Date('2027-01-05T12:00:00Z'));
+  return app;
+}
+
+function advancePastMidnight({ clock }: FakeServices) {
+  return runAndRender(() => clock.setNow('2027-01-09T00:00:00Z'));
+}
+
+function setStorageFull({ keyValueStores }: FakeServices, isFull: boolean) {
+  for (const keyValueStore of keyValueStores) {
+    keyValueStore.isFull = isFull;
+  }
+}
+
+describe('a typed note', () => {
+  it('survives leaving the screen', async () => {
+    await openPastDay();
+    await typeText('Note', NOTE);
+
+    await pressButton('Back');
+    await pressButton('Draft, not saved yet');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
+  });
+
+  it('survives a restart', async () => {
+    const { services } = await openJournal();
+    await typeText('Note', NOTE);
+
+    await restartApp(services);
+    await openTab('Journal');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
+  });
+
+  it('is saved by a retry after failed writes', async () => {
+    const { services, store } = await openPastDay();
+    setStorageFull(services, true);
+    await typeText('Note', NOTE);
+    await pressButton('Save');
+
+    setStorageFull(services, false);
+    await pressButton('Save');
+
+    expect(store.getState().journal).toMatchObject([{ note: NOTE }]);
+    expect(screen.getByText('Past entries')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Keep editing', 'Tuesday, January 5'],
+    ['Discard changes', 'Journal'],
+  ])(
+    'that could not be stored asks before leaving, and %s shows %s',
+    async (answer, expectedHeading) => {
+      const { services } = await openPastDay();
+      setStorageFull(services, true);
+      await typeText('Note', NOTE);
+
+      await pressButton('Back');
+      await pressButton(answer);
+
+      expect(
+        screen.getByRole('heading', { name: expectedHeading }),
+      ).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('at midnight', () => {
+  it('an untouched form moves to the new date', async () => {
+    const { services } = await openJournal();
+
+    await advancePastMidnight(services);
+
+    expect(screen.getByText('Saturday, January 9')).toBeOnTheScreen();
+  });
+
+  it('a form in use saves to the date when it was started', async () => {
+    const { services, store } = await openJournal();
+    await typeText('Note', NOTE);
+
+    await advancePastMidnight(services);
+    await pressButton('Save entry for Jan 8');
+
+    expect(store.getState().journal).toMatchObject([
+      { date: '2027-01-08', note: NOTE },
+    ]);
+  });
+
+  it('a form that was left becomes a draft in the list', async () => {
+    const { services } = await openJournal();
+    await typeText('Note', NOTE);
+    await openTab('Home');
+
+    await advancePastMidnight(services);
+    await openTab('Journal');
+
+    expect(screen.getByRole('button', { name: 'Yesterday' })).toHaveTextContent(
+      /Draft.*Louder after the concert/,
+    );
+  });
+});

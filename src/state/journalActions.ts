@@ -1,0 +1,71 @@
+import {
+  findJournalEntry,
+  hasDraftChanges,
+  omitDate,
+  upsertJournalEntry,
+} from '../domain/journal';
+import { type LocalDate, toLocalDate } from '../domain/localDate';
+import { markPlanStepDone } from '../domain/planProgress';
+import { createId } from '../domain/random';
+import type { JournalDraft } from '../domain/schemas/journal';
+import type { StateContext } from './StateContext';
+
+/** Stores the form's contents. A draft that changes nothing is removed. */
+export function saveJournalDraft(
+  { store }: StateContext,
+  draft: JournalDraft,
+): void {
+  const { journal, journalDrafts } = store.getState();
+  const otherDrafts = omitDate(journalDrafts, draft.date);
+  store.commitChanges({
+    journalDrafts: hasDraftChanges(journal, draft)
+      ? [...otherDrafts, draft]
+      : otherDrafts,
+  });
+}
+
+/** Creates or updates the entry for `draft.date`, and removes that date's draft. */
+export function saveJournalEntry(
+  { store, services }: StateContext,
+  draft: JournalDraft,
+): 'saved' | 'futureDate' {
+  const { journal, journalDrafts, plan } = store.getState();
+  const now = services.clock.getNow();
+  const existingEntry = findJournalEntry(journal, draft.date);
+  // After westward travel an existing entry can be dated tomorrow; it stays editable.
+  if (!existingEntry && draft.date > toLocalDate(now)) {
+    return 'futureDate';
+  }
+  store.commitChanges({
+    journal: upsertJournalEntry(journal, {
+      ...draft,
+      id: existingEntry?.id ?? createId(now, services.random),
+      note: draft.note.trim(),
+      updatedAt: now.toISOString(),
+    }),
+    journalDrafts: omitDate(journalDrafts, draft.date),
+    plan: markPlanStepDone(plan, 'journal'),
+  });
+  return 'saved';
+}
+
+/** Deletes both the entry and the draft for `date`. */
+export function deleteJournalEntry(
+  { store }: StateContext,
+  date: LocalDate,
+): void {
+  const { journal, journalDrafts } = store.getState();
+  store.commitChanges({
+    journal: omitDate(journal, date),
+    journalDrafts: omitDate(journalDrafts, date),
+  });
+}
+
+export function discardJournalDraft(
+  { store }: StateContext,
+  date: LocalDate,
+): void {
+  store.commitChanges({
+    journalDrafts: omitDate(store.getState().journalDrafts, date),
+  });
+}
