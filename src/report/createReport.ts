@@ -1,0 +1,98 @@
+import type { DateRange } from '../domain/dateRange';
+import { summarizeJournal } from '../domain/journalTrends';
+import { type LanguageCode, LANGUAGES } from '../domain/language';
+import { getSessionsInRange } from '../domain/listening';
+import type { LocalDate } from '../domain/localDate';
+import type { UserData } from '../domain/schemas/appData';
+import { createFormatters } from '../i18n/createFormatters';
+import { createI18n } from '../i18n/createI18n';
+import type { Localization } from '../services/Localization';
+import type { PdfDocument } from '../services/PdfExporter';
+import { MARK_PATH, MARK_VIEW_BOX } from '../theme/mark';
+import { type Html, html } from './html';
+import { renderColumns } from './layout';
+import { getPageSize } from './pageSize';
+import { renderStyles } from './renderStyles';
+import type { ReportContext } from './ReportContext';
+import { renderCalibrationSection } from './sections/renderCalibrationSection';
+import { renderIntakeSection } from './sections/renderIntakeSection';
+import { renderJournalSection } from './sections/renderJournalSection';
+import { renderListeningSection } from './sections/renderListeningSection';
+import { renderPitchSection } from './sections/renderPitchSection';
+import { renderReliefSection } from './sections/renderReliefSection';
+
+interface ReportOptions {
+  today: LocalDate;
+  language: LanguageCode;
+  localization: Localization;
+}
+
+/** Creates the clinician report. It contains no text that the user typed. */
+export function createReport(
+  data: UserData,
+  { today, language, localization }: ReportOptions,
+): PdfDocument {
+  const regionCode = localization.getRegionCode();
+  const i18n = createI18n(language, regionCode);
+  const context = { t: i18n.t, ...createFormatters(i18n, localization) };
+  const pageSize = getPageSize(regionCode);
+  const { tag, direction } = LANGUAGES[language];
+  const { markup } = html`<!doctype html>
+    <html lang="${tag}" dir="${direction}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${context.t('report.title')}</title>
+        ${renderStyles(pageSize)}
+      </head>
+      <body>
+        ${renderBody(context, data, today)}
+      </body>
+    </html>`;
+  return { html: markup, fileName: `sotto-report-${today}.pdf`, ...pageSize };
+}
+
+function renderBody(
+  context: ReportContext,
+  data: UserData,
+  today: LocalDate,
+): Html[] {
+  const journalSummary = summarizeJournal(data.journal, today);
+  const { range } = journalSummary;
+  return [
+    renderHeader(context, range),
+    renderColumns(renderIntakeSection(context, data.profile.intake), [
+      renderPitchSection(context, data.profile),
+      renderCalibrationSection(context, data.calibrations),
+    ]),
+    renderJournalSection(context, journalSummary),
+    renderColumns(
+      renderListeningSection(context, getSessionsInRange(data.sessions, range)),
+      renderReliefSection(context, data.relief),
+    ),
+    html`<footer>${context.t('report.disclaimer')}</footer>`,
+  ];
+}
+
+function renderHeader(
+  { t, formatDate, joinDetails }: ReportContext,
+  range: DateRange,
+): Html {
+  const period = t('report.period', {
+    startDate: formatDate(range.startDate, 'medium'),
+    endDate: formatDate(range.endDate, 'medium'),
+  });
+  return renderColumns(
+    html`<h1>${t('report.title')}</h1>
+      <svg width="18" height="10" viewBox="${MARK_VIEW_BOX}" aria-hidden="true">
+        <path
+          d="${MARK_PATH}"
+          fill="none"
+          stroke="currentColor"
+          stroke-width="5"
+        />
+      </svg>
+      ${joinDetails([t('common.appName'), period])}`,
+    // The app stores no name, so the clinic fills this line in by hand.
+    html`<div class="name note">${t('report.name')}</div>`,
+  );
+}

@@ -1,0 +1,122 @@
+import { type Html, html } from './html';
+import type { PageSize } from './pageSize';
+
+/**
+ * The layout is all tables, which WebKit and Chromium paginate alike. It has no
+ * backgrounds, which iOS omits in print. The font list ends with Naskh faces,
+ * because Nastaliq, the default for Urdu, overflows this line height.
+ */
+export function renderStyles({
+  pageWidthPt,
+  pageHeightPt,
+  pageMarginPt,
+}: PageSize): Html {
+  return html`<style>
+    @page {
+      size: ${pageWidthPt}pt ${pageHeightPt}pt;
+      margin: ${pageMarginPt}pt;
+    }
+    body {
+      max-width: ${pageWidthPt - 2 * pageMarginPt}pt;
+      margin: 0 auto;
+      color: #14122b;
+      font:
+        11px/1.35 'Helvetica Neue',
+        Roboto,
+        Arial,
+        'Geeza Pro',
+        'Noto Naskh Arabic',
+        sans-serif;
+      -webkit-text-size-adjust: 100%;
+    }
+    h1 {
+      margin: 0;
+      font-size: 22px;
+    }
+    h2 {
+      margin: 12px 0 0;
+      padding-bottom: 3px;
+      border-bottom: 1.5px solid;
+      color: #3b2f96;
+      font-size: 13px;
+    }
+    p {
+      margin: 4px 0 0;
+    }
+    section,
+    footer {
+      page-break-inside: avoid;
+    }
+    footer {
+      margin-top: 12px;
+      padding: 6px 10px;
+      border: 1px solid;
+      border-radius: 6px;
+    }
+    table {
+      width: 100%;
+      border-collapse: collapse;
+    }
+    th,
+    td {
+      padding: 0;
+      font-weight: normal;
+      text-align: start;
+    }
+    section th,
+    section td {
+      padding: 2px 0;
+      border-bottom: 1px solid #d9d9e3;
+    }
+    section tr > * + * {
+      padding-inline-start: 8px;
+    }
+    .columns {
+      table-layout: fixed;
+    }
+    .column {
+      vertical-align: top;
+    }
+    .gutter {
+      width: 24px;
+    }
+    .values tr > * + * {
+      text-align: end;
+    }
+    .values td {
+      font-weight: bold;
+    }
+    .note,
+    thead th {
+      color: #4a4c5e;
+      font-size: 10px;
+      font-weight: normal;
+    }
+    .flag {
+      padding: 0 4px;
+      border: 1.5px solid;
+      border-radius: 4px;
+      color: #9c1c1c;
+      font-size: 10px;
+      white-space: nowrap;
+    }
+    .name {
+      margin-top: 30px;
+      border-bottom: 1px solid;
+    }
+    .mean {
+      font-size: 17px;
+      font-weight: bold;
+    }
+    .chart {
+      width: 300px;
+    }
+    .chart svg {
+      display: block;
+      direction: ltr;
+    }
+    .end-date {
+      float: right;
+    }
+  </style>`;
+}

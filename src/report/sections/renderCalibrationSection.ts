@@ -1,0 +1,77 @@
+import { toLocalDate } from '../../domain/localDate';
+import type {
+  EarCalibration,
+  Threshold,
+} from '../../domain/schemas/calibration';
+import { type Html, html } from '../html';
+import { renderNote, renderParagraph, renderSection } from '../layout';
+import type { ReportContext } from '../ReportContext';
+
+export function renderCalibrationSection(
+  context: ReportContext,
+  calibrations: readonly EarCalibration[],
+): Html {
+  const { t, formatDate } = context;
+  const title = t('report.calibration.title');
+  const [firstCalibration] = calibrations;
+  if (!firstCalibration) {
+    return renderSection(title, renderParagraph(t('report.noData')));
+  }
+  const date = formatDate(
+    toLocalDate(new Date(firstCalibration.updatedAt)),
+    'medium',
+  );
+  const hasOutOfRangeLevel = calibrations.some(({ thresholds }) =>
+    thresholds.some(({ outOfRange }) => outOfRange !== null),
+  );
+  return renderSection(title, [
+    renderThresholdTable(context, calibrations),
+    renderNote(t('report.calibration.note', { date })),
+    hasOutOfRangeLevel ? renderNote(t('report.calibration.outOfRange')) : null,
+  ]);
+}
+
+function renderThresholdTable(
+  { t, formatAxisFrequency, formatNumber }: ReportContext,
+  calibrations: readonly EarCalibration[],
+): Html {
+  // In a restored backup, the two ears may have different frequencies.
+  const allThresholds = calibrations.flatMap(({ thresholds }) => thresholds);
+  const frequenciesHz = [
+    ...new Set(allThresholds.map(({ freqHz }) => freqHz)),
+  ].sort((first, second) => first - second);
+
+  function renderLevel(threshold: Threshold | undefined): Html {
+    const level = threshold
+      ? formatNumber(threshold.level, { maximumFractionDigits: 0 })
+      : '–';
+    return html`<td>
+      <bdi>${level}${threshold?.outOfRange ? '*' : null}</bdi>
+    </td>`;
+  }
+
+  function renderEarRow({ ear, thresholds }: EarCalibration): Html {
+    const cells = frequenciesHz.map(frequencyHz =>
+      renderLevel(thresholds.find(({ freqHz }) => freqHz === frequencyHz)),
+    );
+    return html`<tr>
+      <th scope="row">${t(`intake.side.${ear}`)}</th>
+      ${cells}
+    </tr>`;
+  }
+
+  const headings = [
+    t('units.hertzSymbol'),
+    ...frequenciesHz.map(formatAxisFrequency),
+  ];
+  return html`<table class="values">
+    <thead>
+      <tr>
+        ${headings.map(heading => html`<th>${heading}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${calibrations.map(renderEarRow)}
+    </tbody>
+  </table>`;
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import type { OverlayControlProps } from '../../components/Overlay';
+import { LANGUAGE_CODES, LANGUAGES } from '../../domain/language';
+import { showToast } from '../../hooks/showToast';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLanguage } from '../../hooks/useLocale';
+import { useRuntime } from '../../hooks/useRuntime';
+import { exportReport } from '../../state/reportActions';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+
+const BUTTON_LABEL_KEYS = {
+  idle: 'insights.export.share',
+  exporting: 'insights.export.creating',
+  failed: 'common.retry',
+} as const;
+type ExportStatus = keyof typeof BUTTON_LABEL_KEYS;
+
+export function ExportReportSheet({
+  isVisible,
+  onDismiss,
+}: OverlayControlProps) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [language, setLanguage] = useState(useLanguage());
+  const [status, setStatus] = useState<ExportStatus>('idle');
+  const isExporting = status === 'exporting';
+  useAnnouncement(isExporting ? t('insights.export.creating') : null);
+
+  async function shareReport() {
+    setStatus('exporting');
+    try {
+      const outcome = await exportReport(runtime, language);
+      setStatus('idle');
+      if (outcome === 'shared') {
+        onDismiss();
+      }
+    } catch {
+      setStatus('failed');
+      // A toast is also seen when the sheet was closed during the export.
+      showToast(t('insights.export.failed'), 'error');
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('insights.export.title')}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t(BUTTON_LABEL_KEYS[status])}
+          isLoading={isExporting}
+          onPress={shareReport}
+        />
+      }
+      onDismiss={onDismiss}
+    >
+      <AppText align="center" color={colors.textBody}>
+        {t('insights.export.description')}
+      </AppText>
+      <View>
+        <AppText aria-hidden variant="label">
+          {t('insights.export.language')}
+        </AppText>
+        <View
+          role="radiogroup"
+          aria-label={t('insights.export.language')}
+          style={styles.languages}
+        >
+          {LANGUAGE_CODES.map(code => (
+            <Chip
+              key={code}
+              role="radio"
+              label={LANGUAGES[code].nativeName}
+              language={code}
+              isSelected={code === language}
+              onPress={() => setLanguage(code)}
+            />
+          ))}
+        </View>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  languages: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+});

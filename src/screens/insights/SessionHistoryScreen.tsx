@@ -1,0 +1,78 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import {
+  type HistoryItem,
+  listHistoryItems,
+} from '../../domain/sessionHistory';
+import { useAppData } from '../../hooks/useAppData';
+import type { StackScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/layout';
+import { HistoryDayHeader } from './HistoryDayHeader';
+import { SessionRow } from './SessionRow';
+
+function renderItem({ item }: ListRenderItemInfo<HistoryItem>) {
+  return item.type === 'day' ? (
+    <HistoryDayHeader day={item} />
+  ) : (
+    <SessionRow session={item.session} />
+  );
+}
+
+function getItemKey(item: HistoryItem): string {
+  return item.type === 'day' ? item.date : item.session.id;
+}
+
+export function SessionHistoryScreen({
+  navigation,
+}: StackScreenProps<'SessionHistory'>) {
+  const { t } = useTranslation();
+  const sessions = useAppData(data => data.sessions);
+  const items = useMemo(() => listHistoryItems(sessions), [sessions]);
+  const header = <ScreenHeader title={t('insights.history.title')} />;
+
+  if (items.length === 0) {
+    return (
+      <Screen
+        header={header}
+        footer={
+          <Button
+            icon="headset-outline"
+            label={t('insights.history.chooseSound')}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Sounds' }, { pop: true })
+            }
+          />
+        }
+      >
+        <EmptyState
+          subject="ocean"
+          title={t('insights.history.emptyTitle')}
+          message={t('insights.history.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable={false} header={header}>
+      <FlashList
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        // The rows are not controls, so a keyboard scrolls the list itself.
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+});

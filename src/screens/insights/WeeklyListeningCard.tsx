@@ -1,0 +1,109 @@
+import { secondsInMinute } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { Row } from '../../components/Row';
+import { getWeekRange } from '../../domain/dateRange';
+import {
+  calculateDailyListening,
+  calculateTotalDurationSec,
+  type DailyListening,
+} from '../../domain/listening';
+import { useAppData } from '../../hooks/useAppData';
+import { useToday } from '../../hooks/useClockValue';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+
+const BAR_WIDTH = 14;
+const BAR_RADIUS = 5;
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 62;
+
+export function WeeklyListeningCard() {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration, formatNumber, joinDetails } =
+    useFormatters();
+  const today = useToday();
+  const sessions = useAppData(data => data.sessions);
+  const days = calculateDailyListening(sessions, getWeekRange(today));
+  const totalMin = Math.round(
+    calculateTotalDurationSec(days) / secondsInMinute,
+  );
+  const maxDurationSec = Math.max(1, ...days.map(day => day.durationSec));
+  const chartDescription = joinDetails(
+    days
+      .filter(({ date }) => date <= today)
+      .flatMap(({ date, durationSec }) => [
+        formatDate(date, 'weekday'),
+        formatDuration(durationSec),
+      ]),
+  );
+
+  function getBarStyle({ date, durationSec }: DailyListening) {
+    const fillColor = date === today ? colors.accent : colors.primary;
+    return {
+      height: Math.max(
+        MIN_BAR_HEIGHT,
+        (MAX_BAR_HEIGHT * durationSec) / maxDurationSec,
+      ),
+      backgroundColor: durationSec > 0 ? fillColor : colors.track,
+    };
+  }
+
+  return (
+    <Card>
+      <Columns>
+        <View accessible style={styles.total}>
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t('insights.thisWeek')}
+          </AppText>
+          <View style={styles.amount}>
+            <AppText variant="display">{formatNumber(totalMin)}</AppText>
+            <AppText color={colors.textSecondary}>
+              {t('insights.minutesSymbol')}
+            </AppText>
+          </View>
+        </View>
+        <Row
+          accessible
+          isAlwaysLtr
+          role="img"
+          aria-label={chartDescription}
+          gap={0}
+        >
+          {days.map(day => (
+            <View key={day.date} style={styles.day}>
+              <View style={styles.barTrack}>
+                <View style={[styles.bar, getBarStyle(day)]} />
+              </View>
+              <AppText
+                variant="tab"
+                color={
+                  day.date === today ? colors.textPrimary : colors.textSecondary
+                }
+              >
+                {formatDate(day.date, 'weekdayInitial')}
+              </AppText>
+            </View>
+          ))}
+        </Row>
+      </Columns>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, justifyContent: 'center' },
+  amount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  day: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  barTrack: { justifyContent: 'flex-end', height: MAX_BAR_HEIGHT },
+  bar: { width: BAR_WIDTH, borderRadius: BAR_RADIUS },
+});
