@@ -5,6 +5,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'digital-filter',
   'standard-navigation',
+  'victory-line',
 ];
 
 const sharedConfig = {

@@ -3,6 +3,7 @@ import { resolveLanguage, SYSTEM_LOCALE } from './domain/language';
 import type { Runtime } from './hooks/useRuntime';
 import { createI18n } from './i18n/createI18n';
 import { createPlayback } from './playback/createPlayback';
+import { startSelectionSync } from './playback/selectionPlayback';
 import type { Services } from './services/Services';
 import { startLanguageSync } from './state/languageActions';
 import { openAppStore, type UnreadableCause } from './state/openAppStore';
@@ -56,5 +57,7 @@ function startRuntime(context: StateContext): Runtime {
   context.services.files.clearDirectory('transfer').catch(() => {
     // The next launch tries again.
   });
-  return { ...context, playback: createPlayback(context) };
+  const runtime = { ...context, playback: createPlayback(context) };
+  startSelectionSync(runtime);
+  return runtime;
 }

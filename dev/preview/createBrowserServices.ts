@@ -26,7 +26,7 @@ export function createBrowserServices(
   network.setIsConnected(options.network !== 'offline');
 
   const reminderScheduler = new FakeScheduler();
-  reminderScheduler.promptResponse = options.notifications ?? 'granted';
+  reminderScheduler.permission = options.notifications ?? 'granted';
 
   return {
     ...createBrowserAudioServices(path => files.getFileUrl(path)),

@@ -86,7 +86,7 @@ function createPremiumData(now: Date): AppData {
     ...data,
     ...createSubscriberData(now),
     profile,
-    plan: data.plan.map(step => ({ ...step, done: step.kind !== 'program' })),
+    plan: data.plan.map(step => ({ ...step, done: true })),
     settings: { ...data.settings, editorSelection },
     entitlement: createEntitlement(now, 335),
   };

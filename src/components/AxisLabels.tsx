@@ -7,9 +7,9 @@ import { Row } from './Row';
 export function AxisLabels({ labels }: { labels: readonly string[] }) {
   return (
     <Row aria-hidden isAlwaysLtr justify="space-between" style={styles.row}>
-      {labels.map(label => (
+      {labels.map((label, index) => (
         <AppText
-          key={label}
+          key={index}
           variant="caption"
           color={colors.textSecondary}
           style={styles.label}

@@ -85,6 +85,7 @@ function SheetContent({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        showsVerticalScrollIndicator={palette !== 'sleep'}
         contentContainerStyle={styles.content}
       >
         {children}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { LanguageCode } from '../domain/language';
 import { colors } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/layout';
 import { AppText } from './AppText';
@@ -9,6 +10,7 @@ interface ChipProps {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   selectedColor?: string;
+  language?: LanguageCode;
   onPress(): void;
 }
 
@@ -17,6 +19,7 @@ export function Chip({
   role,
   isSelected,
   selectedColor = colors.accent,
+  language,
   onPress,
 }: ChipProps) {
   return (
@@ -29,6 +32,7 @@ export function Chip({
       <View style={[styles.chip, isSelected && { borderColor: selectedColor }]}>
         <AppText
           variant="label"
+          language={language}
           align="center"
           color={isSelected ? selectedColor : colors.textSecondary}
         >

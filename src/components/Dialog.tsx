@@ -44,6 +44,7 @@ export function Dialog({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          showsVerticalScrollIndicator={palette !== 'sleep'}
           contentContainerStyle={styles.content}
         >
           <AppText

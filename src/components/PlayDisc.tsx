@@ -4,7 +4,7 @@ import { IconDisc } from './IconDisc';
 
 export interface PlayDiscProps {
   isPlaying: boolean;
-  playingIcon?: 'pause' | 'stop';
+  playingIcon?: 'pause' | 'stop' | 'volume-medium';
   size?: number;
 }
 

@@ -26,6 +26,7 @@ export interface SliderProps {
   accessibilityStep?: number;
   color?: string;
   thumbColor?: string;
+  trackColor?: string;
   formatValue(value: number): string;
   /** Called on every movement. */
   onChange?(value: number): void;
@@ -44,6 +45,7 @@ export function Slider({
   accessibilityStep = step,
   color = colors.accent,
   thumbColor = colors.inverseSurface,
+  trackColor = colors.track,
   formatValue,
   onChange,
   onCommit,
@@ -95,7 +97,7 @@ export function Slider({
           upperLimit={upperLimit}
           step={step}
           minimumTrackTintColor={color}
-          maximumTrackTintColor={colors.track}
+          maximumTrackTintColor={trackColor}
           thumbTintColor={thumbColor}
           thumbSize={THUMB_SIZE}
           style={styles.slider}

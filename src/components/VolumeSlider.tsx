@@ -1,21 +1,24 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { getMaxVolume, VOLUME_CAP } from '../domain/volume';
-import { useAction } from '../hooks/useAction';
+import { getMaxVolume } from '../domain/volume';
 import { useAppData } from '../hooks/useAppData';
 import { useFormatters } from '../hooks/useFormatters';
-import { updateSettings } from '../state/settingsActions';
 import type { PaletteName } from '../theme/colors';
-import { ConfirmDialog } from './ConfirmDialog';
 import { LabeledSlider } from './LabeledSlider';
 import { Slider, type SliderProps } from './Slider';
+import { VolumeCapDialog } from './VolumeCapDialog';
 
 const VOLUME_STEP = 0.01;
 const ACCESSIBILITY_STEP = 0.05;
 
 interface VolumeSliderProps extends Pick<
   SliderProps,
-  'label' | 'value' | 'color' | 'thumbColor' | 'onChange' | 'onCommit'
+  | 'label'
+  | 'value'
+  | 'color'
+  | 'thumbColor'
+  | 'trackColor'
+  | 'onChange'
+  | 'onCommit'
 > {
   isLabelHidden?: boolean;
   /** The colours of the warning. */
@@ -31,10 +34,8 @@ export function VolumeSlider({
   onCommit,
   ...sliderProps
 }: VolumeSliderProps) {
-  const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const maxVolume = useAppData(data => getMaxVolume(data.settings));
-  const saveSettings = useAction(updateSettings);
   const [isWarningVisible, setIsWarningVisible] = useState(false);
   const SliderComponent = isLabelHidden ? Slider : LabeledSlider;
 
@@ -45,11 +46,6 @@ export function VolumeSlider({
   function handleCommit(volume: number) {
     onCommit(capVolume(volume));
     setIsWarningVisible(volume > maxVolume);
-  }
-
-  function liftCap() {
-    saveSettings({ isVolumeCapEnabled: false });
-    setIsWarningVisible(false);
   }
 
   return (
@@ -65,14 +61,9 @@ export function VolumeSlider({
         onChange={volume => onChange?.(capVolume(volume))}
         onCommit={handleCommit}
       />
-      <ConfirmDialog
+      <VolumeCapDialog
         isVisible={isWarningVisible}
         palette={palette}
-        title={t('common.volumeCap.title', { cap: formatPercent(VOLUME_CAP) })}
-        message={t('common.volumeCap.message')}
-        confirmLabel={t('common.volumeCap.confirm')}
-        cancelLabel={t('common.volumeCap.cancel')}
-        onConfirm={liftCap}
         onDismiss={() => setIsWarningVisible(false)}
       />
     </>

@@ -1,5 +1,8 @@
+import { clamp } from './math';
+
 export const MIN_FREQUENCY_HZ = 250;
 export const MAX_FREQUENCY_HZ = 16_000;
+export const FREQUENCY_STEP_HZ = 10;
 
 /** The pitch of tuned sounds until the user saves a match. */
 export const DEFAULT_FREQUENCY_HZ = 4000;
@@ -15,4 +18,19 @@ export function convertFrequencyToPosition(frequencyHz: number): number {
 
 export function convertPositionToFrequency(position: number): number {
   return MIN_FREQUENCY_HZ * 2 ** (position * FREQUENCY_RANGE_OCT);
+}
+
+export function isFrequencyInRange(frequencyHz: number): boolean {
+  return frequencyHz >= MIN_FREQUENCY_HZ && frequencyHz <= MAX_FREQUENCY_HZ;
+}
+
+export function clampFrequency(frequencyHz: number): number {
+  return clamp(frequencyHz, MIN_FREQUENCY_HZ, MAX_FREQUENCY_HZ);
+}
+
+/** Rounds to the nearest step within the pitch range. */
+export function roundFrequency(frequencyHz: number): number {
+  return clampFrequency(
+    Math.round(frequencyHz / FREQUENCY_STEP_HZ) * FREQUENCY_STEP_HZ,
+  );
 }

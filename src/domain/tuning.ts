@@ -1,5 +1,5 @@
 import { DEFAULT_FREQUENCY_HZ } from './frequency';
-import type { Ear } from './schemas/calibration';
+import { type Ear, EARS } from './schemas/calibration';
 import type { Profile } from './schemas/profile';
 import { DEFAULT_SOUND, type NoiseType, type Sound } from './schemas/sound';
 
@@ -30,4 +30,12 @@ export function createTunedSound(
   profile: Profile,
 ): Sound {
   return { ...DEFAULT_SOUND, ...getProfileTuning(profile), noiseType };
+}
+
+/** Returns whether `sound` is of a tuned type and would sound different with `tuning`. */
+export function needsRetuning(sound: Sound, tuning: Tuning): boolean {
+  return (
+    isTunedNoiseType(sound.noiseType) &&
+    EARS.some(ear => getEarCenterHz(sound, ear) !== getEarCenterHz(tuning, ear))
+  );
 }

@@ -3,6 +3,7 @@ import type { Playback } from '../playback/Playback';
 import {
   isPlayingOrStarting,
   type PlaybackOrigin,
+  type PlaybackSource,
   type PlaybackState,
 } from '../playback/PlaybackState';
 import { useRuntime } from './useRuntime';
@@ -18,8 +19,18 @@ export function usePlaybackState<Value>(
   return useStore(usePlayback().stateStore, selectValue);
 }
 
-export function useIsPlaying(origin: PlaybackOrigin): boolean {
-  return usePlaybackState(
-    state => isPlayingOrStarting(state) && state.request?.origin === origin,
+/** Selects from the source while a sound of `origin` plays. Returns null otherwise. */
+export function usePlayingValue<Value>(
+  origin: PlaybackOrigin,
+  selectValue: (source: PlaybackSource) => Value,
+): Value | null {
+  return usePlaybackState(state =>
+    isPlayingOrStarting(state) && state.request?.origin === origin
+      ? selectValue(state.request.source)
+      : null,
   );
+}
+
+export function useIsPlaying(origin: PlaybackOrigin): boolean {
+  return usePlayingValue(origin, () => true) ?? false;
 }

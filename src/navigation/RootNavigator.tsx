@@ -48,6 +48,7 @@ const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
 const SLEEP_MODE_OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
   autoHideHomeIndicator: true,
+  navigationBarHidden: true,
 };
 
 export function RootNavigator() {

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressableCard } from '../../components/Card';
+import { PlayDisc } from '../../components/PlayDisc';
+import { ToneWave } from '../../components/ToneWave';
+import { colors } from '../../theme/colors';
+
+interface ToneCardProps {
+  name: string;
+  frequencyHz: number;
+  isPlaying: boolean;
+  onPlay(): void;
+  onStop(): void;
+}
+
+export function ToneCard({
+  name,
+  frequencyHz,
+  isPlaying,
+  onPlay,
+  onStop,
+}: ToneCardProps) {
+  const { t } = useTranslation();
+  return (
+    <PressableCard
+      role="button"
+      aria-label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
+        name,
+      })}
+      isActive={isPlaying}
+      style={styles.card}
+      onPress={isPlaying ? onStop : onPlay}
+    >
+      <View style={styles.content}>
+        <AppText variant="heading">{name}</AppText>
+        <ToneWave
+          frequencyHz={frequencyHz}
+          color={isPlaying ? colors.accent : colors.textDisabled}
+        />
+      </View>
+      <PlayDisc isPlaying={isPlaying} />
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
+import type { PlaybackOrigin } from '../../playback/PlaybackState';
+import { Notice } from '../../components/Notice';
+import { useReasonText } from './playbackText';
+
+/** Says why a sound of `origin` is paused or has failed, on a screen without a player. */
+export function PlaybackNotice({ origin }: { origin: PlaybackOrigin }) {
+  const { t } = useTranslation();
+  const playback = usePlayback();
+  const reasonText = useReasonText();
+  const isOwnSound = usePlaybackState(
+    state => state.request?.origin === origin,
+  );
+  if (!isOwnSound || reasonText === null) {
+    return null;
+  }
+  return (
+    <Notice
+      variant="warning"
+      message={reasonText}
+      action={{ label: t('common.retry'), onPress: playback.resume }}
+    />
+  );
+}

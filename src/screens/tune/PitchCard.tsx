@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AxisLabels } from '../../components/AxisLabels';
+import { Card } from '../../components/Card';
+import { PressableScale } from '../../components/PressableScale';
+import { Row } from '../../components/Row';
+import { Slider } from '../../components/Slider';
+import { ToneWave } from '../../components/ToneWave';
+import {
+  clampFrequency,
+  convertFrequencyToPosition,
+  convertPositionToFrequency,
+  FREQUENCY_RANGE_OCT,
+  FREQUENCY_STEP_HZ,
+  roundFrequency,
+} from '../../domain/frequency';
+import { useFormatters } from '../../hooks/useFormatters';
+import { PitchEntryDialog } from './PitchEntryDialog';
+import { PitchStepper } from './PitchStepper';
+import { PitchValue } from './PitchValue';
+
+const AXIS_FREQUENCIES_HZ = [250, 1000, 4000, 16_000];
+const POSITION_STEP = 0.002;
+const SEMITONE_POSITION_STEP = 1 / (12 * FREQUENCY_RANGE_OCT);
+
+function getSliderFrequencyHz(position: number): number {
+  return roundFrequency(convertPositionToFrequency(position));
+}
+
+interface PitchCardProps {
+  frequencyHz: number;
+  /** Called on every movement of the slider. */
+  onChange(frequencyHz: number): void;
+  onCommit(frequencyHz: number): void;
+}
+
+export function PitchCard({ frequencyHz, onChange, onCommit }: PitchCardProps) {
+  const { t } = useTranslation();
+  const { formatAxisFrequency, formatFrequency, joinDetails } = useFormatters();
+  const [dragHz, setDragHz] = useState<number | null>(null);
+  const [isEntryVisible, setIsEntryVisible] = useState(false);
+  const shownHz = dragHz ?? frequencyHz;
+  const step = formatFrequency(FREQUENCY_STEP_HZ);
+
+  function handleSliderChange(position: number) {
+    setDragHz(getSliderFrequencyHz(position));
+    onChange(getSliderFrequencyHz(position));
+  }
+
+  function handleSliderCommit(position: number) {
+    setDragHz(null);
+    onCommit(getSliderFrequencyHz(position));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ToneWave frequencyHz={shownHz} />
+      <Row isAlwaysLtr gap={0}>
+        <PitchStepper
+          icon="remove"
+          label={t('tune.lowerPitch', { step })}
+          onStep={() =>
+            onCommit(clampFrequency(frequencyHz - FREQUENCY_STEP_HZ))
+          }
+        />
+        <PressableScale
+          role="button"
+          aria-label={joinDetails([
+            formatFrequency(shownHz),
+            t('tune.entry.title'),
+          ])}
+          style={styles.value}
+          onPress={() => setIsEntryVisible(true)}
+        >
+          <PitchValue frequencyHz={shownHz} />
+        </PressableScale>
+        <PitchStepper
+          icon="add"
+          label={t('tune.raisePitch', { step })}
+          onStep={() =>
+            onCommit(clampFrequency(frequencyHz + FREQUENCY_STEP_HZ))
+          }
+        />
+      </Row>
+      <Slider
+        label={t('tune.pitch')}
+        value={convertFrequencyToPosition(frequencyHz)}
+        step={POSITION_STEP}
+        accessibilityStep={SEMITONE_POSITION_STEP}
+        formatValue={position =>
+          formatFrequency(getSliderFrequencyHz(position))
+        }
+        onChange={handleSliderChange}
+        onCommit={handleSliderCommit}
+      />
+      <AxisLabels labels={AXIS_FREQUENCIES_HZ.map(formatAxisFrequency)} />
+      <PitchEntryDialog
+        isVisible={isEntryVisible}
+        frequencyHz={frequencyHz}
+        onSubmit={onCommit}
+        onDismiss={() => setIsEntryVisible(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  value: { flex: 1 },
+});

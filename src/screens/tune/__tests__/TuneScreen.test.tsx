@@ -1,0 +1,181 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTimers,
+  dragSlider,
+  getSlider,
+  openTab,
+  pressButton,
+  selectRadio,
+} from '../../../../dev/testing/interactions';
+import { answerIntake } from '../../../../dev/testing/answerIntake';
+import type { TestOptions } from '../../../../dev/testing/createTestServices';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { typePitch } from '../../../../dev/testing/typePitch';
+
+async function openTune(options?: TestOptions) {
+  const app = await renderApp(options);
+  await openTab('Tune');
+  return app;
+}
+
+describe('the pitch controls', () => {
+  it.each([
+    [0, '250 Hz'],
+    [0.5, '2,000 Hz'],
+    [1, '16,000 Hz'],
+  ])('map slider position %d to %s', async (position, text) => {
+    await openTune();
+
+    await dragSlider('Pitch', position);
+
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text });
+  });
+
+  it('step by 10 Hz', async () => {
+    await openTune();
+
+    await pressButton('Lower by 10 Hz');
+
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text: '3,990 Hz' });
+  });
+
+  it('repeat a step only while the stepper is held', async () => {
+    await openTune();
+    const stepper = screen.getByRole('button', { name: 'Raise by 10 Hz' });
+
+    fireEvent(stepper, 'longPress');
+    await advanceTimers(80);
+    await advanceTimers(80);
+    fireEvent(stepper, 'pressOut');
+    await advanceTimers(1000);
+
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text: '4,020 Hz' });
+  });
+
+  it('explain a typed pitch that is out of range', async () => {
+    await openTune();
+
+    await typePitch('20');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter a number from 250 to 16,000.',
+    );
+  });
+});
+
+describe('the tone', () => {
+  it('is narrowband for someone who hears a hiss', async () => {
+    await renderApp({ scenario: 'firstLaunch' });
+    await pressButton('Get started');
+    await answerIntake({ character: 'A hiss' });
+
+    await pressButton('Find my pitch');
+
+    expect(screen.getByRole('radio', { name: 'Narrowband' })).toBeChecked();
+  });
+
+  it('follows the pitch while it plays', async () => {
+    const { playback } = await openTune();
+    await pressButton('Play the tone');
+
+    await typePitch('8000');
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      tone: { frequencyHz: 8000 },
+    });
+  });
+
+  it('stops when the screen loses focus', async () => {
+    const { playback } = await openTune();
+    await pressButton('Play the tone');
+
+    await openTab('Home');
+
+    expect(playback.stateStore.getState().status).toBe('stopped');
+  });
+});
+
+describe('saving a match', () => {
+  it('keeps a separate pitch for each ear', async () => {
+    const { store } = await openTune({ scenario: 'newSubscriber' });
+    await selectRadio('Left');
+    await typePitch('5000');
+    await selectRadio('Right');
+    await typePitch('7000');
+
+    await pressButton('Save match');
+
+    expect(store.getState().settings.editorSelection.sound).toMatchObject({
+      leftCenterHz: 5000,
+      rightCenterHz: 7000,
+    });
+  });
+
+  it('for both ears replaces a per-ear pitch', async () => {
+    const { store } = await openTune({ scenario: 'newSubscriber' });
+    await selectRadio('Left');
+    await typePitch('5000');
+    await selectRadio('Both ears');
+
+    await pressButton('Save match');
+
+    expect(store.getState().profile).toMatchObject({
+      matchedFreqHz: 4000,
+      leftMatchedFreqHz: null,
+    });
+  });
+
+  it.each([
+    ['Use my new pitch', 8000],
+    ['Keep as they are', 6000],
+  ])(
+    'and choosing "%s" leaves a tuned preset at %i Hz',
+    async (choice, expectedHz) => {
+      const { store } = await openTune({ scenario: 'premium' });
+      await typePitch('8000');
+      await pressButton('Save match');
+
+      await pressButton(choice);
+
+      expect(store.getState().presets).toContainEqual(
+        expect.objectContaining({ name: 'At my desk', centerHz: expectedHz }),
+      );
+    },
+  );
+});
+
+describe('the guided match', () => {
+  it('returns its result to Tune', async () => {
+    await openTune();
+    await pressButton(/step by step/);
+    for (let answerCount = 0; answerCount < 13; answerCount++) {
+      await pressButton('I can’t hear one of them');
+    }
+
+    await pressButton('Fine-tune it');
+
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text: '250 Hz' });
+  });
+
+  it('does not raise the level after an inaudible tone', async () => {
+    const { playback } = await openTune();
+    await pressButton(/step by step/);
+    await pressButton('I can’t hear one of them');
+
+    await pressButton('Play Sound A');
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      tone: { volume: 0.2 },
+    });
+  });
+
+  it('undoes an answer on Back', async () => {
+    await openTune();
+    await pressButton(/step by step/);
+    await pressButton('A is closer');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('1 of 12')).toBeOnTheScreen();
+  });
+});

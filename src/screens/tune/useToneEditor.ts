@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+import {
+  getMatchedPitches,
+  getPitchHz,
+  type PitchMatch,
+} from '../../domain/pitchMatch';
+import { EARS } from '../../domain/schemas/calibration';
+import type { Profile } from '../../domain/schemas/profile';
+import type { Tone, ToneType } from '../../domain/tone';
+import { useAppData } from '../../hooks/useAppData';
+import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useScreenSound } from '../../hooks/useScreenSound';
+
+const DEFAULT_LEVEL = 0.2;
+
+interface ToneDraft extends PitchMatch {
+  toneType: ToneType;
+}
+
+function createDraft(profile: Profile, isPremium: boolean): ToneDraft {
+  const pitches = getMatchedPitches(profile);
+  const matchedEar = EARS.find(ear => pitches[ear] !== null);
+  return {
+    pitches,
+    ear: isPremium && matchedEar ? matchedEar : 'both',
+    level: profile.matchedLevel ?? DEFAULT_LEVEL,
+    toneType: profile.intake?.character === 'hiss' ? 'narrowband' : 'pure',
+  };
+}
+
+function setDraftPitch(draft: ToneDraft, frequencyHz: number): ToneDraft {
+  return { ...draft, pitches: { ...draft.pitches, [draft.ear]: frequencyHz } };
+}
+
+function createTone({ pitches, ear, level, toneType }: ToneDraft): Tone {
+  return {
+    toneType,
+    frequencyHz: getPitchHz(pitches, ear),
+    volume: level,
+    ear,
+    isPulsed: false,
+  };
+}
+
+/**
+ * Holds the unsaved match, and keeps a playing tone equal to it. `previewTone`
+ * changes only the sound, for use during a drag.
+ */
+export function useToneEditor(guidedTone: Tone | undefined) {
+  const profile = useAppData(data => data.profile);
+  const isPremium = useIsPremium();
+  const { playSource, updateSource, stopSound } = useScreenSound('tune');
+  const [draft, setDraft] = useState(() => createDraft(profile, isPremium));
+  const tone = createTone(draft);
+
+  useEffect(
+    () => updateSource({ kind: 'tone', tone: createTone(draft) }),
+    [draft, updateSource],
+  );
+  useEffect(() => {
+    if (guidedTone) {
+      setDraft(current => ({
+        ...setDraftPitch(current, guidedTone.frequencyHz),
+        level: guidedTone.volume,
+      }));
+    }
+  }, [guidedTone]);
+
+  return {
+    draft,
+    tone,
+    updateDraft: (changes: Partial<ToneDraft>) =>
+      setDraft(current => ({ ...current, ...changes })),
+    setPitch: (frequencyHz: number) =>
+      setDraft(current => setDraftPitch(current, frequencyHz)),
+    previewTone: (changes: Partial<Tone>) =>
+      updateSource({ kind: 'tone', tone: { ...tone, ...changes } }),
+    playTone: () => playSource({ kind: 'tone', tone }),
+    stopTone: stopSound,
+  };
+}
