@@ -70,3 +70,6 @@ export const overlayPalettes = {
   },
 };
 export type PaletteName = keyof typeof overlayPalettes;
+
+/** Blue for left and red for right, as on an audiogram. */
+export const earColors = { left: '#7FB0FF', right: '#F08BA8' };

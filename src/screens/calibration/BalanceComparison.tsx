@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
+import { PlaybackNotice } from '../player/PlaybackNotice';
+import {
+  calculateBalanceOffsetDb,
+  calculateEarGains,
+} from '../../domain/earGains';
+import { DEFAULT_SOUND } from '../../domain/schemas/sound';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsPlaying } from '../../hooks/usePlayback';
+import { useScreenSound } from '../../hooks/useScreenSound';
+import { colors } from '../../theme/colors';
+
+const VERSIONS = ['before', 'after'] as const;
+type Version = (typeof VERSIONS)[number];
+
+/** States the balance that the calibration applies, and plays noise with and without it. */
+export function BalanceComparison() {
+  const { t } = useTranslation();
+  const { isolateText } = useFormatters();
+  const calibrations = useAppData(data => data.calibrations);
+  const { playSource, stopSound } = useScreenSound('calibration');
+  const isPlaying = useIsPlaying('calibration');
+  const [selectedVersion, setSelectedVersion] = useState<Version | null>(null);
+
+  const offsetDb = Number(calculateBalanceOffsetDb(calibrations).toFixed(1));
+  const offset = isolateText(
+    t('calibration.level', { value: Math.abs(offsetDb) }),
+  );
+  const softerEar = offsetDb > 0 ? 'left' : 'right';
+  const summary =
+    offsetDb === 0
+      ? t('calibration.balance.equal')
+      : t(`calibration.balance.${softerEar}`, { offset });
+  useAnnouncement(summary);
+
+  function playVersion(version: Version) {
+    const earGains = calculateEarGains(version === 'after' ? calibrations : []);
+    playSource({
+      kind: 'noise',
+      sound: DEFAULT_SOUND,
+      presetId: null,
+      earGains,
+    });
+    setSelectedVersion(version);
+  }
+
+  return (
+    <Card>
+      <AppText role="heading" variant="heading">
+        {t('calibration.compare')}
+      </AppText>
+      <AppText variant="label" weight="regular" color={colors.textBody}>
+        {summary}
+      </AppText>
+      <PlaybackNotice origin="calibration" />
+      <Columns>
+        {VERSIONS.map(version =>
+          isPlaying && version === selectedVersion ? (
+            <Button
+              key={version}
+              icon="stop"
+              label={t(`calibration.${version}`)}
+              onPress={stopSound}
+            />
+          ) : (
+            <Button
+              key={version}
+              variant="secondary"
+              icon="play"
+              label={t(`calibration.${version}`)}
+              onPress={() => playVersion(version)}
+            />
+          ),
+        )}
+      </Columns>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IconList } from '../../components/IconList';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useHasHeadphones } from '../../hooks/useHasHeadphones';
+
+interface CalibrationIntroProps {
+  isAfterVoidedRun: boolean;
+  onStart(): void;
+}
+
+export function CalibrationIntro({
+  isAfterVoidedRun,
+  onStart,
+}: CalibrationIntroProps) {
+  const { t } = useTranslation();
+  const hasHeadphones = useHasHeadphones();
+  return (
+    <Screen
+      header={<ScreenHeader title={t('more.Calibration.title')} />}
+      footer={
+        <>
+          {hasHeadphones === false && (
+            <Notice
+              variant="warning"
+              icon="headset-outline"
+              message={t('calibration.needsHeadphones')}
+            />
+          )}
+          <Button
+            label={t('calibration.start')}
+            isDisabled={!hasHeadphones}
+            onPress={onStart}
+          />
+        </>
+      }
+    >
+      {isAfterVoidedRun && (
+        <Notice variant="warning" message={t('calibration.voided')} />
+      )}
+      <EmptyState
+        subject="white"
+        title={t('calibration.introTitle')}
+        message={t('calibration.introMessage')}
+      />
+      <Card>
+        <IconList
+          items={[
+            { icon: 'home-outline', text: t('calibration.prepare.room') },
+            {
+              icon: 'headset-outline',
+              text: t('calibration.prepare.headphones'),
+            },
+            {
+              icon: 'volume-medium-outline',
+              text: t('calibration.prepare.volume'),
+            },
+          ]}
+        />
+      </Card>
+    </Screen>
+  );
+}

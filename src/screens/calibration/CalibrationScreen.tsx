@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import type { CalibrationResults } from '../../domain/calibration';
+import { useAction } from '../../hooks/useAction';
+import { useAppData } from '../../hooks/useAppData';
+import { saveCalibration } from '../../state/calibrationActions';
+import { CalibrationIntro } from './CalibrationIntro';
+import { CalibrationResult } from './CalibrationResult';
+import { ChannelCheck } from './ChannelCheck';
+import { ThresholdTest } from './ThresholdTest';
+
+type Phase = 'intro' | 'voided' | 'channelCheck' | 'thresholdTest' | 'result';
+
+export function CalibrationScreen() {
+  const isCalibrated = useAppData(data => data.calibrations.length > 0);
+  const saveResults = useAction(saveCalibration);
+  const [phase, setPhase] = useState<Phase>(isCalibrated ? 'result' : 'intro');
+  const showIntro = () => setPhase('intro');
+
+  function handleComplete(results: CalibrationResults) {
+    if (saveResults(results).isSaved) {
+      setPhase('result');
+    }
+  }
+
+  switch (phase) {
+    case 'intro':
+    case 'voided':
+      return (
+        <CalibrationIntro
+          isAfterVoidedRun={phase === 'voided'}
+          onStart={() => setPhase('channelCheck')}
+        />
+      );
+    case 'channelCheck':
+      return (
+        <ChannelCheck
+          onPass={() => setPhase('thresholdTest')}
+          onBack={showIntro}
+        />
+      );
+    case 'thresholdTest':
+      return (
+        <ThresholdTest
+          onComplete={handleComplete}
+          onVoid={() => setPhase('voided')}
+          onBack={showIntro}
+        />
+      );
+    case 'result':
+      return <CalibrationResult onRestart={showIntro} />;
+  }
+}

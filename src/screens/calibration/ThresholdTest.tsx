@@ -1,0 +1,109 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { PlaybackNotice } from '../player/PlaybackNotice';
+import { PageTitle } from '../../components/PageTitle';
+import { Screen } from '../../components/Screen';
+import { StepHeader } from '../../components/StepHeader';
+import { ToneWave } from '../../components/ToneWave';
+import {
+  type CalibrationResults,
+  evaluateCalibrationAnswer,
+  FIRST_TRIAL,
+  TEST_POINT_COUNT,
+  type CalibrationTrial,
+} from '../../domain/calibration';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
+import { EarCards } from './EarCards';
+import { useCalibrationTone } from './useCalibrationTone';
+
+interface ThresholdTestProps {
+  onComplete(results: CalibrationResults): void;
+  /** Called when the output device or the system volume changes. */
+  onVoid(): void;
+  onBack(): void;
+}
+
+export function ThresholdTest({
+  onComplete,
+  onVoid,
+  onBack,
+}: ThresholdTestProps) {
+  const { t } = useTranslation();
+  const { formatFrequency, joinDetails } = useFormatters();
+  const { audioRoute } = useServices();
+  const [laterTrials, setLaterTrials] = useState<CalibrationTrial[]>([]);
+  const trial = laterTrials.at(-1) ?? FIRST_TRIAL;
+  const description = joinDetails([
+    t('calibration.trial', { trialNumber: laterTrials.length + 1 }),
+    t(`intake.side.${trial.ear}`),
+    formatFrequency(trial.freqHz),
+  ]);
+
+  useCalibrationTone(trial);
+  useAnnouncement(description);
+  useEffect(
+    () => audioRoute.addDeviceChangeListener(onVoid),
+    [audioRoute, onVoid],
+  );
+  useEffect(
+    () => audioRoute.addSystemVolumeListener(onVoid),
+    [audioRoute, onVoid],
+  );
+
+  function handleAnswer(isHeard: boolean) {
+    const { results, nextTrial } = evaluateCalibrationAnswer(trial, isHeard);
+    if (nextTrial) {
+      setLaterTrials([...laterTrials, nextTrial]);
+    } else {
+      onComplete(results);
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <StepHeader
+          stepIndex={trial.results.length}
+          stepCount={TEST_POINT_COUNT}
+          onBack={
+            laterTrials.length > 0
+              ? () => setLaterTrials(laterTrials.slice(0, -1))
+              : onBack
+          }
+        />
+      }
+      footer={
+        <>
+          <Columns>
+            <Button
+              label={t('intake.yes')}
+              onPress={() => handleAnswer(true)}
+            />
+            <Button
+              variant="secondary"
+              label={t('intake.no')}
+              onPress={() => handleAnswer(false)}
+            />
+          </Columns>
+          <Button variant="text" label={t('common.cancel')} onPress={onBack} />
+        </>
+      }
+    >
+      <PageTitle
+        title={t('calibration.question')}
+        subtitle={t('calibration.hint')}
+      />
+      <PlaybackNotice origin="calibration" />
+      <EarCards activeEar={trial.ear} />
+      <ToneWave frequencyHz={trial.freqHz} />
+      <AppText variant="label" align="center">
+        {description}
+      </AppText>
+    </Screen>
+  );
+}

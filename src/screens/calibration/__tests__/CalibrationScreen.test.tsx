@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  runAndRender,
+} from '../../../../dev/testing/interactions';
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+async function openCalibration(
+  outputDevice: 'speaker' | 'headphones' = 'headphones',
+) {
+  const app = await renderApp({ scenario: 'newSubscriber' });
+  app.services.audioRoute.outputDevice = outputDevice;
+  await pressButton('More');
+  await pressButton('Calibration');
+  return app;
+}
+
+async function startThresholdTest() {
+  const app = await openCalibration();
+  await pressButton('Start');
+  await pressButton('Left');
+  return app;
+}
+
+/** Gives the same answers at each of one ear's six frequencies. */
+async function answerEar(answers: string[]) {
+  for (const answer of Array<string[]>(6).fill(answers).flat()) {
+    await pressButton(answer);
+  }
+}
+
+/** Measures -55 dB on the left and -45 dB on the right. */
+async function completeCalibration() {
+  const app = await startThresholdTest();
+  await answerEar(['Yes', 'No', 'Yes']);
+  await answerEar(['No', 'Yes', 'Yes']);
+  return app;
+}
+
+describe('CalibrationScreen', () => {
+  it('cannot start without headphones', async () => {
+    await openCalibration('speaker');
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  });
+
+  it.each([
+    ['Right', /on the wrong way/],
+    ['Both ears', /Turn off Mono Audio/],
+    ['I hear nothing', /plays in the other ear/],
+  ])(
+    'advises on the left/right check answer "%s"',
+    async (answer, expectedText) => {
+      await openCalibration();
+      await pressButton('Start');
+
+      await pressButton(answer);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('starts with a pulsed 500 Hz tone in the left ear', async () => {
+    const { playback } = await startThresholdTest();
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: {
+        source: { tone: { ear: 'left', frequencyHz: 500, isPulsed: true } },
+      },
+    });
+  });
+
+  it.each(['changeSystemVolume', 'disconnectHeadphones'] as const)(
+    'voids the run on %s',
+    async eventName => {
+      const { services } = await startThresholdTest();
+
+      await runAndRender(() => services.audioRoute[eventName]());
+
+      expect(screen.getByText(/no longer count/)).toBeOnTheScreen();
+    },
+  );
+
+  it('reports half the difference between the ears', async () => {
+    await completeCalibration();
+
+    expect(screen.getByText(/5 dB softer in your left ear/)).toBeOnTheScreen();
+  });
+
+  it('plays "Before" with equal ear gains', async () => {
+    const { playback } = await completeCalibration();
+
+    await pressButton('Before');
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      earGains: { left: 1, right: 1 },
+    });
+  });
+
+  it('removes the calibration on reset', async () => {
+    const { store } = await completeCalibration();
+
+    await pressButton('Reset calibration');
+    await pressButton('Reset calibration');
+
+    expect(store.getState().calibrations).toEqual([]);
+  });
+});
