@@ -64,6 +64,7 @@ describe('IntakeScreen', () => {
   it('shows an error when an answer cannot be saved', async () => {
     const { services } = await openIntake();
     services.keyValueStores[0].isFull = true;
+    services.keyValueStores[1].isFull = true;
 
     await selectRadio('Over a year');
 

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Columns } from '../../components/Columns';
+import { Icon } from '../../components/Icon';
+import { LockIcon } from '../../components/LockIcon';
+import { StatTile } from '../../components/StatTile';
+import { calculateWeeklyListeningSec } from '../../domain/listening';
+import { calculateCurrentStreak } from '../../domain/streak';
+import { useAppData } from '../../hooks/useAppData';
+import { useToday } from '../../hooks/useClockValue';
+import { useIsPremium } from '../../hooks/usePremiumGate';
+import { colors } from '../../theme/colors';
+import { iconSizes } from '../../theme/layout';
+
+export function HomeStats() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isPremium = useIsPremium();
+  const programs = useAppData(data => data.programs);
+  const sessions = useAppData(data => data.sessions);
+  const weeklyMinutes = Math.round(
+    calculateWeeklyListeningSec(sessions, today) / 60,
+  );
+
+  return (
+    <Columns>
+      <StatTile
+        leading={
+          <Icon name="flame" size={iconSizes.lg} color={colors.warning} />
+        }
+        value={t('units.days', {
+          count: calculateCurrentStreak(programs, today),
+        })}
+        label={t('home.currentStreak')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Programs' })}
+      />
+      <StatTile
+        leading={
+          isPremium ? (
+            <Icon name="stats-chart" size={iconSizes.lg} />
+          ) : (
+            <LockIcon size={iconSizes.md} />
+          )
+        }
+        value={t('units.minutes', { count: weeklyMinutes })}
+        label={t('home.seeInsights')}
+        onPress={() => navigation.navigate('Insights')}
+      />
+    </Columns>
+  );
+}

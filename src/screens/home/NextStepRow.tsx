@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { LinkRow } from '../../components/LinkRow';
+import { ProgressRing } from '../../components/ProgressRing';
+import { getNextPlanStep, isPremiumPlanStep } from '../../domain/plan';
+import { getSuggestedProgramDay } from '../../domain/program';
+import { PROGRAM_DAY_COUNTS } from '../../domain/schemas/program';
+import { useAppData } from '../../hooks/useAppData';
+import { useToday } from '../../hooks/useClockValue';
+import { useIsPremium } from '../../hooks/usePremiumGate';
+import { sizes } from '../../theme/layout';
+import { useOpenPlanStep } from '../plan/useOpenPlanStep';
+
+/** Suggests the next plan step, else the active program's next day, else a sound. */
+export function NextStepRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const isPremium = useIsPremium();
+  const plan = useAppData(data => data.plan);
+  const programs = useAppData(data => data.programs);
+  const openPlanStep = useOpenPlanStep();
+
+  const planStep = getNextPlanStep(plan);
+  if (planStep) {
+    return (
+      <LinkRow
+        title={t(`plan.step.${planStep.kind}.title`)}
+        subtitle={t('home.planStep')}
+        leading={
+          <CountRing
+            doneCount={plan.filter(step => step.done).length}
+            totalCount={plan.length}
+          />
+        }
+        isLocked={!isPremium && isPremiumPlanStep(planStep)}
+        onPress={() => openPlanStep(planStep)}
+      />
+    );
+  }
+
+  const programDay = isPremium ? getSuggestedProgramDay(programs, today) : null;
+  if (programDay) {
+    const { programId, dayNumber } = programDay;
+    return (
+      <LinkRow
+        title={t('home.programDay', {
+          program: t(`programs.name.${programId}`),
+          dayNumber,
+        })}
+        subtitle={t('home.programStep')}
+        leading={
+          <CountRing
+            doneCount={dayNumber - 1}
+            totalCount={PROGRAM_DAY_COUNTS[programId]}
+          />
+        }
+        onPress={() => navigation.navigate('ProgramDay', programDay)}
+      />
+    );
+  }
+
+  return (
+    <LinkRow
+      title={t('home.soundTitle')}
+      subtitle={t('home.soundStep')}
+      leading={<Thumbnail subject="notched" />}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Sounds' })}
+    />
+  );
+}
+
+interface CountRingProps {
+  doneCount: number;
+  totalCount: number;
+}
+
+function CountRing({ doneCount, totalCount }: CountRingProps) {
+  const { t } = useTranslation();
+  return (
+    <ProgressRing progress={doneCount / totalCount} size={sizes.thumbnail}>
+      <AppText variant="label">
+        {t('home.progress', { doneCount, totalCount })}
+      </AppText>
+    </ProgressRing>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useAction } from '../../hooks/useAction';
+import { useAppData } from '../../hooks/useAppData';
+import { setSoundExcluded } from '../../state/reliefActions';
+
+export function ExcludedSounds() {
+  const { t } = useTranslation();
+  const excludedScores = useAppData(data => data.relief).filter(
+    ({ isExcluded }) => isExcluded,
+  );
+  const saveExclusion = useAction(setSoundExcluded);
+  if (excludedScores.length === 0) {
+    return null;
+  }
+  return (
+    <SettingsGroup title={t('relief.excluded')}>
+      {excludedScores.map(({ soundKey }) => (
+        <SettingsRow
+          key={soundKey}
+          icon="arrow-undo-outline"
+          label={t(`sound.noiseName.${soundKey}`)}
+          value={t('relief.include')}
+          trailing={null}
+          onPress={() => saveExclusion(soundKey, false)}
+        />
+      ))}
+    </SettingsGroup>
+  );
+}

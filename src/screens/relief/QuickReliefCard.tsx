@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Artwork } from '../../components/artwork/Artwork';
+import { Badge } from '../../components/Badge';
+import { PlayDisc } from '../../components/PlayDisc';
+import { PressableScale } from '../../components/PressableScale';
+import { Row } from '../../components/Row';
+import { chooseQuickReliefSound } from '../../domain/quickRelief';
+import { useAppData } from '../../hooks/useAppData';
+import { useIsPlaying } from '../../hooks/usePlayback';
+import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useRuntime } from '../../hooks/useRuntime';
+import { colors } from '../../theme/colors';
+import { radii, sizes, spacing } from '../../theme/layout';
+
+const CARD_HEIGHT = 176;
+/** Keeps the text below the horizon of the artwork. */
+const SKY_HEIGHT = 72;
+
+export function QuickReliefCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { playback, store } = useRuntime();
+  const { isPremium, requirePremium } = usePremiumGate();
+  const isPlaying = useIsPlaying('quickRelief');
+  const soundDescription = useAppData(data => {
+    const { sound, preset, isTopRanked } = chooseQuickReliefSound(data);
+    const name = preset?.name ?? t(`sound.noiseName.${sound.noiseType}`);
+    return isTopRanked ? t('relief.quick.best', { name }) : name;
+  });
+
+  function startQuickRelief() {
+    if (!isPlaying) {
+      const { sound, preset } = chooseQuickReliefSound(store.getState());
+      playback.play({
+        origin: 'quickRelief',
+        source: { kind: 'noise', sound, presetId: preset?.id ?? null },
+        timerMin: null,
+      });
+    }
+    navigation.navigate('QuickRelief');
+  }
+
+  return (
+    <PressableScale
+      role="button"
+      hapticEffect="medium"
+      style={styles.card}
+      onPress={() => requirePremium(startQuickRelief)}
+    >
+      <Artwork subject="relief" composition="banner" />
+      <View style={styles.sky}>
+        {!isPremium && <Badge icon="lock-closed" label={t('common.premium')} />}
+      </View>
+      <Row>
+        <View style={styles.text}>
+          <AppText variant="section">{t('relief.quick.title')}</AppText>
+          <AppText variant="label" weight="regular">
+            {isPremium ? soundDescription : t('relief.quick.locked')}
+          </AppText>
+        </View>
+        <PlayDisc
+          isPlaying={isPlaying}
+          playingIcon="volume-medium"
+          size={sizes.button}
+        />
+      </Row>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    justifyContent: 'space-between',
+    minHeight: CARD_HEIGHT,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  sky: { minHeight: SKY_HEIGHT },
+  text: { flex: 1, gap: spacing.xs },
+});

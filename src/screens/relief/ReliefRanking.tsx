@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { SectionHeader } from '../../components/SectionHeader';
+import { isEarlyRank, rankReliefScores } from '../../domain/relief';
+import type { ReliefScore } from '../../domain/schemas/relief';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useFormatters';
+import { artworkStyles } from '../../theme/artwork';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+
+const THUMBNAIL_SIZE = 44;
+
+export function ReliefRanking() {
+  const { t } = useTranslation();
+  const ranking = rankReliefScores(useAppData(data => data.relief));
+  const [leader] = ranking;
+  useAnnouncement(
+    leader
+      ? t('relief.leader', { name: t(`sound.noiseName.${leader.soundKey}`) })
+      : null,
+  );
+
+  return (
+    <View>
+      <SectionHeader title={t('relief.ranking')} />
+      {leader ? (
+        <Card role="list">
+          {ranking.map(score => (
+            <RankingRow key={score.soundKey} reliefScore={score} />
+          ))}
+        </Card>
+      ) : (
+        <Notice message={t('relief.emptyRanking')} />
+      )}
+    </View>
+  );
+}
+
+function RankingRow({ reliefScore }: { reliefScore: ReliefScore }) {
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const { soundKey, wins, trials, score } = reliefScore;
+  return (
+    <Row accessible role="listitem">
+      <Thumbnail subject={soundKey} size={THUMBNAIL_SIZE} />
+      <View style={styles.details}>
+        <Row gap={0} justify="space-between" style={styles.labels}>
+          <AppText variant="label" style={styles.label}>
+            {t(`sound.noiseName.${soundKey}`)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            style={styles.label}
+          >
+            {joinDetails([
+              isEarlyRank(reliefScore) ? t('relief.early') : null,
+              t('relief.chosen', { winCount: wins, trialCount: trials }),
+            ])}
+          </AppText>
+        </Row>
+        <ProgressBar
+          progress={score}
+          color={artworkStyles[soundKey].gradientEndColor}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flex: 1, gap: spacing.sm },
+  labels: { flexWrap: 'wrap' },
+  label: { flexShrink: 1 },
+});
