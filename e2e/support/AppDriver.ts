@@ -58,6 +58,15 @@ export class AppDriver {
     await this.pressButton(name);
   }
 
+  /** Presses the button `name` and answers the file picker that it opens. */
+  async chooseFile(name: string, file: { name: string; buffer: Buffer }) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(name);
+    await (
+      await fileChooser
+    ).setFiles({ ...file, mimeType: 'application/octet-stream' });
+  }
+
   getSlider(name: string): Locator {
     return this.page.getByRole('slider', { name, exact: true });
   }

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { IconDisc } from '../../components/IconDisc';
+import { PlayButton } from '../../components/PlayButton';
+import { PressableScale } from '../../components/PressableScale';
+import { Row } from '../../components/Row';
+import { RowText } from '../../components/RowText';
+import type { MusicFile } from '../../domain/schemas/musicFile';
+import { useAppData } from '../../hooks/useAppData';
+import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
+import { colors } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/layout';
+import { useReasonText } from '../player/playbackText';
+import { PlaybackToggle } from '../player/PlaybackToggle';
+import { PositionSlider } from './PositionSlider';
+import { useMusicPlayer } from './useMusicPlayer';
+
+const PLAY_BUTTON_SIZE = 64;
+
+export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
+  const { t } = useTranslation();
+  const playback = usePlayback();
+  const { playFile, saveSettings } = useMusicPlayer();
+  const shouldRepeat = useAppData(data => data.settings.shouldRepeatMusic);
+  const isActive = usePlaybackState(state => state.request?.origin === 'music');
+  const reasonText = useReasonText();
+  // The position that the user chose while the music was stopped.
+  const [startSec, setStartSec] = useState(0);
+  const seekTo = isActive ? playback.seekMusic : setStartSec;
+
+  function startMusic() {
+    playFile(musicFile, startSec);
+    setStartSec(0);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Thumbnail subject="music" />
+        <RowText
+          title={musicFile.title}
+          subtitle={
+            (isActive && reasonText) || t('more.NotchedMusic.description')
+          }
+        />
+      </Row>
+      <PositionSlider
+        durationSec={musicFile.durationSec}
+        getPositionSec={
+          isActive ? playback.getMusicPositionSec : () => startSec
+        }
+        onSeek={seekTo}
+      />
+      <Row isAlwaysLtr gap={spacing.xl} justify="center">
+        <IconButton
+          icon="play-skip-back"
+          label={t('music.restart')}
+          onPress={() => playFile(musicFile, 0)}
+        />
+        {isActive ? (
+          <PlaybackToggle size={PLAY_BUTTON_SIZE} />
+        ) : (
+          <PlayButton
+            size={PLAY_BUTTON_SIZE}
+            isPlaying={false}
+            label={t('common.play')}
+            onPress={startMusic}
+          />
+        )}
+        <PressableScale
+          role="switch"
+          aria-label={t('music.repeat')}
+          aria-checked={shouldRepeat}
+          onPress={() => saveSettings({ shouldRepeatMusic: !shouldRepeat })}
+        >
+          <IconDisc
+            name="repeat"
+            size={sizes.touchTarget}
+            color={colors.textPrimary}
+            backgroundColor={shouldRepeat ? colors.primary : colors.control}
+          />
+        </PressableScale>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+});

@@ -1,0 +1,69 @@
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AxisLabels } from '../../components/AxisLabels';
+import { Slider } from '../../components/Slider';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useIsPlaying } from '../../hooks/usePlayback';
+
+const POLL_INTERVAL_MS = 500;
+const PROGRESS_STEP = 0.002;
+const ACCESSIBILITY_STEP = 0.05;
+
+interface PositionSliderProps {
+  durationSec: number;
+  getPositionSec(): number;
+  onSeek(positionSec: number): void;
+}
+
+export function PositionSlider({
+  durationSec,
+  getPositionSec,
+  onSeek,
+}: PositionSliderProps) {
+  const { t } = useTranslation();
+  const { formatTimecode } = useFormatters();
+  const [dragSec, setDragSec] = useState<number | null>(null);
+  const isPlaying = useIsPlaying('music');
+  const shouldPoll = useIsScreenVisible() && isPlaying;
+
+  const subscribeToPosition = useCallback(
+    (listener: () => void) => {
+      const intervalId = shouldPoll
+        ? setInterval(listener, POLL_INTERVAL_MS)
+        : undefined;
+      return () => clearInterval(intervalId);
+    },
+    [shouldPoll],
+  );
+  const positionSec = useSyncExternalStore(subscribeToPosition, () =>
+    Math.floor(getPositionSec()),
+  );
+
+  function handleCommit(progress: number) {
+    onSeek(progress * durationSec);
+    setDragSec(null);
+  }
+
+  return (
+    <>
+      <Slider
+        label={t('music.position')}
+        value={positionSec / durationSec}
+        step={PROGRESS_STEP}
+        accessibilityStep={ACCESSIBILITY_STEP}
+        formatValue={progress =>
+          formatTimecode(Math.round(progress * durationSec))
+        }
+        onChange={progress => setDragSec(progress * durationSec)}
+        onCommit={handleCommit}
+      />
+      <AxisLabels
+        labels={[
+          formatTimecode(dragSec ?? positionSec),
+          formatTimecode(durationSec),
+        ]}
+      />
+    </>
+  );
+}

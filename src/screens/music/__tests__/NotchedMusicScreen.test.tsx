@@ -1,0 +1,103 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  advanceTimers,
+  dragSlider,
+  pressButton,
+  pressByRole,
+} from '../../../../dev/testing/interactions';
+import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+
+async function openMusic() {
+  await pressButton('More');
+  await pressButton('Notched music');
+}
+
+async function chooseFile(
+  file: { text: string; sizeBytes?: number } = { text: 'audio' },
+  durationSec: number | null = 180,
+) {
+  const app = await renderApp({ scenario: 'premium' });
+  app.services.files.nextPickedFile = { name: 'Canción 1.MP3', ...file };
+  app.services.audioOutput.musicDurationSec = durationSec;
+  await openMusic();
+  await pressButton('Choose music');
+  return app;
+}
+
+describe('NotchedMusicScreen', () => {
+  it('plays a chosen file with a one-octave notch at the matched pitch', async () => {
+    const { playback } = await chooseFile();
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: {
+        source: {
+          music: { title: 'Canción 1', centerHz: 6000, notchWidthOct: 1 },
+        },
+      },
+    });
+  });
+
+  it('shows the elapsed time', async () => {
+    const { services } = await chooseFile();
+
+    await act(() => services.audioOutput.advanceTime(65.5));
+    await advanceTimers(500);
+
+    expect(
+      screen.getByText('1:05', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('seeks on release', async () => {
+    const { playback } = await chooseFile();
+
+    await dragSlider('Position', 0.5);
+
+    expect(playback.getMusicPositionSec()).toBe(90);
+  });
+
+  it('applies a new notch width to the playing music', async () => {
+    const { playback } = await chooseFile();
+
+    await dragSlider('Notch width', 2);
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      music: { notchWidthOct: 2 },
+    });
+  });
+
+  it('continues past the end of the file with Repeat on', async () => {
+    const { playback, services } = await chooseFile();
+    await pressByRole('switch', 'Repeat');
+
+    await act(() => services.audioOutput.advanceTime(200));
+
+    expect(playback.stateStore.getState().status).toBe('playing');
+  });
+
+  it('remembers the file after a restart', async () => {
+    const { services } = await chooseFile();
+
+    await restartApp(services);
+    await openMusic();
+
+    expect(screen.getByText('Canción 1')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ text: '' }, /is empty/],
+    [{ text: 'audio', sizeBytes: 2e9 }, /over 1 GB/],
+    [{ text: 'not audio' }, /can’t be played. MP3/],
+  ])('explains the bad file %j', async (file, expectedMessage) => {
+    await chooseFile(file, null);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('stays stopped after a bad file', async () => {
+    const { playback } = await chooseFile({ text: 'not audio' }, null);
+
+    expect(playback.stateStore.getState().status).toBe('stopped');
+  });
+});

@@ -1,0 +1,77 @@
+import {
+  findMusicSizeError,
+  type MusicFileError,
+  splitMusicFileName,
+} from '../domain/musicFile';
+import { createId } from '../domain/random';
+import type { MusicFile } from '../domain/schemas/musicFile';
+import type { PickedFile } from '../services/FileService';
+import { StorageWriteError } from '../storage/StorageWriteError';
+import type { StateContext } from './StateContext';
+
+export type MusicImportError = MusicFileError | 'saveFailed';
+
+type MusicImportResult =
+  | { status: 'imported'; musicFile: MusicFile }
+  | { status: 'cancelled' }
+  | { status: 'failed'; error: MusicImportError };
+
+/** Lets the user pick a file and makes it the current one. Any other outcome changes nothing. */
+export async function importMusicFile(
+  context: StateContext,
+): Promise<MusicImportResult> {
+  try {
+    const pickedFile = await context.services.files.pickFile('audio');
+    if (!pickedFile) {
+      return { status: 'cancelled' };
+    }
+    const error =
+      pickedFile.sizeBytes === null
+        ? null
+        : findMusicSizeError(pickedFile.sizeBytes);
+    return error
+      ? { status: 'failed', error }
+      : await replaceMusicFile(context, pickedFile);
+  } catch (error) {
+    return {
+      status: 'failed',
+      error: error instanceof StorageWriteError ? 'saveFailed' : 'unplayable',
+    };
+  }
+}
+
+async function replaceMusicFile(
+  { store, services, i18n }: StateContext,
+  pickedFile: PickedFile,
+): Promise<MusicImportResult> {
+  const { audioOutput, clock, files, random } = services;
+  const { title, extension } = splitMusicFileName(pickedFile.name ?? '');
+  // The decoder opens neither content URIs nor percent-encoded paths.
+  const fileName = createId(clock.getNow(), random) + extension;
+  const path = files.getPath('music', fileName);
+  const previousFileName = store.getState().musicFile?.fileName;
+
+  try {
+    await files.copyPickedFile(pickedFile, path);
+    const sizeError = findMusicSizeError(await files.getSizeBytes(path));
+    const durationSec = sizeError
+      ? null
+      : await audioOutput.readMusicDurationSec(path);
+    if (durationSec === null) {
+      return { status: 'failed', error: sizeError ?? 'unplayable' };
+    }
+    const musicFile = {
+      title: title || i18n.t('music.untitled'),
+      fileName,
+      durationSec,
+    };
+    store.commitChanges({ musicFile });
+    return { status: 'imported', musicFile };
+  } finally {
+    const isImported = store.getState().musicFile?.fileName === fileName;
+    const unusedFileName = isImported ? previousFileName : fileName;
+    if (unusedFileName) {
+      await files.deleteFile(files.getPath('music', unusedFileName));
+    }
+  }
+}
