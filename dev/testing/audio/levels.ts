@@ -7,8 +7,7 @@ export function convertPowerToDb(power: number): number {
 
 /** Returns the difference between the largest and the smallest of `values`. */
 export function calculateSpread(values: readonly number[]): number {
-  const sortedValues = Float64Array.from(values).sort();
-  return (sortedValues.at(-1) ?? NaN) - (sortedValues[0] ?? NaN);
+  return Math.max(...values) - Math.min(...values);
 }
 
 function calculateMeanProduct(first: Float32Array, second: Float32Array) {

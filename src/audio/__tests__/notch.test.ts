@@ -1,8 +1,5 @@
 import { createSeededRandom } from '../../../dev/createSeededRandom';
-import {
-  calculateSpread,
-  convertPowerToDb,
-} from '../../../dev/testing/audio/levels';
+import { convertPowerToDb } from '../../../dev/testing/audio/levels';
 import { measureNotchDepthDb } from '../../../dev/testing/audio/noiseMetrics';
 import {
   renderNoise,
@@ -15,6 +12,7 @@ import {
   getBinPowers,
   measureSpectrum,
 } from '../../../dev/testing/audio/spectrum';
+import { calculateMean } from '../../domain/math';
 
 /** Lets the transient of the abrupt start decay. */
 const SETTLE_SEC = 0.5;
@@ -23,8 +21,8 @@ describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
   const options = { durationSec: 3, sampleRate };
 
   describe.each([
-    { centerHz: 250, notchWidthOct: 0.5, minDepthDb: 65 },
-    { centerHz: 250, notchWidthOct: 2, minDepthDb: 65 },
+    { centerHz: 250, notchWidthOct: 0.5, minDepthDb: 75 },
+    { centerHz: 250, notchWidthOct: 2, minDepthDb: 75 },
     { centerHz: 1000, notchWidthOct: 0.5, minDepthDb: 80 },
     { centerHz: 1000, notchWidthOct: 2, minDepthDb: 80 },
     { centerHz: 9500, notchWidthOct: 2, minDepthDb: 80 },
@@ -73,9 +71,11 @@ describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
           ...getBinPowers(response, [20, lowHz]),
           ...getBinPowers(response, [highHz, 22_000]),
         ];
-        expect(
-          calculateSpread(passBandPowers.map(convertPowerToDb)),
-        ).toBeLessThan(0.1);
+        const meanPower = calculateMean(passBandPowers);
+        const deviationsDb = passBandPowers.map(power =>
+          Math.abs(convertPowerToDb(power / meanPower)),
+        );
+        expect(deviationsDb.reduce((a, b) => Math.max(a, b))).toBeLessThan(0.1);
       });
     },
   );

@@ -1,4 +1,5 @@
 import elliptic from 'digital-filter/iir/elliptic.js';
+import { createRange } from '../../domain/math';
 import type { Sound } from '../../domain/schemas/sound';
 import type { Filter } from './Filter';
 
@@ -17,6 +18,17 @@ const MAX_EDGE_TO_NYQUIST_RATIO = 0.95;
 
 function getMaxEdgeHz(sampleRate: number): number {
   return Math.min(MAX_AUDIBLE_HZ, (MAX_EDGE_TO_NYQUIST_RATIO * sampleRate) / 2);
+}
+
+/**
+ * A band-stop design lists (lower edge, upper edge) pairs from least to most
+ * resonant. With the most resonant pair first, the zeros of the later pairs
+ * remove its 32-bit rounding noise from the stop band.
+ */
+function reverseSectionPairs(filter: Filter): Filter {
+  return createRange(filter.length / 2)
+    .reverse()
+    .flatMap(pairIndex => filter.slice(2 * pairIndex, 2 * pairIndex + 2));
 }
 
 /**
@@ -41,9 +53,7 @@ export function designNotchFilter(
     attenuationDb,
     hasUpperBand ? 'bandstop' : 'lowpass',
   );
-  // The most resonant sections go first, so that the zeros of the others remove
-  // their rounding noise from the stop band.
-  return sections.reverse();
+  return hasUpperBand ? reverseSectionPairs(sections) : sections;
 }
 
 /**
