@@ -24,6 +24,8 @@ interface Operation {
   /** Undefined for empty storage. */
   oldData?: AppData;
   changes: Partial<AppData>;
+  /** Committed without faults first, which reverses the order of the instances. */
+  previousChanges?: Partial<AppData>;
 }
 
 function launchStore(keyValueStores: Instances) {
@@ -50,6 +52,13 @@ describe.each<Operation>([
     changes: { journal: [], plan: [] },
   },
   {
+    name: 'second save after launch',
+    methodName: 'commitChanges',
+    oldData: storedData,
+    previousChanges: { presets: [...storedData.presets] },
+    changes: { journal: [], plan: [] },
+  },
+  {
     name: 'restore',
     methodName: 'replaceData',
     oldData: storedData,
@@ -61,11 +70,12 @@ describe.each<Operation>([
     oldData: storedData,
     changes: initialData,
   },
-])('$name', ({ methodName, oldData, changes }) => {
+])('$name', ({ methodName, oldData, changes, previousChanges = {} }) => {
   const expectedOldData = oldData ?? initialData;
 
   function prepareOperation(instances: Instances) {
     const store = launchStore(instances);
+    store.commitChanges(previousChanges);
     return () => store[methodName]({ ...store.getState(), ...changes });
   }
 
