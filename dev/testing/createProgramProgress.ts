@@ -1,0 +1,17 @@
+import type { LocalDate } from '../../src/domain/localDate';
+import { addCompletedDay, getProgramProgress } from '../../src/domain/program';
+import type {
+  ProgramId,
+  ProgramProgress,
+} from '../../src/domain/schemas/program';
+
+/** Creates the progress of someone who completed one day on each of `dates`. */
+export function createProgramProgress(
+  programId: ProgramId,
+  dates: readonly [LocalDate, ...LocalDate[]],
+): ProgramProgress {
+  return dates.reduce(
+    (progress, date, index) => addCompletedDay(progress, index + 1, date),
+    getProgramProgress([], programId, dates[0]),
+  );
+}
