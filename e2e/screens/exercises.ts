@@ -1,3 +1,63 @@
+import { EXERCISES } from '../../src/domain/exercise';
+import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 
-export const exercisesFlows: ScreenFlow[] = [];
+async function openExerciseList(app: AppDriver) {
+  await app.openTab('Programs');
+  await app.selectRadio(app.t('exercises.title'));
+}
+
+export const exercisesFlows: ScreenFlow[] = [
+  {
+    name: 'exercises',
+    options: { scenario: 'newSubscriber' },
+    async visitStates(app, captureState) {
+      const { t, page } = app;
+      await openExerciseList(app);
+      await captureState('list');
+      await app.pressButton(t('exercises.records.title'));
+      await captureState('no-records');
+      await app.pressButton(t('exercises.records.emptyAction'));
+      await app.pressButton(t('exercises.name.reframing'));
+      await captureState('first-step');
+      for (const [index, id] of EXERCISES.reframing.questionIds.entries()) {
+        if (index > 0) {
+          await app.pressButton(t('common.continue'));
+        }
+        await page
+          .getByRole('textbox', { name: t(`exercises.question.${id}.title`) })
+          .fill(t(`exercises.question.${id}.example`));
+      }
+      await captureState('last-step');
+      await app.pressButton(t('common.save'));
+      await captureState('saved');
+      await app.pressButton(t('common.close'));
+      await app.pressButton(t('exercises.records.title'));
+      await captureState('records');
+      await app.pressButton(t('exercises.question.fairerThought.example'));
+      await captureState('record');
+      await app.pressButton(t('common.delete'));
+      await captureState('delete');
+    },
+  },
+  {
+    name: 'exercises-breathing',
+    options: { scenario: 'newSubscriber', storage: 'full' },
+    async visitStates(app, captureState) {
+      const { t, page } = app;
+      await app.openMoreItem(t('more.Exercises.title'));
+      await app.pressButton(t('exercises.name.relaxedBreathing'));
+      await captureState('running');
+      await app.pressButton(t('common.pause'));
+      await captureState('paused');
+      await app.pressButton(t('exercises.breathing.finish'));
+      await page
+        .getByRole('textbox')
+        .fill(t('exercises.question.afterBreathing.example'));
+      await captureState('save-failed');
+      await page.getByText(t('common.saveFailed')).click();
+      await app.pressButton(t('common.close'));
+      await captureState('leave');
+    },
+  },
+];

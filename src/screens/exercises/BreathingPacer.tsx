@@ -1,0 +1,121 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { BREATH_COUNT } from '../../domain/breathing';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useServices } from '../../hooks/useServices';
+import { breathingColors } from '../../theme/breathingColors';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { TEXT_VARIANTS } from '../../theme/typography';
+import { BreathingCircle } from './BreathingCircle';
+import { BreathingGlow } from './BreathingGlow';
+import { useBreathingTimer } from './useBreathingTimer';
+
+export function BreathingPacer({ onFinish }: { onFinish(): void }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
+  const [isPaused, setIsPaused] = useState(false);
+  const isRunning = useIsScreenVisible() && !isPaused;
+  const { breathNumber, phase, phaseRemainingSec, cueId } = useBreathingTimer(
+    isRunning,
+    onFinish,
+  );
+  const phaseText = t(`exercises.breathing.${isPaused ? 'paused' : phase}`);
+  useAnnouncement(phaseText);
+
+  // A haptic at each phase lets the user follow with closed eyes.
+  useEffect(() => haptics.playEffect('light'), [haptics, phase]);
+
+  const phaseLabel = (
+    <AppText
+      variant="section"
+      align="center"
+      color={isLargeText ? colors.textPrimary : breathingColors.onCircle}
+    >
+      {phaseText}
+    </AppText>
+  );
+
+  return (
+    <Screen
+      background={<BreathingGlow />}
+      header={
+        <ScreenHeader
+          backIcon="close"
+          title={t('exercises.name.relaxedBreathing')}
+        />
+      }
+      footer={
+        <>
+          <ProgressBar
+            progress={breathNumber / BREATH_COUNT}
+            color={breathingColors.circle}
+          />
+          <AppText
+            variant="caption"
+            align="center"
+            color={colors.textSecondary}
+          >
+            {t('exercises.breathing.progress', {
+              breathNumber,
+              breathCount: BREATH_COUNT,
+            })}
+          </AppText>
+          <Columns>
+            <Button
+              variant={isPaused ? 'primary' : 'secondary'}
+              label={t(
+                isPaused ? 'exercises.breathing.resume' : 'common.pause',
+              )}
+              onPress={() => setIsPaused(!isPaused)}
+            />
+            {isPaused && (
+              <Button
+                variant="secondary"
+                label={t('exercises.breathing.finish')}
+                onPress={onFinish}
+              />
+            )}
+          </Columns>
+        </>
+      }
+    >
+      <View style={styles.content}>
+        {isLargeText && phaseLabel}
+        <BreathingCircle
+          phase={phase}
+          phaseRemainingSec={phaseRemainingSec}
+          isRunning={isRunning}
+        >
+          {!isLargeText && phaseLabel}
+          {!isPaused && (
+            <AppText variant="title" color={breathingColors.onCircle}>
+              {formatNumber(phaseRemainingSec)}
+            </AppText>
+          )}
+        </BreathingCircle>
+        <AppText align="center" style={styles.cue}>
+          {t(`exercises.breathing.cue.${cueId}`)}
+        </AppText>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  // Two lines, so that a longer cue does not move the circle.
+  cue: { minHeight: 2 * TEXT_VARIANTS.body.lineHeight },
+});

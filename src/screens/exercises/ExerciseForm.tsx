@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StepHeader } from '../../components/StepHeader';
+import {
+  canSaveAnswers,
+  getQuestionIds,
+  getResumeIndex,
+} from '../../domain/exercise';
+import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
+import { useAction } from '../../hooks/useAction';
+import { saveExerciseRecord } from '../../state/exerciseActions';
+import { QuestionStep } from './QuestionStep';
+import { UnsavedAnswersDialog } from './UnsavedAnswersDialog';
+import { useExerciseDraft } from './useExerciseDraft';
+
+interface ExerciseFormProps {
+  exerciseId: ExerciseId;
+  onSaved(record: CbtRecord): void;
+}
+
+export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveRecord = useAction(saveExerciseRecord);
+  const { answers, isDraftSaved, setAnswer, retrySave } =
+    useExerciseDraft(exerciseId);
+  const [stepIndex, setStepIndex] = useState(() => getResumeIndex(answers));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const questionIds = getQuestionIds(exerciseId);
+  const questionId = questionIds[stepIndex];
+  const isLastStep = stepIndex === questionIds.length - 1;
+  const canSave = canSaveAnswers(exerciseId, answers);
+
+  function handleBack() {
+    if (stepIndex > 0) {
+      setStepIndex(stepIndex - 1);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  function handleSave() {
+    setIsSubmitted(true);
+    if (!canSave) {
+      return;
+    }
+    const result = saveRecord(exerciseId, answers);
+    if (result.isSaved) {
+      onSaved(result.value);
+    }
+  }
+
+  return (
+    <Screen
+      scrollKey={stepIndex}
+      header={
+        questionIds.length > 1 ? (
+          <StepHeader
+            stepIndex={stepIndex}
+            stepCount={questionIds.length}
+            onBack={handleBack}
+          />
+        ) : (
+          <ScreenHeader backIcon="close" />
+        )
+      }
+      footer={
+        <Button
+          label={t(isLastStep ? 'common.save' : 'common.continue')}
+          onPress={isLastStep ? handleSave : () => setStepIndex(stepIndex + 1)}
+        />
+      }
+    >
+      {questionId && (
+        <QuestionStep
+          exerciseId={exerciseId}
+          questionId={questionId}
+          answer={answers[stepIndex] ?? ''}
+          errorMessage={
+            isSubmitted && !canSave ? t('exercises.answerRequired') : null
+          }
+          onChangeAnswer={text => setAnswer(stepIndex, text)}
+        >
+          {!isDraftSaved && (
+            <Notice
+              variant="error"
+              message={t('exercises.draftFailed')}
+              action={{ label: t('common.retry'), onPress: retrySave }}
+            />
+          )}
+        </QuestionStep>
+      )}
+      <UnsavedAnswersDialog isEnabled={!isDraftSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { PressableCard } from '../../components/Card';
+import { DisclosureIcon } from '../../components/DisclosureIcon';
+import { Row } from '../../components/Row';
+import { RowText } from '../../components/RowText';
+import { getConclusion, isExerciseId } from '../../domain/exercise';
+import type { CbtRecord } from '../../domain/schemas/cbt';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { colors } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/layout';
+import { EXERCISE_SUBJECTS } from './exerciseArtwork';
+import { useRecordLabels } from './useRecordLabels';
+
+export function ExerciseRecordRow({ record }: { record: CbtRecord }) {
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const { name, date } = useRecordLabels(record);
+  const { id: recordId, exerciseId } = record;
+  const conclusion = getConclusion(record);
+  return (
+    <PressableCard
+      role="button"
+      style={styles.card}
+      onPress={() => navigation.navigate('ExerciseRecord', { recordId })}
+    >
+      <Row>
+        {!isLargeText && isExerciseId(exerciseId) && (
+          <Thumbnail
+            subject={EXERCISE_SUBJECTS[exerciseId]}
+            size={sizes.touchTarget}
+          />
+        )}
+        <RowText title={name} subtitle={date} />
+        <DisclosureIcon />
+      </Row>
+      {conclusion && (
+        <AppText numberOfLines={2} color={colors.textBody}>
+          {conclusion.answer}
+        </AppText>
+      )}
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+});

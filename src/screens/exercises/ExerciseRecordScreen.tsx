@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { PageTitle } from '../../components/PageTitle';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { getAnsweredQuestions } from '../../domain/exercise';
+import type { CbtRecord } from '../../domain/schemas/cbt';
+import { showToast } from '../../hooks/showToast';
+import { useAction } from '../../hooks/useAction';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { StackScreenProps } from '../../navigation/routes';
+import { deleteExerciseRecord } from '../../state/exerciseActions';
+import { AnswerCard } from './AnswerCard';
+import { useRecordLabels } from './useRecordLabels';
+
+export function ExerciseRecordScreen({
+  route,
+}: StackScreenProps<'ExerciseRecord'>) {
+  const { store } = useRuntime();
+  // Read once, so that a deleted record stays visible during the closing transition.
+  const [record] = useState(() =>
+    store.getState().cbt.find(({ id }) => id === route.params.recordId),
+  );
+  return (
+    <Screen header={<ScreenHeader />}>
+      {record && <RecordDetails record={record} />}
+    </Screen>
+  );
+}
+
+function RecordDetails({ record }: { record: CbtRecord }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deleteRecord = useAction(deleteExerciseRecord);
+  const { name, date } = useRecordLabels(record);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const answeredQuestions = getAnsweredQuestions(record);
+
+  function handleDelete() {
+    setIsDialogVisible(false);
+    if (deleteRecord(record.id).isSaved) {
+      showToast(t('exercises.records.deleted'));
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <PageTitle title={name} subtitle={date} />
+      {answeredQuestions.map((question, index) => (
+        <AnswerCard key={index} {...question} />
+      ))}
+      {answeredQuestions.length === 0 && (
+        <Notice message={t('exercises.records.noAnswers')} />
+      )}
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isDialogVisible}
+        title={t('exercises.records.deleteTitle')}
+        message={t('exercises.records.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={handleDelete}
+        onDismiss={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { getConclusion } from '../../domain/exercise';
+import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AnswerCard } from './AnswerCard';
+import { EXERCISE_SUBJECTS } from './exerciseArtwork';
+
+interface ExerciseSavedViewProps {
+  exerciseId: ExerciseId;
+  record: CbtRecord;
+}
+
+export function ExerciseSavedView({
+  exerciseId,
+  record,
+}: ExerciseSavedViewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const conclusion = getConclusion(record);
+  const title = t('exercises.saved.title');
+  useAnnouncement(title);
+  return (
+    <Screen
+      footer={<Button label={t('common.close')} onPress={navigation.goBack} />}
+    >
+      <EmptyState
+        subject={EXERCISE_SUBJECTS[exerciseId]}
+        title={title}
+        message={t('exercises.saved.message')}
+      >
+        {conclusion && <AnswerCard {...conclusion} />}
+      </EmptyState>
+    </Screen>
+  );
+}

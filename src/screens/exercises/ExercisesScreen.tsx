@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ExerciseList } from './ExerciseList';
+
+export function ExercisesScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('exercises.title')} />}>
+      <ExerciseList />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { type PropsWithChildren, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import { TextField } from '../../components/TextField';
+import { MAX_ANSWER_LENGTH, type QuestionId } from '../../domain/exercise';
+import type { ExerciseId } from '../../domain/schemas/cbt';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+
+/** Below this window height, in units of the text size, the hint would push the field behind the keyboard. */
+const MIN_HEIGHT_FOR_HINT_ABOVE_FIELD = 760;
+
+/** `children` appear under the field. */
+interface QuestionStepProps extends PropsWithChildren {
+  exerciseId: ExerciseId;
+  questionId: QuestionId;
+  answer: string;
+  errorMessage: string | null;
+  onChangeAnswer(text: string): void;
+}
+
+export function QuestionStep({
+  exerciseId,
+  questionId,
+  answer,
+  errorMessage,
+  onChangeAnswer,
+  children,
+}: QuestionStepProps) {
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const [isFocused, setIsFocused] = useState(false);
+  const isHintBelowField =
+    isFocused && height / fontScale < MIN_HEIGHT_FOR_HINT_ABOVE_FIELD;
+  const title = t(`exercises.question.${questionId}.title`);
+  useAnnouncement(title);
+
+  const hint = (
+    <AppText color={colors.textBody}>
+      {t(`exercises.question.${questionId}.hint`)}
+    </AppText>
+  );
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <AppText variant="label" color={colors.accent}>
+          {t(`exercises.name.${exerciseId}`)}
+        </AppText>
+        <AppText role="heading" variant="section">
+          {title}
+        </AppText>
+      </View>
+      {!isHintBelowField && hint}
+      <TextField
+        multiline
+        isLabelHidden
+        label={title}
+        placeholder={t('exercises.placeholder')}
+        maxLength={MAX_ANSWER_LENGTH}
+        value={answer}
+        errorMessage={errorMessage}
+        onChangeText={onChangeAnswer}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {children}
+      {isHintBelowField && hint}
+      <Notice
+        icon="chatbubble-ellipses-outline"
+        title={t('exercises.example')}
+        message={t(`exercises.question.${questionId}.example`)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs, paddingTop: spacing.xs },
+});

@@ -1,0 +1,179 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import type { TestOptions } from '../../../../dev/testing/createTestServices';
+import {
+  advanceTimers,
+  openTab,
+  pressButton,
+  runAndRender,
+  selectRadio,
+  typeText,
+} from '../../../../dev/testing/interactions';
+import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
+
+async function openListItem(name: RegExp) {
+  await openTab('Programs');
+  await selectRadio('Exercises');
+  await pressButton(name);
+}
+
+async function renderListItem(name: RegExp, data?: TestOptions['data']) {
+  const app = await renderApp({ scenario: 'newSubscriber', data });
+  await openListItem(name);
+  return app;
+}
+
+async function continueToLastStep() {
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Continue');
+}
+
+describe('written exercise', () => {
+  it('saves the answers in question order', async () => {
+    const { store } = await renderListItem(/Thought record/);
+    await typeText('What was happening?', 'In bed');
+    await continueToLastStep();
+    await typeText('What might help next time?', 'Rain sound');
+    await pressButton('Save');
+
+    expect(store.getState().cbt).toMatchObject([
+      { answers: ['In bed', '', '', '', 'Rain sound'] },
+    ]);
+  });
+
+  it('asks for an answer when all are blank', async () => {
+    await renderListItem(/Reframing/);
+    await continueToLastStep();
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Answer at least one question/)).toBeOnTheScreen();
+  });
+
+  it('resumes at the last typed answer after an app restart', async () => {
+    const { services } = await renderListItem(/Thought record/);
+    await pressButton('Continue');
+    await typeText('What went through your mind?', 'Not again');
+
+    await restartApp(services);
+    await openListItem(/Continue your draft/);
+
+    expect(screen.getByDisplayValue('Not again')).toBeOnTheScreen();
+  });
+});
+
+describe('after a failed draft write', () => {
+  async function typeWithFullStorage() {
+    const app = await renderListItem(/Thought record/);
+    app.services.keyValueStores[0].isFull = true;
+    await typeText('What was happening?', 'In bed');
+    return app;
+  }
+
+  it('saves the typed text once there is space', async () => {
+    const { services, store } = await typeWithFullStorage();
+    await continueToLastStep();
+    await pressButton('Save');
+    services.keyValueStores[0].isFull = false;
+    await pressButton('Save');
+
+    expect(store.getState().cbt[0]?.answers[0]).toBe('In bed');
+  });
+
+  it('leaves only after confirmation', async () => {
+    await typeWithFullStorage();
+    await pressButton('Back');
+    await pressButton('Leave');
+
+    expect(await screen.findByText('Past exercises')).toBeOnTheScreen();
+  });
+});
+
+describe('relaxed breathing', () => {
+  it('announces the exhale four seconds after opening', async () => {
+    await renderListItem(/Relaxed breathing/);
+    await advanceTimers(4000);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Breathe out',
+    );
+  });
+
+  it('does not count paused time', async () => {
+    await renderListItem(/Relaxed breathing/);
+    await pressButton('Pause');
+    await advanceTimers(30_000);
+    await pressButton('Resume');
+    await advanceTimers(10_000);
+
+    expect(screen.getByText('Breath 2 of 18')).toBeOnTheScreen();
+  });
+
+  it('does not advance in the background', async () => {
+    const { services } = await renderListItem(/Relaxed breathing/);
+    await runAndRender(() => services.appLifecycle.setIsInForeground(false));
+    await advanceTimers(30_000);
+
+    expect(screen.getByText('Breath 1 of 18')).toBeOnTheScreen();
+  });
+
+  it('asks how the user feels after three minutes', async () => {
+    await renderListItem(/Relaxed breathing/);
+    await advanceTimers(180_000);
+
+    expect(screen.getByLabelText('How do you feel now?')).toBeOnTheScreen();
+  });
+
+  it('leaves a playing sound running', async () => {
+    const { playback } = await renderApp({ scenario: 'newSubscriber' });
+    await runAndRender(() =>
+      playback.play({
+        origin: 'quickRelief',
+        source: { kind: 'noise', sound: DEFAULT_SOUND, presetId: null },
+        timerMin: null,
+      }),
+    );
+    await openListItem(/Relaxed breathing/);
+    await pressButton('Pause');
+    await pressButton('Close');
+
+    expect(playback.stateStore.getState().status).toBe('playing');
+  });
+});
+
+describe('past exercises', () => {
+  const record = {
+    id: 'record-1',
+    exerciseId: 'reframing',
+    answers: ['', 'I left early'],
+    createdAt: '2027-01-05T10:00:00.000Z',
+  };
+
+  it('shows an answer under its question', async () => {
+    await renderListItem(/Past exercises/, { cbt: [record] });
+    await pressButton(/January 5/);
+
+    expect(screen.getByText('What makes it feel true?')).toBeOnTheScreen();
+    expect(screen.getByText('I left early')).toBeOnTheScreen();
+  });
+
+  it('shows the answers of an unknown exercise', async () => {
+    await renderListItem(/Past exercises/, {
+      cbt: [{ ...record, exerciseId: 'bodyScan' }],
+    });
+    await pressButton(/January 5/);
+
+    expect(screen.getByText('I left early')).toBeOnTheScreen();
+  });
+
+  it('is empty after its only record is deleted', async () => {
+    await renderListItem(/Past exercises/, { cbt: [record] });
+    await pressButton(/January 5/);
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+import { createProgramProgress } from '../../../../dev/testing/createProgramProgress';
+import type { TestOptions } from '../../../../dev/testing/createTestServices';
+import {
+  dragSlider,
+  openTab,
+  pressButton,
+  runAndRender,
+} from '../../../../dev/testing/interactions';
+import { renderApp } from '../../../../dev/testing/renderApp';
+
+/** In the default scenario, Focus is on day 4 and Sleep reset is complete. */
+async function openProgram(name: RegExp, data?: TestOptions['data']) {
+  const app = await renderApp({ scenario: 'premium', data });
+  await openTab('Programs');
+  await pressButton(name);
+  return app;
+}
+
+describe('program progress', () => {
+  it('names tomorrow’s lesson after a day is marked done', async () => {
+    await openProgram(/Focus/);
+    await pressButton('Open day 4');
+    await pressButton('Mark done');
+
+    expect(screen.getByText('Tomorrow: A little longer')).toBeOnTheScreen();
+  });
+
+  it('offers the next day at midnight', async () => {
+    const { services } = await openProgram(/Focus/, {
+      programs: [createProgramProgress('focus', ['2027-01-08'])],
+    });
+    expect(screen.queryByText('Open day 2')).not.toBeOnTheScreen();
+
+    await runAndRender(() => services.clock.setNow('2027-01-09T00:00Z'));
+
+    expect(screen.getByText('Open day 2')).toBeOnTheScreen();
+  });
+
+  it('still offers Mark done after a failed write', async () => {
+    const { services } = await openProgram(/Focus/);
+    await pressButton('Open day 4');
+    services.keyValueStores[0].isFull = true;
+    await pressButton('Mark done');
+
+    expect(screen.getByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a finished day', /Why focus feels harder/, /^Attention is limited/],
+    ['a later day', /Your own routine/, /^A routine saves you/],
+  ])('shows %s without Mark done', async (_description, title, lessonText) => {
+    await openProgram(/Focus/);
+    await pressButton(title);
+
+    expect(screen.getByText(lessonText)).toBeOnTheScreen();
+    expect(screen.queryByText('Mark done')).not.toBeOnTheScreen();
+  });
+
+  it('reports completion after the last day', async () => {
+    const progress = {
+      ...createProgramProgress('sleepReset', ['2027-01-07']),
+      completedDays: [1, 2, 3, 4, 5, 6],
+    };
+    await openProgram(/Sleep reset/, { programs: [progress] });
+    await pressButton('Open day 7');
+    await pressButton('Mark done');
+
+    expect(
+      screen.getByRole('heading', { name: 'Program complete' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to day 1 after a confirmed restart', async () => {
+    await openProgram(/Sleep reset/);
+    await pressButton('Start again');
+    await pressButton('Start again');
+
+    expect(await screen.findByText('Open day 1')).toBeOnTheScreen();
+  });
+});
+
+describe('listen task', () => {
+  async function openListenDay() {
+    const app = await openProgram(/Focus/);
+    await pressButton(/Ten minutes, one task/);
+    return app;
+  }
+
+  it('plays its sound for the task’s duration', async () => {
+    const { playback } = await openListenDay();
+    await pressButton('Play Pink noise');
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: {
+        origin: 'program',
+        timerMin: 10,
+        source: { sound: { noiseType: 'pink', volume: 0.3 } },
+      },
+    });
+  });
+
+  it('pauses its sound', async () => {
+    const { playback } = await openListenDay();
+    await pressButton('Play Pink noise');
+    await pressButton('Pause Pink noise');
+
+    expect(playback.stateStore.getState().status).toBe('paused');
+  });
+
+  it('changes the volume of its sound', async () => {
+    const { playback } = await openListenDay();
+    await pressButton('Play Pink noise');
+    await dragSlider('Volume', 0.15);
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      sound: { volume: 0.15 },
+    });
+  });
+
+  it('starts at the volume chosen on another day', async () => {
+    const { playback } = await openListenDay();
+    await dragSlider('Volume', 0.15);
+    await pressButton('Back');
+    await pressButton(/A little longer/);
+    await pressButton('Play Pink noise');
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      sound: { volume: 0.15 },
+    });
+  });
+
+  it('reports a sound that cannot start', async () => {
+    const { services } = await openListenDay();
+    services.audioOutput.isAvailable = false;
+    await pressButton('Play Pink noise');
+
+    expect(screen.getByText(/couldn’t start/)).toBeOnTheScreen();
+  });
+});
+
+describe('tasks on other screens', () => {
+  it('returns to the day after its exercise is saved', async () => {
+    await openProgram(/Focus/);
+    await pressButton(/Breaks that give rest/);
+    await pressButton(/Relaxed breathing/);
+    await pressButton('Pause');
+    await pressButton('Finish');
+    await pressButton('Save');
+    await pressButton('Close');
+
+    expect(screen.getByText('Day 6 of 10')).toBeOnTheScreen();
+    expect(screen.getByText('3 min · Saved today')).toBeOnTheScreen();
+  });
+
+  it('returns to the day after its journal entry is saved', async () => {
+    await openProgram(/Habituation/, { journal: [] });
+    await pressButton('Open day 1');
+    await pressButton(/Today’s journal/);
+    await pressButton(/^Save/);
+
+    expect(screen.getByText('Day 1 of 21')).toBeOnTheScreen();
+    expect(screen.getByText('Saved today')).toBeOnTheScreen();
+  });
+});

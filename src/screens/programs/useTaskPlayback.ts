@@ -1,0 +1,71 @@
+import { applyTaskVolume } from '../../domain/listenTask';
+import type { Sound } from '../../domain/schemas/sound';
+import { useAppData } from '../../hooks/useAppData';
+import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
+import {
+  isPlayingOrStarting,
+  type PlaybackRequest,
+  type PlaybackSource,
+} from '../../playback/PlaybackState';
+
+/** Returns the sound of `request` if it plays this task, at any volume. */
+function findTaskSound(
+  request: PlaybackRequest | null,
+  { noiseType, ambience }: Sound,
+  timerMin: number,
+): Sound | null {
+  if (request?.origin !== 'program' || request.source.kind !== 'noise') {
+    return null;
+  }
+  const { sound } = request.source;
+  const isSameTask =
+    sound.noiseType === noiseType &&
+    sound.ambience === ambience &&
+    request.timerMin === timerMin;
+  return isSameTask ? sound : null;
+}
+
+/** Controls a listen task's sound, and leaves any other sound alone until play is pressed. */
+export function useTaskPlayback(sound: Sound, timerMin: number) {
+  const playback = usePlayback();
+  const playbackState = usePlaybackState(state => state);
+  const savedVolume = useAppData(data => data.settings.programVolume);
+  const activeSound = findTaskSound(playbackState.request, sound, timerMin);
+  const isActive = activeSound !== null;
+  const isPlaying = isActive && isPlayingOrStarting(playbackState);
+
+  function createSource(volume: number): PlaybackSource {
+    return {
+      kind: 'noise',
+      sound: applyTaskVolume(sound, volume),
+      presetId: null,
+    };
+  }
+
+  function togglePlayback() {
+    if (isPlaying) {
+      playback.pause();
+    } else if (isActive) {
+      playback.resume();
+    } else {
+      const source = createSource(savedVolume);
+      playback.play({ origin: 'program', source, timerMin });
+    }
+  }
+
+  function changeVolume(volume: number) {
+    if (isActive) {
+      playback.updateSource(createSource(volume));
+    }
+  }
+
+  return {
+    isActive,
+    isPlaying,
+    isPausedByUser:
+      playbackState.status === 'paused' && playbackState.reason === 'user',
+    volume: activeSound?.volume ?? savedVolume,
+    togglePlayback,
+    changeVolume,
+  };
+}
