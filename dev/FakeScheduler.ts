@@ -34,8 +34,6 @@ export class FakeScheduler implements ReminderScheduler {
     if (this.shouldFail) {
       throw new Error(`Failed to schedule kind "${kind}"`);
     }
-    // The phone's scheduler also needs more than one asynchronous step.
-    await Promise.resolve();
     this.scheduledReminders.set(kind, { time, ...content });
   }
 
