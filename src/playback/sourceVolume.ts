@@ -1,3 +1,4 @@
+import type { Settings } from '../domain/schemas/settings';
 import { isSelectionOrigin } from '../domain/soundSelection';
 import { updateSelectedSound } from '../state/selectionActions';
 import { updateSettings } from '../state/settingsActions';
@@ -39,22 +40,37 @@ export function setSourceVolume(
   }
 }
 
-/**
- * Stores `volume` in the setting that the request's volume came from. A program's
- * sound and a preset in Quick Relief have no such setting.
- */
+/** Returns null when the volume came from no setting, as for a preset in Quick Relief. */
+function getVolumeSettingKey({
+  origin,
+  source,
+}: PlaybackRequest): keyof Settings | null {
+  switch (origin) {
+    case 'music':
+      return 'musicVolume';
+    case 'program':
+      return 'programVolume';
+    case 'quickRelief':
+    case 'reliefEngine':
+      return source.kind === 'noise' && source.presetId === null
+        ? 'reliefVolume'
+        : null;
+    default:
+      return null;
+  }
+}
+
+/** Stores `volume` where the request's volume came from. */
 export function saveSourceVolume(
   context: StateContext,
-  { origin, source }: PlaybackRequest,
+  request: PlaybackRequest,
   field: VolumeField,
   volume: number,
 ): void {
-  const isRelief = origin === 'quickRelief' || origin === 'reliefEngine';
-  if (source.kind === 'music') {
-    updateSettings(context, { musicVolume: volume });
-  } else if (isSelectionOrigin(origin)) {
-    updateSelectedSound(context, origin, { [field]: volume });
-  } else if (isRelief && source.kind === 'noise' && source.presetId === null) {
-    updateSettings(context, { reliefVolume: volume });
+  const settingKey = getVolumeSettingKey(request);
+  if (isSelectionOrigin(request.origin)) {
+    updateSelectedSound(context, request.origin, { [field]: volume });
+  } else if (settingKey && field === 'volume') {
+    updateSettings(context, { [settingKey]: volume });
   }
 }

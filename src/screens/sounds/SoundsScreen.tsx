@@ -4,10 +4,8 @@ import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { isTunedNoiseType } from '../../domain/tuning';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlaybackState } from '../../hooks/usePlayback';
 import { useSelectionControls } from '../../hooks/useSelectionControls';
-import { useSoundLabels } from '../player/useSoundLabels';
 import { PresetList } from '../presets/PresetList';
 import { DefaultPitchNotice } from './DefaultPitchNotice';
 import { NoiseTypePicker } from './NoiseTypePicker';
@@ -48,16 +46,15 @@ function SoundsTitle() {
 
 function PlaySoundButton() {
   const { t } = useTranslation();
-  const { getSoundName } = useSoundLabels();
   const { startPlayback } = useSelectionControls('sounds');
-  const isLargeText = useIsLargeText();
-  const name = useAppData(data =>
-    getSoundName(data.settings.editorSelection, data.presets),
+  const noiseType = useAppData(
+    data => data.settings.editorSelection.sound.noiseType,
   );
+  const name = t(`sound.noiseName.${noiseType}`);
   return (
     <Button
       icon="play"
-      label={isLargeText ? t('common.play') : t('common.playNamed', { name })}
+      label={t('common.playNamed', { name })}
       onPress={startPlayback}
     />
   );

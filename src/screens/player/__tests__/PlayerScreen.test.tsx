@@ -1,0 +1,184 @@
+import { screen } from '@testing-library/react-native';
+import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
+import {
+  advanceTimers,
+  dragSlider,
+  pressButton,
+  runAndRender,
+  selectRadio,
+} from '../../../../dev/testing/interactions';
+import { moveSlider } from '../../../../dev/testing/moveSlider';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
+import type {
+  PlaybackRequest,
+  PlaybackSource,
+} from '../../../playback/PlaybackState';
+
+const NOISE: PlaybackSource = {
+  kind: 'noise',
+  sound: { ...DEFAULT_SOUND, noiseType: 'brown', ambience: 'rain' },
+  presetId: null,
+};
+const MUSIC: PlaybackSource = {
+  kind: 'music',
+  music: {
+    title: 'Canción 1',
+    path: '/music/track.mp3',
+    centerHz: 6000,
+    notchWidthOct: 1,
+    volume: 0.5,
+    shouldRepeat: false,
+  },
+};
+
+async function renderMiniPlayer(request: Partial<PlaybackRequest> = {}) {
+  const app = await renderApp({ scenario: 'newSubscriber' });
+  await runAndRender(() =>
+    app.playback.play({
+      origin: 'sounds',
+      source: NOISE,
+      timerMin: 15,
+      ...request,
+    }),
+  );
+  return app;
+}
+
+async function renderPlayer(request?: Partial<PlaybackRequest>) {
+  const app = await renderMiniPlayer(request);
+  await pressButton(/15 min left/);
+  return app;
+}
+
+describe('the mini player', () => {
+  it('counts the timer down', async () => {
+    const { services } = await renderMiniPlayer();
+
+    await runAndRender(() => services.audioOutput.advanceTime(310));
+    await advanceTimers(1000);
+
+    expect(screen.getByText('With rain · 10 min left')).toBeOnTheScreen();
+  });
+
+  it('re-renders nothing within a minute', async () => {
+    const { services } = await renderMiniPlayer();
+
+    const rerenderedTexts = await findRerenderedTexts(async () => {
+      await runAndRender(() => services.audioOutput.advanceTime(10));
+      await advanceTimers(1000);
+    });
+
+    expect(rerenderedTexts).toEqual([]);
+  });
+
+  it('says that lost headphones paused the sound', async () => {
+    const { services } = await renderMiniPlayer();
+
+    await runAndRender(() => services.audioRoute.disconnectHeadphones());
+
+    expect(
+      screen.getByText('Paused: headphones disconnected'),
+    ).toBeOnTheScreen();
+  });
+
+  it('closes when a paused sound is stopped', async () => {
+    await renderMiniPlayer();
+
+    await pressButton('Pause');
+    await pressButton('Stop');
+
+    expect(screen.queryByText('Brown noise')).toBeNull();
+  });
+});
+
+describe('the player', () => {
+  it.each([
+    ['sounds', { editorSelection: { sound: { volume: 0.55 } } }],
+    ['quickRelief', { reliefVolume: 0.55 }],
+    ['program', { programVolume: 0.55 }],
+  ] as const)(
+    'saves the volume of a sound from %s',
+    async (origin, expectedSettings) => {
+      const { store } = await renderPlayer({ origin });
+
+      await dragSlider('Noise', 0.55);
+
+      expect(store.getState().settings).toMatchObject(expectedSettings);
+    },
+  );
+
+  it('changes and saves the volume of music', async () => {
+    const { playback, store } = await renderPlayer({
+      origin: 'music',
+      source: MUSIC,
+    });
+
+    await dragSlider('Volume', 0.2);
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      music: { volume: 0.2 },
+    });
+    expect(store.getState().settings.musicVolume).toBe(0.2);
+  });
+
+  it('links music to its screen', async () => {
+    await renderPlayer({ origin: 'music', source: MUSIC });
+
+    await pressButton(/Open notched music/);
+
+    expect(
+      screen.getByRole('heading', { name: 'Notched music' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('re-renders only the dragged slider’s labels', async () => {
+    await renderPlayer();
+
+    expect(await findRerenderedTexts(() => moveSlider('Rain', 0.7))).toEqual([
+      'Rain',
+      '70%',
+    ]);
+  });
+
+  it('turns the timer off', async () => {
+    await renderPlayer();
+
+    await pressButton('Timer');
+    await selectRadio('Off');
+    await pressButton('Done');
+
+    expect(screen.getByText('Plays until you stop it')).toBeOnTheScreen();
+  });
+
+  it('says that a call paused the sound', async () => {
+    const { services } = await renderPlayer();
+
+    await runAndRender(() => services.audioSession.beginInterruption());
+
+    expect(
+      screen.getByText('Paused for a call or other audio'),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to the tabs on Stop', async () => {
+    const { playback } = await renderPlayer();
+
+    await pressButton('Stop');
+
+    expect(playback.stateStore.getState().status).toBe('stopped');
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('plays the same sound again after its timer ended', async () => {
+    const { services } = await renderPlayer();
+    await runAndRender(() => services.audioOutput.advanceTime(901));
+
+    await pressButton(/Play again/);
+
+    expect(
+      screen.getByRole('heading', { name: 'Brown noise' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Fades out in 15 min')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,144 @@
+import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
+import type { ScenarioName } from '../../../../dev/scenarios/createScenarioData';
+import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
+import {
+  advanceTimers,
+  dragSlider,
+  pressButton,
+  runAndRender,
+  selectRadio,
+} from '../../../../dev/testing/interactions';
+import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+
+async function startSleepMode(scenario: ScenarioName = 'free') {
+  const app = await renderApp({ scenario });
+  await pressButton(/^Sleep Mode/);
+
+  async function advancePlayback(durationSec: number) {
+    await runAndRender(() => app.services.audioOutput.advanceTime(durationSec));
+    await advanceTimers(1000);
+  }
+
+  return { ...app, advancePlayback };
+}
+
+describe('Sleep Mode', () => {
+  it('first starts pink noise at 30% for 30 minutes', async () => {
+    const { playback } = await startSleepMode();
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: {
+        origin: 'sleep',
+        timerMin: 30,
+        source: { sound: { noiseType: 'pink', volume: 0.3 } },
+      },
+    });
+  });
+
+  it('starts with the last sound, volume and timer after a restart', async () => {
+    const { services } = await startSleepMode('premium');
+    await pressButton(/Change sound/);
+    await selectRadio(/Night rain/);
+    await pressButton('Done');
+    await dragSlider('Volume', 0.2);
+    await selectRadio('All night');
+    await pressButton(/Stop/);
+
+    const { playback } = await restartApp(services);
+    await pressButton(/Night rain · All night/);
+
+    expect(playback.stateStore.getState().request).toMatchObject({
+      timerMin: null,
+      source: {
+        presetId: 'preset-0',
+        sound: { ambience: 'rain', volume: 0.2 },
+      },
+    });
+  });
+
+  it('keeps one listening session across a change of sound and timer', async () => {
+    const { advancePlayback, store } = await startSleepMode();
+    await advancePlayback(20);
+
+    await pressButton(/Change sound/);
+    await selectRadio(/Brown noise/);
+    await pressButton('Done');
+    await selectRadio('60 min');
+    await advancePlayback(100);
+    await pressButton(/Stop/);
+
+    expect(store.getState().sessions).toMatchObject([
+      { mode: 'sleep', noiseType: 'brown', durationSec: 120 },
+    ]);
+  });
+
+  it.each([
+    ['Home', /^Sleep Mode/],
+    ['the mini player', /28 min left/],
+  ])('reopens from %s without restarting', async (_source, buttonName) => {
+    const { advancePlayback } = await startSleepMode();
+    await pressButton('Close and keep playing');
+    await advancePlayback(150.5);
+
+    await pressButton(buttonName);
+
+    expect(screen.getByText('27:30')).toBeOnTheScreen();
+  });
+
+  it('re-renders only the ring each second', async () => {
+    const { advancePlayback } = await startSleepMode();
+
+    expect(await findRerenderedTexts(() => advancePlayback(1.5))).toEqual([
+      '29:59',
+      'Fades out by itself',
+    ]);
+  });
+
+  it('hides the status bar only while it is open', async () => {
+    const isStatusBarHidden = () =>
+      screen.UNSAFE_getAllByType(StatusBar).some(({ props }) => props.hidden);
+    await startSleepMode();
+    expect(isStatusBarHidden()).toBe(true);
+
+    await pressButton('Close and keep playing');
+
+    expect(isStatusBarHidden()).toBe(false);
+  });
+
+  it('stays on its dim screen when the timer ends', async () => {
+    const { advancePlayback } = await startSleepMode();
+
+    await advancePlayback(1801);
+
+    expect(
+      screen.getByRole('heading', { name: 'Sleep Mode' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('The sound has ended')).toBeOnTheScreen();
+  });
+
+  it('stays paused, and says why, when reopened after losing headphones', async () => {
+    const { services } = await startSleepMode();
+    await pressButton('Close and keep playing');
+    await runAndRender(() => services.audioRoute.disconnectHeadphones());
+
+    await pressButton(/^Sleep Mode/);
+
+    expect(
+      screen.getByText('Paused: headphones disconnected'),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a failed start and plays on retry', async () => {
+    const { playback, services } = await renderApp();
+    services.audioOutput.isAvailable = false;
+    await pressButton(/^Sleep Mode/);
+    expect(screen.getByText('Sound couldn’t start')).toBeOnTheScreen();
+
+    services.audioOutput.isAvailable = true;
+    await pressButton(/Try again/);
+
+    expect(playback.stateStore.getState().status).toBe('playing');
+  });
+});

@@ -1,0 +1,207 @@
+import { screen } from '@testing-library/react-native';
+import type { ScenarioName } from '../../../../dev/scenarios/createScenarioData';
+import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
+import {
+  dragSlider,
+  openTab,
+  pressButton,
+  runAndRender,
+  selectRadio,
+} from '../../../../dev/testing/interactions';
+import { moveSlider } from '../../../../dev/testing/moveSlider';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { ResponseCurve } from '../../../components/ResponseCurve';
+import { updateSelectedSound } from '../../../state/selectionActions';
+import { getNoiseSound } from '../../player/playerSelectors';
+
+async function renderSounds(scenario: ScenarioName) {
+  const app = await renderApp({ scenario });
+  await openTab('Sounds');
+  return {
+    ...app,
+    getPlayingSound: () => getNoiseSound(app.playback.stateStore.getState()),
+  };
+}
+
+describe('the shown sound', () => {
+  it('becomes audible with the play button', async () => {
+    const { services } = await renderSounds('free');
+
+    await pressButton(/Play Pink noise/);
+    await runAndRender(() => services.audioOutput.advanceTime(3));
+
+    expect(services.audioOutput.getOutputGain()).toBeGreaterThan(0);
+  });
+
+  it('changes type while it plays', async () => {
+    const { getPlayingSound } = await renderSounds('free');
+    await pressButton(/Play Pink noise/);
+
+    await selectRadio('Brown');
+
+    expect(getPlayingSound()?.noiseType).toBe('brown');
+  });
+
+  it('follows a volume drag before anything is saved', async () => {
+    const { getPlayingSound, store } = await renderSounds('free');
+    await pressButton(/Play Pink noise/);
+
+    await moveSlider('Volume', 0.5);
+
+    expect(getPlayingSound()?.volume).toBe(0.5);
+    expect(store.getState().settings.editorSelection.sound.volume).toBe(0.3);
+  });
+
+  it('re-renders only the slider’s labels during a volume drag', async () => {
+    await renderSounds('premium');
+    await pressButton(/Play Notched noise/);
+
+    expect(await findRerenderedTexts(() => moveSlider('Volume', 0.5))).toEqual([
+      'Volume',
+      '50%',
+    ]);
+  });
+
+  it('redraws the curve but keeps the filter during a width drag', async () => {
+    const { getPlayingSound } = await renderSounds('premium');
+    await pressButton(/Play Notched noise/);
+
+    await moveSlider('Notch width', 2);
+
+    expect(screen.UNSAFE_getByType(ResponseCurve).props.notchWidthOct).toBe(2);
+    expect(getPlayingSound()?.notchWidthOct).toBe(1);
+  });
+
+  it('retunes when the width slider is released', async () => {
+    const { getPlayingSound } = await renderSounds('premium');
+    await pressButton(/Play Notched noise/);
+
+    await dragSlider('Notch width', 2);
+
+    expect(getPlayingSound()?.notchWidthOct).toBe(2);
+  });
+
+  it('restarts its countdown with a new timer', async () => {
+    const { playback } = await renderSounds('free');
+    await pressButton(/Play Pink noise/);
+
+    await pressButton(/Timer/);
+    await selectRadio('45 min');
+
+    expect(playback.getRemainingSec()).toBe(2700);
+  });
+
+  it('can be edited without affecting Sleep Mode', async () => {
+    const { playback } = await renderApp();
+    await pressButton(/^Sleep Mode/);
+    await pressButton('Close and keep playing');
+    await openTab('Sounds');
+
+    await dragSlider('Volume', 0.7);
+
+    expect(getNoiseSound(playback.stateStore.getState())?.volume).toBe(0.3);
+  });
+});
+
+describe('the pitch', () => {
+  it('is labelled as the user’s after a match', async () => {
+    await renderSounds('premium');
+
+    expect(screen.getByText('Your pitch · 6,000 Hz')).toBeOnTheScreen();
+  });
+
+  it('is labelled as a default without a match', async () => {
+    await renderSounds('free');
+
+    await selectRadio('Notched');
+
+    expect(screen.getByText('Default pitch · 4,000 Hz')).toBeOnTheScreen();
+  });
+
+  it('links to Tune without a match', async () => {
+    await renderSounds('free');
+    await selectRadio('Notched');
+
+    await pressButton('Find my pitch');
+
+    expect(screen.getByRole('tab', { name: 'Tune' })).toBeSelected();
+  });
+
+  it('is shown per ear when the ears differ', async () => {
+    const app = await renderSounds('premium');
+
+    await runAndRender(() =>
+      updateSelectedSound(app, 'sounds', { leftCenterHz: 3000 }),
+    );
+
+    expect(screen.getByText('Left · 3,000 Hz')).toBeOnTheScreen();
+    expect(screen.getByText('Right · 6,000 Hz')).toBeOnTheScreen();
+  });
+});
+
+describe('layers', () => {
+  it.each([/Ambience/, /Binaural/])(
+    '%s opens the Paywall for a free user',
+    async name => {
+      await renderSounds('free');
+
+      await pressButton(name);
+
+      expect(
+        screen.getByRole('heading', { name: 'Sotto Premium' }),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it('plays ambience at its own volume from the sheet', async () => {
+    const { getPlayingSound } = await renderSounds('premium');
+    await pressButton(/Ambience/);
+
+    await pressButton('Play');
+    await selectRadio(/Ocean/);
+    await dragSlider('Ambience volume', 0.65);
+
+    expect(getPlayingSound()).toMatchObject({
+      ambience: 'ocean',
+      ambienceVolume: 0.65,
+      volume: 0.3,
+    });
+  });
+
+  it('asks for headphones until they are connected', async () => {
+    const { services } = await renderSounds('premium');
+    await pressButton(/Binaural$/);
+    expect(
+      screen.getByText('Connect headphones to hear the beat.'),
+    ).toBeOnTheScreen();
+
+    await runAndRender(() => services.audioRoute.connectHeadphones());
+
+    expect(
+      screen.queryByText('Connect headphones to hear the beat.'),
+    ).toBeNull();
+  });
+
+  it('can be turned off after a lapse', async () => {
+    const { getPlayingSound } = await renderSounds('lapsed');
+    await pressButton('Play Night rain');
+
+    await pressButton(/Ambience/);
+    await selectRadio(/Off/);
+
+    expect(getPlayingSound()?.ambience).toBe('none');
+  });
+
+  it('cannot be swapped after a lapse', async () => {
+    const { getPlayingSound } = await renderSounds('lapsed');
+    await pressButton('Play Night rain');
+
+    await pressButton(/Ambience/);
+    await selectRadio(/Ocean/);
+
+    expect(
+      screen.getByRole('heading', { name: 'Sotto Premium' }),
+    ).toBeOnTheScreen();
+    expect(getPlayingSound()?.ambience).toBe('rain');
+  });
+});
