@@ -41,6 +41,7 @@ const nativeModuleImports = {
     '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     '@react-native-documents/picker',
+    '@sayem314/react-native-keep-awake',
     'react-native-audio-api',
     'react-native-haptic-feedback',
     'react-native-html-to-pdf',

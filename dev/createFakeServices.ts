@@ -14,6 +14,7 @@ import { FakeLocalization } from './FakeLocalization';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePdfExporter } from './FakePdfExporter';
 import { FakeScheduler } from './FakeScheduler';
+import { FakeScreenWakeLock } from './FakeScreenWakeLock';
 
 /** Renders a host element that keeps the picker's props, so a test can fire their events. */
 const fakeDateTimePicker: DateTimePicker = {
@@ -40,5 +41,6 @@ export function createFakeServices(deviceLanguage: LanguageCode = 'en') {
     pdfExporter: new FakePdfExporter(),
     random: createSeededRandom(1),
     reminderScheduler: new FakeScheduler(),
+    screenWakeLock: new FakeScreenWakeLock(),
   } satisfies Services;
 }

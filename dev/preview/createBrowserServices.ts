@@ -4,6 +4,7 @@ import { FakeBilling } from '../FakeBilling';
 import { FakeHaptics } from '../FakeHaptics';
 import { FakeNetworkMonitor } from '../FakeNetworkMonitor';
 import { FakeScheduler } from '../FakeScheduler';
+import { FakeScreenWakeLock } from '../FakeScreenWakeLock';
 import { createBrowserAudioServices } from './audio/createBrowserAudioServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserFileService } from './BrowserFileService';
@@ -45,5 +46,6 @@ export function createBrowserServices(
     pdfExporter: browserPdfExporter,
     random: Math.random,
     reminderScheduler,
+    screenWakeLock: new FakeScreenWakeLock(),
   };
 }

@@ -2,7 +2,6 @@
 import { parseArgs } from 'node:util';
 import Metro from 'metro';
 import serveStatic from 'serve-static';
-import metroConfig from '../metro.config.js';
 
 const HOST = '127.0.0.1';
 const BUNDLE_PATH = '/dev/preview/entry.bundle?platform=web&dev=false';
@@ -17,6 +16,8 @@ const { values } = parseArgs({
 });
 const port = Number(values.port);
 const origin = `http://${HOST}:${port}`;
+
+const metroConfig = await Metro.loadConfig({ config: 'dev/metro.config.js' });
 
 console.log('Bundling the preview. The first run takes about a minute.');
 await Metro.runServer(

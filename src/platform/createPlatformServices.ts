@@ -5,6 +5,10 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import * as documentPicker from '@react-native-documents/picker';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { AppState, I18nManager, Linking, Platform } from 'react-native';
 import { trigger as triggerFeedback } from 'react-native-haptic-feedback';
 import { generatePDF } from 'react-native-html-to-pdf';
@@ -65,5 +69,9 @@ export function createPlatformServices(): Services {
           ? notifeeLibrary.default.openNotificationSettings()
           : Linking.openSettings(),
     }),
+    screenWakeLock: {
+      acquire: activateKeepAwake,
+      release: deactivateKeepAwake,
+    },
   };
 }

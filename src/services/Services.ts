@@ -11,6 +11,7 @@ import type { Localization } from './Localization';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PdfExporter } from './PdfExporter';
 import type { ReminderScheduler } from './ReminderScheduler';
+import type { ScreenWakeLock } from './ScreenWakeLock';
 
 /** Everything that the app needs from its host. An entry point passes it to `App`. */
 export interface Services extends AudioServices {
@@ -27,4 +28,5 @@ export interface Services extends AudioServices {
   pdfExporter: PdfExporter;
   random: RandomSource;
   reminderScheduler: ReminderScheduler;
+  screenWakeLock: ScreenWakeLock;
 }
