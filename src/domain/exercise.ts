@@ -68,6 +68,17 @@ export function getResumeIndex(answers: readonly string[]): number {
   return Math.max(0, answers.map(isAnswered).lastIndexOf(true));
 }
 
+/** Returns the thought that reframing's later questions refer to, once it is written. */
+export function getReferencedAnswer(
+  exerciseId: ExerciseId,
+  answers: readonly string[],
+): AnsweredQuestion | null {
+  const [answer = ''] = answers;
+  return exerciseId === 'reframing' && isAnswered(answer)
+    ? { questionId: 'hardThought', answer }
+    : null;
+}
+
 /** Omits blank answers. */
 export function getAnsweredQuestions({
   exerciseId,

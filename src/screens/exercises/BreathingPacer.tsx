@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { useServices } from '../../hooks/useServices';
 import { breathingColors } from '../../theme/breathingColors';
 import { colors } from '../../theme/colors';
@@ -34,6 +35,7 @@ export function BreathingPacer({ onFinish }: { onFinish(): void }) {
   );
   const phaseText = t(`exercises.breathing.${isPaused ? 'paused' : phase}`);
   useAnnouncement(phaseText);
+  useScreenWakeLock(isRunning);
 
   // A haptic at each phase lets the user follow with closed eyes.
   useEffect(() => haptics.playEffect('light'), [haptics, phase]);

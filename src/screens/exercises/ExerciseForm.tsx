@@ -9,11 +9,13 @@ import { StepHeader } from '../../components/StepHeader';
 import {
   canSaveAnswers,
   getQuestionIds,
+  getReferencedAnswer,
   getResumeIndex,
 } from '../../domain/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAction } from '../../hooks/useAction';
 import { saveExerciseRecord } from '../../state/exerciseActions';
+import { AnswerCard } from './AnswerCard';
 import { QuestionStep } from './QuestionStep';
 import { UnsavedAnswersDialog } from './UnsavedAnswersDialog';
 import { useExerciseDraft } from './useExerciseDraft';
@@ -35,6 +37,8 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
   const questionId = questionIds[stepIndex];
   const isLastStep = stepIndex === questionIds.length - 1;
   const canSave = canSaveAnswers(exerciseId, answers);
+  const referencedAnswer =
+    stepIndex > 0 ? getReferencedAnswer(exerciseId, answers) : null;
 
   function handleBack() {
     if (stepIndex > 0) {
@@ -93,6 +97,7 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
               action={{ label: t('common.retry'), onPress: retrySave }}
             />
           )}
+          {referencedAnswer && <AnswerCard {...referencedAnswer} />}
         </QuestionStep>
       )}
       <UnsavedAnswersDialog isEnabled={!isDraftSaved} />

@@ -11,6 +11,7 @@ import { StreakBadge } from './StreakBadge';
 const ARTWORK_HEIGHTS = { regular: 160, tall: 210 };
 /** The content starts below the artwork's bright sky. */
 const CONTENT_OFFSET_RATIO = 0.48;
+const FADE_START_OFFSET = 0.35;
 
 interface ProgramBannerProps extends PropsWithChildren {
   programId: ProgramId;
@@ -32,7 +33,7 @@ export function ProgramBanner({
     <View style={[styles.banner, { backgroundColor: foregroundColor }]}>
       <View style={[styles.artwork, { height: artworkHeight }]}>
         <Artwork subject={subject} composition="banner" />
-        <BottomFade color={foregroundColor} startOffset={0.4} />
+        <BottomFade color={foregroundColor} startOffset={FADE_START_OFFSET} />
       </View>
       <View style={{ minHeight: artworkHeight * CONTENT_OFFSET_RATIO }}>
         <StreakBadge dayCount={currentStreak} />

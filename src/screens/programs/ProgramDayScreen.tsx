@@ -42,7 +42,7 @@ export function ProgramDayScreen({ route }: StackScreenProps<'ProgramDay'>) {
   return (
     <Screen header={<ScreenHeader title={t(`programs.name.${programId}`)} />}>
       <ProgramBanner programId={programId}>
-        <AppText variant="label" weight="regular" color={colors.textBody}>
+        <AppText variant="label">
           {t('programs.dayProgress', { dayNumber, dayCount })}
         </AppText>
         <AppText role="heading" variant="section">

@@ -69,6 +69,7 @@ export function ProgramScreen({
       {!availableDay && (
         <Notice variant="success" {...getCompletionText(nextDay, t)} />
       )}
+      {nextDay === null && <RestartProgramButton programId={programId} />}
       {getDayNumbers(programId).map(dayNumber => (
         <DayRow
           key={dayNumber}
@@ -76,7 +77,9 @@ export function ProgramScreen({
           status={getStatus(dayNumber)}
         />
       ))}
-      {doneCount > 0 && <RestartProgramButton programId={programId} />}
+      {nextDay !== null && doneCount > 0 && (
+        <RestartProgramButton programId={programId} />
+      )}
     </Screen>
   );
 }

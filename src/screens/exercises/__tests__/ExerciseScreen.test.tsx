@@ -44,6 +44,14 @@ describe('written exercise', () => {
     ]);
   });
 
+  it('shows the troubling thought on later reframing steps', async () => {
+    await renderListItem(/Reframing/);
+    await typeText('Which thought troubles you?', 'I can’t cope');
+    await pressButton('Continue');
+
+    expect(screen.getByText('I can’t cope')).toBeOnTheScreen();
+  });
+
   it('asks for an answer when all are blank', async () => {
     await renderListItem(/Reframing/);
     await continueToLastStep();
@@ -109,6 +117,15 @@ describe('relaxed breathing', () => {
     await advanceTimers(10_000);
 
     expect(screen.getByText('Breath 2 of 18')).toBeOnTheScreen();
+  });
+
+  it('keeps the display on until it is paused', async () => {
+    const { services } = await renderListItem(/Relaxed breathing/);
+    expect(services.screenWakeLock.isHeld).toBe(true);
+
+    await pressButton('Pause');
+
+    expect(services.screenWakeLock.isHeld).toBe(false);
   });
 
   it('does not advance in the background', async () => {
