@@ -18,7 +18,7 @@ export default defineConfig<PreviewTestOptions>({
   use: {
     ...baseConfig.use,
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: 1.5,
     previewOptions,
   },
 });

@@ -25,7 +25,7 @@ export function HeroScreen({
 }: HeroScreenProps) {
   const insets = useSafeAreaInsets();
   const artworkHeight = Math.min(
-    useWindowDimensions().height * ARTWORK_HEIGHT_RATIO,
+    Math.round(useWindowDimensions().height * ARTWORK_HEIGHT_RATIO),
     MAX_ARTWORK_HEIGHT,
   );
   return (

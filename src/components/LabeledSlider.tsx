@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   labels: { flexWrap: 'wrap' },
   label: { flexShrink: 1, paddingEnd: spacing.sm },
   // The touch target extends over the text above and below the track.
-  slider: { zIndex: 1, marginVertical: -spacing.sm + spacing.xxs },
+  slider: { zIndex: 1, marginVertical: -(spacing.sm + spacing.xxs) },
 });

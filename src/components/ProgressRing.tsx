@@ -30,7 +30,7 @@ export function ProgressRing({
           size={size}
           thickness={RING_THICKNESS}
           borderWidth={0}
-          strokeCap="round"
+          strokeCap={progress > 0 ? 'round' : 'butt'}
           color={color}
           unfilledColor={trackColor}
           fill="none"

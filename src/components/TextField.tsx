@@ -4,7 +4,7 @@ import { TextInput } from 'react-native-paper';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsRtl, useLanguage } from '../hooks/useLocale';
 import { colors } from '../theme/colors';
-import { radii, spacing } from '../theme/layout';
+import { radii, sizes, spacing } from '../theme/layout';
 import { getTextStyle, TEXT_VARIANTS } from '../theme/typography';
 import { AppText } from './AppText';
 
@@ -25,6 +25,8 @@ interface TextFieldProps extends InputProps {
   label: string;
   /** Set it when the label is already on screen, as a question. */
   isLabelHidden?: boolean;
+  /** A multiline field starts one line high and grows with its text. */
+  isCompact?: boolean;
   value: string;
   errorMessage?: string | null;
   onChangeText(text: string): void;
@@ -34,6 +36,7 @@ interface TextFieldProps extends InputProps {
 export function TextField({
   label,
   isLabelHidden = false,
+  isCompact = false,
   errorMessage = null,
   ...inputProps
 }: TextFieldProps) {
@@ -61,7 +64,11 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         style={[styles.input, { textAlign }]}
         outlineStyle={styles.outline}
-        contentStyle={[textStyle, multiline && styles.multilineContent]}
+        contentStyle={[
+          textStyle,
+          multiline && styles.multilineContent,
+          isCompact && styles.compactContent,
+        ]}
       />
       {errorMessage !== null && (
         <AppText role="alert" variant="caption" color={colors.error}>
@@ -91,5 +98,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },
+  compactContent: { minHeight: sizes.thumbnail },
   counter: { alignSelf: 'flex-end' },
 });

@@ -45,7 +45,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 size={ICON_SIZE}
                 color={color}
               />
-              <AppText variant="tab" color={color} numberOfLines={1}>
+              <AppText
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {t(`tabs.${name}`)}
               </AppText>
             </PressableScale>
@@ -64,13 +69,10 @@ const styles = StyleSheet.create({
     borderTopColor: colors.outline,
     backgroundColor: colors.tabBar,
   },
-  // A long label widens its tab instead of being cut off.
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xxs,
-    minWidth: '16%',
     minHeight: sizes.touchTarget,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,

@@ -119,7 +119,9 @@ export const Artwork = memo(function ArtworkImage({
         ))}
       </Svg>
       {composition === 'header' && (
-        <BottomFade color={colors.background} startOffset={0.5} />
+        <View style={styles.fade}>
+          <BottomFade color={colors.background} startOffset={0.5} />
+        </View>
       )}
     </View>
   );
@@ -127,5 +129,7 @@ export const Artwork = memo(function ArtworkImage({
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  // Overlaps the bottom edge, which would otherwise show as a line after rounding.
+  fade: { ...StyleSheet.absoluteFill, bottom: -1 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

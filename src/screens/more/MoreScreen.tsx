@@ -9,7 +9,7 @@ import { useIsPremium } from '../../hooks/usePremiumGate';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const PREMIUM_ITEMS = [
-  { routeName: 'ReliefEngine', icon: 'git-compare-outline' },
+  { routeName: 'ReliefEngine', icon: 'flash-outline' },
   { routeName: 'NotchedMusic', icon: 'musical-notes-outline' },
   { routeName: 'Calibration', icon: 'ear-outline' },
   { routeName: 'Exercises', icon: 'leaf-outline' },

@@ -55,6 +55,7 @@ export function ReliefEngineScreen() {
             onChange={comparison.previewVolume}
             onCommit={reliefVolume => saveSettings({ reliefVolume })}
           />
+          <ReliefRanking />
         </>
       ) : (
         <EmptyState
@@ -63,7 +64,7 @@ export function ReliefEngineScreen() {
           message={t('relief.tooFewMessage')}
         />
       )}
-      <ReliefRanking />
+
       <ExcludedSounds />
     </Screen>
   );
