@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 
-/** Makes the first sound fail to start. */
+/** Makes every sound fail to start. */
 async function disableAudio({ page }: AppDriver) {
   await page.evaluate(() => {
     AudioContext.prototype.resume = () =>
@@ -46,7 +46,9 @@ export const playerFlows: ScreenFlow[] = [
       await app.pressButton(t('common.close'));
       await app.openTab('Sounds');
       await app.selectRadio(t('sound.noiseShortName.white'));
-      await app.pressButton(t('common.play'));
+      await app.pressButton(
+        t('common.playNamed', { name: t('sound.noiseName.white') }),
+      );
       await app.pressButton(t('player.reason.audioUnavailable'));
       await captureState('full');
     },

@@ -25,6 +25,7 @@ const TRACE_COLORS = {
 interface ResponseCurveProps extends NoiseSpectrum {
   leftCenterHz?: number | null;
   rightCenterHz?: number | null;
+  height?: number;
 }
 
 /** Plots the filter that is applied to a sound, once per ear when their pitches differ. */
@@ -34,6 +35,7 @@ export function ResponseCurve({
   centerHz,
   leftCenterHz,
   rightCenterHz,
+  height = CURVE_HEIGHT,
 }: ResponseCurveProps) {
   const { t } = useTranslation();
   const { formatAxisFrequency, formatFrequency } = useFormatters();
@@ -78,13 +80,14 @@ export function ResponseCurve({
       <View accessible role="img" aria-label={t(`sound.curve.${noiseType}`)}>
         <Svg
           width="100%"
-          height={CURVE_HEIGHT}
-          viewBox={`0 0 ${CURVE_WIDTH} ${CURVE_HEIGHT}`}
+          height={height}
+          viewBox={`0 0 ${CURVE_WIDTH} ${height}`}
           preserveAspectRatio="none"
         >
           {traces.map(({ name, ...traceProps }) => (
             <ResponseCurveTrace
               key={name}
+              height={height}
               noiseType={noiseType}
               notchWidthOct={notchWidthOct}
               {...traceProps}

@@ -3,25 +3,23 @@ import { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { NoiseSpectrum } from '../audio/filters/noiseFilter';
 import { convertFrequencyToPosition } from '../domain/frequency';
 import { isTunedNoiseType } from '../domain/tuning';
-import {
-  createResponseCurvePath,
-  CURVE_HEIGHT,
-  CURVE_WIDTH,
-} from './responseCurvePath';
+import { createResponseCurvePath, CURVE_WIDTH } from './responseCurvePath';
 
 interface ResponseCurveTraceProps extends NoiseSpectrum {
+  height: number;
   color: string;
   markerColor: string;
 }
 
 /** The SVG elements of one filter response, with a marker at the pitch of a tuned type. */
 export const ResponseCurveTrace = memo(function Trace({
+  height,
   color,
   markerColor,
   ...spectrum
 }: ResponseCurveTraceProps) {
   const gradientId = useId();
-  const path = createResponseCurvePath(spectrum);
+  const path = createResponseCurvePath(spectrum, height);
   const markerX = convertFrequencyToPosition(spectrum.centerHz) * CURVE_WIDTH;
   return (
     <>
@@ -31,7 +29,7 @@ export const ResponseCurveTrace = memo(function Trace({
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Path d={`${path}V${CURVE_HEIGHT}H0Z`} fill={`url(#${gradientId})`} />
+      <Path d={`${path}V${height}H0Z`} fill={`url(#${gradientId})`} />
       <Path
         d={path}
         fill="none"
@@ -44,7 +42,7 @@ export const ResponseCurveTrace = memo(function Trace({
           x1={markerX}
           x2={markerX}
           y1={0}
-          y2={CURVE_HEIGHT}
+          y2={height}
           stroke={markerColor}
           strokeWidth={1.5}
           strokeDasharray="3 4"

@@ -8,7 +8,7 @@ export const CURVE_HEIGHT = 72;
 
 const SEGMENT_COUNT = 160;
 const PEAK_Y = 10;
-const FLOOR_Y = CURVE_HEIGHT - 2;
+const BOTTOM_MARGIN = 2;
 const FLOOR_DB = -60;
 
 const FREQUENCIES_HZ = createRange(SEGMENT_COUNT + 1).map(index =>
@@ -16,11 +16,15 @@ const FREQUENCIES_HZ = createRange(SEGMENT_COUNT + 1).map(index =>
 );
 
 /** Returns the filter response of `spectrum` as an open SVG path on the logarithmic pitch axis. */
-export function createResponseCurvePath(spectrum: NoiseSpectrum): string {
+export function createResponseCurvePath(
+  spectrum: NoiseSpectrum,
+  height: number,
+): string {
+  const floorY = height - BOTTOM_MARGIN;
   const points = calculateResponseCurve(spectrum, FREQUENCIES_HZ).map(
     (levelDb, index) => {
       const x = (index * CURVE_WIDTH) / SEGMENT_COUNT;
-      const y = PEAK_Y + Math.min(levelDb / FLOOR_DB, 1) * (FLOOR_Y - PEAK_Y);
+      const y = PEAK_Y + Math.min(levelDb / FLOOR_DB, 1) * (floorY - PEAK_Y);
       return `${x} ${y.toFixed(1)}`;
     },
   );

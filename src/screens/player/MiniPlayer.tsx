@@ -78,6 +78,9 @@ function MiniPlayerStatus() {
       ? getAmbienceLabel(request.source.sound)
       : t('player.music'),
   );
+  const details = useIsLargeText()
+    ? [timerText ?? sourceText]
+    : [sourceText, timerText];
   // The tabs stay mounted under every screen, so this also speaks for the full players.
   useAnnouncement(reasonText);
 
@@ -86,7 +89,7 @@ function MiniPlayerStatus() {
       variant="caption"
       color={reasonText ? colors.warning : colors.textSecondary}
     >
-      {reasonText ?? joinDetails([sourceText, timerText])}
+      {reasonText ?? joinDetails(details)}
     </AppText>
   );
 }

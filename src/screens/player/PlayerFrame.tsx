@@ -9,7 +9,7 @@ import { DriftingArtwork } from './DriftingArtwork';
 
 /** Keeps white text at 4.5:1 over the brightest part of any artwork. */
 const SCRIM_OPACITY = 0.64;
-const SCRIM_FADE_HEIGHT = 56;
+const MAX_FADE_HEIGHT = 132;
 
 interface PlayerFrameProps extends PropsWithChildren {
   title: string;
@@ -60,7 +60,12 @@ export function PlayerFrame({
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   scrollContent: { flexGrow: 1, justifyContent: 'flex-end' },
-  scrimFade: { height: SCRIM_FADE_HEIGHT, opacity: SCRIM_OPACITY },
+  scrimFade: {
+    flexGrow: 1,
+    minHeight: spacing.xxl,
+    maxHeight: MAX_FADE_HEIGHT,
+    opacity: SCRIM_OPACITY,
+  },
   scrim: { ...StyleSheet.absoluteFill, opacity: SCRIM_OPACITY },
   content: {
     gap: spacing.md,

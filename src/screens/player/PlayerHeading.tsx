@@ -11,7 +11,7 @@ import { useSoundLabels } from './useSoundLabels';
 export function PlayerHeading() {
   const { t } = useTranslation();
   const { formatFrequency, joinDetails } = useFormatters();
-  const { getDetailLabels } = useSoundLabels();
+  const { getLayerLabels, getPitchLabel } = useSoundLabels();
   const name = useSourceName();
 
   function listDetails({ request }: PlaybackState): (string | null)[] {
@@ -21,7 +21,8 @@ export function PlayerHeading() {
         const noiseName = t(`sound.noiseName.${source.sound.noiseType}`);
         return [
           noiseName === name ? null : noiseName,
-          ...getDetailLabels(source.sound),
+          getPitchLabel(source.sound),
+          ...getLayerLabels(source.sound),
         ];
       }
       case 'music':

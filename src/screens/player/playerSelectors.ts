@@ -6,9 +6,27 @@ export function getNoiseSound({ request }: PlaybackState): Sound | null {
   return request?.source.kind === 'noise' ? request.source.sound : null;
 }
 
+export function getPresetArtworkSubject({
+  ambience,
+  noiseType,
+}: Sound): ArtworkSubject {
+  return ambience === 'none' ? noiseType : ambience;
+}
+
 /** Returns null when the players have nothing to show: while stopped, and for tones. */
-export function getArtworkSubject(state: PlaybackState): ArtworkSubject | null {
-  return state.request?.source.kind === 'music'
-    ? 'music'
-    : (getNoiseSound(state)?.noiseType ?? null);
+export function getArtworkSubject({
+  request,
+}: PlaybackState): ArtworkSubject | null {
+  switch (request?.source.kind) {
+    case 'noise': {
+      const { sound, presetId } = request.source;
+      return presetId === null
+        ? sound.noiseType
+        : getPresetArtworkSubject(sound);
+    }
+    case 'music':
+      return 'music';
+    default:
+      return null;
+  }
 }

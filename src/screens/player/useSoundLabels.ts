@@ -35,9 +35,8 @@ export function useSoundLabels() {
     return ambience === 'none' ? null : t(`sound.withAmbience.${ambience}`);
   }
 
-  function getDetailLabels(sound: Sound): (string | null)[] {
+  function getLayerLabels(sound: Sound): (string | null)[] {
     return [
-      getPitchLabel(sound),
       getAmbienceLabel(sound),
       sound.binaural === 'none' ? null : t('sound.binauralBeats'),
     ];
@@ -47,5 +46,11 @@ export function useSoundLabels() {
     return timerMin === null ? null : t('units.minutes', { count: timerMin });
   }
 
-  return { getSoundName, getAmbienceLabel, getDetailLabels, getTimerLabel };
+  return {
+    getSoundName,
+    getAmbienceLabel,
+    getPitchLabel,
+    getLayerLabels,
+    getTimerLabel,
+  };
 }

@@ -16,6 +16,7 @@ import { isPlayingOrStarting } from '../../playback/PlaybackState';
 import { playSelection } from '../../playback/selectionPlayback';
 import { selectEditorPreset } from '../../state/selectionActions';
 import { sizes, spacing } from '../../theme/layout';
+import { getPresetArtworkSubject } from '../player/playerSelectors';
 import { useSoundLabels } from '../player/useSoundLabels';
 import { OptionsButton } from './OptionsButton';
 
@@ -30,7 +31,7 @@ export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { joinDetails } = useFormatters();
-  const { getDetailLabels, getTimerLabel } = useSoundLabels();
+  const { getLayerLabels, getTimerLabel } = useSoundLabels();
   const isLargeText = useIsLargeText();
   const selectPreset = useAction(selectEditorPreset);
   const isActive = usePlaybackState(
@@ -45,7 +46,7 @@ export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
   const { name } = preset;
   const details = joinDetails([
     t(`sound.noiseShortName.${preset.noiseType}`),
-    ...getDetailLabels(preset),
+    ...getLayerLabels(preset),
     getTimerLabel(preset.timerMin),
   ]);
 
@@ -74,9 +75,7 @@ export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
       >
         {!isLargeText && (
           <Thumbnail
-            subject={
-              preset.ambience === 'none' ? preset.noiseType : preset.ambience
-            }
+            subject={getPresetArtworkSubject(preset)}
             size={sizes.button}
           />
         )}

@@ -18,7 +18,7 @@ export function SleepButtons({ isActive }: { isActive: boolean }) {
         <Button
           variant="sleep"
           icon="play"
-          label={t('player.playAgain')}
+          label={t('common.play')}
           onPress={startPlayback}
         />
         <Button

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   digits: { fontVariant: ['tabular-nums'] },
-  caption: { paddingHorizontal: spacing.xxl },
+  caption: { marginTop: spacing.xxs, paddingHorizontal: spacing.xxl },
 });

@@ -7,6 +7,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { NOISE_TYPES } from '../../domain/schemas/sound';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectEditorNoiseType } from '../../state/selectionActions';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
@@ -22,12 +23,13 @@ export function NoiseTypePicker() {
   const selectedType = useAppData(
     data => data.settings.editorSelection.sound.noiseType,
   );
+  const isLargeText = useIsLargeText();
   const [isCompact, setIsCompact] = useState(false);
   return (
     <View
       role="radiogroup"
       aria-label={t('sounds.noiseType')}
-      style={styles.group}
+      style={[styles.group, isLargeText && styles.largeTextGroup]}
       onLayout={event =>
         setIsCompact(event.nativeEvent.layout.width < COMPACT_WIDTH)
       }
@@ -49,7 +51,7 @@ export function NoiseTypePicker() {
               />
             </View>
             <AppText
-              variant="caption"
+              variant={isCompact && !isLargeText ? 'tab' : 'caption'}
               weight="semiBold"
               align="center"
               color={isSelected ? colors.textPrimary : colors.textSecondary}
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     marginHorizontal: -spacing.xs,
   },
+  largeTextGroup: { columnGap: spacing.lg },
   tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
   ring: {
     padding: spacing.xxs,

@@ -11,12 +11,19 @@ import { useSelectionControls } from '../../hooks/useSelectionControls';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 
+/**
+ * Without the width slider the curve takes its space, so that the presets below
+ * do not move under the finger when one of another type is played.
+ */
+const TALL_CURVE_HEIGHT = 132;
+
 /** The response curve of the shown sound, with the sliders that shape it. */
 export function SoundCard() {
   const { t } = useTranslation();
   const { changeSound, getVolumeHandlers } = useSelectionControls('sounds');
   const sound = useAppData(data => data.settings.editorSelection.sound);
   const [dragWidthOct, setDragWidthOct] = useState<number | null>(null);
+  const isNotched = sound.noiseType === 'notched';
 
   function commitWidth(notchWidthOct: number) {
     setDragWidthOct(null);
@@ -27,6 +34,7 @@ export function SoundCard() {
     <Card style={styles.card}>
       <ResponseCurve
         {...sound}
+        height={isNotched ? undefined : TALL_CURVE_HEIGHT}
         notchWidthOct={dragWidthOct ?? sound.notchWidthOct}
       />
       <VolumeSlider
@@ -34,7 +42,7 @@ export function SoundCard() {
         label={t('common.volume')}
         value={sound.volume}
       />
-      {sound.noiseType === 'notched' && (
+      {isNotched && (
         <NotchWidthSlider
           value={sound.notchWidthOct}
           onChange={setDragWidthOct}
