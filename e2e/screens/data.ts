@@ -46,6 +46,15 @@ export const dataFlows: ScreenFlow[] = [
       await captureState('default');
       await app.pressButton(app.t('data.recovery.startOver'));
       await captureState('startOver');
+
+      await app.pressButton(app.t('common.cancel'));
+      // A read that never settles holds the progress state.
+      await app.page.evaluate(() => {
+        Blob.prototype.text = () => new Promise(() => {});
+      });
+      await chooseBackupFile(app, createBackupText());
+      await app.page.getByText(app.t('data.restore.reading')).waitFor();
+      await captureState('reading');
     },
   },
 ];

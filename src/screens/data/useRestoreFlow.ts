@@ -16,7 +16,7 @@ export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 
 /** The steps that `RestoreDialog` shows. `applyBackup` throws when its write fails. */
 export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   const { files } = useServices();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
 
@@ -60,7 +60,8 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
     try {
       applyBackup(backup);
       setState({ status: 'idle' });
-      showToast(t('data.restore.done'));
+      // The backup may have changed the language since this render.
+      showToast(i18n.t('data.restore.done'));
     } catch {
       setState({ status: 'confirming', backup, hasWriteFailed: true });
     }

@@ -1,5 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { createBackupText } from '../../../../dev/testing/backups/backupFixtures';
+import { FAKE_NOW } from '../../../../dev/FakeClock';
+import { createScenarioData } from '../../../../dev/scenarios/createScenarioData';
+import {
+  createBackupText,
+  MINIMAL_BACKUP,
+} from '../../../../dev/testing/backups/backupFixtures';
 import {
   chooseBackupFile,
   confirmRestore,
@@ -7,6 +12,7 @@ import {
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import {
   advanceTimers,
+  openTab,
   pressButton,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -15,6 +21,7 @@ import {
   readAllValues,
 } from '../../../../dev/testing/storageServices';
 import { App } from '../../../App';
+import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 
 describe('RestoreBackupButton', () => {
   async function renderWithUnknownSubscription() {
@@ -48,6 +55,73 @@ describe('RestoreBackupButton', () => {
       ).toBeOnTheScreen();
     },
   );
+});
+
+describe('a restored minimal backup with dangling references', () => {
+  const text = JSON.stringify({
+    ...MINIMAL_BACKUP,
+    folders: [],
+    presets: MINIMAL_BACKUP.presets.slice(0, 1),
+    cbt: [{ ...MINIMAL_BACKUP.cbt[0], exerciseId: 'missing' }],
+    plan: [
+      {
+        id: 'step',
+        kind: 'program',
+        targetId: 'missing',
+        order: 1,
+        done: false,
+      },
+    ],
+    settings: {
+      lastPresetId: 'missing',
+      editorSelection: {
+        sound: DEFAULT_SOUND,
+        presetId: 'missing',
+        timerMin: null,
+      },
+      sleepSelection: {
+        sound: DEFAULT_SOUND,
+        presetId: 'missing',
+        timerMin: 20,
+      },
+    },
+  });
+
+  async function renderRestoredApp() {
+    const { entitlement } = createScenarioData(
+      'newSubscriber',
+      new Date(FAKE_NOW),
+    );
+    const { services } = await renderApp({
+      scenario: 'firstLaunch',
+      data: { entitlement },
+    });
+    await chooseBackupFile(services.files, text);
+    await confirmRestore('Restore');
+  }
+
+  it.each(['Sounds', 'Programs', 'Journal'])('opens the %s tab', async name => {
+    await renderRestoredApp();
+
+    await openTab(name);
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  it.each([
+    /^Insights/,
+    /^Exercises/,
+    /^Relief Engine/,
+    /^Calibration/,
+    /^Your plan/,
+  ])('opens the screen %s', async name => {
+    await renderRestoredApp();
+
+    await pressButton('More');
+    await pressButton(name);
+
+    expect(screen.queryByText('Something went wrong')).toBeNull();
+  });
 });
 
 describe('RecoveryScreen', () => {
