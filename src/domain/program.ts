@@ -103,7 +103,7 @@ function getLastActivityDate({
 }
 
 /** Returns the started, unfinished programs, most recently used first. */
-export function getActivePrograms(
+function getActivePrograms(
   programs: readonly ProgramProgress[],
 ): ProgramProgress[] {
   return programs

@@ -30,6 +30,7 @@ interface BreathingCircleProps
     PropsWithChildren,
     Pick<BreathingState, 'phase' | 'phaseRemainingSec'> {
   isRunning: boolean;
+  isCompact: boolean;
 }
 
 /** Grows and shrinks with the breath behind `children`. It stays still under reduced motion. */
@@ -37,6 +38,7 @@ export function BreathingCircle({
   phase,
   phaseRemainingSec,
   isRunning,
+  isCompact,
   children,
 }: BreathingCircleProps) {
   const isMotionReduced = useReducedMotion();
@@ -67,7 +69,7 @@ export function BreathingCircle({
   }, [expansion, isMotionReduced, isRunning, phase]);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Animated.View style={[styles.outerRing, ringStyle]}>
         <View style={styles.innerRing} />
       </Animated.View>
@@ -105,6 +107,7 @@ const styles = StyleSheet.create({
     maxHeight: MAX_DIAMETER,
     aspectRatio: 1,
   },
+  compactContainer: { width: '60%' },
   outerRing: {
     ...StyleSheet.absoluteFill,
     borderRadius: radii.pill,

@@ -100,6 +100,7 @@ export function BreathingPacer({ onFinish }: { onFinish(): void }) {
           phase={phase}
           phaseRemainingSec={phaseRemainingSec}
           isRunning={isRunning}
+          isCompact={isLargeText}
         >
           {!isLargeText && phaseLabel}
           {!isPaused && (
