@@ -15,7 +15,10 @@ export const paywallFlows: ScreenFlow[] = [
       await app.selectRadio(app.t('paywall.monthly.name'));
       await app.pressButton(app.t('paywall.restore'));
       await captureState('nothing-to-restore');
+      await app.pressButton(app.t('common.done'));
+      await app.waitForAnimations();
       await app.pressButton(app.t('paywall.subscribe'));
+      await app.pressButton(app.t('common.done'));
       await captureState('pending');
     },
   },

@@ -58,9 +58,10 @@ export const settingsFlows: ScreenFlow[] = [
       }
       await captureState('rows');
       await app.pressButton(t('legal.licenses.title'));
-      await captureState('licenses');
-      await app.pressButton('AndroidX');
+      await app.pressButton('abort-controller');
       await captureState('license-text');
+      await app.pressButton(t('common.done'));
+      await captureState('licenses');
     },
   },
 ];

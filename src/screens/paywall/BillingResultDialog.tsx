@@ -4,7 +4,7 @@ import { Dialog } from '../../components/Dialog';
 import type { BillingResult } from '../../state/entitlementActions';
 
 interface BillingResultDialogProps {
-  /** Null closes the dialog. */
+  /** Null and `cancelled` show no dialog. */
   result: BillingResult | null;
   onDismiss(): void;
 }
@@ -14,11 +14,12 @@ export function BillingResultDialog({
   onDismiss,
 }: BillingResultDialogProps) {
   const { t } = useTranslation();
+  const isVisible = result !== null && result !== 'cancelled';
   return (
     <Dialog
-      isVisible={result !== null}
-      title={result ? t(`paywall.notice.${result}.title`) : ''}
-      message={result ? t(`paywall.notice.${result}.message`) : ''}
+      isVisible={isVisible}
+      title={isVisible ? t(`paywall.notice.${result}.title`) : ''}
+      message={isVisible ? t(`paywall.notice.${result}.message`) : ''}
       onDismiss={onDismiss}
     >
       <Button label={t('common.done')} onPress={onDismiss} />

@@ -1,45 +1,53 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { BILLING_PERIODS } from '../../domain/entitlement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Product } from '../../services/BillingService';
 import { colors } from '../../theme/colors';
-import { BillingNotice } from './BillingNotice';
+import { BillingResultDialog } from './BillingResultDialog';
 import { PaywallLinks } from './PaywallLinks';
 import { useBillingRequest } from './useBillingRequest';
 
 interface PaywallFooterProps {
   /** Undefined until the products have loaded. */
   product: Product | undefined;
-  loadFailure: 'offline' | 'unreachable' | null;
+  hasLoadFailed: boolean;
   onReload(): void;
 }
 
-/** The Paywall's actions. Their results appear next to them, so they are seen without scrolling. */
 export function PaywallFooter({
   product,
-  loadFailure,
+  hasLoadFailed,
   onReload,
 }: PaywallFooterProps) {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
-  const { activeRequest, result, clearResult, startPurchase, startRestore } =
-    useBillingRequest();
-  const shownResult = result ?? loadFailure;
-
-  function handleReload() {
-    clearResult();
-    onReload();
-  }
+  const {
+    activeRequest,
+    result,
+    unreadResult,
+    dismissResult,
+    startPurchase,
+    startRestore,
+  } = useBillingRequest();
+  const cancelledMessage =
+    result === 'cancelled' ? t('paywall.cancelled') : null;
+  useAnnouncement(cancelledMessage);
 
   return (
     <>
-      {shownResult && shownResult !== 'subscribed' && (
-        <BillingNotice result={shownResult} />
+      {cancelledMessage !== null && <Notice message={cancelledMessage} />}
+      {result === 'pending' && (
+        <Notice
+          icon="hourglass-outline"
+          message={t('paywall.notice.pending.title')}
+        />
       )}
-      {loadFailure ? (
-        <Button label={t('common.retry')} onPress={handleReload} />
+      {hasLoadFailed ? (
+        <Button label={t('common.retry')} onPress={onReload} />
       ) : (
         <Button
           label={t('paywall.subscribe')}
@@ -58,6 +66,11 @@ export function PaywallFooter({
       <PaywallLinks
         isRestoring={activeRequest === 'restore'}
         onRestore={startRestore}
+      />
+      {/* On success the Paywall closes instead. */}
+      <BillingResultDialog
+        result={result === 'subscribed' ? null : unreadResult}
+        onDismiss={dismissResult}
       />
     </>
   );

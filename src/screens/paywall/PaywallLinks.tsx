@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
 import { sizes, spacing } from '../../theme/layout';
 
 const DOCUMENT_IDS = ['terms', 'privacy'] as const;
@@ -16,7 +15,7 @@ export function PaywallLinks({ isRestoring, onRestore }: PaywallLinksProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row gap={0} justify="center" style={styles.links}>
+    <View style={styles.links}>
       <Button
         variant="text"
         label={t('paywall.restore')}
@@ -33,14 +32,16 @@ export function PaywallLinks({ isRestoring, onRestore }: PaywallLinksProps) {
           onPress={() => navigation.navigate('LegalDocument', { documentId })}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   links: {
+    flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    justifyContent: 'space-evenly',
+    columnGap: spacing.xs,
     marginVertical: -spacing.sm,
   },
   link: { minWidth: sizes.touchTarget, maxWidth: '100%' },

@@ -1,26 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HeroScreen } from '../../components/HeroScreen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Spinner } from '../../components/Spinner';
 import type { ProductId } from '../../domain/schemas/entitlement';
-import { colors } from '../../theme/colors';
-import { iconSizes, sizes, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 import { PaywallFooter } from './PaywallFooter';
 import { PremiumFeatureList } from './PremiumFeatureList';
-import { ProductOption } from './ProductOption';
+import { ProductPicker } from './ProductPicker';
 import { useFinishPaywall } from './useFinishPaywall';
 import { useProducts } from './useProducts';
 
+/** The approximate total height of the artwork, the title, the prices and the footer. */
+const HEIGHT_WITHOUT_FEATURES = 580;
+
 export function PaywallScreen() {
   const { t } = useTranslation();
-  const { status, products, reloadProducts } = useProducts();
+  const windowHeight = useWindowDimensions().height;
+  const [featuresHeight, setFeaturesHeight] = useState(0);
+  const { productsState, reloadProducts } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
+  useFinishPaywall();
+
+  const { status } = productsState;
+  const products = status === 'loaded' ? productsState.products : [];
   const selectedProduct =
     products.find(({ id }) => id === selectedId) ?? products[0];
-  useFinishPaywall();
+  // On a small phone or in a long translation, the features would push the prices out of view.
+  const shouldShowPricesFirst =
+    HEIGHT_WITHOUT_FEATURES + featuresHeight > windowHeight;
+  const productPicker = (
+    <ProductPicker
+      productsState={productsState}
+      selectedId={selectedProduct?.id}
+      onSelect={setSelectedId}
+    />
+  );
 
   return (
     <HeroScreen
@@ -29,9 +45,7 @@ export function PaywallScreen() {
       footer={
         <PaywallFooter
           product={selectedProduct}
-          loadFailure={
-            status === 'offline' || status === 'unreachable' ? status : null
-          }
+          hasLoadFailed={status === 'offline' || status === 'unreachable'}
           onReload={reloadProducts}
         />
       }
@@ -39,40 +53,18 @@ export function PaywallScreen() {
       <AppText role="heading" variant="title" align="center">
         {t('paywall.title')}
       </AppText>
-      <View style={styles.features}>
+      {shouldShowPricesFirst && productPicker}
+      <View
+        style={styles.features}
+        onLayout={event => setFeaturesHeight(event.nativeEvent.layout.height)}
+      >
         <PremiumFeatureList />
       </View>
-      {status === 'loading' && (
-        <View style={styles.loading}>
-          <Spinner size={iconSizes.lg} color={colors.accent} />
-        </View>
-      )}
-      {status === 'loaded' && (
-        <View
-          role="radiogroup"
-          aria-label={t('paywall.billingPeriod')}
-          style={styles.products}
-        >
-          {products.map(product => (
-            <ProductOption
-              key={product.id}
-              product={product}
-              isSelected={product === selectedProduct}
-              onSelect={() => setSelectedId(product.id)}
-            />
-          ))}
-        </View>
-      )}
+      {!shouldShowPricesFirst && productPicker}
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
   features: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-  loading: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    minHeight: sizes.thumbnail,
-  },
-  products: { gap: spacing.md },
 });

@@ -16,6 +16,7 @@ export function useBillingRequest() {
     null,
   );
   const [result, setResult] = useState<BillingResult | null>(null);
+  const [isResultDismissed, setIsResultDismissed] = useState(false);
 
   async function runRequest(
     type: BillingRequestType,
@@ -26,6 +27,7 @@ export function useBillingRequest() {
     }
     setActiveRequest(type);
     setResult(null);
+    setIsResultDismissed(false);
     setResult(await sendRequest());
     setActiveRequest(null);
   }
@@ -33,7 +35,8 @@ export function useBillingRequest() {
   return {
     activeRequest,
     result,
-    clearResult: () => setResult(null),
+    unreadResult: isResultDismissed ? null : result,
+    dismissResult: () => setIsResultDismissed(true),
     startPurchase: (productId: ProductId) =>
       runRequest('purchase', () => purchaseProduct(runtime, productId)),
     startRestore: () => runRequest('restore', () => restorePurchases(runtime)),

@@ -5,7 +5,7 @@ import {
   type ProductsResult,
 } from '../../state/entitlementActions';
 
-type ProductsState = ProductsResult | { status: 'loading' };
+export type ProductsState = ProductsResult | { status: 'loading' };
 
 /** Loads the store's products on mount, and again when an offline phone reconnects. */
 export function useProducts() {
@@ -36,6 +36,5 @@ export function useProducts() {
     });
   }, [reloadProducts, runtime, status]);
 
-  const products = status === 'loaded' ? productsState.products : [];
-  return { status, products, reloadProducts };
+  return { productsState, reloadProducts };
 }

@@ -16,7 +16,7 @@ export function PremiumSettingsGroup() {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const productId = useAppData(data => data.entitlement.productId);
-  const { activeRequest, result, clearResult, startRestore } =
+  const { activeRequest, unreadResult, dismissResult, startRestore } =
     useBillingRequest();
   const productName = productId
     ? t(`paywall.${BILLING_PERIODS[productId]}.name`)
@@ -44,7 +44,7 @@ export function PremiumSettingsGroup() {
           onPress={startRestore}
         />
       </SettingsGroup>
-      <BillingResultDialog result={result} onDismiss={clearResult} />
+      <BillingResultDialog result={unreadResult} onDismiss={dismissResult} />
     </>
   );
 }

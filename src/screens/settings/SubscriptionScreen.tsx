@@ -24,7 +24,7 @@ export function SubscriptionScreen({
   const runtime = useRuntime();
   const entitlement = useAppData(data => data.entitlement);
   const status = useClockValue(now => getSubscriptionStatus(entitlement, now));
-  const { activeRequest, result, clearResult, startRestore } =
+  const { activeRequest, unreadResult, dismissResult, startRestore } =
     useBillingRequest();
   const canSubscribe = status === 'free' || status === 'lapsed';
 
@@ -79,7 +79,7 @@ export function SubscriptionScreen({
         )}
         <PremiumFeatureList />
       </Card>
-      <BillingResultDialog result={result} onDismiss={clearResult} />
+      <BillingResultDialog result={unreadResult} onDismiss={dismissResult} />
     </HeroScreen>
   );
 }

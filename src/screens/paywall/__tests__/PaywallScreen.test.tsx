@@ -115,8 +115,8 @@ describe('purchase', () => {
   });
 
   it.each([
-    ['cancel', 'Purchase canceled'],
-    ['pending', 'Waiting for the store'],
+    ['cancel', 'Canceled. You weren’t charged.'],
+    ['pending', 'Payment is pending'],
     ['refuse', 'The purchase didn’t go through'],
   ] as const)('stays open on behavior %s', async (behavior, expectedTitle) => {
     services.billing.behavior = behavior;
@@ -140,7 +140,17 @@ describe('purchase', () => {
     await pressButton('Subscribe');
     await approvePurchase();
 
-    expect(queryPaywall()).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Journal' })).toBeSelected();
+  });
+
+  it('still shows a pending purchase after its dialog is dismissed', async () => {
+    services.billing.behavior = 'pending';
+    await openPaywall();
+    await pressButton('Subscribe');
+    await pressButton('Done');
+    await advanceTimers(1000);
+
+    expect(screen.getByText('Payment is pending')).toBeOnTheScreen();
   });
 
   it('leaves the terms open when a purchase is approved behind them', async () => {
