@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomFade } from '../../components/artwork/BottomFade';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { artworkStyles, type ArtworkSubject } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
 import { DriftingArtwork } from './DriftingArtwork';
@@ -18,7 +19,10 @@ interface PlayerFrameProps extends PropsWithChildren {
   footer: ReactNode;
 }
 
-/** A screen over full-bleed artwork. Its scrim grows and scrolls with the content. */
+/**
+ * A screen over full-bleed artwork. Its scrim grows and scrolls with the content,
+ * and covers everything when large text extends the header over the bright part.
+ */
 export function PlayerFrame({
   title,
   subject,
@@ -26,6 +30,7 @@ export function PlayerFrame({
   children,
 }: PlayerFrameProps) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { foregroundColor } = artworkStyles[subject];
   const scrim = (
     <View style={[styles.scrim, { backgroundColor: foregroundColor }]} />
@@ -33,6 +38,7 @@ export function PlayerFrame({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <DriftingArtwork subject={subject} />
+      {isLargeText && scrim}
       <ScreenHeader title={title} backIcon="chevron-down" />
       <ScrollView
         bounces={false}
@@ -40,17 +46,19 @@ export function PlayerFrame({
         contentContainerStyle={styles.scrollContent}
       >
         <View style={styles.scrimFade}>
-          <BottomFade color={foregroundColor} startOffset={0} />
+          {!isLargeText && (
+            <BottomFade color={foregroundColor} startOffset={0} />
+          )}
         </View>
         <View style={styles.content}>
-          {scrim}
+          {!isLargeText && scrim}
           {children}
         </View>
       </ScrollView>
       <View
         style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        {scrim}
+        {!isLargeText && scrim}
         {footer}
       </View>
     </View>

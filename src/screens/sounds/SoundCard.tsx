@@ -15,7 +15,7 @@ import { spacing } from '../../theme/layout';
  * Without the width slider the curve takes its space, so that the presets below
  * do not move under the finger when one of another type is played.
  */
-const TALL_CURVE_HEIGHT = 132;
+const TALL_CURVE_HEIGHT = 124;
 
 /** The response curve of the shown sound, with the sliders that shape it. */
 export function SoundCard() {
