@@ -14,7 +14,7 @@ const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules[\\/](@[^\\/]+[\\/])?[^\\/]+/;
 /** These state their copyright only in their source files. */
 const META_PACKAGE_PATTERN = /^(@react-native\/|metro-)/;
 const COPYRIGHT_LINE_PATTERN =
-  /(?<=^[\s_]*)Copyright (\([cC]\)|©|\d{4})[^_\n]*/gm;
+  /(?<=^[\s_]*)Copyright (\([cC]\)|©|\d{4}|(?!Holder)[A-Z])[^_\n]*/gm;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const manifestSchema = z.object({
