@@ -21,7 +21,7 @@ const BREAKER: SwellShelf = {
   gainCurveDb: [-14, -5.5, -1.5, 0, 1],
 };
 
-/** Peaks after the breaker and decays more slowly. */
+/** Lags the breaker, which leaves a hiss as the wave recedes. */
 const FOAM: SwellShelf = {
   frequencyHz: 1600,
   smoothingHz: [0.08, 0.12],
