@@ -8,7 +8,7 @@ import {
 } from './localDate';
 import { createRange } from './math';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 /** Both dates are included. */
 export interface DateRange {

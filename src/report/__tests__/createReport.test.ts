@@ -114,7 +114,7 @@ describe('createReport', () => {
       ],
     });
 
-    expect(text).toContain('Hz 500 8k Left ear – -20* Right ear -65 –');
+    expect(text).toContain('Hz 500 8k Left ear – &#62;-20* Right ear -65 –');
   });
 
   describe('with four entries and one missed day', () => {

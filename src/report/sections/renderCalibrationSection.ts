@@ -7,6 +7,8 @@ import { type Html, html } from '../html';
 import { renderNote, renderParagraph, renderSection } from '../layout';
 import type { ReportContext } from '../ReportContext';
 
+const OUT_OF_RANGE_SIGNS = { alwaysHeard: '≤', neverHeard: '>' };
+
 export function renderCalibrationSection(
   context: ReportContext,
   calibrations: readonly EarCalibration[],
@@ -41,19 +43,19 @@ function renderThresholdTable(
     ...new Set(allThresholds.map(({ freqHz }) => freqHz)),
   ].sort((first, second) => first - second);
 
-  function renderLevel(threshold: Threshold | undefined): Html {
-    const level = threshold
-      ? formatNumber(threshold.level, { maximumFractionDigits: 0 })
-      : '–';
-    return html`<td>
-      <bdi>${level}${threshold?.outOfRange ? '*' : null}</bdi>
-    </td>`;
+  function formatThreshold({ level, outOfRange }: Threshold): string {
+    const levelText = formatNumber(level, { maximumFractionDigits: 0 });
+    return outOfRange
+      ? `${OUT_OF_RANGE_SIGNS[outOfRange]}${levelText}*`
+      : levelText;
   }
 
   function renderEarRow({ ear, thresholds }: EarCalibration): Html {
-    const cells = frequenciesHz.map(frequencyHz =>
-      renderLevel(thresholds.find(({ freqHz }) => freqHz === frequencyHz)),
-    );
+    const cells = frequenciesHz.map(frequencyHz => {
+      const threshold = thresholds.find(({ freqHz }) => freqHz === frequencyHz);
+      const text = threshold ? formatThreshold(threshold) : '–';
+      return html`<td><bdi>${text}</bdi></td>`;
+    });
     return html`<tr>
       <th scope="row">${t(`intake.side.${ear}`)}</th>
       ${cells}

@@ -53,12 +53,19 @@ export function ExportReportSheet({
       isVisible={isVisible}
       title={t('insights.export.title')}
       footer={
-        <Button
-          icon="share-outline"
-          label={t(BUTTON_LABEL_KEYS[status])}
-          isLoading={isExporting}
-          onPress={shareReport}
-        />
+        <>
+          <Button
+            icon="share-outline"
+            label={t(BUTTON_LABEL_KEYS[status])}
+            isLoading={isExporting}
+            onPress={shareReport}
+          />
+          <Button
+            variant="text"
+            label={t('common.close')}
+            onPress={onDismiss}
+          />
+        </>
       }
       onDismiss={onDismiss}
     >
@@ -75,14 +82,15 @@ export function ExportReportSheet({
           style={styles.languages}
         >
           {LANGUAGE_CODES.map(code => (
-            <Chip
-              key={code}
-              role="radio"
-              label={LANGUAGES[code].nativeName}
-              language={code}
-              isSelected={code === language}
-              onPress={() => setLanguage(code)}
-            />
+            <View key={code} style={styles.language}>
+              <Chip
+                role="radio"
+                label={LANGUAGES[code].nativeName}
+                language={code}
+                isSelected={code === language}
+                onPress={() => setLanguage(code)}
+              />
+            </View>
           ))}
         </View>
       </View>
@@ -91,7 +99,9 @@ export function ExportReportSheet({
 }
 
 const styles = StyleSheet.create({
+  language: { flexGrow: 1, minWidth: '30%' },
   languages: {
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,

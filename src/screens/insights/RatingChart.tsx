@@ -17,7 +17,7 @@ import { spacing } from '../../theme/layout';
 import { type ChartScale, RatingSeries } from './RatingSeries';
 
 const GRID_RATINGS = [MAX_RATING, MAX_RATING / 2, 0];
-const GRID_SPACING = 52;
+const GRID_SPACING = 48;
 const PLOT_HEIGHT = GRID_SPACING * (GRID_RATINGS.length - 1);
 /** Keeps the dots at the edges of the plot inside the SVG. */
 const PLOT_PADDING = 6;

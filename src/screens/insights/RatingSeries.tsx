@@ -2,7 +2,7 @@ import { Circle, G } from 'react-native-svg';
 // VictoryLine draws with this component, but would bundle victory-core twice.
 import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
 
-const LINE_WIDTH = 2.5;
+const LINE_STYLE = { strokeWidth: 2.5, strokeLinecap: 'round' };
 const DOT_RADIUS = 3.5;
 
 export interface ChartScale {
@@ -47,11 +47,7 @@ export function RatingSeries({
         }))}
         scale={scale}
         interpolation="monotoneX"
-        style={{
-          stroke: color,
-          strokeWidth: LINE_WIDTH,
-          strokeLinecap: 'round',
-        }}
+        style={{ ...LINE_STYLE, stroke: color }}
       />
       {dailyRatings.map(renderEndDot)}
     </G>

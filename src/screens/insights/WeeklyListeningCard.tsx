@@ -72,7 +72,7 @@ export function WeeklyListeningCard() {
           isAlwaysLtr
           role="img"
           aria-label={chartDescription}
-          gap={0}
+          gap={spacing.xxs}
         >
           {days.map(day => (
             <View key={day.date} style={styles.day}>
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
   barTrack: { justifyContent: 'flex-end', height: MAX_BAR_HEIGHT },
-  bar: { width: BAR_WIDTH, borderRadius: BAR_RADIUS },
+  bar: { width: BAR_WIDTH, maxWidth: '80%', borderRadius: BAR_RADIUS },
 });

@@ -34,7 +34,7 @@ export function JournalForm({
   const { formatNumber } = useFormatters();
   return (
     <View style={styles.form} onLayout={scrollHandlers.onLayout}>
-      <Card style={styles.ratings}>
+      <Card>
         {JOURNAL_METRICS.map(metric => (
           <LabeledSlider
             key={metric}
@@ -54,6 +54,7 @@ export function JournalForm({
       </Card>
       {isDistressSevere(draft) && <SupportLink />}
       <TextField
+        isCompact
         isLabelHidden
         multiline
         label={t('journal.note')}
@@ -71,5 +72,4 @@ export function JournalForm({
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md },
-  ratings: { gap: spacing.xs, paddingVertical: spacing.md },
 });

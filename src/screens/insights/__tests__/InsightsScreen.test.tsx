@@ -49,10 +49,7 @@ describe('Insights', () => {
     ['the most-used sound', 'Brown'],
     ['the longest streak', '7 days'],
     ['a steady metric', 'Loudness: steady at about 5.0.'],
-    [
-      'a falling metric',
-      'Distress: recent entries average 3.5, down from 7.0 earlier.',
-    ],
+    ['a falling metric', 'Distress: average fell from 7.0 to 3.5.'],
   ])('shows %s', async (_, expectedText) => {
     await openInsights();
 
@@ -81,9 +78,7 @@ describe('Insights', () => {
     await pressByRole('checkbox', 'Mood');
 
     expect(
-      screen.getByText(
-        'Mood: recent entries average 6.0, up from 3.0 earlier.',
-      ),
+      screen.getByText('Mood: average rose from 3.0 to 6.0.'),
     ).toBeOnTheScreen();
   });
 
@@ -110,7 +105,7 @@ describe('Insights', () => {
     await pressButton('Save');
 
     expect(
-      screen.getByText('Loudness: 5.0 on average. It’s too early for a trend.'),
+      screen.getByText('Loudness: 5.0 on average so far.'),
     ).toBeOnTheScreen();
   });
 });
