@@ -24,6 +24,10 @@ describe('background audio', () => {
       'android:exported': 'false',
     });
   });
+
+  it('keeps the service running after the task is removed', () => {
+    expect(application.service['android:stopWithTask']).toBe('false');
+  });
 });
 
 describe('permissions', () => {

@@ -1,3 +1,4 @@
+import type { PlatformOSType } from 'react-native';
 import type { PlaybackControlName } from 'react-native-audio-api';
 import type { LockScreenControls } from '../../services/LockScreenControls';
 import type { AudioLibrary } from './AudioLibrary';
@@ -7,10 +8,8 @@ type NotificationManager = Pick<
   'addEventListener' | 'enableControl' | 'hide' | 'show'
 >;
 
-/** Android starts with every control disabled, and iOS with all but `stop` enabled. */
-const CONTROL_STATES: [PlaybackControlName, isEnabled: boolean][] = [
-  ['play', true],
-  ['pause', true],
+/** iOS starts with all controls but `stop` enabled. On Android, the patch sets the controls. */
+const IOS_CONTROL_STATES: [PlaybackControlName, isEnabled: boolean][] = [
   ['stop', true],
   ['nextTrack', false],
   ['previousTrack', false],
@@ -38,9 +37,10 @@ function getArtworkLocation(uri: string): string {
 export function createLockScreenControls(
   manager: NotificationManager,
   artworkUri: string,
+  platformOs: PlatformOSType,
 ): LockScreenControls {
   let queue = Promise.resolve();
-  let hasConfiguredControls = false;
+  let shouldConfigureControls = platformOs === 'ios';
 
   /** `enableControl` also shows the notification, so it must never overtake `hide`. */
   function enqueueTask(task: () => Promise<void>): void {
@@ -60,23 +60,18 @@ export function createLockScreenControls(
           state: isPlaying ? 'playing' : 'paused',
           speed: isPlaying ? 1 : 0,
         });
-        if (!hasConfiguredControls) {
-          await Promise.all(
-            CONTROL_STATES.map(([name, isEnabled]) =>
-              manager.enableControl(name, isEnabled),
-            ),
-          );
-          hasConfiguredControls = true;
+        if (shouldConfigureControls) {
+          // iOS runs these calls on a concurrent queue, and they share unlocked state.
+          for (const [name, isEnabled] of IOS_CONTROL_STATES) {
+            await manager.enableControl(name, isEnabled);
+          }
+          shouldConfigureControls = false;
         }
       });
     },
 
     hide() {
-      enqueueTask(() => {
-        // Hiding resets the controls on Android.
-        hasConfiguredControls = false;
-        return manager.hide();
-      });
+      enqueueTask(() => manager.hide());
     },
 
     addCommandListener(listener) {

@@ -18,6 +18,7 @@ export function createPlatformAudioServices(): AudioServices {
     lockScreenControls: createLockScreenControls(
       PlaybackNotificationManager,
       artwork.uri,
+      Platform.OS,
     ),
   };
 }

@@ -37,11 +37,12 @@
             </intent-filter>
         </activity>
 
-        <!-- Keeps sound playing while the screen is locked. -->
+        <!-- Keeps sound playing while the screen is locked. Removing the task does not stop
+             the sound, so the service and its controls must outlive the task. -->
         <service
             android:name="com.swmansion.audioapi.system.CentralizedForegroundService"
             android:exported="false"
             android:foregroundServiceType="mediaPlayback"
-            android:stopWithTask="true" />
+            android:stopWithTask="false" />
     </application>
 </manifest>
