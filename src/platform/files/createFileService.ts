@@ -9,6 +9,8 @@ import {
 import type { FileSystem } from './FileSystem';
 
 const FILE_SCHEME = 'file://';
+/** On Android, `keepLocalCopy` fails with this `copyError` for a file of 0 bytes. */
+const EMPTY_FILE_ERROR = 'No data was copied to the destination file';
 
 interface FileLibraries {
   fileSystem: FileSystem;
@@ -40,6 +42,11 @@ export function createFileService({
     );
   }
 
+  async function writeText(path: string, text: string): Promise<void> {
+    await prepareDestination(fileSystem, path);
+    await fileSystem.writeFile(path, text, 'utf8');
+  }
+
   return {
     getPath: (directory, fileName) =>
       `${directoryPaths[directory]}/${fileName}`,
@@ -65,6 +72,9 @@ export function createFileService({
         destination: 'cachesDirectory',
       });
       if (copy.status === 'error') {
+        if (copy.copyError === EMPTY_FILE_ERROR) {
+          return writeText(path, '');
+        }
         throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
       }
       const copyPath = decodeURIComponent(
@@ -83,10 +93,7 @@ export function createFileService({
 
     readText: path => fileSystem.readFile(path, 'utf8'),
 
-    async writeText(path, text) {
-      await prepareDestination(fileSystem, path);
-      await fileSystem.writeFile(path, text, 'utf8');
-    },
+    writeText,
 
     deleteFile: path => deleteIfExists(fileSystem, path),
 

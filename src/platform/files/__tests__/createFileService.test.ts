@@ -87,6 +87,20 @@ describe('copyPickedFile', () => {
     );
   });
 
+  it('copies an empty file, which Android reports as an error', async () => {
+    const { files, fileSystem, documentPicker } = setUpFiles();
+    documentPicker.keepLocalCopy.mockResolvedValue([
+      {
+        status: 'error',
+        copyError: 'No data was copied to the destination file',
+      },
+    ]);
+
+    await files.copyPickedFile(PICKED_FILE, MUSIC_PATH);
+
+    expect(fileSystem.textByPath).toEqual({ [MUSIC_PATH]: '' });
+  });
+
   it('deletes the intermediate copy when the move fails', async () => {
     const { files, fileSystem } = setUpFiles();
     fileSystem.moveFile = () => Promise.reject(new Error('EIO'));
