@@ -6,6 +6,7 @@ import {
   LANGUAGES,
   resolveLanguage,
 } from '../domain/language';
+import { getNumberFormat } from './intlCache';
 import { loadTranslation } from './loadTranslation';
 
 /** `regionCode` selects the number and date formats. */
@@ -18,6 +19,10 @@ export function createI18n(language: LanguageCode, regionCode: string): I18n {
     fallbackLng: false,
     interpolation: { escapeValue: false },
   });
+  // The built-in format constructs a new Intl.NumberFormat for every distinct value.
+  i18n.services.formatter?.add('number', value =>
+    getNumberFormat(i18n.language, {}).format(value),
+  );
   activateLanguage(i18n, language, regionCode);
   return i18n;
 }

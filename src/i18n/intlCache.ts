@@ -2,6 +2,10 @@
 const numberFormats: Record<string, Intl.NumberFormat> = {};
 const dateTimeFormats: Record<string, Intl.DateTimeFormat> = {};
 
+// With the default matcher, Hermes on Android formats an unlisted tag such as
+// ja-US in the phone's language. `lookup` drops the region instead.
+const localeMatcher = 'lookup';
+
 type DateTimeOptions = Intl.DateTimeFormatOptions & {
   hourCycle?: 'h12' | 'h23';
 };
@@ -11,7 +15,10 @@ export function getNumberFormat(
   options: Intl.NumberFormatOptions,
 ): Intl.NumberFormat {
   const cacheKey = locale + JSON.stringify(options);
-  numberFormats[cacheKey] ??= new Intl.NumberFormat(locale, options);
+  numberFormats[cacheKey] ??= new Intl.NumberFormat(locale, {
+    ...options,
+    localeMatcher,
+  });
   return numberFormats[cacheKey];
 }
 
@@ -26,7 +33,7 @@ export function formatInstant(
   const cacheKey = locale + JSON.stringify(options);
   dateTimeFormats[cacheKey] ??= new Intl.DateTimeFormat(
     `${locale}-u-ca-gregory`,
-    { ...options, timeZone: 'UTC' },
+    { ...options, localeMatcher, timeZone: 'UTC' },
   );
   const offsetMs = instant.getTimezoneOffset() * 60_000;
   return dateTimeFormats[cacheKey].format(instant.getTime() - offsetMs);
