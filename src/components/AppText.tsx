@@ -1,43 +1,37 @@
 import { Text, type TextProps } from 'react-native';
-import type { LanguageCode } from '../domain/language';
-import { useLanguage, useLayoutDirection } from '../hooks/useLocale';
+import { useLayoutDirection } from '../hooks/useLocale';
+import { type TextStyleOptions, useTextStyle } from '../hooks/useTextStyle';
 import { colors } from '../theme/colors';
-import {
-  type FontWeight,
-  getTextStyle,
-  TEXT_VARIANTS,
-  type TextVariant,
-} from '../theme/typography';
 
-interface AppTextProps extends TextProps {
-  variant?: TextVariant;
-  weight?: FontWeight;
+interface AppTextProps
+  extends
+    Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>,
+    TextStyleOptions {
   color?: string;
   align?: 'center';
-  /** Selects the typeface of text that is not in the app's language. */
-  language?: LanguageCode;
 }
 
 export function AppText({
-  variant = 'body',
+  variant,
   weight,
+  language,
+  maxScale,
   color = colors.textPrimary,
   align,
-  language,
   style,
   ...textProps
 }: AppTextProps) {
-  const appLanguage = useLanguage();
+  const scaledStyle = useTextStyle({ variant, weight, language, maxScale });
   const writingDirection = useLayoutDirection();
   return (
     <Text
-      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+      {...textProps}
+      allowFontScaling={false}
       style={[
-        getTextStyle(language ?? appLanguage, variant, weight),
+        scaledStyle,
         { color, textAlign: align, writingDirection },
         style,
       ]}
-      {...textProps}
     />
   );
 }

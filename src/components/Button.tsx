@@ -46,7 +46,7 @@ export function Button({
   return (
     <PressableScale
       role="button"
-      aria-busy={isLoading}
+
       disabled={isDisabled || isLoading}
       style={[
         styles.button,

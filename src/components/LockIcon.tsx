@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { colors } from '../theme/colors';
 import { iconSizes } from '../theme/layout';
-import { Icon } from './Icon';
+import { LabeledIcon } from './LabeledIcon';
 
-/** Marks a premium control. Screen readers read it as part of the control's name. */
+/** Marks a premium control. */
 export function LockIcon({ size = iconSizes.sm }: { size?: number }) {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t('common.premium')}>
-      <Icon name="lock-closed" size={size} color={colors.warning} />
-    </View>
+    <LabeledIcon
+      name="lock-closed"
+      label={t('common.premium')}
+      size={size}
+      color={colors.warning}
+    />
   );
 }

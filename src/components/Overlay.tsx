@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
@@ -55,6 +56,13 @@ export function Overlay({ children, ...layerProps }: OverlayProps) {
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
+
+  // An overlay cannot avoid a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   const isClosing = isMounted && !isVisible;
   useEffect(() => {

@@ -8,10 +8,19 @@ import {
   View,
 } from 'react-native';
 import { clamp } from '../domain/math';
-import { colors } from '../theme/colors';
+import { colors, type PaletteName, sleepColors } from '../theme/colors';
 import { sizes } from '../theme/layout';
 
 const THUMB_SIZE = 24;
+// Android multiplies the track colour by the opacity of its own drawable.
+const TRACK_COLORS = Platform.select({
+  android: { default: colors.textSecondary, sleep: sleepColors.textSecondary },
+  default: { default: colors.track, sleep: sleepColors.outline },
+});
+const THUMB_COLORS = {
+  default: colors.inverseSurface,
+  sleep: sleepColors.textSecondary,
+};
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
@@ -25,8 +34,7 @@ export interface SliderProps {
   /** The change per screen reader gesture. Defaults to `step`. */
   accessibilityStep?: number;
   color?: string;
-  thumbColor?: string;
-  trackColor?: string;
+  palette?: PaletteName;
   formatValue(value: number): string;
   /** Called on every movement. */
   onChange?(value: number): void;
@@ -44,8 +52,7 @@ export function Slider({
   step,
   accessibilityStep = step,
   color = colors.accent,
-  thumbColor = colors.inverseSurface,
-  trackColor = colors.track,
+  palette = 'default',
   formatValue,
   onChange,
   onCommit,
@@ -97,8 +104,8 @@ export function Slider({
           upperLimit={upperLimit}
           step={step}
           minimumTrackTintColor={color}
-          maximumTrackTintColor={trackColor}
-          thumbTintColor={thumbColor}
+          maximumTrackTintColor={TRACK_COLORS[palette]}
+          thumbTintColor={THUMB_COLORS[palette]}
           thumbSize={THUMB_SIZE}
           style={styles.slider}
           onSlidingStart={() => setDragStartValue(value)}

@@ -1,4 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createRange } from '../domain/math';
@@ -25,7 +26,16 @@ export function StepHeader({
   onBack,
 }: StepHeaderProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFirstStep = stepIndex === 0;
   useBackButton(useIsFocused(), onBack);
+
+  // The iOS back swipe would close the screen and discard the earlier steps.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: isFirstStep });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isFirstStep, navigation]);
+
   return (
     <ScreenHeader
       backIcon={backIcon}

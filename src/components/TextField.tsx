@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useIsRtl, useLanguage } from '../hooks/useLocale';
+import { useIsRtl } from '../hooks/useLocale';
+import { useTextStyle } from '../hooks/useTextStyle';
 import { colors } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/layout';
-import { getTextStyle, TEXT_VARIANTS } from '../theme/typography';
 import { AppText } from './AppText';
 
 type InputProps = Pick<
@@ -41,7 +41,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const textStyle = getTextStyle(useLanguage(), 'body');
+  const textStyle = useTextStyle();
   // Unlike Text, a native input does not swap `left` and `right` in a right-to-left layout.
   const textAlign = useIsRtl() ? 'right' : 'left';
   const { maxLength, multiline, value } = inputProps;
@@ -60,13 +60,13 @@ export function TextField({
         accessibilityLabel={label}
         error={errorMessage !== null}
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+        allowFontScaling={false}
         placeholderTextColor={colors.textSecondary}
         style={[styles.input, { textAlign }]}
         outlineStyle={styles.outline}
         contentStyle={[
           textStyle,
-          multiline && styles.multilineContent,
+          multiline ? styles.multilineContent : styles.singleLineContent,
           isCompact && styles.compactContent,
         ]}
       />
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   input: { backgroundColor: colors.surface },
   outline: { borderRadius: radii.field },
+  // Paper's fixed height would clip large text.
+  singleLineContent: { height: 'auto' },
   multilineContent: {
     minHeight: 112,
     maxHeight: 220,

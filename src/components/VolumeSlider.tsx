@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { getMaxVolume } from '../domain/volume';
 import { useAppData } from '../hooks/useAppData';
 import { useFormatters } from '../hooks/useFormatters';
-import type { PaletteName } from '../theme/colors';
 import { LabeledSlider } from './LabeledSlider';
 import { Slider, type SliderProps } from './Slider';
 import { VolumeCapDialog } from './VolumeCapDialog';
@@ -12,17 +11,9 @@ const ACCESSIBILITY_STEP = 0.05;
 
 interface VolumeSliderProps extends Pick<
   SliderProps,
-  | 'label'
-  | 'value'
-  | 'color'
-  | 'thumbColor'
-  | 'trackColor'
-  | 'onChange'
-  | 'onCommit'
+  'label' | 'value' | 'color' | 'palette' | 'onChange' | 'onCommit'
 > {
   isLabelHidden?: boolean;
-  /** The colours of the warning. */
-  palette?: PaletteName;
 }
 
 /** A slider that stops at the volume cap, and offers to lift the cap when pushed past it. */
@@ -52,6 +43,7 @@ export function VolumeSlider({
     <>
       <SliderComponent
         {...sliderProps}
+        palette={palette}
         value={capVolume(value)}
         step={VOLUME_STEP}
         accessibilityStep={ACCESSIBILITY_STEP}

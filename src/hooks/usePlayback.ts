@@ -31,6 +31,11 @@ export function usePlayingValue<Value>(
   );
 }
 
+/** Returns whether the current sound has `origin`, be it playing, paused or failed. */
+export function useIsCurrentOrigin(origin: PlaybackOrigin): boolean {
+  return usePlaybackState(({ request }) => request?.origin === origin);
+}
+
 export function useIsPlaying(origin: PlaybackOrigin): boolean {
   return usePlayingValue(origin, () => true) ?? false;
 }

@@ -24,8 +24,10 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 interface Typeface {
   /** The prefix of the files in assets/fonts, or null for the system font. */
   familyName: string | null;
-  /** The smallest line height, in em, that does not clip the script. */
+  /** Phones clip a tall script when this is below the font's own line height. */
   minLineHeightEm: number;
+  /** Room above the first line, for letters that rise beyond it. */
+  paddingTopEm?: number;
 }
 
 const LATIN: Typeface = { familyName: 'NunitoSans', minLineHeightEm: 1.2 };
@@ -37,8 +39,12 @@ const TYPEFACES: Record<LanguageCode, Typeface> = {
   fr: LATIN,
   vi: { ...LATIN, minLineHeightEm: 1.4 },
   pa: { familyName: 'NotoSansGurmukhi', minLineHeightEm: 1.5 },
-  ar: { familyName: 'NotoSansArabic', minLineHeightEm: 1.7 },
-  ur: { familyName: 'NotoNastaliqUrdu', minLineHeightEm: 2.2 },
+  ar: { familyName: 'NotoSansArabic', minLineHeightEm: 2.15 },
+  ur: {
+    familyName: 'NotoNastaliqUrdu',
+    minLineHeightEm: 2.55,
+    paddingTopEm: 0.2,
+  },
   zh: SYSTEM_CJK,
   ja: SYSTEM_CJK,
 };
@@ -47,8 +53,9 @@ export function getTextStyle(
   language: LanguageCode,
   variant: TextVariant,
   weight: FontWeight = TEXT_VARIANTS[variant].weight,
-): TextStyle & { fontSize: number; lineHeight: number } {
-  const { familyName, minLineHeightEm } = TYPEFACES[language];
+  scale = 1,
+): TextStyle {
+  const { familyName, minLineHeightEm, paddingTopEm } = TYPEFACES[language];
   const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   const { fileSuffix, fontWeight } = FONT_WEIGHTS[weight];
   return {
@@ -56,7 +63,10 @@ export function getTextStyle(
     ...(familyName
       ? { fontFamily: `${familyName}-${fileSuffix}` }
       : { fontWeight }),
-    fontSize,
-    lineHeight: Math.max(lineHeight, Math.round(fontSize * minLineHeightEm)),
+    fontSize: fontSize * scale,
+    lineHeight: Math.round(
+      Math.max(lineHeight, fontSize * minLineHeightEm) * scale,
+    ),
+    paddingTop: paddingTopEm && paddingTopEm * fontSize * scale,
   };
 }

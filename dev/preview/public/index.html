@@ -33,6 +33,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list would measure its rows as 0 high and mount them all. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* Phones mirror neither of these. */
       [role='slider'],
       svg {

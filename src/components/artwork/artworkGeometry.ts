@@ -31,7 +31,7 @@ export const COMPOSITIONS = {
     circle: { cx: 246, cy: 58, r: 23 },
     horizonY: 80,
     layerSpacing: 25,
-    waveAmplitude: 9,
+    waveAmplitude: 11,
     particleCount: 26,
   },
   portrait: {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { Button } from '../../components/Button';
 import { HeroScreen } from '../../components/HeroScreen';
-import { Icon } from '../../components/Icon';
+import { LabeledIcon } from '../../components/LabeledIcon';
 import { LinkRow } from '../../components/LinkRow';
 import { PageTitle } from '../../components/PageTitle';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -31,9 +30,11 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
   const isNew = route.params?.isNew;
 
   const doneIcon = (
-    <View role="img" aria-label={t('common.done')}>
-      <Icon name="checkmark-circle" color={colors.success} />
-    </View>
+    <LabeledIcon
+      name="checkmark-circle"
+      label={t('programs.status.done')}
+      color={colors.success}
+    />
   );
 
   return (

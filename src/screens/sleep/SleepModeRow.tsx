@@ -4,7 +4,7 @@ import { LinkRow } from '../../components/LinkRow';
 import { PlayDisc } from '../../components/PlayDisc';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePlaybackState } from '../../hooks/usePlayback';
+import { useIsCurrentOrigin } from '../../hooks/usePlayback';
 import { useReasonText } from '../player/playbackText';
 import { useSoundLabels } from '../player/useSoundLabels';
 import { useStartSleepMode } from './useStartSleepMode';
@@ -16,9 +16,7 @@ export function SleepModeRow() {
   const startSleepMode = useStartSleepMode();
   const presets = useAppData(data => data.presets);
   const selection = useAppData(data => data.settings.sleepSelection);
-  const isActive = usePlaybackState(
-    ({ request }) => request?.origin === 'sleep',
-  );
+  const isActive = useIsCurrentOrigin('sleep');
   const statusText = useReasonText() ?? t('player.title');
   const timerText = getTimerLabel(selection.timerMin) ?? t('sleep.allNight');
 

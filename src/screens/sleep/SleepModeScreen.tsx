@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePlaybackState } from '../../hooks/usePlayback';
+import { useIsCurrentOrigin } from '../../hooks/usePlayback';
 import { sleepColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { SleepButtons } from './SleepButtons';
@@ -14,9 +14,7 @@ import { SleepVolume } from './SleepVolume';
 export function SleepModeScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isActive = usePlaybackState(
-    ({ request }) => request?.origin === 'sleep',
-  );
+  const isActive = useIsCurrentOrigin('sleep');
   return (
     <View
       style={[

@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -12,7 +13,6 @@ import { iconSizes, spacing } from '../../theme/layout';
 import { useReasonText } from '../player/playbackText';
 import { useRemainingSec } from '../player/useRemainingSec';
 
-const SECONDS_PER_MINUTE = 60;
 const FULL_SIZE = 252;
 const MIN_SIZE = 132;
 /** The window height that the header and the controls take. */
@@ -52,7 +52,7 @@ export function SleepRing({ isActive }: { isActive: boolean }) {
       <ProgressRing
         size={size}
         progress={
-          hasCountdown ? remainingSec / (timerMin * SECONDS_PER_MINUTE) : 1
+          hasCountdown ? remainingSec / (timerMin * secondsInMinute) : 1
         }
         color={isActive ? sleepColors.textSecondary : sleepColors.outline}
         trackColor={sleepColors.surface}
@@ -61,7 +61,7 @@ export function SleepRing({ isActive }: { isActive: boolean }) {
           <AppText
             role="timer"
             variant={size === FULL_SIZE ? 'display' : 'title'}
-            maxFontSizeMultiplier={1}
+            maxScale={1}
             weight="regular"
             color={sleepColors.textPrimary}
             style={styles.digits}

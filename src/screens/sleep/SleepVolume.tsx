@@ -49,8 +49,6 @@ function VolumeRow({ field, label, icon }: VolumeRowProps) {
           value={volume}
           palette="sleep"
           color={sleepColors.textSecondary}
-          thumbColor={sleepColors.textSecondary}
-          trackColor={sleepColors.outline}
         />
       </View>
       <Icon name="volume-high" color={sleepColors.textSecondary} />
