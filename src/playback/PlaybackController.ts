@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getMaxVolume } from '../domain/volume';
@@ -17,7 +18,6 @@ import { capVolumes, createOutputConfig } from './requestRules';
 import { SessionRecorder } from './SessionRecorder';
 
 const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
-const SECONDS_PER_MINUTE = 60;
 
 /**
  * The playback state machine. A command instructs the engine before it writes
@@ -163,7 +163,7 @@ export class PlaybackController implements Playback {
 
   private restartTimer(timerMin: number | null): void {
     this.engine.setRemainingSec(
-      timerMin === null ? null : timerMin * SECONDS_PER_MINUTE,
+      timerMin === null ? null : timerMin * secondsInMinute,
     );
   }
 

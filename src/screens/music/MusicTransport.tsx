@@ -11,7 +11,7 @@ import { Row } from '../../components/Row';
 import { RowText } from '../../components/RowText';
 import type { MusicFile } from '../../domain/schemas/musicFile';
 import { useAppData } from '../../hooks/useAppData';
-import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
+import { useIsCurrentOrigin, usePlayback } from '../../hooks/usePlayback';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 import { useReasonText } from '../player/playbackText';
@@ -26,7 +26,7 @@ export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
   const playback = usePlayback();
   const { playFile, saveSettings } = useMusicPlayer();
   const shouldRepeat = useAppData(data => data.settings.shouldRepeatMusic);
-  const isActive = usePlaybackState(state => state.request?.origin === 'music');
+  const isActive = useIsCurrentOrigin('music');
   const reasonText = useReasonText();
   // The position that the user chose while the music was stopped.
   const [startSec, setStartSec] = useState(0);

@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,8 +12,6 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Product } from '../../services/BillingService';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-
-const MONTHS_PER_YEAR = 12;
 
 interface ProductOptionProps {
   product: Product;
@@ -29,7 +28,7 @@ export function ProductOption({
   const { formatNumber, isolateText } = useFormatters();
   const isLargeText = useIsLargeText();
   const period = BILLING_PERIODS[product.id];
-  const monthlyPrice = formatNumber(product.price / MONTHS_PER_YEAR, {
+  const monthlyPrice = formatNumber(product.price / monthsInYear, {
     style: 'currency',
     currency: product.currencyCode,
   });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
+import { useIsCurrentOrigin, usePlayback } from '../../hooks/usePlayback';
 import type { PlaybackOrigin } from '../../playback/PlaybackState';
 import { Notice } from '../../components/Notice';
 import { useReasonText } from './playbackText';
@@ -9,9 +9,7 @@ export function PlaybackNotice({ origin }: { origin: PlaybackOrigin }) {
   const { t } = useTranslation();
   const playback = usePlayback();
   const reasonText = useReasonText();
-  const isOwnSound = usePlaybackState(
-    state => state.request?.origin === origin,
-  );
+  const isOwnSound = useIsCurrentOrigin(origin);
   if (!isOwnSound || reasonText === null) {
     return null;
   }

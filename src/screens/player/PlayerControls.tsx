@@ -59,6 +59,7 @@ export function PlayerControls() {
       </Row>
       <PlayerStatus />
       <TimerSheet
+        isStarted
         isVisible={isTimerVisible}
         timerMin={timerMin}
         onSelect={selectTimer}

@@ -1,38 +1,73 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
+import { PressableCard } from '../../components/Card';
 import type { OverlayControlProps } from '../../components/Overlay';
-import { RadioGroup } from '../../components/RadioGroup';
 import { TIMER_OPTIONS_MIN } from '../../domain/schemas/sound';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/layout';
+import { TimerRing } from './TimerRing';
 import { useSoundLabels } from './useSoundLabels';
 
 interface TimerSheetProps extends OverlayControlProps {
   timerMin: number | null;
+  /** Whether `timerMin` belongs to the current sound. */
+  isStarted: boolean;
   onSelect(timerMin: number | null): void;
 }
 
 export function TimerSheet({
   timerMin,
+  isStarted,
   onSelect,
   ...overlayProps
 }: TimerSheetProps) {
   const { t } = useTranslation();
   const { getTimerLabel } = useSoundLabels();
+  const isLargeText = useIsLargeText();
   return (
     <BottomSheet {...overlayProps} title={t('player.timer.title')}>
+      <View style={styles.ring}>
+        <TimerRing timerMin={timerMin} isStarted={isStarted} />
+      </View>
       <AppText variant="caption" align="center" color={colors.textSecondary}>
-        {t('player.timer.note')}
+        {t(timerMin === null ? 'player.untilStopped' : 'player.timer.note')}
       </AppText>
-      <RadioGroup
-        label={t('player.timer.title')}
-        options={[null, ...TIMER_OPTIONS_MIN].map(value => ({
-          value,
-          title: getTimerLabel(value) ?? t('common.off'),
-        }))}
-        selectedValue={timerMin}
-        onSelect={onSelect}
-      />
+      <View
+        role="radiogroup"
+        aria-label={t('player.timer.title')}
+        style={styles.options}
+      >
+        {[...TIMER_OPTIONS_MIN, null].map(value => (
+          <PressableCard
+            key={String(value)}
+            role="radio"
+            aria-checked={value === timerMin}
+            isActive={value === timerMin}
+            style={[styles.option, isLargeText && styles.wideOption]}
+            onPress={() => onSelect(value)}
+          >
+            <AppText weight="bold" align="center">
+              {getTimerLabel(value) ?? t('common.off')}
+            </AppText>
+          </PressableCard>
+        ))}
+      </View>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center' },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    flexBasis: '30%',
+    minHeight: sizes.button,
+    padding: spacing.sm,
+  },
+  wideOption: { flexBasis: '45%' },
+});

@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -5,8 +6,6 @@ import { usePlaybackState } from '../../hooks/usePlayback';
 import { getNoiseSound } from './playerSelectors';
 import { useRemainingSec } from './useRemainingSec';
 import { useSoundLabels } from './useSoundLabels';
-
-const SECONDS_PER_MINUTE = 60;
 
 // Each hook selects a string, so a volume change does not re-render its caller.
 
@@ -46,7 +45,7 @@ export function useTimerText(
 ): string | null {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const remainingSec = useRemainingSec(SECONDS_PER_MINUTE);
+  const remainingSec = useRemainingSec(secondsInMinute);
   const isNoise = usePlaybackState(state => getNoiseSound(state) !== null);
   if (remainingSec !== null) {
     return t(countdownKey, { duration: formatDuration(remainingSec) });

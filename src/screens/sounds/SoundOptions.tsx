@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/Columns';
 import type { Sound } from '../../domain/schemas/sound';
 import { useAppData } from '../../hooks/useAppData';
+import { useIsCurrentOrigin } from '../../hooks/usePlayback';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useSelectionControls } from '../../hooks/useSelectionControls';
 import { HeadphoneHint } from '../player/HeadphoneHint';
@@ -22,6 +23,7 @@ export function SoundOptions() {
   const { isPremium, requirePremium } = usePremiumGate();
   const { changeSound, changeTimer } = useSelectionControls('sounds');
   const { sound, timerMin } = useAppData(data => data.settings.editorSelection);
+  const isStarted = useIsCurrentOrigin('sounds');
   const { ambience, binaural } = sound;
   const [sheetName, setSheetName] = useState<LayerName | 'timer' | null>(null);
 
@@ -95,6 +97,7 @@ export function SoundOptions() {
       <TimerSheet
         isVisible={sheetName === 'timer'}
         timerMin={timerMin}
+        isStarted={isStarted}
         onSelect={changeTimer}
         onDismiss={closeSheet}
       />

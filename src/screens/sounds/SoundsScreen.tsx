@@ -4,7 +4,7 @@ import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { isTunedNoiseType } from '../../domain/tuning';
 import { useAppData } from '../../hooks/useAppData';
-import { usePlaybackState } from '../../hooks/usePlayback';
+import { useIsCurrentOrigin } from '../../hooks/usePlayback';
 import { useSelectionControls } from '../../hooks/useSelectionControls';
 import { PresetList } from '../presets/PresetList';
 import { DefaultPitchNotice } from './DefaultPitchNotice';
@@ -14,9 +14,7 @@ import { SoundOptions } from './SoundOptions';
 
 export function SoundsScreen() {
   // Once the shown sound has started, the mini player takes the play button's position.
-  const isStarted = usePlaybackState(
-    ({ request }) => request?.origin === 'sounds',
-  );
+  const isStarted = useIsCurrentOrigin('sounds');
   return (
     <Screen isScrollable={false} footer={!isStarted && <PlaySoundButton />}>
       <PresetList>

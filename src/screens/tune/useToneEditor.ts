@@ -57,6 +57,10 @@ export function useToneEditor(guidedTone: Tone | undefined) {
     () => updateSource({ kind: 'tone', tone: createTone(draft) }),
     [draft, updateSource],
   );
+  // Saving can also set or clear the pitch of the other selections.
+  useEffect(() => {
+    setDraft(current => ({ ...current, pitches: getMatchedPitches(profile) }));
+  }, [profile]);
   useEffect(() => {
     if (guidedTone) {
       setDraft(current => ({

@@ -28,7 +28,7 @@ describe('ReliefEngineScreen', () => {
     await pressButton('B helps more');
 
     expect(screen.getAllByRole('listitem')[0]).toHaveTextContent(
-      /Brown noise.*Early · Chosen 1 of 1/,
+      /Brown noise.*Early result · Chosen 1 of 1/,
     );
   });
 

@@ -20,9 +20,9 @@ async function openTune(options?: TestOptions) {
 
 describe('the pitch controls', () => {
   it.each([
-    [0, '250 Hz'],
-    [0.5, '2,000 Hz'],
-    [1, '16,000 Hz'],
+    [0, '250\u00a0Hz'],
+    [0.5, '2,000\u00a0Hz'],
+    [1, '16,000\u00a0Hz'],
   ])('map slider position %d to %s', async (position, text) => {
     await openTune();
 
@@ -36,7 +36,9 @@ describe('the pitch controls', () => {
 
     await pressButton('Lower by 10 Hz');
 
-    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text: '3,990 Hz' });
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({
+      text: '3,990\u00a0Hz',
+    });
   });
 
   it('repeat a step only while the stepper is held', async () => {
@@ -49,7 +51,9 @@ describe('the pitch controls', () => {
     fireEvent(stepper, 'pressOut');
     await advanceTimers(1000);
 
-    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text: '4,020 Hz' });
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({
+      text: '4,020\u00a0Hz',
+    });
   });
 
   it('explain a typed pitch that is out of range', async () => {
@@ -111,6 +115,21 @@ describe('saving a match', () => {
     });
   });
 
+  it('for one ear keeps the earlier match for the other', async () => {
+    const { store } = await openTune({ scenario: 'newSubscriber' });
+    await pressButton('Save match');
+    await openTab('Tune');
+    await selectRadio('Left');
+    await typePitch('5000');
+
+    await pressButton('Save match');
+
+    expect(store.getState().profile).toMatchObject({
+      matchedFreqHz: 4000,
+      leftMatchedFreqHz: 5000,
+    });
+  });
+
   it('for both ears replaces a per-ear pitch', async () => {
     const { store } = await openTune({ scenario: 'newSubscriber' });
     await selectRadio('Left');
@@ -154,7 +173,9 @@ describe('the guided match', () => {
 
     await pressButton('Fine-tune it');
 
-    expect(getSlider('Pitch')).toHaveAccessibilityValue({ text: '250 Hz' });
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({
+      text: '250\u00a0Hz',
+    });
   });
 
   it('does not raise the level after an inaudible tone', async () => {
