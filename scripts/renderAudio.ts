@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { encode } from 'wav-encoder';
 import { z } from 'zod';
+import { createSeededRandom } from '../dev/createSeededRandom';
 import { renderOffline } from '../dev/testing/audio/renderOffline';
 import type { StereoSignal } from '../dev/testing/audio/Signal';
 import { SoundGraphFactory } from '../src/audio/SoundGraphFactory';
@@ -15,6 +16,9 @@ const USAGE =
 
 /** The whole signal is held in memory. */
 const MAX_DURATION_SEC = 1200;
+
+/** Fixed, so that the same options give the same noise. */
+const NOISE_SEED = 1;
 
 function parseJson(text: string, context: z.RefinementCtx): unknown {
   try {
@@ -58,7 +62,10 @@ function renderPreset({
   'sample-rate': sampleRate,
 }: Options): Promise<StereoSignal> {
   return renderOffline({ durationSec, sampleRate }, nodeFactory => {
-    const graphFactory = new SoundGraphFactory(nodeFactory, Math.random);
+    const graphFactory = new SoundGraphFactory(
+      nodeFactory,
+      createSeededRandom(NOISE_SEED),
+    );
     const graph = graphFactory.createNoiseGraph(
       { ...DEFAULT_SOUND, ...soundOverrides },
       { left: 1, right: 1 },

@@ -7,6 +7,8 @@ import { type Signal, sliceSignal } from '../../dev/testing/audio/Signal';
 
 const SAMPLE_RATE = 16_000;
 const WAV_HEADER_BYTES = 44;
+/** The 2 s fade-in follows a 50 ms hold. */
+const FADE_IN_MIDPOINT_SEC = 1.05;
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'render-audio-'));
 const outputPath = join(outputDirectory, 'output.wav');
@@ -69,7 +71,7 @@ describe('rendering white noise with a two-minute timer', () => {
   });
 
   it('is at half amplitude halfway through the fade-in', () => {
-    expect(measureRelativeLevelDb(1)).toBeCloseTo(-6, 0);
+    expect(measureRelativeLevelDb(FADE_IN_MIDPOINT_SEC)).toBeCloseTo(-6, 0);
   });
 
   it('is at half amplitude 30 s before the timer ends', () => {
