@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { ArtworkSubject } from '../theme/artwork';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
@@ -7,6 +8,7 @@ import { AppText } from './AppText';
 import { Thumbnail } from './artwork/Thumbnail';
 
 const ARTWORK_SIZE = 160;
+const SMALL_ARTWORK_SIZE = 104;
 
 interface EmptyStateProps extends PropsWithChildren {
   subject: ArtworkSubject;
@@ -21,10 +23,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps) {
+  const artworkSize = useIsShortScreen() ? SMALL_ARTWORK_SIZE : ARTWORK_SIZE;
   return (
     <View style={styles.container}>
       <View style={styles.artwork}>
-        <Thumbnail isRound subject={subject} size={ARTWORK_SIZE} />
+        <Thumbnail isRound subject={subject} size={artworkSize} />
       </View>
       <AppText role="heading" variant="section" align="center">
         {title}

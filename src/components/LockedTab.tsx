@@ -32,6 +32,7 @@ export function LockedTab({
   const navigation = useNavigation();
   return (
     <Screen
+      isFooterAlwaysFixed
       footer={
         <Button
           label={t('common.seePremium')}

@@ -8,17 +8,20 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTextStyle } from '../hooks/useTextStyle';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 
-/** Below this window height, in units of the text size, a fixed footer would crowd the content. */
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 520;
+/** When the window fits fewer lines of body text, a fixed footer would crowd the content. */
+const MIN_LINE_COUNT_FOR_FIXED_FOOTER = 19;
 
 interface ScreenProps extends PropsWithChildren {
   /** Stays above the content. */
   header?: ReactNode;
   /** The main actions, below the content. */
   footer?: ReactNode;
+  /** Keeps a one-row footer in view even with large text. */
+  isFooterAlwaysFixed?: boolean;
   /** Fills the screen behind everything else. */
   background?: ReactNode;
   /** Set it to false when `children` is a list that scrolls by itself. */
@@ -31,17 +34,20 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({
   header,
   footer,
+  isFooterAlwaysFixed = false,
   background,
   isScrollable = true,
   scrollKey,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const lineCount = useWindowDimensions().height / useTextStyle().lineHeight;
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
   const isFooterFixed =
-    !isScrollable || height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+    isFooterAlwaysFixed ||
+    !isScrollable ||
+    lineCount >= MIN_LINE_COUNT_FOR_FIXED_FOOTER;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>

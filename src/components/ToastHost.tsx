@@ -36,6 +36,7 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     maxWidth: '90%',
+    pointerEvents: 'none',
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,

@@ -3,10 +3,14 @@ import type { LanguageCode } from '../domain/language';
 import {
   type FontWeight,
   getTextStyle,
+  isLargeVariant,
   TEXT_VARIANTS,
   type TextVariant,
 } from '../theme/typography';
 import { useLanguage } from './useLocale';
+
+/** Large variants shrink in proportion on a narrower window. */
+const FULL_SIZE_WIDTH = 375;
 
 export interface TextStyleOptions {
   variant?: TextVariant;
@@ -29,6 +33,10 @@ export function useTextStyle({
   maxScale = TEXT_VARIANTS[variant].maxScale,
 }: TextStyleOptions = {}) {
   const appLanguage = useLanguage();
-  const scale = Math.min(useWindowDimensions().fontScale, maxScale);
+  const { fontScale, width } = useWindowDimensions();
+  const widthScale = isLargeVariant(variant)
+    ? Math.min(width / FULL_SIZE_WIDTH, 1)
+    : 1;
+  const scale = Math.min(fontScale, maxScale) * widthScale;
   return getTextStyle(language ?? appLanguage, variant, weight, scale);
 }

@@ -104,11 +104,13 @@ export function createFormatters(
 
   function formatTime(instant: Date): string {
     const hourCycle = localization.uses24HourClock() ? 'h23' : 'h12';
-    return formatInstant(instant, locale, {
-      hour: 'numeric',
-      minute: '2-digit',
-      hourCycle,
-    });
+    return isolateText(
+      formatInstant(instant, locale, {
+        hour: 'numeric',
+        minute: '2-digit',
+        hourCycle,
+      }),
+    );
   }
 
   /** Joins independent facts, such as "With rain · 24 min left". Skips null. */

@@ -28,6 +28,7 @@ interface Typeface {
   minLineHeightEm: number;
   /** Room above the first line, for letters that rise beyond it. */
   paddingTopEm?: number;
+  largeVariantScale?: number;
 }
 
 const LATIN: Typeface = { familyName: 'NunitoSans', minLineHeightEm: 1.2 };
@@ -39,34 +40,51 @@ const TYPEFACES: Record<LanguageCode, Typeface> = {
   fr: LATIN,
   vi: { ...LATIN, minLineHeightEm: 1.4 },
   pa: { familyName: 'NotoSansGurmukhi', minLineHeightEm: 1.5 },
-  ar: { familyName: 'NotoSansArabic', minLineHeightEm: 2.15 },
+  ar: {
+    familyName: 'NotoSansArabic',
+    minLineHeightEm: 2.15,
+    largeVariantScale: 0.88,
+  },
   ur: {
     familyName: 'NotoNastaliqUrdu',
     minLineHeightEm: 2.55,
     paddingTopEm: 0.2,
+    largeVariantScale: 0.82,
   },
   zh: SYSTEM_CJK,
   ja: SYSTEM_CJK,
 };
+
+/** The variants whose size may shrink to leave room for the content. */
+export function isLargeVariant(variant: TextVariant): boolean {
+  return variant === 'display' || variant === 'title';
+}
 
 export function getTextStyle(
   language: LanguageCode,
   variant: TextVariant,
   weight: FontWeight = TEXT_VARIANTS[variant].weight,
   scale = 1,
-): TextStyle {
-  const { familyName, minLineHeightEm, paddingTopEm } = TYPEFACES[language];
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+): TextStyle & { lineHeight: number } {
+  // `display` holds only numbers and the app's name.
+  const typeface = variant === 'display' ? LATIN : TYPEFACES[language];
+  const {
+    familyName,
+    minLineHeightEm,
+    paddingTopEm,
+    largeVariantScale = 1,
+  } = typeface;
   const { fileSuffix, fontWeight } = FONT_WEIGHTS[weight];
+  const totalScale = scale * (isLargeVariant(variant) ? largeVariantScale : 1);
+  const fontSize = TEXT_VARIANTS[variant].fontSize * totalScale;
+  const lineHeight = TEXT_VARIANTS[variant].lineHeight * totalScale;
   return {
     // Each bundled weight is its own family; with `fontWeight` too, Android uses the system font.
     ...(familyName
       ? { fontFamily: `${familyName}-${fileSuffix}` }
       : { fontWeight }),
-    fontSize: fontSize * scale,
-    lineHeight: Math.round(
-      Math.max(lineHeight, fontSize * minLineHeightEm) * scale,
-    ),
-    paddingTop: paddingTopEm && paddingTopEm * fontSize * scale,
+    fontSize,
+    lineHeight: Math.round(Math.max(lineHeight, fontSize * minLineHeightEm)),
+    paddingTop: paddingTopEm && paddingTopEm * fontSize,
   };
 }

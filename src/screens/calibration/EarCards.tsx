@@ -5,8 +5,9 @@ import { Card, PressableCard } from '../../components/Card';
 import { IconDisc } from '../../components/IconDisc';
 import { Row } from '../../components/Row';
 import { type Ear, EARS } from '../../domain/schemas/calibration';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
+import { sizes, spacing } from '../../theme/layout';
 
 const DISC_SIZE = 88;
 
@@ -45,10 +46,11 @@ export function EarCards({ activeEar, onSelect }: EarCardsProps) {
 
 function EarLabel({ ear, color }: { ear: Ear; color: string }) {
   const { t } = useTranslation();
+  const discSize = useIsShortScreen() ? sizes.touchTarget : DISC_SIZE;
   return (
     <>
       <View style={ear === 'left' && styles.mirrored}>
-        <IconDisc name="ear-outline" size={DISC_SIZE} color={color} />
+        <IconDisc name="ear-outline" size={discSize} color={color} />
       </View>
       <AppText weight="bold" align="center" color={color}>
         {t(`tune.ears.${ear}`)}
@@ -63,7 +65,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xl,
   },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

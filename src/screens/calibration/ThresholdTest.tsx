@@ -17,7 +17,9 @@ import {
 } from '../../domain/calibration';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useServices } from '../../hooks/useServices';
+import { colors } from '../../theme/colors';
 import { EarCards } from './EarCards';
 import { useCalibrationTone } from './useCalibrationTone';
 
@@ -36,6 +38,7 @@ export function ThresholdTest({
   const { t } = useTranslation();
   const { formatFrequency, joinDetails } = useFormatters();
   const { audioRoute } = useServices();
+  const isShortScreen = useIsShortScreen();
   const [laterTrials, setLaterTrials] = useState<CalibrationTrial[]>([]);
   const trial = laterTrials.at(-1) ?? FIRST_TRIAL;
   const description = joinDetails([
@@ -99,11 +102,11 @@ export function ThresholdTest({
         subtitle={t('calibration.hint')}
       />
       <PlaybackNotice origin="calibration" />
-      <EarCards activeEar={trial.ear} />
-      <ToneWave frequencyHz={trial.freqHz} />
-      <AppText variant="label" align="center">
+      <AppText variant="label" align="center" color={colors.accent}>
         {description}
       </AppText>
+      <EarCards activeEar={trial.ear} />
+      {!isShortScreen && <ToneWave frequencyHz={trial.freqHz} />}
     </Screen>
   );
 }

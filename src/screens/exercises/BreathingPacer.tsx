@@ -104,7 +104,11 @@ export function BreathingPacer({ onFinish }: { onFinish(): void }) {
         >
           {!isLargeText && phaseLabel}
           {!isPaused && (
-            <AppText variant="title" color={breathingColors.onCircle}>
+            <AppText
+              variant="title"
+              language="en"
+              color={breathingColors.onCircle}
+            >
               {formatNumber(phaseRemainingSec)}
             </AppText>
           )}

@@ -4,7 +4,9 @@ import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { PlayDisc } from '../../components/PlayDisc';
 import { ToneWave } from '../../components/ToneWave';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
 
 interface ToneCardProps {
   name: string;
@@ -22,6 +24,7 @@ export function ToneCard({
   onStop,
 }: ToneCardProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <PressableCard
       role="button"
@@ -34,10 +37,12 @@ export function ToneCard({
     >
       <View style={styles.content}>
         <AppText variant="heading">{name}</AppText>
-        <ToneWave
-          frequencyHz={frequencyHz}
-          color={isPlaying ? colors.accent : colors.textDisabled}
-        />
+        {!isShortScreen && (
+          <ToneWave
+            frequencyHz={frequencyHz}
+            color={isPlaying ? colors.accent : colors.textDisabled}
+          />
+        )}
       </View>
       <PlayDisc isPlaying={isPlaying} />
     </PressableCard>
@@ -45,6 +50,10 @@ export function ToneCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   content: { flex: 1 },
 });

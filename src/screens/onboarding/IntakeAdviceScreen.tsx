@@ -21,16 +21,7 @@ export function IntakeAdviceScreen({
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
-    <Screen
-      header={<DoctorAdviceHeader />}
-      footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={!isAcknowledged}
-          onPress={() => finishIntake(intake)}
-        />
-      }
-    >
+    <Screen header={<DoctorAdviceHeader />}>
       <DoctorAdvice intake={intake} />
       <PressableCard
         role="checkbox"
@@ -47,6 +38,12 @@ export function IntakeAdviceScreen({
           {t('doctorAdvice.acknowledge')}
         </AppText>
       </PressableCard>
+      {/* Not a fixed footer, which would show a disabled button while the checkbox is out of view. */}
+      <Button
+        label={t('common.continue')}
+        isDisabled={!isAcknowledged}
+        onPress={() => finishIntake(intake)}
+      />
     </Screen>
   );
 }

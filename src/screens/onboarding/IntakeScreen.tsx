@@ -60,6 +60,7 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
 
   return (
     <Screen
+      isFooterAlwaysFixed
       scrollKey={field}
       header={
         <StepHeader

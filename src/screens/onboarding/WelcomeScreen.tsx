@@ -4,9 +4,11 @@ import { AppText } from '../../components/AppText';
 import { Artwork } from '../../components/artwork/Artwork';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { HeroScreen } from '../../components/HeroScreen';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { SottoMark } from '../../components/SottoMark';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -17,27 +19,48 @@ const MARK_WIDTH = 68;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation();
-  return (
+  const isShortScreen = useIsShortScreen();
+
+  const header = (
+    <View style={styles.header}>
+      <LanguageButton />
+    </View>
+  );
+  const footer = (
+    <>
+      <Button
+        label={t('welcome.start')}
+        onPress={() => navigation.navigate('Intake')}
+      />
+      <RestoreBackupButton />
+    </>
+  );
+
+  // On a short screen, the text would lie over the sun of the full-screen artwork.
+  return isShortScreen ? (
+    <HeroScreen subject="relief" header={header} footer={footer}>
+      <Introduction />
+    </HeroScreen>
+  ) : (
     <Screen
       background={<Artwork subject="relief" composition="fullScreen" />}
-      header={
-        <View style={styles.header}>
-          <LanguageButton />
-        </View>
-      }
-      footer={
-        <>
-          <Button
-            label={t('welcome.start')}
-            onPress={() => navigation.navigate('Intake')}
-          />
-          <RestoreBackupButton />
-        </>
-      }
+      header={header}
+      footer={footer}
     >
-      <View style={styles.brand}>
+      <View style={styles.mark}>
         <SottoMark width={MARK_WIDTH} color={colors.textPrimary} />
-        <AppText role="heading" variant="display" language="en">
+      </View>
+      <Introduction />
+    </Screen>
+  );
+}
+
+function Introduction() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.brand}>
+        <AppText role="heading" variant="display" align="center">
           {t('common.appName')}
         </AppText>
         <AppText align="center">{t('welcome.tagline')}</AppText>
@@ -53,27 +76,18 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
           {t('welcome.notice')}
         </AppText>
       </Card>
-    </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
     alignItems: 'flex-end',
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  // The top padding keeps the text below the sun on a short screen.
-  brand: {
-    alignItems: 'center',
-    marginTop: 'auto',
-    paddingTop: '32%',
-    paddingBottom: spacing.sm,
-  },
-  notice: {
-    flexDirection: 'row',
-    paddingVertical: spacing.md,
-    backgroundColor: colors.scrim,
-  },
+  mark: { alignItems: 'center', marginTop: 'auto', marginBottom: -spacing.md },
+  brand: { paddingBottom: spacing.xs },
+  notice: { flexDirection: 'row', paddingVertical: spacing.md },
   noticeText: { flex: 1 },
 });

@@ -36,7 +36,13 @@ export function TimerRing({ timerMin, isStarted }: TimerRingProps) {
       progress={shownSec / durationSec}
       color={colors.accent}
     >
-      <AppText role="timer" variant="title" maxScale={1} style={styles.digits}>
+      <AppText
+        role="timer"
+        variant="title"
+        language="en"
+        maxScale={1}
+        style={styles.digits}
+      >
         {formatTimecode(shownSec)}
       </AppText>
     </ProgressRing>

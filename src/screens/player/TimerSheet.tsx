@@ -49,7 +49,7 @@ export function TimerSheet({
             style={[styles.option, isLargeText && styles.wideOption]}
             onPress={() => onSelect(value)}
           >
-            <AppText weight="bold" align="center">
+            <AppText variant="label" weight="bold" align="center">
               {getTimerLabel(value) ?? t('common.off')}
             </AppText>
           </PressableCard>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     flexBasis: '30%',
     minHeight: sizes.button,
-    padding: spacing.sm,
+    padding: spacing.xxs,
   },
   wideOption: { flexBasis: '45%' },
 });

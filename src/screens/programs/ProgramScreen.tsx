@@ -34,6 +34,7 @@ export function ProgramScreen({
 
   return (
     <Screen
+      isFooterAlwaysFixed
       header={<ScreenHeader title={t(`programs.name.${programId}`)} />}
       footer={
         availableDay && (

@@ -10,6 +10,7 @@ import { PressableScale } from '../../components/PressableScale';
 import type { NoiseType } from '../../domain/schemas/sound';
 import { showToast } from '../../hooks/showToast';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { CandidateSheet } from './CandidateSheet';
@@ -33,6 +34,7 @@ export function Candidate({
 }: CandidateProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
+  const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const name = t(`sound.noiseName.${noiseType}`);
   const title = t(`relief.candidate.${side}`, { name });
@@ -67,7 +69,10 @@ export function Candidate({
         style={styles.card}
         onPress={() => comparison.toggleSound(noiseType)}
       >
-        <Artwork subject={noiseType} composition="portrait" />
+        <Artwork
+          subject={noiseType}
+          composition={isLargeText ? 'banner' : 'portrait'}
+        />
         {isPlaying && <View style={styles.activeOutline} />}
         <PlayDisc isPlaying={isPlaying} />
         <AppText variant="label" align="center">

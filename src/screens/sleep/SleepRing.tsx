@@ -61,6 +61,7 @@ export function SleepRing({ isActive }: { isActive: boolean }) {
           <AppText
             role="timer"
             variant={size === FULL_SIZE ? 'display' : 'title'}
+            language="en"
             maxScale={1}
             weight="regular"
             color={sleepColors.textPrimary}

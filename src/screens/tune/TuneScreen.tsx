@@ -44,6 +44,7 @@ export function TuneScreen({ navigation, route }: TabScreenProps<'Tune'>) {
 
   return (
     <Screen
+      isFooterAlwaysFixed
       footer={
         <>
           <PlaybackNotice origin="tune" />
