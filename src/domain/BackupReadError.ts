@@ -1,4 +1,4 @@
-export type BackupErrorCode =
+type BackupErrorCode =
   | 'tooLarge'
   | 'empty'
   | 'malformed'

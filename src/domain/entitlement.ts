@@ -8,7 +8,7 @@ export const BILLING_PERIODS = {
 } as const satisfies Record<ProductId, string>;
 
 /** `unconfirmed`: the grace period ended without a reply from the store. */
-export type SubscriptionStatus = 'free' | 'active' | 'unconfirmed' | 'lapsed';
+type SubscriptionStatus = 'free' | 'active' | 'unconfirmed' | 'lapsed';
 
 type StoreReply = Omit<Entitlement, 'lastCheckedAt' | 'hasSubscribed'>;
 

@@ -1,5 +1,5 @@
 import 'i18next';
-import type { translation } from './locales/en';
+import type translation from './locales/en/translation.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,18 +1,18 @@
 import type { LanguageCode } from '../domain/language';
 
 // A module is evaluated at its first `require`, so unused languages cost nothing at launch.
-const LOCALE_LOADERS: Record<LanguageCode, () => { translation: object }> = {
-  en: () => require('./locales/en'),
-  es: () => require('./locales/es'),
-  fr: () => require('./locales/fr'),
-  pa: () => require('./locales/pa'),
-  ar: () => require('./locales/ar'),
-  ur: () => require('./locales/ur'),
-  zh: () => require('./locales/zh'),
-  ja: () => require('./locales/ja'),
-  vi: () => require('./locales/vi'),
+const TRANSLATION_LOADERS: Record<LanguageCode, () => object> = {
+  en: () => require('./locales/en/translation.json'),
+  es: () => require('./locales/es/translation.json'),
+  fr: () => require('./locales/fr/translation.json'),
+  pa: () => require('./locales/pa/translation.json'),
+  ar: () => require('./locales/ar/translation.json'),
+  ur: () => require('./locales/ur/translation.json'),
+  zh: () => require('./locales/zh/translation.json'),
+  ja: () => require('./locales/ja/translation.json'),
+  vi: () => require('./locales/vi/translation.json'),
 };
 
 export function loadTranslation(language: LanguageCode): object {
-  return LOCALE_LOADERS[language]().translation;
+  return TRANSLATION_LOADERS[language]();
 }

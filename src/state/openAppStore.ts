@@ -8,7 +8,7 @@ import type { AppStore } from './AppStore';
 
 export type UnreadableCause = 'corrupt' | 'newerVersion' | 'readFailed';
 
-export type OpenAppStoreResult =
+type OpenAppStoreResult =
   | { status: 'ready'; store: AppStore }
   | { status: 'unreadable'; cause: UnreadableCause };
 

@@ -4,7 +4,7 @@ import { convertPowerToDb } from './levels';
 import type { Signal } from './Signal';
 
 /** The powers of all bins add up to the mean power of the signal. */
-export type Spectrum = { frequencyHz: number; power: number }[];
+type Spectrum = { frequencyHz: number; power: number }[];
 
 export type Band = readonly [lowHz: number, highHz: number];
 

@@ -1,7 +1,7 @@
 import { getLesson } from '../../domain/curriculum';
 import { getDayNumbers } from '../../domain/program';
 import { PROGRAM_IDS } from '../../domain/schemas/program';
-import lessons from '../locales/en/lessons.json';
+import { lessons } from '../locales/en/translation.json';
 
 const LESSON_IDS = PROGRAM_IDS.flatMap(programId =>
   getDayNumbers(programId).map(

@@ -5,7 +5,7 @@ import type {
 } from '../../services/AudioNodeFactory';
 
 /** A corner of a piecewise-linear gain curve. */
-export interface GainPoint {
+interface GainPoint {
   timeSec: number;
   gain: number;
 }
