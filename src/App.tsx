@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayHost } from './components/OverlayHost';
 import { ToastHost } from './components/ToastHost';
+import { TouchGuard } from './components/TouchGuard';
 import { RuntimeContext } from './hooks/useRuntime';
 import { ServicesContext } from './hooks/useServices';
 import { launchApp } from './launchApp';
@@ -39,7 +40,9 @@ export function App({ services }: { services: Services }) {
           {/* PaperProvider also provides the safe-area insets. */}
           <PaperProvider theme={paperTheme}>
             <StatusBar barStyle="light-content" />
-            <ErrorBoundary>{content}</ErrorBoundary>
+            <TouchGuard>
+              <ErrorBoundary>{content}</ErrorBoundary>
+            </TouchGuard>
             <ToastHost />
           </PaperProvider>
         </I18nextProvider>

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { LockIcon } from './LockIcon';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
+import { useBlockTouches } from './TouchGuard';
 
 const VARIANT_COLORS = {
   primary: { backgroundColor: colors.primary, color: colors.textPrimary },
@@ -43,6 +44,13 @@ export function Button({
   const { backgroundColor, color } = VARIANT_COLORS[variant];
   const contentColor = isDisabled ? colors.textDisabled : color;
   const isTextButton = variant === 'text';
+  const blockTouches = useBlockTouches();
+
+  function handlePress() {
+    blockTouches();
+    onPress();
+  }
+
   return (
     <PressableScale
       role="button"
@@ -55,7 +63,7 @@ export function Button({
         isTextButton && styles.textButton,
         style,
       ]}
-      onPress={onPress}
+      onPress={handlePress}
     >
       {isLoading && <Spinner color={contentColor} />}
       {icon && !isLoading && <Icon name={icon} color={contentColor} />}

@@ -2,6 +2,7 @@ import {
   type PropsWithChildren,
   useContext,
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
 } from 'react';
@@ -27,6 +28,7 @@ import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { motion } from '../theme/motion';
 import { RegisterOverlayContext } from './OverlayHost';
+import { useBlockTouches } from './TouchGuard';
 
 export interface OverlayControlProps {
   isVisible: boolean;
@@ -93,9 +95,11 @@ function OverlayLayer({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const registerOverlay = useContext(RegisterOverlayContext);
+  const blockTouches = useBlockTouches();
   const openProgress = useSharedValue(0);
   const justifyContent = placement === 'bottom' ? 'flex-end' : 'center';
 
+  useLayoutEffect(blockTouches, [blockTouches, isVisible]);
   useBackButton(isVisible, onDismiss);
   useAnnouncement(isVisible ? label : null);
   useEffect(
@@ -124,7 +128,7 @@ function OverlayLayer({
   return (
     <View
       aria-hidden={!isVisible}
-      pointerEvents={isVisible ? 'auto' : 'none'}
+
       style={styles.layer}
       onAccessibilityEscape={onDismiss}
     >

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { PlayDisc } from '../../components/PlayDisc';
 import { PressableScale } from '../../components/PressableScale';
+import { useBlockTouches } from '../../components/TouchGuard';
 import type { NoiseType } from '../../domain/schemas/sound';
 import { showToast } from '../../hooks/showToast';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -34,6 +35,7 @@ export function Candidate({
 }: CandidateProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
+  const blockTouches = useBlockTouches();
   const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const name = t(`sound.noiseName.${noiseType}`);
@@ -47,6 +49,7 @@ export function Candidate({
   }
 
   function handleExclude() {
+    blockTouches();
     if (comparison.excludeSound(noiseType)) {
       showToast(t('relief.excludedToast', { name }));
     }
