@@ -21,7 +21,7 @@ export function renderStyles({
       margin: 0 auto;
       color: #14122b;
       font:
-        11px/1.35 'Helvetica Neue',
+        11px/1.28 'Helvetica Neue',
         Roboto,
         Arial,
         'Geeza Pro',
