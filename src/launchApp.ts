@@ -4,6 +4,7 @@ import type { Runtime } from './hooks/useRuntime';
 import { createI18n } from './i18n/createI18n';
 import { createPlayback } from './playback/createPlayback';
 import { startSelectionSync } from './playback/selectionPlayback';
+import { startMusicPitchSync } from './playback/startMusicPitchSync';
 import type { Services } from './services/Services';
 import { startLanguageSync } from './state/languageActions';
 import { openAppStore, type UnreadableCause } from './state/openAppStore';
@@ -59,5 +60,6 @@ function startRuntime(context: StateContext): Runtime {
   });
   const runtime = { ...context, playback: createPlayback(context) };
   startSelectionSync(runtime);
+  startMusicPitchSync(runtime);
   return runtime;
 }

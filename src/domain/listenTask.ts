@@ -1,17 +1,9 @@
 import type { ListenTask } from './curriculum';
+import { getEligibleNoiseTypes } from './relief';
 import type { Profile } from './schemas/profile';
 import type { ReliefScore } from './schemas/relief';
-import type { NoiseType, Sound } from './schemas/sound';
+import type { Sound } from './schemas/sound';
 import { createTunedSound } from './tuning';
-
-/** Softest first. */
-const FALLBACK_NOISE_TYPES: NoiseType[] = [
-  'pink',
-  'brown',
-  'notched',
-  'white',
-  'narrowband',
-];
 
 /** Replaces a noise type that `relief` excludes. Returns null when it excludes them all. */
 export function createTaskSound(
@@ -19,12 +11,10 @@ export function createTaskSound(
   profile: Profile,
   relief: readonly ReliefScore[],
 ): Sound | null {
-  const excludedTypes = relief
-    .filter(({ isExcluded }) => isExcluded)
-    .map(({ soundKey }) => soundKey);
-  const noiseType = [task.noiseType, ...FALLBACK_NOISE_TYPES].find(
-    type => !excludedTypes.includes(type),
-  );
+  const eligibleTypes = getEligibleNoiseTypes(relief);
+  const noiseType = eligibleTypes.includes(task.noiseType)
+    ? task.noiseType
+    : eligibleTypes[0];
   return noiseType === undefined
     ? null
     : { ...createTunedSound(noiseType, profile), ambience: task.ambience };

@@ -2,9 +2,9 @@ import { nameSchema } from './schemas/primitives';
 
 export type NameError = 'empty' | 'tooLong' | 'duplicate';
 
-/** Trims `text` and collapses its whitespace, including pasted line breaks. */
+/** Trims `text` and collapses its whitespace, including pasted line breaks and zero-width spaces. */
 export function normalizeName(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text.replace(/[\s\u200b]+/g, ' ').trim();
 }
 
 function isDuplicateName(name: string, usedNames: readonly string[]): boolean {

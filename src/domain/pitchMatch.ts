@@ -33,7 +33,9 @@ export function applyPitchMatch(
   const { left, right }: Pitches = { ...pitches, [ear]: pitchHz };
   return {
     ...profile,
-    matchedFreqHz: pitches.both ?? pitchHz,
+    // An ear without its own pitch still needs the earlier match for both.
+    matchedFreqHz:
+      left !== null && right !== null ? pitchHz : (pitches.both ?? pitchHz),
     leftMatchedFreqHz: ear === 'both' ? null : left,
     rightMatchedFreqHz: ear === 'both' ? null : right,
     matchedLevel: level,

@@ -1,5 +1,10 @@
 import type { Folder, Preset } from './schemas/preset';
-import { soundSchema, type SoundSelection } from './schemas/sound';
+import {
+  DEFAULT_SOUND,
+  type Sound,
+  soundSchema,
+  type SoundSelection,
+} from './schemas/sound';
 
 export const FREE_PRESET_LIMIT = 3;
 
@@ -17,6 +22,16 @@ export function canCreatePreset(
   isPremium: boolean,
 ): boolean {
   return isPremium || presetCount < FREE_PRESET_LIMIT;
+}
+
+/** Returns whether saving `sound` over `savedSound` would add a premium layer. */
+export function addsPremiumLayer(
+  sound: Sound,
+  savedSound: Sound = DEFAULT_SOUND,
+): boolean {
+  return (['ambience', 'binaural'] as const).some(
+    layer => sound[layer] !== 'none' && sound[layer] !== savedSound[layer],
+  );
 }
 
 export function createPresetSelection(preset: Preset): SoundSelection {

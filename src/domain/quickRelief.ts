@@ -8,7 +8,8 @@ interface QuickReliefChoice {
   sound: Sound;
   /** Set when `sound` comes from a preset. */
   preset: Preset | null;
-  isTopRanked: boolean;
+  /** The sound ranks first and has won a comparison. */
+  isPreferred: boolean;
 }
 
 /** Chooses the top-ranked sound, else the last preset, else pink noise. It skips excluded sounds. */
@@ -34,7 +35,7 @@ export function chooseQuickReliefSound({
     return {
       sound: soundSchema.parse(lastPreset),
       preset: lastPreset,
-      isTopRanked: false,
+      isPreferred: false,
     };
   }
   const noiseType =
@@ -45,6 +46,6 @@ export function chooseQuickReliefSound({
       volume: settings.reliefVolume,
     },
     preset: null,
-    isTopRanked: topScore !== undefined,
+    isPreferred: topScore !== undefined && topScore.wins > 0,
   };
 }

@@ -1,12 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { hasPremiumAccess } from '../domain/entitlement';
-import { useAppData } from './useAppData';
-import { useClockValue } from './useClockValue';
+import { useSubscriptionStatus } from './useSubscriptionStatus';
 
 export function useIsPremium(): boolean {
-  const entitlement = useAppData(data => data.entitlement);
-  return useClockValue(now => hasPremiumAccess(entitlement, now));
+  return useSubscriptionStatus() === 'active';
 }
 
 /**

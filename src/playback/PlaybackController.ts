@@ -14,7 +14,7 @@ import {
   type PlaybackSource,
   type PlaybackState,
 } from './PlaybackState';
-import { capVolumes, createOutputConfig } from './requestRules';
+import { capVolumes, createOutputConfig, isLouderNoise } from './requestRules';
 import { SessionRecorder } from './SessionRecorder';
 
 const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
@@ -45,6 +45,11 @@ export class PlaybackController implements Playback {
   // The `Playback` commands are arrow functions so that they can be passed as callbacks.
 
   play = (request: PlaybackRequest): void => {
+    const currentSource = this.stateStore.getState().request?.source;
+    // A crossfade would reach the higher level too quickly, so fade in from silence.
+    if (currentSource && isLouderNoise(request.source, currentSource)) {
+      this.engine.pause();
+    }
     const state = this.startOutput(request);
     this.engine.seekMusic(0);
     this.restartTimer(request.timerMin);

@@ -8,7 +8,7 @@ import {
   saveActiveSession,
 } from '../state/sessionActions';
 import type { StateContext } from '../state/StateContext';
-import { StorageWriteError } from '../storage/StorageWriteError';
+import { ignoreWriteError } from '../storage/ignoreWriteError';
 import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
 import { SESSION_MODE_BY_ORIGIN } from './requestRules';
 
@@ -33,18 +33,10 @@ function createUsage(source: PlaybackSource): SoundUsage {
     : { noiseType: null, presetId: null, durationSec: 0 };
 }
 
-/** A full disk must not stop the sound. Every write is complete, so the next one catches up. */
-function ignoreWriteError(write: () => void): void {
-  try {
-    write();
-  } catch (error) {
-    if (!(error instanceof StorageWriteError)) {
-      throw error;
-    }
-  }
-}
-
-/** Records listening sessions. A session is attributed to the sound that played longest in it. */
+/**
+ * Records listening sessions, each attributed to the sound that played longest in it.
+ * A failed write never stops the sound; the next write catches up.
+ */
 export class SessionRecorder {
   private recording: Recording | null = null;
 

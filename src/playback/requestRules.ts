@@ -1,6 +1,7 @@
 import { calculateEarGains, type EarGains } from '../domain/earGains';
 import type { AppData } from '../domain/schemas/appData';
 import type { Session } from '../domain/schemas/session';
+import { getEffectiveVolume } from '../domain/soundVolume';
 import type { OutputConfig } from './engine/OutputConfig';
 import type {
   PlaybackOrigin,
@@ -60,6 +61,17 @@ export function capVolumes(
   return getHighestVolume(request.source) > maxVolume
     ? { ...request, source: capSourceVolumes(request.source, maxVolume) }
     : request;
+}
+
+export function isLouderNoise(
+  source: PlaybackSource,
+  referenceSource: PlaybackSource,
+): boolean {
+  return (
+    source.kind === 'noise' &&
+    referenceSource.kind === 'noise' &&
+    getEffectiveVolume(source.sound) > getEffectiveVolume(referenceSource.sound)
+  );
 }
 
 function getEarGains(

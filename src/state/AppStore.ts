@@ -1,4 +1,5 @@
 import type { AppData } from '../domain/schemas/appData';
+import type { Settings } from '../domain/schemas/settings';
 import type { ReadonlyStore } from './ReadonlyStore';
 
 /**
@@ -8,6 +9,11 @@ import type { ReadonlyStore } from './ReadonlyStore';
 export interface AppStore extends ReadonlyStore<AppData> {
   /** Atomically writes the fields of `changes` whose reference differs from the state. */
   commitChanges(changes: Partial<AppData>): void;
+  /**
+   * The exception: `settings` takes effect even if its write throws, so that the sound
+   * controls work on a full disk. The next successful write stores it.
+   */
+  applySettings(settings: Settings): void;
   /** Atomically replaces everything, leaving no old text in the storage files. */
   replaceData(data: AppData): void;
 }

@@ -11,6 +11,7 @@ import type {
   PickedFile,
   ShareOutcome,
 } from '../services/FileService';
+import { ignoreWriteError } from '../storage/ignoreWriteError';
 import type { StateContext } from './StateContext';
 
 const PICKED_FILE_NAME = 'picked-backup.json';
@@ -25,7 +26,9 @@ export async function exportBackup({
   // The file stays until the next launch, since Android's share target may read it later.
   const outcome = await files.shareFile(path, 'application/json');
   if (outcome === 'shared') {
-    store.commitChanges({ lastBackupAt: now.toISOString() });
+    ignoreWriteError(() =>
+      store.commitChanges({ lastBackupAt: now.toISOString() }),
+    );
   }
   return outcome;
 }

@@ -12,6 +12,10 @@ export function saveIntakeAnswers(
   });
 }
 
+export function clearIntakeDraft({ store }: StateContext): void {
+  store.commitChanges({ intakeDraft: {} });
+}
+
 /** Stores `intake`, whose red flags the user has acknowledged, and rebuilds the plan. */
 export function completeIntake({ store }: StateContext, intake: Intake): void {
   const { profile, plan } = store.getState();

@@ -1,6 +1,7 @@
 import { applyPitchMatch, type PitchMatch } from '../domain/pitchMatch';
 import { markPlanStepDone } from '../domain/planProgress';
 import type { SoundSelection } from '../domain/schemas/sound';
+import { getEffectiveVolume } from '../domain/soundVolume';
 import {
   createTunedSound,
   getProfileTuning,
@@ -35,7 +36,10 @@ export function savePitchMatch(
       ...settings,
       editorSelection: {
         ...editorSelection,
-        sound: createTunedSound('notched', profile),
+        sound: {
+          ...createTunedSound('notched', profile),
+          volume: getEffectiveVolume(editorSelection.sound),
+        },
         presetId: null,
       },
       sleepSelection:

@@ -57,6 +57,10 @@ function createAppStore(
         setState(data, true);
       }
     },
+    applySettings(settings) {
+      setState({ settings });
+      storage.saveData(readonlyStore.getState());
+    },
     replaceData(data) {
       storage.replaceData(data);
       setState(data, true);

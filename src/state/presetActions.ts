@@ -3,7 +3,7 @@ import { canCreatePreset } from '../domain/presets';
 import { createId } from '../domain/random';
 import type { Preset } from '../domain/schemas/preset';
 import type { SoundSelection } from '../domain/schemas/sound';
-import { limitSoundVolume } from '../domain/soundSelection';
+import { limitSoundVolume } from '../domain/soundVolume';
 import type { StateContext } from './StateContext';
 
 function changePreset(
@@ -61,7 +61,7 @@ export function updatePreset({ store }: StateContext, presetId: string): void {
   const { presets, settings } = store.getState();
   const { editorSelection, sleepSelection } = settings;
   const { sound, timerMin } = editorSelection;
-  const sleepSound = limitSoundVolume(sound, sleepSelection.sound.volume);
+  const sleepSound = limitSoundVolume(sound, sleepSelection.sound);
   store.commitChanges({
     presets: changePreset(presets, presetId, { ...sound, timerMin }),
     settings: {

@@ -1,9 +1,11 @@
 import {
   addReliefTrial,
+  getEligibleNoiseTypes,
   type ReliefTrial,
   setExclusion,
 } from '../domain/relief';
 import type { NoiseType } from '../domain/schemas/sound';
+import { selectSleepNoiseType } from './selectionActions';
 import type { StateContext } from './StateContext';
 
 export function recordReliefTrial(
@@ -19,12 +21,19 @@ export function recordReliefTrial(
   });
 }
 
+/** Also replaces an excluded sound in Sleep Mode, which starts without showing it first. */
 export function setSoundExcluded(
-  { store }: StateContext,
+  context: StateContext,
   noiseType: NoiseType,
   isExcluded: boolean,
 ): void {
-  store.commitChanges({
-    relief: setExclusion(store.getState().relief, noiseType, isExcluded),
-  });
+  const { store } = context;
+  const relief = setExclusion(store.getState().relief, noiseType, isExcluded);
+  store.commitChanges({ relief });
+
+  const sleepType = store.getState().settings.sleepSelection.sound.noiseType;
+  const [replacementType] = getEligibleNoiseTypes(relief);
+  if (isExcluded && noiseType === sleepType && replacementType) {
+    selectSleepNoiseType(context, replacementType);
+  }
 }

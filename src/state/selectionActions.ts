@@ -1,11 +1,8 @@
 import { createPresetSelection } from '../domain/presets';
 import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
-import {
-  limitSoundVolume,
-  SELECTION_KEYS,
-  type SelectionOrigin,
-} from '../domain/soundSelection';
+import { SELECTION_KEYS, type SelectionOrigin } from '../domain/soundSelection';
+import { limitSoundVolume } from '../domain/soundVolume';
 import { createTunedSound, getProfileTuning } from '../domain/tuning';
 import { updateSettings } from './settingsActions';
 import type { StateContext } from './StateContext';
@@ -75,7 +72,7 @@ export function selectSleepPreset(context: StateContext, preset: Preset): void {
   const presetSound = createPresetSelection(preset).sound;
   updateSettings(context, {
     sleepSelection: {
-      sound: limitSoundVolume(presetSound, sound.volume),
+      sound: limitSoundVolume(presetSound, sound),
       presetId: preset.id,
       timerMin,
     },

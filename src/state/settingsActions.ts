@@ -5,7 +5,5 @@ export function updateSettings(
   { store }: StateContext,
   changes: Partial<Settings>,
 ): void {
-  store.commitChanges({
-    settings: { ...store.getState().settings, ...changes },
-  });
+  store.applySettings({ ...store.getState().settings, ...changes });
 }

@@ -18,6 +18,17 @@ describe('play', () => {
     expect(getState()).toEqual({ status: 'starting', request });
   });
 
+  it('fades a louder sound in from silence instead of crossfading to it', async () => {
+    const { playback, audioOutput, getRelativeGain } = await startPlayback({
+      source: createNoiseSource({ volume: 0.3 }),
+    });
+    playback.play(
+      createRequest({ source: createNoiseSource({ volume: 0.6 }) }),
+    );
+    await audioOutput.advanceTime(0.3);
+    expect(getRelativeGain()).toBeCloseTo(0.5);
+  });
+
   it('plays on the first tap after stop, lock and unlock', async () => {
     const { playback, audioOutput, appLifecycle, getRelativeGain } =
       await startPlayback();

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useAppData } from '../../hooks/useAppData';
 import { useRuntime } from '../../hooks/useRuntime';
 import { deleteAllData } from '../../state/dataActions';
 import { DeleteDataDialog } from './DeleteDataDialog';
@@ -14,7 +14,8 @@ import { useResetNavigation } from './useResetNavigation';
 export function DeleteDataGroup() {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const isPremium = useIsPremium();
+  // Still true when only the offline grace period has ended, and billing continues.
+  const isSubscribed = useAppData(data => data.entitlement.premium);
   const resetNavigation = useResetNavigation();
   const { canExport, isExporting, startExport } = useExportBackup();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -40,7 +41,7 @@ export function DeleteDataGroup() {
         onDeleted={resetNavigation}
         onDismiss={() => setIsConfirming(false)}
       >
-        {isPremium && <Notice message={t('data.delete.billing')} />}
+        {isSubscribed && <Notice message={t('data.delete.billing')} />}
         {canExport && (
           <Button
             variant="text"

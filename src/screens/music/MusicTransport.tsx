@@ -32,6 +32,15 @@ export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
   const [startSec, setStartSec] = useState(0);
   const seekTo = isActive ? playback.seekMusic : setStartSec;
 
+  function restartMusic() {
+    if (isActive) {
+      playback.seekMusic(0);
+      playback.resume();
+    } else {
+      playFile(musicFile, 0);
+    }
+  }
+
   function startMusic() {
     playFile(musicFile, startSec);
     setStartSec(0);
@@ -59,7 +68,7 @@ export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
         <IconButton
           icon="play-skip-back"
           label={t('music.restart')}
-          onPress={() => playFile(musicFile, 0)}
+          onPress={restartMusic}
         />
         {isActive ? (
           <PlaybackToggle size={PLAY_BUTTON_SIZE} />

@@ -29,7 +29,9 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
   const firstUnansweredField = INTAKE_FIELDS.find(
     name => answers[name] === undefined,
   );
-  const [field, setField] = useState(firstUnansweredField ?? 'duration');
+  const [field, setField] = useState(
+    previousIntake ? 'duration' : (firstUnansweredField ?? 'dizziness'),
+  );
   const stepIndex = INTAKE_FIELDS.indexOf(field);
   const title = t(`intake.question.${field}`);
   const { hint, options } = getIntakeQuestion(field, t);

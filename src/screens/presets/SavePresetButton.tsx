@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { createUniqueName } from '../../domain/names';
-import { canCreatePreset } from '../../domain/presets';
+import { addsPremiumLayer, canCreatePreset } from '../../domain/presets';
 import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
@@ -19,7 +19,12 @@ export function SavePresetButton() {
   );
   const savePreset = useAction(createPreset);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const isLocked = !canCreatePreset(presets.length, isPremium);
+  const hasPremiumLayer = useAppData(data =>
+    addsPremiumLayer(data.settings.editorSelection.sound),
+  );
+  const isLocked =
+    !canCreatePreset(presets.length, isPremium) ||
+    (hasPremiumLayer && !isPremium);
 
   function openDialog() {
     setIsDialogVisible(true);

@@ -12,16 +12,13 @@ import {
 function findTaskSound(
   request: PlaybackRequest | null,
   { noiseType, ambience }: Sound,
-  timerMin: number,
 ): Sound | null {
   if (request?.origin !== 'program' || request.source.kind !== 'noise') {
     return null;
   }
   const { sound } = request.source;
   const isSameTask =
-    sound.noiseType === noiseType &&
-    sound.ambience === ambience &&
-    request.timerMin === timerMin;
+    sound.noiseType === noiseType && sound.ambience === ambience;
   return isSameTask ? sound : null;
 }
 
@@ -30,7 +27,7 @@ export function useTaskPlayback(sound: Sound, timerMin: number) {
   const playback = usePlayback();
   const playbackState = usePlaybackState(state => state);
   const savedVolume = useAppData(data => data.settings.programVolume);
-  const activeSound = findTaskSound(playbackState.request, sound, timerMin);
+  const activeSound = findTaskSound(playbackState.request, sound);
   const isActive = activeSound !== null;
   const isPlaying = isActive && isPlayingOrStarting(playbackState);
 

@@ -12,7 +12,6 @@ import { useAppData } from '../../hooks/useAppData';
 import { useIsPlaying } from '../../hooks/usePlayback';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useRuntime } from '../../hooks/useRuntime';
-import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 
 const CARD_HEIGHT = 176;
@@ -26,19 +25,22 @@ export function QuickReliefCard() {
   const { isPremium, requirePremium } = usePremiumGate();
   const isPlaying = useIsPlaying('quickRelief');
   const soundDescription = useAppData(data => {
-    const { sound, preset, isTopRanked } = chooseQuickReliefSound(data);
+    const { sound, preset, isPreferred } = chooseQuickReliefSound(data);
     const name = preset?.name ?? t(`sound.noiseName.${sound.noiseType}`);
-    return isTopRanked ? t('relief.quick.best', { name }) : name;
+    return isPreferred ? t('relief.quick.best', { name }) : name;
   });
 
   function startQuickRelief() {
-    if (!isPlaying) {
+    const state = playback.stateStore.getState();
+    if (state.request?.origin !== 'quickRelief') {
       const { sound, preset } = chooseQuickReliefSound(store.getState());
       playback.play({
         origin: 'quickRelief',
         source: { kind: 'noise', sound, presetId: preset?.id ?? null },
         timerMin: null,
       });
+    } else if (state.status === 'paused' && state.reason === 'user') {
+      playback.resume();
     }
     navigation.navigate('QuickRelief');
   }

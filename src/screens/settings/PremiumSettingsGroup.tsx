@@ -6,7 +6,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Spinner } from '../../components/Spinner';
 import { BILLING_PERIODS } from '../../domain/entitlement';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import { colors } from '../../theme/colors';
 import { BillingResultDialog } from '../paywall/BillingResultDialog';
 import { useBillingRequest } from '../paywall/useBillingRequest';
@@ -14,13 +14,19 @@ import { useBillingRequest } from '../paywall/useBillingRequest';
 export function PremiumSettingsGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPremium = useIsPremium();
+  const status = useSubscriptionStatus();
   const productId = useAppData(data => data.entitlement.productId);
   const { activeRequest, unreadResult, dismissResult, startRestore } =
     useBillingRequest();
   const productName = productId
     ? t(`paywall.${BILLING_PERIODS[productId]}.name`)
     : t('common.premium');
+  const statusLabels = {
+    active: productName,
+    unconfirmed: t('settings.subscription.status.unconfirmed.title'),
+    lapsed: t('settings.subscription.free'),
+    free: t('settings.subscription.free'),
+  };
 
   return (
     <>
@@ -28,7 +34,7 @@ export function PremiumSettingsGroup() {
         <SettingsRow
           icon="sparkles-outline"
           label={t('settings.subscription.title')}
-          value={isPremium ? productName : t('settings.subscription.free')}
+          value={statusLabels[status]}
           onPress={() => navigation.navigate('Subscription')}
         />
         <SettingsRow

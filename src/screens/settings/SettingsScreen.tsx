@@ -4,7 +4,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { InfoRow, SettingsRow } from '../../components/SettingsRow';
+import { useAction } from '../../hooks/useAction';
 import type { StackScreenProps } from '../../navigation/routes';
+import { clearIntakeDraft } from '../../state/intakeActions';
 import { DataSettingsGroup } from '../data/DataSettingsGroup';
 import { DeleteDataGroup } from '../data/DeleteDataGroup';
 import { LanguageSettingsRow } from '../language/LanguageSettingsRow';
@@ -15,6 +17,14 @@ import { SoundSettingsGroup } from './SoundSettingsGroup';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
   const { t } = useTranslation();
+  const clearDraft = useAction(clearIntakeDraft);
+
+  function retakeIntake() {
+    // The draft may hold the answers of an abandoned retake.
+    clearDraft();
+    navigation.navigate('Intake');
+  }
+
   return (
     <Screen header={<ScreenHeader title={t('more.settings')} />}>
       <SettingsGroup title={t('settings.general')}>
@@ -35,7 +45,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
           icon="clipboard-outline"
           label={t('settings.retakeIntake')}
           description={t('settings.retakeIntakeDescription')}
-          onPress={() => navigation.navigate('Intake')}
+          onPress={retakeIntake}
         />
         <LegalSettingsRow documentId="disclaimer" />
       </SettingsGroup>

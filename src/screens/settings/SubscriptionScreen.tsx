@@ -5,13 +5,12 @@ import { HeroScreen } from '../../components/HeroScreen';
 import { AppText } from '../../components/AppText';
 import { PageTitle } from '../../components/PageTitle';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { getSubscriptionStatus } from '../../domain/entitlement';
 import { showToast } from '../../hooks/showToast';
 import { useAppData } from '../../hooks/useAppData';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { StackScreenProps } from '../../navigation/routes';
 import { refreshEntitlement } from '../../state/entitlementActions';
+import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import { BillingResultDialog } from '../paywall/BillingResultDialog';
 import { PremiumFeatureList } from '../paywall/PremiumFeatureList';
 import { useBillingRequest } from '../paywall/useBillingRequest';
@@ -23,7 +22,7 @@ export function SubscriptionScreen({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const entitlement = useAppData(data => data.entitlement);
-  const status = useClockValue(now => getSubscriptionStatus(entitlement, now));
+  const status = useSubscriptionStatus();
   const { activeRequest, unreadResult, dismissResult, startRestore } =
     useBillingRequest();
   const canSubscribe = status === 'free' || status === 'lapsed';

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/Columns';
 import type { Sound } from '../../domain/schemas/sound';
+import { limitAmbienceVolume } from '../../domain/soundVolume';
 import { useAppData } from '../../hooks/useAppData';
 import { useIsCurrentOrigin } from '../../hooks/usePlayback';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
@@ -44,7 +45,11 @@ export function SoundOptions() {
     layerName: Name,
     value: Sound[Name],
   ) {
-    const applyChange = () => changeSound({ [layerName]: value });
+    const applyChange = () =>
+      changeSound({
+        [layerName]: value,
+        ambienceVolume: limitAmbienceVolume(sound),
+      });
     if (isPremium || value === 'none') {
       applyChange();
     } else if (value !== sound[layerName]) {

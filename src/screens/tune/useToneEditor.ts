@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import {
   getMatchedPitches,
   getPitchHz,
@@ -48,6 +49,9 @@ function createTone({ pitches, ear, level, toneType }: ToneDraft): Tone {
  */
 export function useToneEditor(guidedTone: Tone | undefined) {
   const profile = useAppData(data => data.profile);
+  const savedPitches = useAppData(
+    useShallow(data => getMatchedPitches(data.profile)),
+  );
   const isPremium = useIsPremium();
   const { playSource, updateSource, stopSound } = useScreenSound('tune');
   const [draft, setDraft] = useState(() => createDraft(profile, isPremium));
@@ -59,8 +63,13 @@ export function useToneEditor(guidedTone: Tone | undefined) {
   );
   // Saving can also set or clear the pitch of the other selections.
   useEffect(() => {
-    setDraft(current => ({ ...current, pitches: getMatchedPitches(profile) }));
-  }, [profile]);
+    setDraft(current => ({ ...current, pitches: savedPitches }));
+  }, [savedPitches]);
+  useEffect(() => {
+    if (!isPremium) {
+      setDraft(current => ({ ...current, ear: 'both' }));
+    }
+  }, [isPremium]);
   useEffect(() => {
     if (guidedTone) {
       setDraft(current => ({

@@ -2,10 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import {
   advanceTimers,
   dragSlider,
+  openTab,
   pressButton,
   pressByRole,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { typePitch } from '../../../../dev/testing/typePitch';
 
 async function openMusic() {
   await pressButton('More');
@@ -74,6 +76,29 @@ describe('NotchedMusicScreen', () => {
     await act(() => services.audioOutput.advanceTime(200));
 
     expect(playback.stateStore.getState().status).toBe('playing');
+  });
+
+  it('moves the notch when a new match is saved', async () => {
+    const { playback } = await chooseFile();
+    await pressButton('Back');
+    await pressButton('Back');
+    await openTab('Tune');
+    await typePitch('3000');
+
+    await pressButton('Save match');
+
+    expect(playback.stateStore.getState().request?.source).toMatchObject({
+      music: { centerHz: 3000 },
+    });
+  });
+
+  it('keeps the timer when the file restarts', async () => {
+    const { playback } = await chooseFile();
+    act(() => playback.setTimer(15));
+
+    await pressButton('Play from the start');
+
+    expect(playback.getRemainingSec()).toBe(900);
   });
 
   it('remembers the file after a restart', async () => {

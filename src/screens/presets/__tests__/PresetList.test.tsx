@@ -182,6 +182,16 @@ describe('a folder', () => {
 });
 
 describe('after a lapse', () => {
+  it('opens the Paywall instead of copying a premium layer to another preset', async () => {
+    await renderPresets('lapsed');
+    await pressButton('Play Deep ocean');
+    await chooseOption('At my desk', /Replace with/);
+
+    await pressButton('Replace');
+
+    expect(screen.getByText('Sotto Premium')).toBeOnTheScreen();
+  });
+
   it.each([/Save preset/, /New folder/, /Options for Sleep/])(
     '%s opens the Paywall',
     async name => {

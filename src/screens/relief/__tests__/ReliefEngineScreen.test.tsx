@@ -49,6 +49,16 @@ describe('ReliefEngineScreen', () => {
     expect(screen.getByText('A · Brown noise')).toBeOnTheScreen();
   });
 
+  it('removes a sound that makes it worse from Sleep Mode', async () => {
+    const { store } = await openReliefEngine();
+
+    await pressButton('Pink noise · This makes it worse');
+
+    expect(store.getState().settings.sleepSelection.sound.noiseType).toBe(
+      'brown',
+    );
+  });
+
   it('proposes an excluded sound again once it is brought back', async () => {
     await openReliefEngine();
     await pressButton('Pink noise · This makes it worse');
@@ -75,6 +85,24 @@ describe('Quick Relief', () => {
     await pressButton('Try relaxed breathing');
 
     expect(playback.stateStore.getState().status).toBe('playing');
+  });
+
+  it('resumes a paused sound at its lowered volume', async () => {
+    const { playback } = await renderApp({
+      scenario: 'premium',
+      data: { relief: [] },
+    });
+    await pressButton('Quick Relief');
+    await dragSlider('Volume', 0.1);
+    await pressButton('Pause');
+    await pressButton('Close');
+
+    await pressButton('Quick Relief');
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: { source: { sound: { volume: 0.1 } } },
+    });
   });
 
   it('starts no sound for a free user', async () => {
