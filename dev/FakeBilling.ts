@@ -1,10 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
+import {
+  BILLING_PERIOD_MONTHS,
+  NO_STORE_ENTITLEMENT,
+  type StoreEntitlement,
+} from '../src/domain/entitlement';
 import type { ProductId } from '../src/domain/schemas/entitlement';
 import type {
   BillingService,
   Product,
   PurchaseOutcome,
-  StoreEntitlement,
 } from '../src/services/BillingService';
 import type { Clock } from '../src/services/Clock';
 import { ListenerSet } from './ListenerSet';
@@ -37,33 +41,21 @@ const PRODUCTS: Product[] = [
   },
 ];
 
-const PERIOD_MONTHS: Record<ProductId, number> = {
-  'sotto.premium.annual': 12,
-  'sotto.premium.monthly': 1,
-};
-
-const NO_ENTITLEMENT: StoreEntitlement = {
-  premium: false,
-  expiresAt: null,
-  isExpiryEstimated: false,
-  productId: null,
-};
-
 export class FakeBilling implements BillingService {
   behavior: (typeof BILLING_BEHAVIORS)[number] = 'succeed';
-  entitlement = NO_ENTITLEMENT;
+  entitlement = NO_STORE_ENTITLEMENT;
   managementOpenCount = 0;
   private readonly transactionListeners = new ListenerSet();
 
   constructor(private readonly clock: Clock) {}
 
   async getProducts() {
-    await this.contactStore();
+    await this.simulateRequest();
     return PRODUCTS;
   }
 
   async purchase(productId: ProductId): Promise<PurchaseOutcome> {
-    await this.contactStore();
+    await this.simulateRequest();
     switch (this.behavior) {
       case 'cancel':
         return 'cancelled';
@@ -82,7 +74,7 @@ export class FakeBilling implements BillingService {
   }
 
   async getEntitlement() {
-    await this.contactStore();
+    await this.simulateRequest();
     return this.entitlement;
   }
 
@@ -91,7 +83,7 @@ export class FakeBilling implements BillingService {
   }
 
   async openSubscriptionManagement() {
-    await this.contactStore();
+    await this.simulateRequest();
     this.managementOpenCount += 1;
   }
 
@@ -102,19 +94,19 @@ export class FakeBilling implements BillingService {
   }
 
   revokeSubscription() {
-    this.entitlement = NO_ENTITLEMENT;
+    this.entitlement = NO_STORE_ENTITLEMENT;
     this.transactionListeners.emit();
   }
 
   private createEntitlement(productId: ProductId): StoreEntitlement {
     const expiresAt = addMonths(
       this.clock.getNow(),
-      PERIOD_MONTHS[productId],
+      BILLING_PERIOD_MONTHS[productId],
     ).toISOString();
     return { premium: true, expiresAt, isExpiryEstimated: false, productId };
   }
 
-  private async contactStore() {
+  private async simulateRequest() {
     if (this.behavior === 'fail') {
       throw new Error('The store is unreachable');
     }

@@ -1,29 +1,46 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement, ProductId } from './schemas/entitlement';
 
-const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_MS = 3 * millisecondsInDay;
 
 export const BILLING_PERIODS = {
   'sotto.premium.annual': 'annual',
   'sotto.premium.monthly': 'monthly',
 } as const satisfies Record<ProductId, string>;
 
+export const BILLING_PERIOD_MONTHS: Record<ProductId, number> = {
+  'sotto.premium.annual': 12,
+  'sotto.premium.monthly': 1,
+};
+
 /** `unconfirmed`: the grace period ended without a reply from the store. */
 type SubscriptionStatus = 'free' | 'active' | 'unconfirmed' | 'lapsed';
 
-type StoreReply = Omit<Entitlement, 'lastCheckedAt' | 'hasSubscribed'>;
+/** The fields of an `Entitlement` that the app store reports. */
+export type StoreEntitlement = Omit<
+  Entitlement,
+  'lastCheckedAt' | 'hasSubscribed'
+>;
 
-/** A cached entitlement holds until `expiresAt` plus the grace period. */
-export function hasPremiumAccess(
-  { premium, expiresAt }: Entitlement,
-  now: Date,
-): boolean {
+export const NO_STORE_ENTITLEMENT: StoreEntitlement = {
+  premium: false,
+  expiresAt: null,
+  isExpiryEstimated: false,
+  productId: null,
+};
+
+/** An entitlement holds until `expiresAt` plus the grace period. */
+function getAccessEndMs({ premium, expiresAt }: StoreEntitlement): number {
   if (!premium) {
-    return false;
+    return -Infinity;
   }
-  return (
-    expiresAt === null ||
-    now.getTime() <= Date.parse(expiresAt) + GRACE_PERIOD_MS
-  );
+  return expiresAt === null
+    ? Infinity
+    : Date.parse(expiresAt) + GRACE_PERIOD_MS;
+}
+
+export function hasPremiumAccess(entitlement: Entitlement, now: Date): boolean {
+  return now.getTime() <= getAccessEndMs(entitlement);
 }
 
 export function getSubscriptionStatus(
@@ -39,11 +56,11 @@ export function getSubscriptionStatus(
 /** Returns the entitlement to cache after `reply`, or `cached` itself if `reply` does not count. */
 export function applyStoreReply(
   cached: Entitlement,
-  reply: StoreReply,
+  reply: StoreEntitlement,
   { now, isConnected }: { now: Date; isConnected: boolean },
 ): Entitlement {
   // An offline reply comes from the store's own cache, which may lack a renewal.
-  if (!reply.premium && !isConnected) {
+  if (!isConnected && getAccessEndMs(reply) <= getAccessEndMs(cached)) {
     return cached;
   }
   const entitlement = {
@@ -60,7 +77,7 @@ export function applyStoreReply(
 export function createProvisionalReply(
   productId: ProductId,
   now: Date,
-): StoreReply {
+): StoreEntitlement {
   return {
     premium: true,
     expiresAt: now.toISOString(),
@@ -70,6 +87,9 @@ export function createProvisionalReply(
 }
 
 /** The store grants access past the expiry while it retries a failed payment. */
-function isInBillingGrace({ premium, expiresAt }: StoreReply, now: Date) {
+function isInBillingGrace(
+  { premium, expiresAt }: StoreEntitlement,
+  now: Date,
+): boolean {
   return premium && expiresAt !== null && Date.parse(expiresAt) < now.getTime();
 }

@@ -1,4 +1,5 @@
-import type { Entitlement, ProductId } from '../domain/schemas/entitlement';
+import type { StoreEntitlement } from '../domain/entitlement';
+import type { ProductId } from '../domain/schemas/entitlement';
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface Product {
@@ -10,11 +11,6 @@ export interface Product {
   currencyCode: string;
 }
 
-export type StoreEntitlement = Pick<
-  Entitlement,
-  'premium' | 'expiresAt' | 'isExpiryEstimated' | 'productId'
->;
-
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
 
 /** The app store's billing. A call rejects when the store refuses it or is unreachable. */
@@ -22,7 +18,7 @@ export interface BillingService {
   getProducts(): Promise<Product[]>;
   /** Shows the store's purchase sheet. */
   purchase(productId: ProductId): Promise<PurchaseOutcome>;
-  /** Synchronises with the store account, which may ask the user to sign in. */
+  /** Synchronizes with the store account, which may ask the user to sign in. */
   restore(): Promise<StoreEntitlement>;
   getEntitlement(): Promise<StoreEntitlement>;
   /** Reports changes made outside `purchase`, such as a renewal or an approved pending purchase. */

@@ -1,6 +1,9 @@
-import { applyStoreReply, hasPremiumAccess } from '../domain/entitlement';
+import {
+  applyStoreReply,
+  hasPremiumAccess,
+  type StoreEntitlement,
+} from '../domain/entitlement';
 import type { Entitlement } from '../domain/schemas/entitlement';
-import type { StoreEntitlement } from '../services/BillingService';
 import type { AppStore } from './AppStore';
 import type { StateContext } from './StateContext';
 

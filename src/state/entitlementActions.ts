@@ -16,7 +16,7 @@ export type BillingResult = CheckResult | 'pending' | 'cancelled' | 'refused';
 
 /** Rechecks the subscription. Resolves within `STORE_TIMEOUT_MS` and never rejects. */
 export async function refreshEntitlement(context: StateContext): Promise<void> {
-  await checkWithTimeout(context);
+  await checkEntitlementWithTimeout(context);
 }
 
 export async function loadProducts({
@@ -45,7 +45,7 @@ export async function purchaseProduct(
   if (outcome !== 'purchased') {
     return outcome;
   }
-  const result = await checkWithTimeout(context);
+  const result = await checkEntitlementWithTimeout(context);
   if (result === 'offline' || result === 'unreachable') {
     return checkEntitlement(context, async () =>
       createProvisionalReply(productId, clock.getNow()),
@@ -69,7 +69,9 @@ export async function restorePurchases(
 }
 
 /** A reply that arrives after the timeout is still cached. */
-function checkWithTimeout(context: StateContext): Promise<CheckResult> {
+function checkEntitlementWithTimeout(
+  context: StateContext,
+): Promise<CheckResult> {
   const check = checkEntitlement(context, () =>
     context.services.billing.getEntitlement(),
   );

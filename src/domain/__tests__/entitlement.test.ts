@@ -2,6 +2,7 @@ import {
   applyStoreReply,
   getSubscriptionStatus,
   hasPremiumAccess,
+  NO_STORE_ENTITLEMENT,
 } from '../entitlement';
 import type { Entitlement } from '../schemas/entitlement';
 
@@ -11,12 +12,6 @@ const PREMIUM_REPLY = {
   isExpiryEstimated: false,
   productId: 'sotto.premium.monthly',
 } as const;
-const FREE_REPLY = {
-  premium: false,
-  expiresAt: null,
-  isExpiryEstimated: false,
-  productId: null,
-};
 const CACHED: Entitlement = {
   ...PREMIUM_REPLY,
   lastCheckedAt: '2027-01-01T00:00:00.000Z',
@@ -46,8 +41,8 @@ describe('getSubscriptionStatus', () => {
   it.each([
     ['active', {}, BEFORE_EXPIRY],
     ['unconfirmed', {}, AFTER_GRACE],
-    ['lapsed', FREE_REPLY, AFTER_GRACE],
-    ['free', { ...FREE_REPLY, hasSubscribed: false }, AFTER_GRACE],
+    ['lapsed', NO_STORE_ENTITLEMENT, AFTER_GRACE],
+    ['free', { ...NO_STORE_ENTITLEMENT, hasSubscribed: false }, AFTER_GRACE],
   ])('reports %s', (expected, changes, now) => {
     expect(getSubscriptionStatus({ ...CACHED, ...changes }, now)).toBe(
       expected,
@@ -58,12 +53,12 @@ describe('getSubscriptionStatus', () => {
 describe('applyStoreReply', () => {
   it('ends premium on a negative reply while connected', () => {
     expect(
-      applyStoreReply(CACHED, FREE_REPLY, {
+      applyStoreReply(CACHED, NO_STORE_ENTITLEMENT, {
         now: BEFORE_EXPIRY,
         isConnected: true,
       }),
     ).toEqual({
-      ...FREE_REPLY,
+      ...NO_STORE_ENTITLEMENT,
       lastCheckedAt: '2027-01-15T00:00:00.000Z',
       hasSubscribed: true,
     });
@@ -71,7 +66,18 @@ describe('applyStoreReply', () => {
 
   it('ignores a negative reply while offline', () => {
     expect(
-      applyStoreReply(CACHED, FREE_REPLY, {
+      applyStoreReply(CACHED, NO_STORE_ENTITLEMENT, {
+        now: BEFORE_EXPIRY,
+        isConnected: false,
+      }),
+    ).toBe(CACHED);
+  });
+
+  it('ignores an earlier expiry while offline', () => {
+    const reply = { ...PREMIUM_REPLY, expiresAt: '2027-01-01T00:00:00.000Z' };
+
+    expect(
+      applyStoreReply(CACHED, reply, {
         now: BEFORE_EXPIRY,
         isConnected: false,
       }),

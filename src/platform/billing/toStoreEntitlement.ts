@@ -1,19 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
+import {
+  BILLING_PERIOD_MONTHS,
+  NO_STORE_ENTITLEMENT,
+  type StoreEntitlement,
+} from '../../domain/entitlement';
 import { PRODUCT_IDS, type ProductId } from '../../domain/schemas/entitlement';
-import type { StoreEntitlement } from '../../services/BillingService';
 import type { StoreSubscription } from './NativeStoreBilling';
-
-const PERIOD_MONTHS: Record<ProductId, number> = {
-  'sotto.premium.annual': 12,
-  'sotto.premium.monthly': 1,
-};
-
-const NO_ENTITLEMENT: StoreEntitlement = {
-  premium: false,
-  expiresAt: null,
-  isExpiryEstimated: false,
-  productId: null,
-};
 
 function getNextPeriodBoundary(
   purchaseTimeMs: number,
@@ -27,22 +19,6 @@ function getNextPeriodBoundary(
   return addMonths(purchaseTimeMs, monthCount);
 }
 
-function getExpiry(
-  { purchaseTimeMs, expiryTimeMs }: StoreSubscription,
-  periodMonths: number,
-  now: Date,
-): { date: Date; isEstimated: boolean } {
-  if (expiryTimeMs === undefined) {
-    const date = getNextPeriodBoundary(purchaseTimeMs, periodMonths, now);
-    return { date, isEstimated: true };
-  }
-  // During billing grace the store still grants access after expiryTimeMs.
-  if (expiryTimeMs <= now.getTime()) {
-    return { date: now, isEstimated: true };
-  }
-  return { date: new Date(expiryTimeMs), isEstimated: false };
-}
-
 /** With several active subscriptions, the first in `PRODUCT_IDS` applies. */
 export function toStoreEntitlement(
   activeSubscriptions: readonly StoreSubscription[],
@@ -53,14 +29,22 @@ export function toStoreEntitlement(
       candidate => candidate.productId === productId,
     );
     if (subscription) {
-      const expiry = getExpiry(subscription, PERIOD_MONTHS[productId], now);
+      const { purchaseTimeMs, expiryTimeMs } = subscription;
+      const isExpiryEstimated = expiryTimeMs === undefined;
+      const expiry = isExpiryEstimated
+        ? getNextPeriodBoundary(
+            purchaseTimeMs,
+            BILLING_PERIOD_MONTHS[productId],
+            now,
+          )
+        : new Date(expiryTimeMs);
       return {
         premium: true,
-        expiresAt: expiry.date.toISOString(),
-        isExpiryEstimated: expiry.isEstimated,
+        expiresAt: expiry.toISOString(),
+        isExpiryEstimated,
         productId,
       };
     }
   }
-  return NO_ENTITLEMENT;
+  return NO_STORE_ENTITLEMENT;
 }

@@ -1,5 +1,9 @@
 import { createTestContext } from '../../../dev/testing/createTestContext';
-import type { StoreEntitlement } from '../../services/BillingService';
+import { setDiskFull } from '../../../dev/testing/storageServices';
+import {
+  NO_STORE_ENTITLEMENT,
+  type StoreEntitlement,
+} from '../../domain/entitlement';
 import {
   loadProducts,
   purchaseProduct,
@@ -8,12 +12,6 @@ import {
 } from '../entitlementActions';
 
 const MONTHLY_ID = 'sotto.premium.monthly';
-const FREE_REPLY: StoreEntitlement = {
-  premium: false,
-  expiresAt: null,
-  isExpiryEstimated: false,
-  productId: null,
-};
 const PREMIUM_REPLY: StoreEntitlement = {
   premium: true,
   expiresAt: '2027-02-08T20:00:00.000Z',
@@ -53,8 +51,7 @@ describe('refreshEntitlement', () => {
   );
 
   it('resolves when storage is full', async () => {
-    context.services.keyValueStores[0].isFull = true;
-    context.services.keyValueStores[1].isFull = true;
+    setDiskFull(context.services, true);
 
     await expect(refreshEntitlement(context)).resolves.toBeUndefined();
   });
@@ -70,7 +67,7 @@ describe('refreshEntitlement', () => {
   it('drops a reply that a later purchase superseded', async () => {
     jest
       .spyOn(billing, 'getEntitlement')
-      .mockReturnValueOnce(resolveAfter(5000, FREE_REPLY));
+      .mockReturnValueOnce(resolveAfter(5000, NO_STORE_ENTITLEMENT));
     refreshEntitlement(context);
     await purchaseProduct(context, MONTHLY_ID);
     await jest.advanceTimersByTimeAsync(5000);
@@ -82,7 +79,7 @@ describe('refreshEntitlement', () => {
     await purchaseProduct(context, MONTHLY_ID);
     billing.getEntitlement = async () => {
       context.services.network.setIsConnected(false);
-      return FREE_REPLY;
+      return NO_STORE_ENTITLEMENT;
     };
     await refreshEntitlement(context);
 
@@ -153,8 +150,7 @@ describe('purchaseProduct', () => {
   });
 
   it('reports a paid purchase as unsaved when storage is full', async () => {
-    context.services.keyValueStores[0].isFull = true;
-    context.services.keyValueStores[1].isFull = true;
+    setDiskFull(context.services, true);
 
     expect(await purchaseProduct(context, MONTHLY_ID)).toBe('unsaved');
   });

@@ -35,7 +35,7 @@ it('uses the expiry time that the store reports', () => {
   });
 });
 
-it('moves a past expiry time to now during billing grace', () => {
+it('keeps a past expiry time, so that an offline reply cannot restart the grace period', () => {
   const subscription = {
     ...MONTHLY_SUBSCRIPTION,
     expiryTimeMs: Date.parse('2027-03-01'),
@@ -43,8 +43,7 @@ it('moves a past expiry time to now during billing grace', () => {
 
   expect(toStoreEntitlement([subscription], NOW)).toMatchObject({
     premium: true,
-    expiresAt: '2027-03-10T00:00:00.000Z',
-    isExpiryEstimated: true,
+    expiresAt: '2027-03-01T00:00:00.000Z',
   });
 });
 
