@@ -6,7 +6,6 @@ import {
 import { createId } from '../domain/random';
 import type { MusicFile } from '../domain/schemas/musicFile';
 import type { PickedFile } from '../services/FileService';
-import { StorageWriteError } from '../storage/StorageWriteError';
 import type { StateContext } from './StateContext';
 
 export type MusicImportError = MusicFileError | 'saveFailed';
@@ -20,26 +19,28 @@ type MusicImportResult =
 export async function importMusicFile(
   context: StateContext,
 ): Promise<MusicImportResult> {
+  let pickedFile: PickedFile | null;
   try {
-    const pickedFile = await context.services.files.pickFile('audio');
-    if (!pickedFile) {
-      return { status: 'cancelled' };
-    }
-    const error =
-      pickedFile.sizeBytes === null
-        ? null
-        : findMusicSizeError(pickedFile.sizeBytes);
-    return error
-      ? { status: 'failed', error }
-      : await replaceMusicFile(context, pickedFile);
-  } catch (error) {
-    return {
-      status: 'failed',
-      error: error instanceof StorageWriteError ? 'saveFailed' : 'unplayable',
-    };
+    pickedFile = await context.services.files.pickFile('audio');
+  } catch {
+    return { status: 'failed', error: 'unplayable' };
+  }
+  if (!pickedFile) {
+    return { status: 'cancelled' };
+  }
+  const { sizeBytes } = pickedFile;
+  const sizeError = sizeBytes === null ? null : findMusicSizeError(sizeBytes);
+  if (sizeError) {
+    return { status: 'failed', error: sizeError };
+  }
+  try {
+    return await replaceMusicFile(context, pickedFile);
+  } catch {
+    return { status: 'failed', error: 'saveFailed' };
   }
 }
 
+/** Rejects when the copy or its record cannot be written. */
 async function replaceMusicFile(
   { store, services, i18n }: StateContext,
   pickedFile: PickedFile,
@@ -71,7 +72,11 @@ async function replaceMusicFile(
     const isImported = store.getState().musicFile?.fileName === fileName;
     const unusedFileName = isImported ? previousFileName : fileName;
     if (unusedFileName) {
-      await files.deleteFile(files.getPath('music', unusedFileName));
+      await files
+        .deleteFile(files.getPath('music', unusedFileName))
+        .catch(() => {
+          // An undeleted copy does not change the outcome of the import.
+        });
     }
   }
 }

@@ -36,6 +36,15 @@ describe('importMusicFile', () => {
     ]);
   });
 
+  it('reports the import when the previous copy cannot be deleted', async () => {
+    const context = await createContextWithMusic();
+    context.services.files.deleteFile = () => Promise.reject(new Error('EIO'));
+
+    expect(await importMusicFile(context)).toMatchObject({
+      status: 'imported',
+    });
+  });
+
   it('changes nothing when the picker is cancelled', async () => {
     const context = await createContextWithMusic();
     const previousData = context.store.getState();
@@ -57,6 +66,16 @@ describe('importMusicFile', () => {
     context.services.files.nextPickedFile = { name: 'song.mp3', ...file };
 
     expect(await importMusicFile(context)).toEqual({ status: 'failed', error });
+  });
+
+  it('reports a copy to a full disk as saveFailed', async () => {
+    const context = await createContextWithMusic();
+    context.services.files.isFull = true;
+
+    expect(await importMusicFile(context)).toEqual({
+      status: 'failed',
+      error: 'saveFailed',
+    });
   });
 
   it('keeps only the previous file when the new one is unplayable', async () => {
