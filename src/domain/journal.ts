@@ -5,21 +5,18 @@ import {
   journalDraftSchema,
   type JournalEntry,
 } from './schemas/journal';
+import { findSuffixIndex, insertSortedRecord } from './sortedRecords';
 
 /** A new entry starts mid-scale, so that yesterday's ratings do not anchor today's. */
 const DEFAULT_RATING = 5;
 const MIN_SEVERE_DISTRESS = 9;
 
-/** Returns the index of the first entry on or after `date`, searching from the newest. */
+/** Returns the index of the first entry on or after `date`. */
 export function findDateIndex(
   journal: readonly JournalEntry[],
   date: LocalDate,
 ): number {
-  let index = journal.length;
-  while ((journal[index - 1]?.date ?? '') >= date) {
-    index -= 1;
-  }
-  return index;
+  return findSuffixIndex(journal, entry => entry.date >= date);
 }
 
 export function findJournalEntry(
@@ -35,9 +32,7 @@ export function upsertJournalEntry(
   journal: readonly JournalEntry[],
   entry: JournalEntry,
 ): JournalEntry[] {
-  const entries = omitDate(journal, entry.date);
-  entries.splice(findDateIndex(entries, entry.date), 0, entry);
-  return entries;
+  return insertSortedRecord(omitDate(journal, entry.date), entry, 'date');
 }
 
 export function omitDate<Item extends JournalDraft>(

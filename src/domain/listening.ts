@@ -8,6 +8,7 @@ import { addLocalDays, type LocalDate } from './localDate';
 import { calculateSum } from './math';
 import type { Session } from './schemas/session';
 import type { NoiseType } from './schemas/sound';
+import { findSuffixIndex } from './sortedRecords';
 
 export interface DailyListening {
   date: LocalDate;
@@ -22,10 +23,10 @@ export function getSessionsInRange(
   // `date` can step back after a change of time zone, so the scan stops on
   // `startedAt`, whose UTC date is at most one day before `date`.
   const earliestUtcDate = addLocalDays(range.startDate, -1);
-  let startIndex = sessions.length;
-  while ((sessions[startIndex - 1]?.startedAt ?? '') >= earliestUtcDate) {
-    startIndex -= 1;
-  }
+  const startIndex = findSuffixIndex(
+    sessions,
+    ({ startedAt }) => startedAt >= earliestUtcDate,
+  );
   return sessions
     .slice(startIndex)
     .filter(({ date }) => isDateInRange(date, range));

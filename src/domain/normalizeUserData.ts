@@ -4,6 +4,7 @@ import { createPlan } from './plan';
 import type { UserData } from './schemas/appData';
 import type { PlanStep } from './schemas/plan';
 import type { ProgramProgress } from './schemas/program';
+import { sortByField } from './sortedRecords';
 
 /**
  * Establishes what the app's own writes guarantee and an edited or minimal
@@ -28,15 +29,6 @@ export function normalizeUserData(
     plan:
       data.plan.length > 0 ? sortByField(data.plan, 'order') : derivePlan(data),
   };
-}
-
-function sortByField<Item>(records: Item[], field: keyof Item): Item[] {
-  return [...records].sort((first, second) => {
-    if (first[field] === second[field]) {
-      return 0;
-    }
-    return first[field] < second[field] ? -1 : 1;
-  });
 }
 
 function normalizeProgress(

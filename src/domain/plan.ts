@@ -46,3 +46,16 @@ export function getNextPlanStep(
 export function isPremiumPlanStep({ kind }: PlanStep): boolean {
   return kind !== 'tune' && kind !== 'sleep';
 }
+
+/** Marks the steps of `kind` as done. Returns `plan` itself when none is pending. */
+export function markPlanStepDone(
+  plan: PlanStep[],
+  kind: PlanStep['kind'],
+): PlanStep[] {
+  if (!plan.some(step => step.kind === kind && !step.done)) {
+    return plan;
+  }
+  return plan.map(step =>
+    step.kind === kind ? { ...step, done: true } : step,
+  );
+}

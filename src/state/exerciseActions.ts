@@ -1,9 +1,10 @@
 import { hasAnyAnswer } from '../domain/exercise';
 import { toLocalDate } from '../domain/localDate';
-import { markPlanStepDone } from '../domain/planProgress';
+import { markPlanStepDone } from '../domain/plan';
 import { createId } from '../domain/random';
 import type { AppData } from '../domain/schemas/appData';
 import type { CbtRecord, ExerciseId } from '../domain/schemas/cbt';
+import { insertSortedRecord } from '../domain/sortedRecords';
 import type { StateContext } from './StateContext';
 
 function omitDraft(drafts: AppData['exerciseDrafts'], exerciseId: ExerciseId) {
@@ -42,12 +43,7 @@ export function saveExerciseRecord(
     date: toLocalDate(now),
   };
   store.commitChanges({
-    // Later records exist when the phone's clock has been set back.
-    cbt: [
-      ...cbt.filter(({ createdAt }) => createdAt <= record.createdAt),
-      record,
-      ...cbt.filter(({ createdAt }) => createdAt > record.createdAt),
-    ],
+    cbt: insertSortedRecord(cbt, record, 'createdAt'),
     exerciseDrafts: omitDraft(exerciseDrafts, exerciseId),
     plan: markPlanStepDone(plan, 'cbt'),
   });

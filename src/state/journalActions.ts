@@ -5,7 +5,7 @@ import {
   upsertJournalEntry,
 } from '../domain/journal';
 import { type LocalDate, toLocalDate } from '../domain/localDate';
-import { markPlanStepDone } from '../domain/planProgress';
+import { markPlanStepDone } from '../domain/plan';
 import { createId } from '../domain/random';
 import type { JournalDraft } from '../domain/schemas/journal';
 import type { StateContext } from './StateContext';

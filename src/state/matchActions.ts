@@ -1,5 +1,5 @@
 import { applyPitchMatch, type PitchMatch } from '../domain/pitchMatch';
-import { markPlanStepDone } from '../domain/planProgress';
+import { markPlanStepDone } from '../domain/plan';
 import type { SoundSelection } from '../domain/schemas/sound';
 import { getEffectiveVolume } from '../domain/soundVolume';
 import {

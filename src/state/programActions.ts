@@ -1,6 +1,5 @@
 import { toLocalDate } from '../domain/localDate';
-import { PLAN_PROGRAM_ID } from '../domain/plan';
-import { markPlanStepDone } from '../domain/planProgress';
+import { markPlanStepDone, PLAN_PROGRAM_ID } from '../domain/plan';
 import {
   addCompletedDay,
   getProgramProgress,

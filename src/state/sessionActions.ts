@@ -1,58 +1,68 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { markPlanStepDone } from '../domain/planProgress';
+import { markPlanStepDone } from '../domain/plan';
 import type { Session } from '../domain/schemas/session';
+import { insertSortedRecord } from '../domain/sortedRecords';
 import type { StateContext } from './StateContext';
 
 const MIN_SESSION_SEC = 5;
-
-/** Keeps `sessions` ascending by `startedAt`, also after the phone's clock was set back. */
-function insertSession(sessions: Session[], session: Session): Session[] {
-  if (session.durationSec < MIN_SESSION_SEC) {
-    return sessions;
-  }
-  let index = sessions.length;
-  while ((sessions[index - 1]?.startedAt ?? '') > session.startedAt) {
-    index -= 1;
-  }
-  return sessions.slice(0, index).concat(session, sessions.slice(index));
-}
 
 /** Saves the running session, so that a killed process loses only the time since this call. */
 export function saveActiveSession(
   context: StateContext,
   session: Session,
 ): void {
-  const { activeSession, plan } = context.store.getState();
-  // The previous session is still stored as active if its final write failed.
-  if (activeSession?.id !== session.id) {
-    closeUnfinishedSession(context);
-  }
+  closePreviousSession(context, session);
+  const { plan } = context.store.getState();
   context.store.commitChanges({
     activeSession: session,
     plan: session.mode === 'sleep' ? markPlanStepDone(plan, 'sleep') : plan,
   });
 }
 
-/** Moves `session` to the history, unless it is shorter than `MIN_SESSION_SEC`. */
 export function finishSession(
-  { store }: StateContext,
+  context: StateContext,
   session: Session,
   endedAt: Date,
 ): void {
-  store.commitChanges({
-    activeSession: null,
-    sessions: insertSession(store.getState().sessions, {
-      ...session,
-      endedAt: endedAt.toISOString(),
-    }),
-  });
+  closePreviousSession(context, session);
+  moveSessionToHistory(context, session, endedAt);
 }
 
 /** Finishes the stored active session, if any, at its last saved duration. */
 export function closeUnfinishedSession(context: StateContext): void {
   const { activeSession } = context.store.getState();
   if (activeSession) {
-    const { startedAt, durationSec } = activeSession;
-    finishSession(context, activeSession, addSeconds(startedAt, durationSec));
+    const endedAt = addSeconds(
+      activeSession.startedAt,
+      activeSession.durationSec,
+    );
+    moveSessionToHistory(context, activeSession, endedAt);
   }
+}
+
+/** The session before `currentSession` is still stored as active if its final write failed. */
+function closePreviousSession(
+  context: StateContext,
+  currentSession: Session,
+): void {
+  if (context.store.getState().activeSession?.id !== currentSession.id) {
+    closeUnfinishedSession(context);
+  }
+}
+
+/** Discards a session that is shorter than `MIN_SESSION_SEC`. */
+function moveSessionToHistory(
+  { store }: StateContext,
+  session: Session,
+  endedAt: Date,
+): void {
+  const { sessions } = store.getState();
+  const finishedSession = { ...session, endedAt: endedAt.toISOString() };
+  store.commitChanges({
+    activeSession: null,
+    sessions:
+      session.durationSec < MIN_SESSION_SEC
+        ? sessions
+        : insertSortedRecord(sessions, finishedSession, 'startedAt'),
+  });
 }

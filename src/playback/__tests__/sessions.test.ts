@@ -6,25 +6,19 @@ import {
   type PlaybackFixture,
   startPlayback,
 } from '../../../dev/audio/playbackFixtures';
-import { openAppStore } from '../../state/openAppStore';
+import {
+  openReadyStore,
+  setDiskFull,
+} from '../../../dev/testing/storageServices';
 import { createPlayback } from '../createPlayback';
 
 jest.useFakeTimers();
 
 /** Launches playback again on the storage of `fixture`, as after a killed process. */
 function relaunchPlayback({ services, i18n }: PlaybackFixture) {
-  const result = openAppStore(services);
-  if (result.status !== 'ready') {
-    throw new Error(`Expected status "ready", received "${result.status}"`);
-  }
-  createPlayback({ services, i18n, store: result.store });
-  return result.store.getState();
-}
-
-function setDiskFull({ keyValueStores }: PlaybackFixture, isFull: boolean) {
-  keyValueStores.forEach(instance => {
-    instance.isFull = isFull;
-  });
+  const store = openReadyStore(services);
+  createPlayback({ services, i18n, store });
+  return store.getState();
 }
 
 describe('a listening session', () => {
@@ -188,6 +182,20 @@ describe('with a full disk', () => {
     fixture.playback.play(createRequest());
     expect(fixture.store.getState().sessions).toMatchObject([
       { durationSec: 120 },
+    ]);
+  });
+
+  it('a session whose last write failed survives the end of the next one', async () => {
+    const fixture = await startPlayback();
+    await fixture.audioOutput.advanceTime(130);
+    setDiskFull(fixture, true);
+    fixture.playback.play(createRequest());
+    setDiskFull(fixture, false);
+    await fixture.audioOutput.advanceTime(10);
+    fixture.playback.stop();
+    expect(fixture.store.getState().sessions).toMatchObject([
+      { durationSec: 120 },
+      { durationSec: 10 },
     ]);
   });
 });
