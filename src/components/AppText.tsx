@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { useLayoutDirection } from '../hooks/useLocale';
+import { useLayoutDirection } from '../hooks/useLayoutDirection';
 import { type TextStyleOptions, useTextStyle } from '../hooks/useTextStyle';
 import { colors } from '../theme/colors';
 

@@ -3,7 +3,7 @@ import {
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
 import { StyleSheet } from 'react-native';
-import { useIsRtl } from '../hooks/useLocale';
+import { useIsRtl } from '../hooks/useLayoutDirection';
 import { colors } from '../theme/colors';
 import { iconSizes } from '../theme/layout';
 

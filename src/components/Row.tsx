@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useIsRtl } from '../hooks/useLocale';
+import { useIsRtl } from '../hooks/useLayoutDirection';
 import { spacing } from '../theme/layout';
 
 interface RowProps extends ViewProps {

@@ -3,7 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { useIsRtl } from '../hooks/useLocale';
+import { useIsRtl } from '../hooks/useLayoutDirection';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/layout';
 

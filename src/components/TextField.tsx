@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useIsRtl } from '../hooks/useLocale';
+import { useIsRtl } from '../hooks/useLayoutDirection';
 import { useTextStyle } from '../hooks/useTextStyle';
 import { colors } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/layout';

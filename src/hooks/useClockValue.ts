@@ -1,5 +1,4 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { type LocalDate, toLocalDate } from '../domain/localDate';
 import { useServices } from './useServices';
 
 /** Derives a value from the current time, again each minute and on foreground. */
@@ -21,8 +20,4 @@ export function useClockValue<Value extends string | number | boolean>(
   return useSyncExternalStore(subscribeToTime, () =>
     selectValue(clock.getNow()),
   );
-}
-
-export function useToday(): LocalDate {
-  return useClockValue(toLocalDate);
 }

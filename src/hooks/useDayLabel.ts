@@ -5,8 +5,8 @@ import {
   type LocalDate,
   parseLocalDate,
 } from '../domain/localDate';
-import { useToday } from './useClockValue';
 import { useFormatters } from './useFormatters';
+import { useToday } from './useToday';
 
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
 export function useDayLabel(date: LocalDate): string {

@@ -1,10 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useSubscriptionStatus } from './useSubscriptionStatus';
-
-export function useIsPremium(): boolean {
-  return useSubscriptionStatus() === 'active';
-}
+import { useIsPremium } from './useIsPremium';
 
 /**
  * The gate for premium controls. `requirePremium` runs `action` at once for a

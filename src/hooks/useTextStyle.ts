@@ -7,7 +7,7 @@ import {
   TEXT_VARIANTS,
   type TextVariant,
 } from '../theme/typography';
-import { useLanguage } from './useLocale';
+import { useLanguage } from './useLanguage';
 
 /** Large variants shrink in proportion on a narrower window. */
 const FULL_SIZE_WIDTH = 375;

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { OverlayHost } from '../components/OverlayHost';
-import { useLayoutDirection } from '../hooks/useLocale';
+import { useLayoutDirection } from '../hooks/useLayoutDirection';
 import { useServices } from '../hooks/useServices';
 import { DirectionMismatchDialog } from '../screens/language/DirectionMismatchDialog';
 import { colors } from '../theme/colors';

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useState } from 'react';
-import { useIsPremium } from '../hooks/usePremiumGate';
+import { useIsPremium } from '../hooks/useIsPremium';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 
 /**

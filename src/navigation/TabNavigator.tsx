@@ -2,7 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useIsPremium } from '../hooks/usePremiumGate';
+import { useIsPremium } from '../hooks/useIsPremium';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { JournalScreen } from '../screens/journal/JournalScreen';
 import { LockedJournalScreen } from '../screens/journal/LockedJournalScreen';

@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 import {
   calculateBalanceOffsetDb,
   calculateEarGains,
@@ -16,6 +15,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsPlaying } from '../../hooks/usePlayback';
 import { useScreenSound } from '../../hooks/useScreenSound';
 import { colors } from '../../theme/colors';
+import { PlaybackNotice } from '../player/PlaybackNotice';
 
 const VERSIONS = ['before', 'after'] as const;
 type Version = (typeof VERSIONS)[number];

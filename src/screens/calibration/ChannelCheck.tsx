@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { Ear } from '../../domain/schemas/calibration';
 import { useBackButton } from '../../hooks/useBackButton';
+import { PlaybackNotice } from '../player/PlaybackNotice';
 import { EarCards } from './EarCards';
 import { useCalibrationTone } from './useCalibrationTone';
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { StepHeader } from '../../components/StepHeader';
@@ -20,6 +19,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useServices } from '../../hooks/useServices';
 import { colors } from '../../theme/colors';
+import { PlaybackNotice } from '../player/PlaybackNotice';
 import { EarCards } from './EarCards';
 import { useCalibrationTone } from './useCalibrationTone';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../hooks/showToast';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { useRuntime } from '../../hooks/useRuntime';
 import { exportBackup } from '../../state/backupActions';
 

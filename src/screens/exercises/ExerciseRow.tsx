@@ -5,8 +5,8 @@ import { LinkRow } from '../../components/LinkRow';
 import { EXERCISES } from '../../domain/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
 import { EXERCISE_SUBJECTS } from './exerciseArtwork';
 
 export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }) {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
 import { StepHeader } from '../../components/StepHeader';
@@ -16,6 +15,7 @@ import type { Tone } from '../../domain/tone';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePlayingValue } from '../../hooks/usePlayback';
 import { useScreenSound } from '../../hooks/useScreenSound';
+import { PlaybackNotice } from '../player/PlaybackNotice';
 import { ToneCard } from './ToneCard';
 
 interface ComparisonStepProps {

@@ -7,8 +7,8 @@ import { StatTile } from '../../components/StatTile';
 import { calculateWeeklyListeningSec } from '../../domain/listening';
 import { calculateCurrentStreak } from '../../domain/streak';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
+import { useToday } from '../../hooks/useToday';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/layout';
 

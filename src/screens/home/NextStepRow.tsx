@@ -8,8 +8,8 @@ import { getNextPlanStep, isPremiumPlanStep } from '../../domain/plan';
 import { getSuggestedProgramDay } from '../../domain/program';
 import { PROGRAM_DAY_COUNTS } from '../../domain/schemas/program';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
+import { useToday } from '../../hooks/useToday';
 import { sizes } from '../../theme/layout';
 import { useOpenPlanStep } from '../plan/useOpenPlanStep';
 

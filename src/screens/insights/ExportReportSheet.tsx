@@ -9,7 +9,7 @@ import type { OverlayControlProps } from '../../components/Overlay';
 import { LANGUAGE_CODES, LANGUAGES } from '../../domain/language';
 import { showToast } from '../../hooks/showToast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useLanguage } from '../../hooks/useLocale';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useRuntime } from '../../hooks/useRuntime';
 import { exportReport } from '../../state/reportActions';
 import { colors } from '../../theme/colors';

@@ -12,7 +12,7 @@ import {
   type JournalMetric,
 } from '../../domain/schemas/journal';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
+import { useToday } from '../../hooks/useToday';
 import { colors, metricColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { RatingChart } from './RatingChart';

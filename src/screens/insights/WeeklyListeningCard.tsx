@@ -12,8 +12,8 @@ import {
   type DailyListening,
 } from '../../domain/listening';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

@@ -10,7 +10,7 @@ import {
   parseLocalDate,
   toLocalDate,
 } from '../../domain/localDate';
-import { useToday } from '../../hooks/useClockValue';
+import { useToday } from '../../hooks/useToday';
 
 export function AddDayButton() {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { LANGUAGES } from '../../domain/language';
 import { useAppData } from '../../hooks/useAppData';
-import { useLanguage, useLayoutDirection } from '../../hooks/useLocale';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useLayoutDirection } from '../../hooks/useLayoutDirection';
 import { RestartDialog } from './RestartDialog';
 
 /**

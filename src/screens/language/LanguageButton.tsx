@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { LANGUAGES } from '../../domain/language';
-import { useLanguage } from '../../hooks/useLocale';
+import { useLanguage } from '../../hooks/useLanguage';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { LanguageSheet } from './LanguageSheet';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow } from '../../components/SettingsRow';
 import { LANGUAGES } from '../../domain/language';
-import { useLanguage } from '../../hooks/useLocale';
+import { useLanguage } from '../../hooks/useLanguage';
 import { LanguageSheet } from './LanguageSheet';
 
 export function LanguageSettingsRow() {

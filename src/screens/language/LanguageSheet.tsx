@@ -11,7 +11,7 @@ import {
 } from '../../domain/language';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useLanguage } from '../../hooks/useLocale';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import { setLocale } from '../../state/languageActions';
 import { RestartDialog } from './RestartDialog';

@@ -1,6 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
-import { StyleSheet } from 'react-native';
 import { colors } from '../../theme/colors';
 import type { LicenseData, LicensedPackage } from './LicenseData';
 

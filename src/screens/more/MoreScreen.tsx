@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import type { StackScreenProps } from '../../navigation/routes';
 
 const PREMIUM_ITEMS = [

@@ -6,7 +6,7 @@ import {
 import { useCallback, useEffect } from 'react';
 import { hasPremiumAccess } from '../../domain/entitlement';
 import { showToast } from '../../hooks/showToast';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { useRuntime } from '../../hooks/useRuntime';
 
 /**

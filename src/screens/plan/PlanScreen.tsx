@@ -8,7 +8,7 @@ import { PageTitle } from '../../components/PageTitle';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getNextPlanStep, isPremiumPlanStep } from '../../domain/plan';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
 import { useOpenPlanStep } from './useOpenPlanStep';

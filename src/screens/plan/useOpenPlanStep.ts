@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PlanStep } from '../../domain/schemas/plan';
 import { PLAN_EXERCISE_ID, PLAN_PROGRAM_ID } from '../../domain/plan';
+import type { PlanStep } from '../../domain/schemas/plan';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useStartSleepMode } from '../sleep/useStartSleepMode';
 

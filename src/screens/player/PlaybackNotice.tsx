@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
 import { useIsCurrentOrigin, usePlayback } from '../../hooks/usePlayback';
 import type { PlaybackOrigin } from '../../playback/PlaybackState';
-import { Notice } from '../../components/Notice';
 import { useReasonText } from './playbackText';
 
 /** Says why a sound of `origin` is paused or has failed, on a screen without a player. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { usePlaybackState } from '../../hooks/usePlayback';
-import { useIsPremium } from '../../hooks/usePremiumGate';
 import type { StackScreenProps } from '../../navigation/routes';
 import { PlayerView } from './PlayerView';
 

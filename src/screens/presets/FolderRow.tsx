@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { LockIcon } from '../../components/LockIcon';
 import { Row } from '../../components/Row';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { OptionsButton } from './OptionsButton';

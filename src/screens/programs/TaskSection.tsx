@@ -6,7 +6,7 @@ import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { LinkRow } from '../../components/LinkRow';
 import type { ProgramTask } from '../../domain/curriculum';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
+import { useToday } from '../../hooks/useToday';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { ExerciseRow } from '../exercises/ExerciseRow';

@@ -10,7 +10,7 @@ import {
 } from '../../domain/schemas/program';
 import { calculateCurrentStreak } from '../../domain/streak';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useClockValue';
+import { useToday } from '../../hooks/useToday';
 
 /** Returns a program's state as of today. `nextDay` is null when it is complete. */
 export function useProgram(programId: ProgramId) {

@@ -5,7 +5,7 @@ import { getReminder, parseReminderTime } from '../../domain/reminders';
 import type { ReminderKind } from '../../domain/schemas/reminder';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { REMINDER_ICONS } from './reminderIcons';
 import { useNotificationPermission } from './useNotificationPermission';
 

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { HeroScreen } from '../../components/HeroScreen';
-import { AppText } from '../../components/AppText';
 import { PageTitle } from '../../components/PageTitle';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../hooks/showToast';
 import { useAppData } from '../../hooks/useAppData';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import type { StackScreenProps } from '../../navigation/routes';
 import { refreshEntitlement } from '../../state/entitlementActions';
-import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import { BillingResultDialog } from '../paywall/BillingResultDialog';
 import { PremiumFeatureList } from '../paywall/PremiumFeatureList';
 import { useBillingRequest } from '../paywall/useBillingRequest';

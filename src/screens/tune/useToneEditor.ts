@@ -9,7 +9,7 @@ import { EARS } from '../../domain/schemas/calibration';
 import type { Profile } from '../../domain/schemas/profile';
 import type { Tone, ToneType } from '../../domain/tone';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/usePremiumGate';
+import { useIsPremium } from '../../hooks/useIsPremium';
 import { useScreenSound } from '../../hooks/useScreenSound';
 
 const DEFAULT_LEVEL = 0.2;

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { answerIntake } from '../../../../dev/testing/answerIntake';
+import type { TestOptions } from '../../../../dev/testing/createTestServices';
 import {
   advanceTimers,
   dragSlider,
@@ -7,8 +9,6 @@ import {
   pressButton,
   selectRadio,
 } from '../../../../dev/testing/interactions';
-import { answerIntake } from '../../../../dev/testing/answerIntake';
-import type { TestOptions } from '../../../../dev/testing/createTestServices';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { typePitch } from '../../../../dev/testing/typePitch';
 

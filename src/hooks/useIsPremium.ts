@@ -1,0 +1,5 @@
+import { useSubscriptionStatus } from './useSubscriptionStatus';
+
+export function useIsPremium(): boolean {
+  return useSubscriptionStatus() === 'active';
+}
