@@ -10,12 +10,11 @@ import { useFormatters } from '../hooks/useFormatters';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { AppText } from './AppText';
-import { AxisLabels } from './AxisLabels';
+import { FrequencyAxisLabels } from './FrequencyAxisLabels';
 import { CURVE_HEIGHT, CURVE_WIDTH } from './responseCurvePath';
 import { ResponseCurveTrace } from './ResponseCurveTrace';
 import { Row } from './Row';
 
-const AXIS_FREQUENCIES_HZ = [250, 1000, 4000, 16_000];
 const TRACE_COLORS = {
   both: { color: colors.success, markerColor: colors.warning },
   left: { color: colors.accent, markerColor: colors.accent },
@@ -38,7 +37,7 @@ export function ResponseCurve({
   height = CURVE_HEIGHT,
 }: ResponseCurveProps) {
   const { t } = useTranslation();
-  const { formatAxisFrequency, formatFrequency } = useFormatters();
+  const { formatFrequency } = useFormatters();
   const leftHz = leftCenterHz ?? centerHz;
   const rightHz = rightCenterHz ?? centerHz;
   const pitchSource = useAppData(data => getPitchSource(leftHz, data.profile));
@@ -95,7 +94,7 @@ export function ResponseCurve({
           ))}
         </Svg>
       </View>
-      <AxisLabels labels={AXIS_FREQUENCIES_HZ.map(formatAxisFrequency)} />
+      <FrequencyAxisLabels />
     </View>
   );
 }

@@ -9,16 +9,14 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTextStyle } from '../hooks/useTextStyle';
+import { breakpoints } from '../theme/breakpoints';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
-
-/** When the window fits fewer lines of body text, a fixed footer would crowd the content. */
-const MIN_LINE_COUNT_FOR_FIXED_FOOTER = 19;
 
 interface ScreenProps extends PropsWithChildren {
   /** Stays above the content. */
   header?: ReactNode;
-  /** The main actions, below the content. */
+  /** The main actions. They scroll with the content when the window fits few lines of text. */
   footer?: ReactNode;
   /** Keeps a one-row footer in view even with large text. */
   isFooterAlwaysFixed?: boolean;
@@ -47,7 +45,7 @@ export function Screen({
   const isFooterFixed =
     isFooterAlwaysFixed ||
     !isScrollable ||
-    lineCount >= MIN_LINE_COUNT_FOR_FIXED_FOOTER;
+    lineCount >= breakpoints.minLineCountForFixedFooter;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>

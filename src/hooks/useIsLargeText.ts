@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-
-const LARGE_FONT_SCALE = 1.35;
+import { breakpoints } from '../theme/breakpoints';
 
 /** Returns whether side-by-side content should stack to fit the system text size. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  return useWindowDimensions().fontScale >= breakpoints.minLargeFontScale;
 }

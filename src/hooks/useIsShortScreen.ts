@@ -1,10 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { breakpoints } from '../theme/breakpoints';
+import { useScaledWindowHeight } from './useScaledWindowHeight';
 
-/** In units of the system text size. */
-const MAX_SHORT_HEIGHT = 700;
-
-/** Returns whether decoration should give up its space to the content. */
+/** Returns whether the content needs the space that decoration would take. */
 export function useIsShortScreen(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale <= MAX_SHORT_HEIGHT;
+  return useScaledWindowHeight() <= breakpoints.maxShortHeight;
 }

@@ -32,6 +32,13 @@ export function usePlayingValue<Value>(
 }
 
 /** Returns whether the current sound has `origin`, be it playing, paused or failed. */
+export function isCurrentOrigin(
+  { stateStore }: Playback,
+  origin: PlaybackOrigin,
+): boolean {
+  return stateStore.getState().request?.origin === origin;
+}
+
 export function useIsCurrentOrigin(origin: PlaybackOrigin): boolean {
   return usePlaybackState(({ request }) => request?.origin === origin);
 }

@@ -2,15 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { Playback } from '../playback/Playback';
 import type { PlaybackOrigin, PlaybackSource } from '../playback/PlaybackState';
-import { usePlayback } from './usePlayback';
+import { isCurrentOrigin, usePlayback } from './usePlayback';
 
 function createSoundControls(playback: Playback, origin: PlaybackOrigin) {
-  const isOwnSound = () =>
-    playback.stateStore.getState().request?.origin === origin;
-
   /** Plays `source`, within the current listening session if it has the same origin. */
   function playSource(source: PlaybackSource) {
-    if (isOwnSound()) {
+    if (isCurrentOrigin(playback, origin)) {
       playback.updateSource(source);
       playback.resume();
     } else {
@@ -19,13 +16,13 @@ function createSoundControls(playback: Playback, origin: PlaybackOrigin) {
   }
 
   function updateSource(source: PlaybackSource) {
-    if (isOwnSound()) {
+    if (isCurrentOrigin(playback, origin)) {
       playback.updateSource(source);
     }
   }
 
   function stopSound() {
-    if (isOwnSound()) {
+    if (isCurrentOrigin(playback, origin)) {
       playback.stop();
     }
   }

@@ -7,6 +7,7 @@ import {
   updateSelection,
 } from '../state/selectionActions';
 import { useAction } from './useAction';
+import { isCurrentOrigin } from './usePlayback';
 import { useRuntime } from './useRuntime';
 
 /** Plays and edits the stored selection of `origin`. Edits never affect a sound from another origin. */
@@ -16,13 +17,9 @@ export function useSelectionControls(origin: SelectionOrigin) {
   const saveSelection = useAction(updateSelection);
   const saveSound = useAction(updateSelectedSound);
 
-  function isCurrentOrigin(): boolean {
-    return playback.stateStore.getState().request?.origin === origin;
-  }
-
   /** Continues the selection's listening session if there is one. */
   function startPlayback() {
-    if (isCurrentOrigin()) {
+    if (isCurrentOrigin(playback, origin)) {
       playback.resume();
     } else {
       playSelection(runtime, origin);
@@ -35,7 +32,7 @@ export function useSelectionControls(origin: SelectionOrigin) {
   }
 
   function changeTimer(timerMin: number | null) {
-    if (isCurrentOrigin()) {
+    if (isCurrentOrigin(playback, origin)) {
       playback.setTimer(timerMin);
     }
     saveSelection(origin, { timerMin });
@@ -45,7 +42,7 @@ export function useSelectionControls(origin: SelectionOrigin) {
   function getVolumeHandlers(field: VolumeField) {
     return {
       onChange(volume: number) {
-        if (isCurrentOrigin()) {
+        if (isCurrentOrigin(playback, origin)) {
           setSourceVolume(playback, field, volume);
         }
       },

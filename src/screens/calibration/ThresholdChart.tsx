@@ -1,11 +1,10 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Polyline } from 'react-native-svg';
-import { AxisLabels } from '../../components/AxisLabels';
+import { FrequencyAxisLabels } from '../../components/FrequencyAxisLabels';
 import { MAX_LEVEL_DB, MIN_LEVEL_DB } from '../../domain/calibration';
 import { clamp } from '../../domain/math';
 import type { EarCalibration } from '../../domain/schemas/calibration';
-import { useFormatters } from '../../hooks/useFormatters';
 import { colors, earColors } from '../../theme/colors';
 import { ThresholdMarker } from './ThresholdMarker';
 
@@ -14,7 +13,7 @@ const HEIGHT = 170;
 const INSET_X = 10;
 const INSET_Y = 20;
 const GRID_LEVELS_DB = [-90, -70, -50, -30, -10];
-/** One octave apart, so that evenly spread labels match the logarithmic axis. */
+/** `getX` relies on these being one octave apart. */
 const AXIS_FREQUENCIES_HZ = [500, 1000, 2000, 4000, 8000] as const;
 
 function getX(frequencyHz: number): number {
@@ -35,7 +34,6 @@ export function ThresholdChart({
 }: {
   calibrations: readonly EarCalibration[];
 }) {
-  const { formatAxisFrequency } = useFormatters();
   return (
     <View aria-hidden>
       <View style={styles.plot}>
@@ -73,7 +71,7 @@ export function ThresholdChart({
           ))}
         </Svg>
       </View>
-      <AxisLabels labels={AXIS_FREQUENCIES_HZ.map(formatAxisFrequency)} />
+      <FrequencyAxisLabels frequenciesHz={AXIS_FREQUENCIES_HZ} />
     </View>
   );
 }

@@ -1,17 +1,16 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { MAX_ANSWER_LENGTH, type QuestionId } from '../../domain/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScaledWindowHeight } from '../../hooks/useScaledWindowHeight';
+import { breakpoints } from '../../theme/breakpoints';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-
-/** Below this window height, in units of the text size, the hint would push the field behind the keyboard. */
-const MIN_HEIGHT_FOR_HINT_ABOVE_FIELD = 760;
 
 /** `children` appear under the field. */
 interface QuestionStepProps extends PropsWithChildren {
@@ -31,10 +30,10 @@ export function QuestionStep({
   children,
 }: QuestionStepProps) {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const windowHeight = useScaledWindowHeight();
   const [isFocused, setIsFocused] = useState(false);
   const isHintBelowField =
-    isFocused && height / fontScale < MIN_HEIGHT_FOR_HINT_ABOVE_FIELD;
+    isFocused && windowHeight < breakpoints.minHeightForHintAboveField;
   const title = t(`exercises.question.${questionId}.title`);
   useAnnouncement(title);
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
@@ -20,7 +21,7 @@ export function HomeStats() {
   const programs = useAppData(data => data.programs);
   const sessions = useAppData(data => data.sessions);
   const weeklyMinutes = Math.round(
-    calculateWeeklyListeningSec(sessions, today) / 60,
+    calculateWeeklyListeningSec(sessions, today) / secondsInMinute,
   );
 
   return (

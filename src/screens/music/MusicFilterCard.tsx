@@ -1,13 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { NotchWidthSlider } from '../../components/NotchWidthSlider';
-import { ResponseCurve } from '../../components/ResponseCurve';
+import { FilterCard } from '../../components/FilterCard';
 import { VolumeSlider } from '../../components/VolumeSlider';
 import { useAppData } from '../../hooks/useAppData';
-import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { useMusicPlayer } from './useMusicPlayer';
 
@@ -15,38 +9,22 @@ export function MusicFilterCard({ centerHz }: { centerHz: number }) {
   const { t } = useTranslation();
   const settings = useAppData(data => data.settings);
   const { previewSettings, saveSettings } = useMusicPlayer();
-  const [dragWidthOct, setDragWidthOct] = useState<number | null>(null);
-
-  function commitWidth(musicNotchWidthOct: number) {
-    setDragWidthOct(null);
-    saveSettings({ musicNotchWidthOct });
-  }
-
   return (
-    <Card style={styles.card}>
-      <ResponseCurve
-        noiseType="notched"
-        centerHz={centerHz}
-        notchWidthOct={dragWidthOct ?? settings.musicNotchWidthOct}
-      />
+    <FilterCard
+      spectrum={{
+        noiseType: 'notched',
+        centerHz,
+        notchWidthOct: settings.musicNotchWidthOct,
+      }}
+      gap={spacing.sm}
+      onWidthCommit={musicNotchWidthOct => saveSettings({ musicNotchWidthOct })}
+    >
       <VolumeSlider
         label={t('common.volume')}
         value={settings.musicVolume}
         onChange={musicVolume => previewSettings({ musicVolume })}
         onCommit={musicVolume => saveSettings({ musicVolume })}
       />
-      <NotchWidthSlider
-        value={settings.musicNotchWidthOct}
-        onChange={setDragWidthOct}
-        onCommit={commitWidth}
-      />
-      <AppText variant="caption" color={colors.textSecondary}>
-        {t('sounds.description.notched')}
-      </AppText>
-    </Card>
+    </FilterCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-});

@@ -14,6 +14,7 @@ import {
   importMusicFile,
   type MusicImportError,
 } from '../../state/musicActions';
+import { DefaultPitchNotice } from '../sounds/DefaultPitchNotice';
 import { MusicFilterCard } from './MusicFilterCard';
 import { MusicTransport } from './MusicTransport';
 import { useMusicPlayer } from './useMusicPlayer';
@@ -80,16 +81,7 @@ export function NotchedMusicScreen({
           })}
         />
       )}
-      {profile.matchedFreqHz === null && (
-        <Notice
-          icon="pulse"
-          message={t('sounds.defaultPitch')}
-          action={{
-            label: t('sounds.findPitch'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Tune' }),
-          }}
-        />
-      )}
+      <DefaultPitchNotice />
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AxisLabels } from '../../components/AxisLabels';
 import { Slider } from '../../components/Slider';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useIsPlaying } from '../../hooks/usePlayback';
+import { usePolledPlaybackValue } from '../../hooks/usePolledPlaybackValue';
 
-const POLL_INTERVAL_MS = 500;
 const PROGRESS_STEP = 0.002;
 const ACCESSIBILITY_STEP = 0.05;
 
@@ -25,18 +24,7 @@ export function PositionSlider({
   const { formatTimecode } = useFormatters();
   const [dragSec, setDragSec] = useState<number | null>(null);
   const isPlaying = useIsPlaying('music');
-  const shouldPoll = useIsScreenVisible() && isPlaying;
-
-  const subscribeToPosition = useCallback(
-    (listener: () => void) => {
-      const intervalId = shouldPoll
-        ? setInterval(listener, POLL_INTERVAL_MS)
-        : undefined;
-      return () => clearInterval(intervalId);
-    },
-    [shouldPoll],
-  );
-  const positionSec = useSyncExternalStore(subscribeToPosition, () =>
+  const positionSec = usePolledPlaybackValue(isPlaying, () =>
     Math.floor(getPositionSec()),
   );
 

@@ -2,6 +2,7 @@ import type { MusicFile } from '../../domain/schemas/musicFile';
 import type { Settings } from '../../domain/schemas/settings';
 import { getProfileTuning } from '../../domain/tuning';
 import { useAction } from '../../hooks/useAction';
+import { isCurrentOrigin } from '../../hooks/usePlayback';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MusicSource } from '../../playback/PlaybackState';
 import { updateSettings } from '../../state/settingsActions';
@@ -40,10 +41,7 @@ export function useMusicPlayer() {
   /** Changes the sound without saving, for use during a drag. */
   function previewSettings(changes: Partial<Settings>) {
     const { musicFile, settings } = store.getState();
-    if (
-      musicFile &&
-      playback.stateStore.getState().request?.origin === 'music'
-    ) {
+    if (musicFile && isCurrentOrigin(playback, 'music')) {
       playback.updateSource(
         createSource(musicFile, { ...settings, ...changes }),
       );

@@ -9,8 +9,8 @@ export function PlaybackNotice({ origin }: { origin: PlaybackOrigin }) {
   const { t } = useTranslation();
   const playback = usePlayback();
   const reasonText = useReasonText();
-  const isOwnSound = useIsCurrentOrigin(origin);
-  if (!isOwnSound || reasonText === null) {
+  const isActive = useIsCurrentOrigin(origin);
+  if (!isActive || reasonText === null) {
     return null;
   }
   return (

@@ -59,7 +59,7 @@ export function PlayerControls() {
       </Row>
       <PlayerStatus />
       <TimerSheet
-        isStarted
+        isActive
         isVisible={isTimerVisible}
         timerMin={timerMin}
         onSelect={selectTimer}

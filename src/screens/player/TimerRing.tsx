@@ -1,11 +1,9 @@
 import { secondsInMinute } from 'date-fns/constants';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
-import { useFormatters } from '../../hooks/useFormatters';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/layout';
+import { CountdownText } from './CountdownText';
 import { useRemainingSec } from './useRemainingSec';
 
 const RING_SIZE = 152;
@@ -13,11 +11,10 @@ const RING_SIZE = 152;
 interface TimerRingProps {
   timerMin: number | null;
   /** Shows the time left instead of the full duration. */
-  isStarted: boolean;
+  isActive: boolean;
 }
 
-export function TimerRing({ timerMin, isStarted }: TimerRingProps) {
-  const { formatTimecode } = useFormatters();
+export function TimerRing({ timerMin, isActive }: TimerRingProps) {
   const remainingSec = useRemainingSec(1);
 
   if (timerMin === null) {
@@ -29,26 +26,14 @@ export function TimerRing({ timerMin, isStarted }: TimerRingProps) {
   }
   const durationSec = timerMin * secondsInMinute;
   const shownSec =
-    isStarted && remainingSec !== null ? remainingSec : durationSec;
+    isActive && remainingSec !== null ? remainingSec : durationSec;
   return (
     <ProgressRing
       size={RING_SIZE}
       progress={shownSec / durationSec}
       color={colors.accent}
     >
-      <AppText
-        role="timer"
-        variant="title"
-        language="en"
-        maxScale={1}
-        style={styles.digits}
-      >
-        {formatTimecode(shownSec)}
-      </AppText>
+      <CountdownText variant="title" remainingSec={shownSec} />
     </ProgressRing>
   );
 }
-
-const styles = StyleSheet.create({
-  digits: { fontVariant: ['tabular-nums'] },
-});

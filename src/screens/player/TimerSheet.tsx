@@ -14,13 +14,13 @@ import { useSoundLabels } from './useSoundLabels';
 interface TimerSheetProps extends OverlayControlProps {
   timerMin: number | null;
   /** Whether `timerMin` belongs to the current sound. */
-  isStarted: boolean;
+  isActive: boolean;
   onSelect(timerMin: number | null): void;
 }
 
 export function TimerSheet({
   timerMin,
-  isStarted,
+  isActive,
   onSelect,
   ...overlayProps
 }: TimerSheetProps) {
@@ -30,7 +30,7 @@ export function TimerSheet({
   return (
     <BottomSheet {...overlayProps} title={t('player.timer.title')}>
       <View style={styles.ring}>
-        <TimerRing timerMin={timerMin} isStarted={isStarted} />
+        <TimerRing timerMin={timerMin} isActive={isActive} />
       </View>
       <AppText variant="caption" align="center" color={colors.textSecondary}>
         {t(timerMin === null ? 'player.untilStopped' : 'player.timer.note')}

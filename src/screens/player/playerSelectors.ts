@@ -6,7 +6,7 @@ export function getNoiseSound({ request }: PlaybackState): Sound | null {
   return request?.source.kind === 'noise' ? request.source.sound : null;
 }
 
-export function getPresetArtworkSubject({
+export function getSoundArtworkSubject({
   ambience,
   noiseType,
 }: Sound): ArtworkSubject {
@@ -22,7 +22,7 @@ export function getArtworkSubject({
       const { sound, presetId } = request.source;
       return presetId === null
         ? sound.noiseType
-        : getPresetArtworkSubject(sound);
+        : getSoundArtworkSubject(sound);
     }
     case 'music':
       return 'music';

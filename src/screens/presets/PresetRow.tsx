@@ -16,7 +16,7 @@ import { isPlayingOrStarting } from '../../playback/PlaybackState';
 import { playSelection } from '../../playback/selectionPlayback';
 import { selectEditorPreset } from '../../state/selectionActions';
 import { sizes, spacing } from '../../theme/layout';
-import { getPresetArtworkSubject } from '../player/playerSelectors';
+import { getSoundArtworkSubject } from '../player/playerSelectors';
 import { useSoundLabels } from '../player/useSoundLabels';
 import { OptionsButton } from './OptionsButton';
 
@@ -75,7 +75,7 @@ export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
       >
         {!isLargeText && (
           <Thumbnail
-            subject={getPresetArtworkSubject(preset)}
+            subject={getSoundArtworkSubject(preset)}
             size={sizes.button}
           />
         )}

@@ -16,6 +16,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { updateSettings } from '../../state/settingsActions';
 import { PlaybackNotice } from '../player/PlaybackNotice';
 import { useTimerText } from '../player/playbackText';
+import { getSoundArtworkSubject } from '../player/playerSelectors';
 import { useSoundLabels } from '../player/useSoundLabels';
 import { useTaskPlayback } from './useTaskPlayback';
 
@@ -51,15 +52,12 @@ function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
     togglePlayback,
     changeVolume,
   } = useTaskPlayback(sound, timerMin);
-  const { noiseType, ambience } = sound;
-  const name = t(`sound.noiseName.${noiseType}`);
+  const name = t(`sound.noiseName.${sound.noiseType}`);
 
   return (
     <Card isActive={isActive}>
       <Row>
-        {!isLargeText && (
-          <Thumbnail subject={ambience === 'none' ? noiseType : ambience} />
-        )}
+        {!isLargeText && <Thumbnail subject={getSoundArtworkSubject(sound)} />}
         <RowText
           title={name}
           subtitle={joinDetails([

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { LinkRow } from '../../components/LinkRow';
 import type { ProgramTask } from '../../domain/curriculum';
+import { findJournalEntry } from '../../domain/journal';
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useToday';
 import { colors } from '../../theme/colors';
@@ -39,7 +40,7 @@ function JournalTaskRow() {
   const navigation = useNavigation();
   const today = useToday();
   const journal = useAppData(data => data.journal);
-  const hasEntry = journal.some(({ date }) => date === today);
+  const hasEntry = findJournalEntry(journal, today) !== undefined;
   return (
     <LinkRow
       title={t('programs.task.journal')}

@@ -10,6 +10,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlaybackState } from '../../hooks/usePlayback';
 import { sleepColors } from '../../theme/colors';
 import { iconSizes, spacing } from '../../theme/layout';
+import { CountdownText } from '../player/CountdownText';
 import { useReasonText } from '../player/playbackText';
 import { useRemainingSec } from '../player/useRemainingSec';
 
@@ -21,7 +22,6 @@ const RESERVED_HEIGHT = 470;
 /** The countdown. It is the only component that re-renders each second. */
 export function SleepRing({ isActive }: { isActive: boolean }) {
   const { t } = useTranslation();
-  const { formatTimecode } = useFormatters();
   const remainingSec = useRemainingSec(1);
   const reasonText = useReasonText();
   const timerMin = usePlaybackState(({ request }) => request?.timerMin ?? null);
@@ -58,17 +58,12 @@ export function SleepRing({ isActive }: { isActive: boolean }) {
         trackColor={sleepColors.surface}
       >
         {hasCountdown ? (
-          <AppText
-            role="timer"
+          <CountdownText
             variant={size === FULL_SIZE ? 'display' : 'title'}
-            language="en"
-            maxScale={1}
             weight="regular"
             color={sleepColors.textPrimary}
-            style={styles.digits}
-          >
-            {formatTimecode(remainingSec)}
-          </AppText>
+            remainingSec={remainingSec}
+          />
         ) : (
           <Icon
             name={isActive ? 'infinite-outline' : 'cloudy-night-outline'}
@@ -90,6 +85,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  digits: { fontVariant: ['tabular-nums'] },
   caption: { marginTop: spacing.xxs, paddingHorizontal: spacing.xxl },
 });

@@ -24,7 +24,7 @@ export function SoundOptions() {
   const { isPremium, requirePremium } = usePremiumGate();
   const { changeSound, changeTimer } = useSelectionControls('sounds');
   const { sound, timerMin } = useAppData(data => data.settings.editorSelection);
-  const isStarted = useIsCurrentOrigin('sounds');
+  const isActive = useIsCurrentOrigin('sounds');
   const { ambience, binaural } = sound;
   const [sheetName, setSheetName] = useState<LayerName | 'timer' | null>(null);
 
@@ -102,7 +102,7 @@ export function SoundOptions() {
       <TimerSheet
         isVisible={sheetName === 'timer'}
         timerMin={timerMin}
-        isStarted={isStarted}
+        isActive={isActive}
         onSelect={changeTimer}
         onDismiss={closeSheet}
       />

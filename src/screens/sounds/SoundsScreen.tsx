@@ -9,19 +9,22 @@ import { useSelectionControls } from '../../hooks/useSelectionControls';
 import { PresetList } from '../presets/PresetList';
 import { DefaultPitchNotice } from './DefaultPitchNotice';
 import { NoiseTypePicker } from './NoiseTypePicker';
-import { SoundCard } from './SoundCard';
+import { SoundFilterCard } from './SoundFilterCard';
 import { SoundOptions } from './SoundOptions';
 
 export function SoundsScreen() {
   // Once the shown sound has started, the mini player takes the play button's position.
-  const isStarted = useIsCurrentOrigin('sounds');
+  const isActive = useIsCurrentOrigin('sounds');
+  const isTuned = useAppData(data =>
+    isTunedNoiseType(data.settings.editorSelection.sound.noiseType),
+  );
   return (
-    <Screen isScrollable={false} footer={!isStarted && <PlaySoundButton />}>
+    <Screen isScrollable={false} footer={!isActive && <PlaySoundButton />}>
       <PresetList>
         <SoundsTitle />
         <NoiseTypePicker />
-        <SoundCard />
-        <DefaultPitchNotice />
+        <SoundFilterCard />
+        {isTuned && <DefaultPitchNotice />}
         <SoundOptions />
       </PresetList>
     </Screen>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AxisLabels } from '../../components/AxisLabels';
 import { Card } from '../../components/Card';
+import { FrequencyAxisLabels } from '../../components/FrequencyAxisLabels';
 import { PressableScale } from '../../components/PressableScale';
 import { Row } from '../../components/Row';
 import { Slider } from '../../components/Slider';
@@ -20,7 +20,6 @@ import { PitchEntryDialog } from './PitchEntryDialog';
 import { PitchStepper } from './PitchStepper';
 import { PitchValue } from './PitchValue';
 
-const AXIS_FREQUENCIES_HZ = [250, 1000, 4000, 16_000];
 const POSITION_STEP = 0.002;
 const SEMITONE_POSITION_STEP = 1 / (12 * FREQUENCY_RANGE_OCT);
 
@@ -37,7 +36,7 @@ interface PitchCardProps {
 
 export function PitchCard({ frequencyHz, onChange, onCommit }: PitchCardProps) {
   const { t } = useTranslation();
-  const { formatAxisFrequency, formatFrequency, joinDetails } = useFormatters();
+  const { formatFrequency, joinDetails } = useFormatters();
   const [dragHz, setDragHz] = useState<number | null>(null);
   const [isEntryVisible, setIsEntryVisible] = useState(false);
   const shownHz = dragHz ?? frequencyHz;
@@ -94,7 +93,7 @@ export function PitchCard({ frequencyHz, onChange, onCommit }: PitchCardProps) {
         onChange={handleSliderChange}
         onCommit={handleSliderCommit}
       />
-      <AxisLabels labels={AXIS_FREQUENCIES_HZ.map(formatAxisFrequency)} />
+      <FrequencyAxisLabels />
       <PitchEntryDialog
         isVisible={isEntryVisible}
         frequencyHz={frequencyHz}
