@@ -12,7 +12,7 @@ async function saveMatch() {
 }
 
 describe('acceptance check 2: saved pitch', () => {
-  it('opens Sounds on notched noise centred at the pitch', async () => {
+  it('opens Sounds on notched noise centered at the pitch', async () => {
     await saveMatch();
 
     expect(screen.getByRole('tab', { name: 'Sounds' })).toBeSelected();

@@ -8,14 +8,13 @@ import { Row } from './Row';
 interface BadgeProps {
   icon: IconName;
   label: string;
-  iconColor?: string;
 }
 
 /** A small label that stays legible over artwork. */
-export function Badge({ icon, label, iconColor = colors.warning }: BadgeProps) {
+export function Badge({ icon, label }: BadgeProps) {
   return (
     <Row gap={spacing.xs + spacing.xxs} style={styles.badge}>
-      <Icon name={icon} size={iconSizes.sm} color={iconColor} />
+      <Icon name={icon} size={iconSizes.sm} color={colors.warning} />
       <AppText variant="caption" weight="semiBold" style={styles.label}>
         {label}
       </AppText>

@@ -54,7 +54,6 @@ export function Button({
   return (
     <PressableScale
       role="button"
-
       disabled={isDisabled || isLoading}
       style={[
         styles.button,

@@ -12,7 +12,7 @@ export interface DialogProps extends OverlayControlProps, PropsWithChildren {
   palette?: PaletteName;
 }
 
-/** A centred panel. `children` holds its fields and buttons, and mounts anew each time it opens. */
+/** A centered panel. `children` holds its fields and buttons, and mounts anew each time it opens. */
 export function Dialog({
   isVisible,
   title,

@@ -16,7 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
   message: string;
 }
 
-/** Centred artwork, title and message for an empty, finished or failed screen. */
+/** Centered artwork, title and message for an empty, finished or failed screen. */
 export function EmptyState({
   subject,
   title,

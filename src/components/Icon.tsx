@@ -12,7 +12,6 @@ export type IconName = IoniconsIconName;
 const DIRECTIONAL_ICONS: IconName[] = [
   'chevron-back',
   'chevron-forward',
-  'arrow-back',
   'arrow-forward',
 ];
 

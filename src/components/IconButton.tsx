@@ -11,7 +11,6 @@ interface IconButtonProps {
   size?: number;
   color?: string;
   backgroundColor?: string;
-  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -21,20 +20,14 @@ export function IconButton({
   size = sizes.touchTarget,
   color = colors.textPrimary,
   backgroundColor,
-  isDisabled = false,
   onPress,
 }: IconButtonProps) {
   return (
-    <PressableScale
-      role="button"
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-    >
+    <PressableScale role="button" aria-label={label} onPress={onPress}>
       <IconDisc
         name={icon}
         size={size}
-        color={isDisabled ? colors.textDisabled : color}
+        color={color}
         backgroundColor={backgroundColor}
       />
     </PressableScale>

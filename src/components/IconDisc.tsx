@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
-import { radii } from '../theme/layout';
+import { radii, sizes } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
+
+const ICON_SIZE_RATIO = 0.46;
 
 interface IconDiscProps {
   name: IconName;
@@ -12,13 +14,17 @@ interface IconDiscProps {
 
 export function IconDisc({
   name,
-  size = 44,
+  size = sizes.iconDisc,
   color,
   backgroundColor = colors.control,
 }: IconDiscProps) {
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
-      <Icon name={name} size={Math.round(size * 0.46)} color={color} />
+      <Icon
+        name={name}
+        size={Math.round(size * ICON_SIZE_RATIO)}
+        color={color}
+      />
     </View>
   );
 }

@@ -12,6 +12,10 @@ import { IconList, type IconListItem } from './IconList';
 import { PageTitle } from './PageTitle';
 import { Screen } from './Screen';
 
+const BANNER_HEIGHT = 210;
+/** Keeps the headline below the horizon of the artwork. */
+const SKY_HEIGHT = 96;
+
 interface LockedTabProps {
   title: string;
   subtitle: string;
@@ -58,8 +62,8 @@ export function LockedTab({
 const styles = StyleSheet.create({
   banner: {
     justifyContent: 'space-between',
-    gap: 96,
-    minHeight: 210,
+    gap: SKY_HEIGHT,
+    minHeight: BANNER_HEIGHT,
     padding: spacing.lg,
     borderRadius: radii.card,
     overflow: 'hidden',

@@ -99,6 +99,7 @@ function OverlayLayer({
   const openProgress = useSharedValue(0);
   const justifyContent = placement === 'bottom' ? 'flex-end' : 'center';
 
+  // Both opening and closing change what a second tap would hit.
   useLayoutEffect(blockTouches, [blockTouches, isVisible]);
   useBackButton(isVisible, onDismiss);
   useAnnouncement(isVisible ? label : null);
@@ -128,7 +129,6 @@ function OverlayLayer({
   return (
     <View
       aria-hidden={!isVisible}
-
       style={styles.layer}
       onAccessibilityEscape={onDismiss}
     >

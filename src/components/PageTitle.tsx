@@ -8,7 +8,7 @@ interface PageTitleProps {
   subtitle?: string;
 }
 
-/** The large centred title at the top of a screen's content. */
+/** The large centered title at the top of a screen's content. */
 export function PageTitle({ title, subtitle }: PageTitleProps) {
   return (
     <View style={styles.container}>

@@ -1,11 +1,13 @@
 import { colors } from '../theme/colors';
 import { Icon } from './Icon';
 
+const ICON_SIZE = 26;
+
 export function RadioIcon({ isSelected }: { isSelected: boolean }) {
   return (
     <Icon
       name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={26}
+      size={ICON_SIZE}
       color={isSelected ? colors.accent : colors.textDisabled}
     />
   );

@@ -9,7 +9,7 @@ interface RowProps extends ViewProps {
   isAlwaysLtr?: boolean;
 }
 
-/** Lays out its children horizontally, centred vertically. */
+/** Lays out its children horizontally, centered vertically. */
 export function Row({
   gap = spacing.md,
   justify,

@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { SwitchIndicator } from './SwitchIndicator';
 
-interface RowContentProps {
+interface InfoRowProps {
   icon: IconName;
   label: string;
   description?: string;
@@ -27,7 +27,7 @@ export function InfoRow({
   value,
   isDestructive,
   trailing,
-}: RowContentProps) {
+}: InfoRowProps) {
   const color = isDestructive ? colors.error : undefined;
   return (
     <Row style={styles.row}>
@@ -59,7 +59,9 @@ export function InfoRow({
   );
 }
 
-interface SettingsRowProps extends RowContentProps {
+interface SettingsRowProps extends InfoRowProps {
+  /** Replaces the chevron. Null shows nothing. */
+  trailing?: ReactNode;
   isLocked?: boolean;
   /** Makes the row a switch in this state. */
   isChecked?: boolean;
@@ -67,6 +69,7 @@ interface SettingsRowProps extends RowContentProps {
 }
 
 export function SettingsRow({
+  trailing,
   isLocked,
   isChecked,
   onPress,
@@ -93,7 +96,10 @@ export function SettingsRow({
       rippleColor={colors.control}
       onPress={handlePress}
     >
-      <InfoRow trailing={indicator} {...contentProps} />
+      <InfoRow
+        {...contentProps}
+        trailing={trailing === undefined ? indicator : trailing}
+      />
     </TouchableRipple>
   );
 }

@@ -12,7 +12,7 @@ import { colors, type PaletteName, sleepColors } from '../theme/colors';
 import { sizes } from '../theme/layout';
 
 const THUMB_SIZE = 24;
-// Android multiplies the track colour by the opacity of its own drawable.
+// Android multiplies the track color by the opacity of its own drawable.
 const TRACK_COLORS = Platform.select({
   android: { default: colors.textSecondary, sleep: sleepColors.textSecondary },
   default: { default: colors.track, sleep: sleepColors.outline },

@@ -1,6 +1,8 @@
 import Svg, { Path } from 'react-native-svg';
 import { MARK_PATH, MARK_VIEW_BOX } from '../theme/mark';
 
+const HEIGHT_RATIO = 0.6;
+
 interface SottoMarkProps {
   width: number;
   color: string;
@@ -8,7 +10,12 @@ interface SottoMarkProps {
 
 export function SottoMark({ width, color }: SottoMarkProps) {
   return (
-    <Svg aria-hidden width={width} height={width * 0.6} viewBox={MARK_VIEW_BOX}>
+    <Svg
+      aria-hidden
+      width={width}
+      height={width * HEIGHT_RATIO}
+      viewBox={MARK_VIEW_BOX}
+    >
       <Path
         d={MARK_PATH}
         fill="none"

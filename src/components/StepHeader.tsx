@@ -7,11 +7,10 @@ import { useBackButton } from '../hooks/useBackButton';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { AppText } from './AppText';
-import type { BackButtonProps } from './BackButton';
 import { Row } from './Row';
 import { ScreenHeader } from './ScreenHeader';
 
-interface StepHeaderProps extends BackButtonProps {
+interface StepHeaderProps {
   stepIndex: number;
   stepCount: number;
   /** Also handles Android's Back. */
@@ -19,12 +18,7 @@ interface StepHeaderProps extends BackButtonProps {
 }
 
 /** The header of a screen with steps. */
-export function StepHeader({
-  stepIndex,
-  stepCount,
-  backIcon,
-  onBack,
-}: StepHeaderProps) {
+export function StepHeader({ stepIndex, stepCount, onBack }: StepHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFirstStep = stepIndex === 0;
@@ -38,7 +32,6 @@ export function StepHeader({
 
   return (
     <ScreenHeader
-      backIcon={backIcon}
       onBack={onBack}
       center={
         <Row gap={spacing.xs}>

@@ -6,6 +6,7 @@ import Animated, {
 import { useIsRtl } from '../hooks/useLayoutDirection';
 import { colors } from '../theme/colors';
 import { radii } from '../theme/layout';
+import { motion } from '../theme/motion';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
@@ -18,7 +19,7 @@ export function SwitchIndicator({ isChecked }: { isChecked: boolean }) {
     transform: [
       {
         translateX: withTiming(isChecked ? checkedOffset : 0, {
-          duration: 150,
+          duration: motion.switchMs,
         }),
       },
     ],

@@ -32,7 +32,7 @@ interface TextFieldProps extends InputProps {
   onChangeText(text: string): void;
 }
 
-/** A labelled input. It shows a character counter when it has a `maxLength`. */
+/** A labeled input. It shows a character counter when it has a `maxLength`. */
 export function TextField({
   label,
   isLabelHidden = false,

@@ -54,7 +54,7 @@ export const sleepColors = {
   textSecondary: '#937652',
 };
 
-/** The colours of sheets and dialogs. */
+/** The colors of sheets and dialogs. */
 export const overlayPalettes = {
   default: {
     backgroundColor: colors.surfaceElevated,

@@ -23,6 +23,7 @@ export const radii = {
 };
 
 export const sizes = {
+  iconDisc: 44,
   touchTarget: 48,
   button: 56,
   thumbnail: 64,

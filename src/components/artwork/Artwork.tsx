@@ -22,7 +22,7 @@ import {
 } from './artworkGeometry';
 import { BottomFade } from './BottomFade';
 
-/** How far each wave layer's colour lies from `gradientEndColor` towards `foregroundColor`. */
+/** How far each wave layer's color lies from `gradientEndColor` toward `foregroundColor`. */
 const LAYER_MIX_RATIOS = [0.42, 0.64, 0.83, 1];
 const GLOW_RADIUS_RATIO = 3.4;
 

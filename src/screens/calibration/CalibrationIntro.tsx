@@ -9,12 +9,12 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useHasHeadphones } from '../../hooks/useHasHeadphones';
 
 interface CalibrationIntroProps {
-  isAfterVoidedRun: boolean;
+  isAfterInvalidRun: boolean;
   onStart(): void;
 }
 
 export function CalibrationIntro({
-  isAfterVoidedRun,
+  isAfterInvalidRun,
   onStart,
 }: CalibrationIntroProps) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function CalibrationIntro({
         </>
       }
     >
-      {isAfterVoidedRun && (
+      {isAfterInvalidRun && (
         <Notice variant="warning" message={t('calibration.voided')} />
       )}
       <EmptyState

@@ -8,7 +8,8 @@ import { CalibrationResult } from './CalibrationResult';
 import { ChannelCheck } from './ChannelCheck';
 import { ThresholdTest } from './ThresholdTest';
 
-type Phase = 'intro' | 'voided' | 'channelCheck' | 'thresholdTest' | 'result';
+type Phase =
+  'intro' | 'invalidated' | 'channelCheck' | 'thresholdTest' | 'result';
 
 export function CalibrationScreen() {
   const isCalibrated = useAppData(data => data.calibrations.length > 0);
@@ -24,10 +25,10 @@ export function CalibrationScreen() {
 
   switch (phase) {
     case 'intro':
-    case 'voided':
+    case 'invalidated':
       return (
         <CalibrationIntro
-          isAfterVoidedRun={phase === 'voided'}
+          isAfterInvalidRun={phase === 'invalidated'}
           onStart={() => setPhase('channelCheck')}
         />
       );
@@ -42,7 +43,7 @@ export function CalibrationScreen() {
       return (
         <ThresholdTest
           onComplete={handleComplete}
-          onVoid={() => setPhase('voided')}
+          onInvalidate={() => setPhase('invalidated')}
           onBack={showIntro}
         />
       );

@@ -18,7 +18,7 @@ interface ChannelCheckProps {
   onBack(): void;
 }
 
-/** Confirms that the headphones are stereo and worn the right way round. */
+/** Confirms that the headphones are stereo and not swapped between the ears. */
 export function ChannelCheck({ onPass, onBack }: ChannelCheckProps) {
   const { t } = useTranslation();
   const [ear, setEar] = useState<Ear>('left');

@@ -26,19 +26,20 @@ import { useCalibrationTone } from './useCalibrationTone';
 interface ThresholdTestProps {
   onComplete(results: CalibrationResults): void;
   /** Called when the output device or the system volume changes. */
-  onVoid(): void;
+  onInvalidate(): void;
   onBack(): void;
 }
 
 export function ThresholdTest({
   onComplete,
-  onVoid,
+  onInvalidate,
   onBack,
 }: ThresholdTestProps) {
   const { t } = useTranslation();
   const { formatFrequency, joinDetails } = useFormatters();
   const { audioRoute } = useServices();
   const isShortScreen = useIsShortScreen();
+  // Every trial after the first, so that Back can undo an answer.
   const [laterTrials, setLaterTrials] = useState<CalibrationTrial[]>([]);
   const trial = laterTrials.at(-1) ?? FIRST_TRIAL;
   const description = joinDetails([
@@ -50,12 +51,12 @@ export function ThresholdTest({
   useCalibrationTone(trial);
   useAnnouncement(description);
   useEffect(
-    () => audioRoute.addDeviceChangeListener(onVoid),
-    [audioRoute, onVoid],
+    () => audioRoute.addDeviceChangeListener(onInvalidate),
+    [audioRoute, onInvalidate],
   );
   useEffect(
-    () => audioRoute.addSystemVolumeListener(onVoid),
-    [audioRoute, onVoid],
+    () => audioRoute.addSystemVolumeListener(onInvalidate),
+    [audioRoute, onInvalidate],
   );
 
   function handleAnswer(isHeard: boolean) {

@@ -29,6 +29,7 @@ export function DeleteDataDialog({
         showToast(t('data.delete.failed'), 'error');
         return;
       }
+      // The records are deleted; only the removal of the files failed.
       showToast(t('data.delete.filesRemain'), 'error');
     }
     onDeleted();

@@ -29,6 +29,6 @@ export function useExportBackup() {
     }
   }
 
-  // A lapse never locks users out of their own records.
+  // A former subscriber can still export.
   return { canExport: isPremium || hasSubscribed, isExporting, startExport };
 }

@@ -48,7 +48,7 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
       }),
       (error): RestoreState => ({ status: 'unreadable', error }),
     );
-    // The user may have cancelled during a slow download from cloud storage.
+    // The user may have canceled during a slow download from cloud storage.
     setState(currentState =>
       currentState === readingState ? result : currentState,
     );

@@ -106,6 +106,7 @@ export function BreathingPacer({ onFinish }: { onFinish(): void }) {
           {!isPaused && (
             <AppText
               variant="title"
+              // The line height of a tall script would overflow the circle.
               language="en"
               color={breathingColors.onCircle}
             >

@@ -86,7 +86,7 @@ export function RatingChart({ startDate, series }: RatingChartProps) {
 
 const styles = StyleSheet.create({
   chart: { alignItems: 'flex-start' },
-  // Each label is centred in a band around its grid line.
+  // Each label is centered in a band around its grid line.
   ratingAxis: {
     marginVertical: PLOT_PADDING - GRID_SPACING / 2,
     pointerEvents: 'none',

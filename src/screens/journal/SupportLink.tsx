@@ -9,7 +9,7 @@ import { Row } from '../../components/Row';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 
-/** Links to the doctor advice without an alert, a warning colour or an announcement. */
+/** Links to the doctor advice without an alert, a warning color or an announcement. */
 export function SupportLink() {
   const { t } = useTranslation();
   const navigation = useNavigation();

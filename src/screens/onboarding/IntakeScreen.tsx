@@ -29,6 +29,7 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
   const firstUnansweredField = INTAKE_FIELDS.find(
     name => answers[name] === undefined,
   );
+  // A retake starts at the first question. A first intake resumes, at the latest on the last one.
   const [field, setField] = useState(
     previousIntake ? 'duration' : (firstUnansweredField ?? 'dizziness'),
   );

@@ -28,7 +28,7 @@ export function PaywallFooter({
   const {
     activeRequest,
     result,
-    unreadResult,
+    dialogResult,
     dismissResult,
     startPurchase,
     startRestore,
@@ -69,7 +69,7 @@ export function PaywallFooter({
       />
       {/* On success the Paywall closes instead. */}
       <BillingResultDialog
-        result={result === 'subscribed' ? null : unreadResult}
+        result={result === 'subscribed' ? null : dialogResult}
         onDismiss={dismissResult}
       />
     </>

@@ -35,7 +35,8 @@ export function useBillingRequest() {
   return {
     activeRequest,
     result,
-    unreadResult: isResultDismissed ? null : result,
+    /** `result` until `dismissResult` is called. */
+    dialogResult: isResultDismissed ? null : result,
     dismissResult: () => setIsResultDismissed(true),
     startPurchase: (productId: ProductId) =>
       runRequest('purchase', () => purchaseProduct(runtime, productId)),

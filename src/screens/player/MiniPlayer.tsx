@@ -81,7 +81,7 @@ function MiniPlayerStatus() {
   const details = useIsLargeText()
     ? [timerText ?? sourceText]
     : [sourceText, timerText];
-  // The tabs stay mounted under every screen, so this also speaks for the full players.
+  // The tabs stay mounted under every screen, so the full players need no announcement.
   useAnnouncement(reasonText);
 
   return (

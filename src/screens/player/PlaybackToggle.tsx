@@ -22,7 +22,7 @@ function getCommand(state: PlaybackState): keyof typeof COMMAND_ICONS {
 
 interface PlaybackToggleProps {
   size?: number;
-  /** Keeps the disc white while playing, where the primary colour would clash. */
+  /** Keeps the disc white while playing, where the primary color would clash. */
   isOverArtwork?: boolean;
 }
 

@@ -47,7 +47,7 @@ export function PlayerControls() {
           size={sizes.button}
           onPress={() => setIsTimerVisible(true)}
         />
-        <View style={styles.halo}>
+        <View style={styles.toggleRing}>
           <PlaybackToggle isOverArtwork size={TOGGLE_SIZE} />
         </View>
         <IconButton
@@ -86,7 +86,7 @@ function PlayerStatus() {
 }
 
 const styles = StyleSheet.create({
-  halo: {
+  toggleRing: {
     padding: spacing.md,
     borderRadius: radii.pill,
     borderWidth: sizes.border,

@@ -6,7 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { artworkStyles, type ArtworkSubject } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
-import { DriftingArtwork } from './DriftingArtwork';
+import { AnimatedArtwork } from './AnimatedArtwork';
 
 /** Keeps white text at 4.5:1 over the brightest part of any artwork. */
 const SCRIM_OPACITY = 0.64;
@@ -37,7 +37,7 @@ export function PlayerFrame({
   );
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <DriftingArtwork subject={subject} />
+      <AnimatedArtwork subject={subject} />
       {isLargeText && scrim}
       <ScreenHeader title={title} backIcon="chevron-down" />
       <ScrollView

@@ -5,7 +5,7 @@ import type { Sound, SoundSelection } from '../../domain/schemas/sound';
 import { getEarCenterHz, isTunedNoiseType } from '../../domain/tuning';
 import { useFormatters } from '../../hooks/useFormatters';
 
-/** Returns the functions that put a sound into words. A label that does not apply is null. */
+/** Returns the label formatters of a sound. A label that does not apply is null. */
 export function useSoundLabels() {
   const { t } = useTranslation();
   const { formatFrequency } = useFormatters();

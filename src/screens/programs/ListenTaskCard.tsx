@@ -50,7 +50,7 @@ function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
     isPausedByUser,
     volume,
     togglePlayback,
-    changeVolume,
+    previewVolume,
   } = useTaskPlayback(sound, timerMin);
   const name = t(`sound.noiseName.${sound.noiseType}`);
 
@@ -77,7 +77,7 @@ function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
       <VolumeSlider
         label={t('common.volume')}
         value={volume}
-        onChange={changeVolume}
+        onChange={previewVolume}
         onCommit={programVolume => saveSettings({ programVolume })}
       />
     </Card>

@@ -19,7 +19,7 @@ interface ProgramBannerProps extends PropsWithChildren {
   currentStreak?: number;
 }
 
-/** A program's artwork behind `children`. Long content extends it in its darkest colour. */
+/** A program's artwork behind `children`. Long content extends it in its darkest color. */
 export function ProgramBanner({
   programId,
   size = 'regular',

@@ -22,7 +22,7 @@ function findTaskSound(
   return isSameTask ? sound : null;
 }
 
-/** Controls a listen task's sound, and leaves any other sound alone until play is pressed. */
+/** Controls a listen task's sound. Only `togglePlayback` can replace another sound. */
 export function useTaskPlayback(sound: Sound, timerMin: number) {
   const playback = usePlayback();
   const playbackState = usePlaybackState(state => state);
@@ -50,7 +50,7 @@ export function useTaskPlayback(sound: Sound, timerMin: number) {
     }
   }
 
-  function changeVolume(volume: number) {
+  function previewVolume(volume: number) {
     if (isActive) {
       playback.updateSource(createSource(volume));
     }
@@ -63,6 +63,6 @@ export function useTaskPlayback(sound: Sound, timerMin: number) {
       playbackState.status === 'paused' && playbackState.reason === 'user',
     volume: activeSound?.volume ?? savedVolume,
     togglePlayback,
-    changeVolume,
+    previewVolume,
   };
 }

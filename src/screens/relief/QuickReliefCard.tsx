@@ -40,6 +40,7 @@ export function QuickReliefCard() {
         timerMin: null,
       });
     } else if (state.status === 'paused' && state.reason === 'user') {
+      // Other pauses stay, so that a headphone disconnection cannot resume on the speaker.
       playback.resume();
     }
     navigation.navigate('QuickRelief');

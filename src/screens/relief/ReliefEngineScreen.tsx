@@ -10,7 +10,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { updateSettings } from '../../state/settingsActions';
 import { colors } from '../../theme/colors';
 import { PlaybackNotice } from '../player/PlaybackNotice';
-import { Candidate } from './Candidate';
+import { CandidateCard } from './CandidateCard';
 import { ExcludedSounds } from './ExcludedSounds';
 import { ReliefRanking } from './ReliefRanking';
 import { useReliefComparison } from './useReliefComparison';
@@ -36,13 +36,13 @@ export function ReliefEngineScreen() {
           </AppText>
           <PlaybackNotice origin="reliefEngine" />
           <Columns>
-            <Candidate
+            <CandidateCard
               side="a"
               noiseType={pair[0]}
               otherType={pair[1]}
               comparison={comparison}
             />
-            <Candidate
+            <CandidateCard
               side="b"
               noiseType={pair[1]}
               otherType={pair[0]}

@@ -14,24 +14,22 @@ import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
 import { artworkStyles } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
-
-const THUMBNAIL_SIZE = 44;
+import { sizes, spacing } from '../../theme/layout';
 
 export function ReliefRanking() {
   const { t } = useTranslation();
   const ranking = rankReliefScores(useAppData(data => data.relief));
-  const [leader] = ranking;
+  const [topScore] = ranking;
   useAnnouncement(
-    leader
-      ? t('relief.leader', { name: t(`sound.noiseName.${leader.soundKey}`) })
+    topScore
+      ? t('relief.leader', { name: t(`sound.noiseName.${topScore.soundKey}`) })
       : null,
   );
 
   return (
     <View>
       <SectionHeader title={t('relief.ranking')} />
-      {leader ? (
+      {topScore ? (
         <Card role="list">
           {ranking.map(score => (
             <RankingRow key={score.soundKey} reliefScore={score} />
@@ -50,7 +48,7 @@ function RankingRow({ reliefScore }: { reliefScore: ReliefScore }) {
   const { soundKey, wins, trials, score } = reliefScore;
   return (
     <Row accessible role="listitem">
-      <Thumbnail subject={soundKey} size={THUMBNAIL_SIZE} />
+      <Thumbnail subject={soundKey} size={sizes.iconDisc} />
       <View style={styles.details}>
         <Row gap={0} justify="space-between" style={styles.labels}>
           <AppText variant="label" style={styles.label}>

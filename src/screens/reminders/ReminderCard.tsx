@@ -28,7 +28,7 @@ export function ReminderCard({ kind, requestPermission }: ReminderCardProps) {
   const { formatTime } = useFormatters();
   const runtime = useRuntime();
   const reminder = useAppData(data => getReminder(data.reminders, kind));
-  const writeReminder = useAction(saveReminder);
+  const storeReminder = useAction(saveReminder);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [hasScheduleFailed, setHasScheduleFailed] = useState(false);
   const label = t(`reminders.${kind}.label`);
@@ -45,7 +45,7 @@ export function ReminderCard({ kind, requestPermission }: ReminderCardProps) {
 
   function updateReminder(changes: Partial<Reminder>) {
     const updatedReminder = { ...reminder, ...changes };
-    if (writeReminder(updatedReminder).isSaved && updatedReminder.enabled) {
+    if (storeReminder(updatedReminder).isSaved && updatedReminder.enabled) {
       scheduleReminder();
     }
   }

@@ -16,7 +16,7 @@ export function PremiumSettingsGroup() {
   const navigation = useNavigation();
   const status = useSubscriptionStatus();
   const productId = useAppData(data => data.entitlement.productId);
-  const { activeRequest, unreadResult, dismissResult, startRestore } =
+  const { activeRequest, dialogResult, dismissResult, startRestore } =
     useBillingRequest();
   const productName = productId
     ? t(`paywall.${BILLING_PERIODS[productId]}.name`)
@@ -50,7 +50,7 @@ export function PremiumSettingsGroup() {
           onPress={startRestore}
         />
       </SettingsGroup>
-      <BillingResultDialog result={unreadResult} onDismiss={dismissResult} />
+      <BillingResultDialog result={dialogResult} onDismiss={dismissResult} />
     </>
   );
 }

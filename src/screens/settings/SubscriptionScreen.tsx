@@ -23,7 +23,7 @@ export function SubscriptionScreen({
   const runtime = useRuntime();
   const entitlement = useAppData(data => data.entitlement);
   const status = useSubscriptionStatus();
-  const { activeRequest, unreadResult, dismissResult, startRestore } =
+  const { activeRequest, dialogResult, dismissResult, startRestore } =
     useBillingRequest();
   const canSubscribe = status === 'free' || status === 'lapsed';
 
@@ -78,7 +78,7 @@ export function SubscriptionScreen({
         )}
         <PremiumFeatureList />
       </Card>
-      <BillingResultDialog result={unreadResult} onDismiss={dismissResult} />
+      <BillingResultDialog result={dialogResult} onDismiss={dismissResult} />
     </HeroScreen>
   );
 }

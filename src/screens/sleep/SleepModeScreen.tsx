@@ -8,7 +8,7 @@ import { SleepButtons } from './SleepButtons';
 import { SleepHeader } from './SleepHeader';
 import { SleepRing } from './SleepRing';
 import { SleepTimerChoices } from './SleepTimerChoices';
-import { SleepVolume } from './SleepVolume';
+import { SleepVolumeSliders } from './SleepVolumeSliders';
 
 /** Stays open when the sound ends, so that a bright screen never appears by itself. */
 export function SleepModeScreen() {
@@ -32,7 +32,7 @@ export function SleepModeScreen() {
         <SleepHeader />
         <SleepRing isActive={isActive} />
         <SleepTimerChoices />
-        <SleepVolume />
+        <SleepVolumeSliders />
       </ScrollView>
       <View style={styles.footer}>
         <SleepButtons isActive={isActive} />

@@ -8,9 +8,8 @@ import { VolumeSlider } from '../../components/VolumeSlider';
 import { AMBIENCE_TYPES, type AmbienceType } from '../../domain/schemas/sound';
 import { useAppData } from '../../hooks/useAppData';
 import { useSelectionControls } from '../../hooks/useSelectionControls';
+import { sizes } from '../../theme/layout';
 import { LayerSheetFooter } from './LayerSheetFooter';
-
-const THUMBNAIL_SIZE = 44;
 
 interface AmbienceSheetProps extends OverlayControlProps {
   ambience: AmbienceType;
@@ -36,7 +35,7 @@ export function AmbienceSheet({
       value,
       title: t(`sound.ambienceName.${value}`),
       subtitle: t(`sounds.ambienceDescription.${value}`),
-      leading: <Thumbnail isRound subject={value} size={THUMBNAIL_SIZE} />,
+      leading: <Thumbnail isRound subject={value} size={sizes.iconDisc} />,
     };
   }
 

@@ -65,6 +65,7 @@ export function useToneEditor(guidedTone: Tone | undefined) {
   useEffect(() => {
     setDraft(current => ({ ...current, pitches: savedPitches }));
   }, [savedPitches]);
+  // Per-ear matching ends with the subscription.
   useEffect(() => {
     if (!isPremium) {
       setDraft(current => ({ ...current, ear: 'both' }));

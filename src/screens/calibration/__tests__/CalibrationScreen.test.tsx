@@ -72,7 +72,7 @@ describe('CalibrationScreen', () => {
   });
 
   it.each(['changeSystemVolume', 'disconnectHeadphones'] as const)(
-    'voids the run on %s',
+    'invalidates the run on %s',
     async eventName => {
       const { services } = await startThresholdTest();
 

@@ -42,7 +42,7 @@ describe('a reminder', () => {
     expect(getScheduledTime()).toBe('22:00');
   });
 
-  it('is cancelled when switched off', async () => {
+  it('is canceled when switched off', async () => {
     await openReminders();
     await toggleBedtime();
     await toggleBedtime();

@@ -104,13 +104,13 @@ describe('the shown sound', () => {
 });
 
 describe('the pitch', () => {
-  it('is labelled as the user’s after a match', async () => {
+  it('is labeled as the user’s after a match', async () => {
     await renderSounds('premium');
 
     expect(screen.getByText('Your pitch · 6,000 Hz')).toBeOnTheScreen();
   });
 
-  it('is labelled as a default without a match', async () => {
+  it('is labeled as a default without a match', async () => {
     await renderSounds('free');
 
     await selectRadio('Notched');

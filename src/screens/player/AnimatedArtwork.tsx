@@ -21,7 +21,7 @@ const MAX_ZOOM = 0.08;
 const MAX_SHIFT = 10;
 
 /** Full-screen artwork that zooms slowly in and out while sound plays. */
-export function DriftingArtwork({ subject }: { subject: ArtworkSubject }) {
+export function AnimatedArtwork({ subject }: { subject: ArtworkSubject }) {
   const isPlaying = usePlaybackState(isPlayingOrStarting);
   const isVisible = useIsScreenVisible();
   const shouldAnimate = !useReducedMotion() && isPlaying && isVisible;
@@ -40,7 +40,7 @@ export function DriftingArtwork({ subject }: { subject: ArtworkSubject }) {
     return () => cancelAnimation(phaseCycles);
   }, [phaseCycles, shouldAnimate]);
 
-  const driftStyle = useAnimatedStyle(() => {
+  const zoomStyle = useAnimatedStyle(() => {
     const progress = Math.sin(Math.PI * phaseCycles.get()) ** 2;
     return {
       transform: [
@@ -51,7 +51,7 @@ export function DriftingArtwork({ subject }: { subject: ArtworkSubject }) {
   });
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, driftStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
       <Artwork subject={subject} composition="fullScreen" />
     </Animated.View>
   );

@@ -10,7 +10,7 @@ import { sleepColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AMBIENCE_ICONS } from '../sounds/layerIcons';
 
-export function SleepVolume() {
+export function SleepVolumeSliders() {
   const { t } = useTranslation();
   const ambience = useAppData(
     data => data.settings.sleepSelection.sound.ambience,

@@ -27,7 +27,7 @@ interface CandidateProps {
 }
 
 /** One side of the comparison: listen to it, choose it, swap it or exclude it. */
-export function Candidate({
+export function CandidateCard({
   side,
   noiseType,
   otherType,
