@@ -3,9 +3,8 @@ import { createBackupText } from '../dev/testing/backups/backupFixtures';
 import {
   chooseBackupFile,
   confirmRestore,
-  openSettings,
 } from '../dev/testing/backups/backupInteractions';
-import { pressButton } from '../dev/testing/interactions';
+import { openMoreItem, pressButton } from '../dev/testing/interactions';
 import { renderApp, restartApp } from '../dev/testing/renderApp';
 import { openReadyStore } from '../dev/testing/storageServices';
 
@@ -15,7 +14,7 @@ describe('acceptance check 8: backup round trip', () => {
     const { presets, journal, sessions } = store.getState();
     expect([presets, journal, sessions]).not.toContainEqual([]);
 
-    await openSettings();
+    await openMoreItem('Settings');
     await pressButton(/Back up to a file/);
     await pressButton('Delete all data');
     await pressButton('Delete everything');
@@ -45,7 +44,7 @@ describe('acceptance check 9: corrupt backup', () => {
     const { store, services } = await renderApp({ scenario: 'premium' });
     const initialData = store.getState();
 
-    await openSettings();
+    await openMoreItem('Settings');
     await chooseBackupFile(services.files, createBackupText().slice(0, 1500));
 
     expect(

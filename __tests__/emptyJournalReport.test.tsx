@@ -1,4 +1,4 @@
-import { pressButton } from '../dev/testing/interactions';
+import { openMoreItem, pressButton } from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
 
 // e2e/report.spec.ts prints the same report and reads the text of the PDF.
@@ -11,8 +11,7 @@ describe('acceptance check 12: PDF with an empty journal', () => {
     ],
   ])('shares a report that contains %s', async (_, expectedText) => {
     const { services } = await renderApp({ scenario: 'newSubscriber' });
-    await pressButton('More');
-    await pressButton('Insights');
+    await openMoreItem('Insights');
 
     await pressButton('Export PDF');
     await pressButton('Share PDF');

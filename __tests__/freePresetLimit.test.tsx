@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import {
   advanceTimers,
   openTab,
   pressButton,
+  queryPaywall,
 } from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
 import { motion } from '../src/theme/motion';
@@ -28,9 +28,7 @@ describe('acceptance check 3: free preset limit', () => {
 
     await pressButton(/Save preset/);
 
-    expect(
-      screen.getByRole('heading', { name: 'Sotto Premium' }),
-    ).toBeOnTheScreen();
+    expect(queryPaywall()).toBeOnTheScreen();
     expect(store.getState().presets.map(({ name }) => name)).toEqual([
       'Pink noise',
       'Pink noise 2',

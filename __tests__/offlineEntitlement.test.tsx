@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../dev/createFakeServices';
 import { createTestServices } from '../dev/testing/createTestServices';
-import { getSlider, openTab, runAndRender } from '../dev/testing/interactions';
+import {
+  getSlider,
+  openTab,
+  queryPaywall,
+  runAndRender,
+} from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
 
 const END_OF_GRACE = '2028-01-11T20:00:00.000Z';
@@ -28,7 +33,7 @@ describe('acceptance check 11: offline entitlement', () => {
       await openJournal();
 
       expect(getSlider(/loudness/i)).toBeOnTheScreen();
-      expect(screen.queryByText('Sotto Premium')).toBeNull();
+      expect(queryPaywall()).toBeNull();
     },
   );
 

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, selectRadio } from '../dev/testing/interactions';
+import {
+  openMoreItem,
+  pressButton,
+  selectRadio,
+} from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
 
 async function choosePinkOverBrown() {
@@ -12,8 +16,7 @@ async function choosePinkOverBrown() {
 
 async function runThreeTrials() {
   const app = await renderApp({ scenario: 'premium', data: { relief: [] } });
-  await pressButton('More');
-  await pressButton('Relief Engine');
+  await openMoreItem('Relief Engine');
   await choosePinkOverBrown();
   await choosePinkOverBrown();
   await choosePinkOverBrown();

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, selectRadio } from '../dev/testing/interactions';
+import {
+  openMoreItem,
+  pressButton,
+  selectRadio,
+} from '../dev/testing/interactions';
 import { renderApp, restartApp } from '../dev/testing/renderApp';
 
 async function switchToArabic() {
   const { services } = await renderApp();
-  await pressButton('More');
-  await pressButton('Settings');
+  await openMoreItem('Settings');
   await pressButton('Language');
   await selectRadio('العربية');
   await pressButton('Restart now');

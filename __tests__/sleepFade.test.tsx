@@ -25,8 +25,8 @@ describe('acceptance check 4: sleep fade', () => {
     const { left } = await renderRecording(services.audioOutput);
     const steadyLevelDb = measureLevelDb(sliceSignal(left, 10, 70));
     const gains = [835, 855, 870, 885, 897].map(timeSec => {
-      const window = sliceSignal(left, timeSec - 2, timeSec + 2);
-      return convertDbToGain(measureLevelDb(window) - steadyLevelDb);
+      const segment = sliceSignal(left, timeSec - 2, timeSec + 2);
+      return convertDbToGain(measureLevelDb(segment) - steadyLevelDb);
     });
 
     expect(gains).toEqual(

@@ -25,7 +25,7 @@ describe('acceptance check 6: streak reset', () => {
 
     await runAndRender(() => services.clock.setNow('2027-01-09T00:00Z'));
 
-    expect(screen.queryByText(/streak/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/streak/)).toBeNull();
   });
 
   it('stores a current streak of 1 and a longest streak of 2', async () => {

@@ -1,7 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import type { FakeServices } from '../createFakeServices';
 
-type Name = string | RegExp;
+type AccessibleName = string | RegExp;
 
 /** Runs `callback`, then applies the renders and promise callbacks that it causes. */
 export async function runAndRender(callback: () => void): Promise<void> {
@@ -12,36 +13,71 @@ export async function advanceTimers(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressByRole(role: string, name: Name): Promise<void> {
+/** Advances the audio clock, then lets the screens poll it. */
+export async function advancePlayback(
+  { audioOutput }: FakeServices,
+  durationSec: number,
+): Promise<void> {
+  await act(() => audioOutput.advanceTime(durationSec));
+  await advanceTimers(1000);
+}
+
+export async function pressByRole(
+  role: string,
+  name: AccessibleName,
+): Promise<void> {
   const element = screen.getByRole(role, { name });
   await runAndRender(() => fireEvent.press(element));
 }
 
-export function pressButton(name: Name): Promise<void> {
+export function pressButton(name: AccessibleName): Promise<void> {
   return pressByRole('button', name);
 }
 
-export function selectRadio(name: Name): Promise<void> {
+export function selectRadio(name: AccessibleName): Promise<void> {
   return pressByRole('radio', name);
 }
 
-export function openTab(name: Name): Promise<void> {
+export function openTab(name: AccessibleName): Promise<void> {
   return pressByRole('tab', name);
 }
 
-export function getSlider(name: Name) {
+/** Opens the row `name` of the More screen, starting from Home. */
+export async function openMoreItem(name: AccessibleName): Promise<void> {
+  await pressButton('More');
+  await pressButton(name);
+}
+
+export function queryPaywall() {
+  return screen.queryByRole('heading', { name: 'Sotto Premium' });
+}
+
+export function getSlider(name: AccessibleName) {
   return screen.getByRole('adjustable', { name });
 }
 
+function getNativeSlider(name: AccessibleName) {
+  return within(getSlider(name)).UNSAFE_getByType(NativeSlider);
+}
+
+/** Moves a slider to `value` without releasing it. */
+export function moveSlider(name: AccessibleName, value: number): Promise<void> {
+  const slider = getNativeSlider(name);
+  return runAndRender(() => fireEvent(slider, 'valueChange', value));
+}
+
 /** Drags a slider to `value` and releases it. */
-export async function dragSlider(name: Name, value: number): Promise<void> {
-  const slider = within(getSlider(name)).UNSAFE_getByType(NativeSlider);
+export async function dragSlider(
+  name: AccessibleName,
+  value: number,
+): Promise<void> {
+  const slider = getNativeSlider(name);
   for (const eventName of ['slidingStart', 'valueChange', 'slidingComplete']) {
     await runAndRender(() => fireEvent(slider, eventName, value));
   }
 }
 
-export function typeText(label: Name, text: string): Promise<void> {
+export function typeText(label: AccessibleName, text: string): Promise<void> {
   const input = screen.getByLabelText(label);
   return runAndRender(() => fireEvent.changeText(input, text));
 }

@@ -1,4 +1,15 @@
+import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
+
+async function repeatAnswer(
+  app: AppDriver,
+  side: 'a' | 'b',
+  answerCount: number,
+) {
+  for (let index = 0; index < answerCount; index++) {
+    await app.pressButton(app.t(`guidedMatch.closer.${side}`));
+  }
+}
 
 export const tuneFlows: ScreenFlow[] = [
   {
@@ -29,13 +40,10 @@ export const tuneFlows: ScreenFlow[] = [
       await app.pressButton(t('tune.guided'));
       await app.pressButton(t('guidedMatch.sound.a'));
       await captureState('comparison');
-      for (const side of ['b', ...Array<'a'>(11).fill('a')] as const) {
-        await app.pressButton(t(`guidedMatch.closer.${side}`));
-      }
+      await repeatAnswer(app, 'b', 1);
+      await repeatAnswer(app, 'a', 11);
       await captureState('octave-check');
-      for (const side of ['b', 'b', 'b'] as const) {
-        await app.pressButton(t(`guidedMatch.closer.${side}`));
-      }
+      await repeatAnswer(app, 'b', 3);
       await captureState('result');
     },
   },

@@ -19,7 +19,7 @@ describe('VolumeSlider', () => {
   it('reaches the cap without a warning', async () => {
     await dragSlider('Loudness', 0.8);
 
-    expect(screen.queryByText('Go above 80%?')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Go above 80%?')).toBeNull();
   });
 
   it('stays at the cap when the warning is declined', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  openMoreItem,
   pressButton,
   runAndRender,
 } from '../../../../dev/testing/interactions';
@@ -10,8 +11,7 @@ async function openCalibration(
 ) {
   const app = await renderApp({ scenario: 'newSubscriber' });
   app.services.audioRoute.outputDevice = outputDevice;
-  await pressButton('More');
-  await pressButton('Calibration');
+  await openMoreItem('Calibration');
   return app;
 }
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createRequest } from '../../../../dev/audio/playbackFixtures';
 import {
   createBackupAppData,
@@ -7,15 +7,17 @@ import {
 import {
   chooseBackupFile,
   confirmRestore,
-  openSettings,
 } from '../../../../dev/testing/backups/backupInteractions';
 import {
   createTestServices,
   type TestOptions,
 } from '../../../../dev/testing/createTestServices';
 import {
+  advancePlayback,
   advanceTimers,
+  openMoreItem,
   pressButton,
+  queryPaywall,
   runAndRender,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -28,14 +30,14 @@ async function renderSettings(options: TestOptions = {}) {
   });
   services.reminderScheduler.permission = 'granted';
   const app = await renderApp({ services });
-  await openSettings();
+  await openMoreItem('Settings');
   return app;
 }
 
 async function renderSettingsWhilePlaying() {
   const app = await renderSettings();
   await runAndRender(() => app.playback.play(createRequest()));
-  await act(() => app.services.audioOutput.advanceTime(30));
+  await advancePlayback(app.services, 30);
   return app;
 }
 
@@ -69,9 +71,7 @@ describe('a user who never subscribed', () => {
 
       await pressButton(name);
 
-      expect(
-        screen.getByRole('heading', { name: 'Sotto Premium' }),
-      ).toBeOnTheScreen();
+      expect(queryPaywall()).toBeOnTheScreen();
     },
   );
 });

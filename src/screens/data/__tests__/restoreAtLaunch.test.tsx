@@ -12,8 +12,10 @@ import {
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import {
   advanceTimers,
+  openMoreItem,
   openTab,
   pressButton,
+  queryPaywall,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
@@ -50,9 +52,7 @@ describe('RestoreBackupButton', () => {
       await pressButton('Restore a backup');
       await advanceTimers(10_000);
 
-      expect(
-        screen.getByRole('heading', { name: 'Sotto Premium' }),
-      ).toBeOnTheScreen();
+      expect(queryPaywall()).toBeOnTheScreen();
     },
   );
 });
@@ -109,18 +109,19 @@ describe('a restored minimal backup with dangling references', () => {
   });
 
   it.each([
-    /^Insights/,
-    /^Exercises/,
-    /^Relief Engine/,
-    /^Calibration/,
-    /^Your plan/,
-  ])('opens the screen %s', async name => {
+    [/^Insights/, 'Insights'],
+    [/^Exercises/, 'Exercises'],
+    [/^Relief Engine/, 'Find your relief'],
+    [/^Calibration/, 'Calibration'],
+    [/^Your plan/, 'Your starting plan'],
+  ])('opens the screen %s', async (rowName, expectedHeading) => {
     await renderRestoredApp();
 
-    await pressButton('More');
-    await pressButton(name);
+    await openMoreItem(rowName);
 
-    expect(screen.queryByText('Something went wrong')).toBeNull();
+    expect(
+      screen.getByRole('heading', { name: expectedHeading }),
+    ).toBeOnTheScreen();
   });
 });
 

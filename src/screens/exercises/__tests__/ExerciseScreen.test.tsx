@@ -10,6 +10,7 @@ import {
   typeText,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { setDiskFull } from '../../../../dev/testing/storageServices';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 
 async function openListItem(name: RegExp) {
@@ -75,7 +76,7 @@ describe('written exercise', () => {
 describe('after a failed draft write', () => {
   async function typeWithFullStorage() {
     const app = await renderListItem(/Thought record/);
-    app.services.keyValueStores[0].isFull = true;
+    setDiskFull(app.services, true);
     await typeText('What was happening?', 'In bed');
     return app;
   }
@@ -84,7 +85,7 @@ describe('after a failed draft write', () => {
     const { services, store } = await typeWithFullStorage();
     await continueToLastStep();
     await pressButton('Save');
-    services.keyValueStores[0].isFull = false;
+    setDiskFull(services, false);
     await pressButton('Save');
 
     expect(store.getState().cbt[0]?.answers[0]).toBe('In bed');

@@ -5,6 +5,7 @@ import {
   createTestSession,
 } from '../../../../dev/testing/historyFixtures';
 import {
+  openMoreItem,
   pressButton,
   pressByRole,
   runAndRender,
@@ -34,8 +35,7 @@ async function openInsights(data: Partial<AppData> = {}) {
     scenario: 'premium',
     data: { sessions: SESSIONS, journal: JOURNAL, ...data },
   });
-  await pressButton('More');
-  await pressButton('Insights');
+  await openMoreItem('Insights');
   return app;
 }
 

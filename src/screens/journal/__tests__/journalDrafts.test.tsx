@@ -8,6 +8,7 @@ import {
   typeText,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { setDiskFull } from '../../../../dev/testing/storageServices';
 
 const NOTE = 'Louder after the concert';
 
@@ -26,12 +27,6 @@ async function openPastDay() {
 
 function advancePastMidnight({ clock }: FakeServices) {
   return runAndRender(() => clock.setNow('2027-01-09T00:00:00Z'));
-}
-
-function setStorageFull({ keyValueStores }: FakeServices, isFull: boolean) {
-  for (const keyValueStore of keyValueStores) {
-    keyValueStore.isFull = isFull;
-  }
 }
 
 describe('a typed note', () => {
@@ -57,11 +52,11 @@ describe('a typed note', () => {
 
   it('is saved by a retry after failed writes', async () => {
     const { services, store } = await openPastDay();
-    setStorageFull(services, true);
+    setDiskFull(services, true);
     await typeText('Note', NOTE);
     await pressButton('Save');
 
-    setStorageFull(services, false);
+    setDiskFull(services, false);
     await pressButton('Save');
 
     expect(store.getState().journal).toMatchObject([{ note: NOTE }]);
@@ -75,7 +70,7 @@ describe('a typed note', () => {
     'that could not be stored asks before leaving, and %s shows %s',
     async (answer, expectedHeading) => {
       const { services } = await openPastDay();
-      setStorageFull(services, true);
+      setDiskFull(services, true);
       await typeText('Note', NOTE);
 
       await pressButton('Back');

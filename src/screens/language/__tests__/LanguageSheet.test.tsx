@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import {
   advanceTimers,
+  openMoreItem,
   pressButton,
   runAndRender,
   selectRadio,
@@ -98,8 +99,7 @@ describe('a layout direction that does not suit the language', () => {
       services.clock.getNow(),
     );
     services.files.nextPickedFile = { name: 'backup.json', text };
-    await pressButton('More');
-    await pressButton('Settings');
+    await openMoreItem('Settings');
     await pressButton('Restore a backup');
 
     await pressButton('Replace my data');

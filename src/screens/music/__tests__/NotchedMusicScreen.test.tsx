@@ -1,18 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  advanceTimers,
+  advancePlayback,
   dragSlider,
+  openMoreItem,
   openTab,
   pressButton,
   pressByRole,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { typePitch } from '../../../../dev/testing/typePitch';
-
-async function openMusic() {
-  await pressButton('More');
-  await pressButton('Notched music');
-}
 
 async function chooseFile(
   file: { text: string; sizeBytes?: number } = { text: 'audio' },
@@ -21,7 +17,7 @@ async function chooseFile(
   const app = await renderApp({ scenario: 'premium' });
   app.services.files.nextPickedFile = { name: 'Canción 1.MP3', ...file };
   app.services.audioOutput.musicDurationSec = durationSec;
-  await openMusic();
+  await openMoreItem('Notched music');
   await pressButton('Choose music');
   return app;
 }
@@ -43,8 +39,7 @@ describe('NotchedMusicScreen', () => {
   it('shows the elapsed time', async () => {
     const { services } = await chooseFile();
 
-    await act(() => services.audioOutput.advanceTime(65.5));
-    await advanceTimers(500);
+    await advancePlayback(services, 65.5);
 
     expect(
       screen.getByText('1:05', { includeHiddenElements: true }),
@@ -73,7 +68,7 @@ describe('NotchedMusicScreen', () => {
     const { playback, services } = await chooseFile();
     await pressByRole('switch', 'Repeat');
 
-    await act(() => services.audioOutput.advanceTime(200));
+    await advancePlayback(services, 200);
 
     expect(playback.stateStore.getState().status).toBe('playing');
   });
@@ -101,11 +96,20 @@ describe('NotchedMusicScreen', () => {
     expect(playback.getRemainingSec()).toBe(900);
   });
 
+  it('links to Tune without a match', async () => {
+    await renderApp({ scenario: 'newSubscriber' });
+    await openMoreItem('Notched music');
+
+    await pressButton('Find my pitch');
+
+    expect(screen.getByRole('tab', { name: 'Tune' })).toBeSelected();
+  });
+
   it('remembers the file after a restart', async () => {
     const { services } = await chooseFile();
 
     await restartApp(services);
-    await openMusic();
+    await openMoreItem('Notched music');
 
     expect(screen.getByText('Canción 1')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { answerIntake } from '../../../../dev/testing/answerIntake';
 import { pressButton, selectRadio } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { setDiskFull } from '../../../../dev/testing/storageServices';
 
 async function openIntake() {
   const app = await renderApp({ scenario: 'firstLaunch' });
@@ -63,8 +64,7 @@ describe('IntakeScreen', () => {
 
   it('shows an error when an answer cannot be saved', async () => {
     const { services } = await openIntake();
-    services.keyValueStores[0].isFull = true;
-    services.keyValueStores[1].isFull = true;
+    setDiskFull(services, true);
 
     await selectRadio('Over a year');
 

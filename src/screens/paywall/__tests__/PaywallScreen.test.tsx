@@ -5,10 +5,12 @@ import {
   advanceTimers,
   openTab,
   pressButton,
+  queryPaywall,
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { setDiskFull } from '../../../../dev/testing/storageServices';
 
 let services: FakeServices;
 
@@ -16,10 +18,6 @@ async function openPaywall() {
   await renderApp({ services });
   await openTab('Journal');
   await pressButton('See Premium');
-}
-
-function queryPaywall() {
-  return screen.queryByRole('heading', { name: 'Sotto Premium' });
 }
 
 function approvePurchase() {
@@ -165,8 +163,7 @@ describe('purchase', () => {
 
   it('does not report a paid purchase as failed when storage is full', async () => {
     await openPaywall();
-    services.keyValueStores[0].isFull = true;
-    services.keyValueStores[1].isFull = true;
+    setDiskFull(services, true);
     await pressButton('Subscribe');
 
     expect(screen.getByText('You’re subscribed')).toBeOnTheScreen();

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
+  openMoreItem,
   openTab,
   pressButton,
+  queryPaywall,
   runAndRender,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -29,10 +31,6 @@ const PREMIUM_ROUTES: Partial<RootStackParamList> = {
 function openRoute(name: string, params?: object) {
   const { navigation } = screen.UNSAFE_getByType(TabNavigator).props;
   return runAndRender(() => navigation.navigate(name, params));
-}
-
-function queryPaywall() {
-  return screen.queryByRole('heading', { name: 'Sotto Premium' });
 }
 
 describe('a premium route', () => {
@@ -66,8 +64,7 @@ describe('a premium route', () => {
 
   it('returns to the previous screen when the Paywall is closed', async () => {
     await renderApp({ scenario: 'free' });
-    await pressButton('More');
-    await pressButton(/Calibration/);
+    await openMoreItem(/Calibration/);
     await pressButton('Close');
 
     expect(screen.getByRole('heading', { name: 'More' })).toBeOnTheScreen();

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
 import {
-  advanceTimers,
+  advancePlayback,
   dragSlider,
+  moveSlider,
   pressButton,
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
-import { moveSlider } from '../../../../dev/testing/moveSlider';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 import type {
@@ -55,8 +55,7 @@ describe('the mini player', () => {
   it('counts the timer down', async () => {
     const { services } = await renderMiniPlayer();
 
-    await runAndRender(() => services.audioOutput.advanceTime(310));
-    await advanceTimers(1000);
+    await advancePlayback(services, 310);
 
     expect(screen.getByText(/10 min left/)).toBeOnTheScreen();
   });
@@ -65,8 +64,7 @@ describe('the mini player', () => {
     const { services } = await renderMiniPlayer();
 
     const rerenderedTexts = await findRerenderedTexts(async () => {
-      await runAndRender(() => services.audioOutput.advanceTime(10));
-      await advanceTimers(1000);
+      await advancePlayback(services, 10);
     });
 
     expect(rerenderedTexts).toEqual([]);
@@ -172,7 +170,7 @@ describe('the player', () => {
 
   it('plays the same sound again after its timer ended', async () => {
     const { services } = await renderPlayer();
-    await runAndRender(() => services.audioOutput.advanceTime(901));
+    await advancePlayback(services, 901);
 
     await pressButton(/Play again/);
 

@@ -4,10 +4,12 @@ import {
   dragSlider,
   openTab,
   pressButton,
+  queryPaywall,
   selectRadio,
   typeText,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { setDiskFull } from '../../../../dev/testing/storageServices';
 
 async function renderPresets(scenario: ScenarioName) {
   const app = await renderApp({ scenario });
@@ -28,14 +30,22 @@ async function chooseOption(itemName: string, option: RegExp) {
 }
 
 describe('saving a preset', () => {
-  it('replaces the empty state with the trimmed name', async () => {
-    const { findPreset } = await renderPresets('free');
+  it('replaces the empty state', async () => {
+    await renderPresets('free');
     expect(screen.getByText('No presets yet')).toBeOnTheScreen();
+
+    await pressButton(/Save preset/);
+    await submitName('Evening');
+
+    expect(screen.queryByText('No presets yet')).toBeNull();
+  });
+
+  it('stores the shown sound under the trimmed name', async () => {
+    const { findPreset } = await renderPresets('free');
 
     await pressButton(/Save preset/);
     await submitName('  Evening ');
 
-    expect(screen.queryByText('No presets yet')).toBeNull();
     expect(findPreset('Evening')?.noiseType).toBe('pink');
   });
 
@@ -54,7 +64,7 @@ describe('saving a preset', () => {
 
   it('keeps the typed name when the write fails', async () => {
     const { services } = await renderPresets('free');
-    services.keyValueStores[0].isFull = true;
+    setDiskFull(services, true);
 
     await pressButton(/Save preset/);
     await submitName('Evening');
@@ -189,7 +199,7 @@ describe('after a lapse', () => {
 
     await pressButton('Replace');
 
-    expect(screen.getByText('Sotto Premium')).toBeOnTheScreen();
+    expect(queryPaywall()).toBeOnTheScreen();
   });
 
   it.each([/Save preset/, /New folder/, /Options for Sleep/])(
@@ -199,9 +209,7 @@ describe('after a lapse', () => {
 
       await pressButton(name);
 
-      expect(
-        screen.getByRole('heading', { name: 'Sotto Premium' }),
-      ).toBeOnTheScreen();
+      expect(queryPaywall()).toBeOnTheScreen();
     },
   );
 
@@ -210,8 +218,6 @@ describe('after a lapse', () => {
 
     await chooseOption('At my desk', /Move to folder/);
 
-    expect(
-      screen.getByRole('heading', { name: 'Sotto Premium' }),
-    ).toBeOnTheScreen();
+    expect(queryPaywall()).toBeOnTheScreen();
   });
 });

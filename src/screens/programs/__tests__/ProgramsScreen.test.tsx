@@ -8,6 +8,7 @@ import {
   runAndRender,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { setDiskFull } from '../../../../dev/testing/storageServices';
 
 /** In the default scenario, Focus is on day 4 and Sleep reset is complete. */
 async function openProgram(name: RegExp, data?: TestOptions['data']) {
@@ -30,7 +31,7 @@ describe('program progress', () => {
     const { services } = await openProgram(/Focus/, {
       programs: [createProgramProgress('focus', ['2027-01-08'])],
     });
-    expect(screen.queryByText('Open day 2')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Open day 2')).toBeNull();
 
     await runAndRender(() => services.clock.setNow('2027-01-09T00:00Z'));
 
@@ -40,7 +41,7 @@ describe('program progress', () => {
   it('still offers Mark done after a failed write', async () => {
     const { services } = await openProgram(/Focus/);
     await pressButton('Open day 4');
-    services.keyValueStores[0].isFull = true;
+    setDiskFull(services, true);
     await pressButton('Mark done');
 
     expect(screen.getByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
@@ -54,7 +55,7 @@ describe('program progress', () => {
     await pressButton(title);
 
     expect(screen.getByText(lessonText)).toBeOnTheScreen();
-    expect(screen.queryByText('Mark done')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Mark done')).toBeNull();
   });
 
   it('reports completion after the last day', async () => {

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { dragSlider, pressButton } from '../../../../dev/testing/interactions';
+import {
+  dragSlider,
+  openMoreItem,
+  pressButton,
+} from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function openReliefEngine() {
   const app = await renderApp({ scenario: 'newSubscriber' });
-  await pressButton('More');
-  await pressButton('Relief Engine');
+  await openMoreItem('Relief Engine');
   return app;
 }
 

@@ -3,6 +3,7 @@ import type { FakeServices } from '../../../../dev/createFakeServices';
 import type { FakeScheduler } from '../../../../dev/FakeScheduler';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import {
+  openMoreItem,
   pickDateTime,
   pressButton,
   pressByRole,
@@ -15,8 +16,7 @@ let scheduler: FakeScheduler;
 
 async function openReminders() {
   const app = await renderApp({ services });
-  await pressButton('More');
-  await pressButton('Settings');
+  await openMoreItem('Settings');
   await pressButton(/Bedtime reminder/);
   return app;
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { ScenarioName } from '../../../../dev/scenarios/createScenarioData';
 import {
+  openMoreItem,
   pressButton,
   pressByRole,
   runAndRender,
@@ -10,8 +11,7 @@ import { version } from '../../../../package.json';
 
 async function openSettings(scenario: ScenarioName = 'free') {
   const app = await renderApp({ scenario });
-  await pressButton('More');
-  await pressButton('Settings');
+  await openMoreItem('Settings');
   return app;
 }
 

@@ -3,7 +3,7 @@ import { StatusBar } from 'react-native';
 import type { ScenarioName } from '../../../../dev/scenarios/createScenarioData';
 import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
 import {
-  advanceTimers,
+  advancePlayback,
   dragSlider,
   pressButton,
   runAndRender,
@@ -14,13 +14,7 @@ import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 async function startSleepMode(scenario: ScenarioName = 'free') {
   const app = await renderApp({ scenario });
   await pressButton(/^Sleep Mode/);
-
-  async function advancePlayback(durationSec: number) {
-    await runAndRender(() => app.services.audioOutput.advanceTime(durationSec));
-    await advanceTimers(1000);
-  }
-
-  return { ...app, advancePlayback };
+  return app;
 }
 
 describe('Sleep Mode', () => {
@@ -59,14 +53,14 @@ describe('Sleep Mode', () => {
   });
 
   it('keeps one listening session across a change of sound and timer', async () => {
-    const { advancePlayback, store } = await startSleepMode();
-    await advancePlayback(20);
+    const { services, store } = await startSleepMode();
+    await advancePlayback(services, 20);
 
     await pressButton(/Change sound/);
     await selectRadio(/Brown noise/);
     await pressButton('Done');
     await selectRadio('60 min');
-    await advancePlayback(100);
+    await advancePlayback(services, 100);
     await pressButton(/Stop/);
 
     expect(store.getState().sessions).toMatchObject([
@@ -78,9 +72,9 @@ describe('Sleep Mode', () => {
     ['Home', /^Sleep Mode/],
     ['the mini player', /28 min left/],
   ])('reopens from %s without restarting', async (_source, buttonName) => {
-    const { advancePlayback } = await startSleepMode();
+    const { services } = await startSleepMode();
     await pressButton('Close and keep playing');
-    await advancePlayback(150.5);
+    await advancePlayback(services, 150.5);
 
     await pressButton(buttonName);
 
@@ -88,12 +82,11 @@ describe('Sleep Mode', () => {
   });
 
   it('re-renders only the ring each second', async () => {
-    const { advancePlayback } = await startSleepMode();
+    const { services } = await startSleepMode();
 
-    expect(await findRerenderedTexts(() => advancePlayback(1.5))).toEqual([
-      '29:59',
-      'Fades out by itself',
-    ]);
+    expect(
+      await findRerenderedTexts(() => advancePlayback(services, 1.5)),
+    ).toEqual(['29:59', 'Fades out by itself']);
   });
 
   it('hides the status bar only while it is open', async () => {
@@ -108,9 +101,9 @@ describe('Sleep Mode', () => {
   });
 
   it('stays on its dim screen when the timer ends', async () => {
-    const { advancePlayback } = await startSleepMode();
+    const { services } = await startSleepMode();
 
-    await advancePlayback(1801);
+    await advancePlayback(services, 1801);
 
     expect(
       screen.getByRole('heading', { name: 'Sleep Mode' }),
@@ -129,14 +122,26 @@ describe('Sleep Mode', () => {
       screen.getByText('Paused: headphones disconnected'),
     ).toBeOnTheScreen();
   });
+});
 
-  it('reports a failed start and plays on retry', async () => {
-    const { playback, services } = await renderApp();
-    services.audioOutput.isAvailable = false;
+describe('Sleep Mode after a failed start', () => {
+  async function startWithoutAudio() {
+    const app = await renderApp();
+    app.services.audioOutput.isAvailable = false;
     await pressButton(/^Sleep Mode/);
-    expect(screen.getByText('Sound couldn’t start')).toBeOnTheScreen();
+    return app;
+  }
 
+  it('reports the failure', async () => {
+    await startWithoutAudio();
+
+    expect(screen.getByText('Sound couldn’t start')).toBeOnTheScreen();
+  });
+
+  it('plays on retry', async () => {
+    const { playback, services } = await startWithoutAudio();
     services.audioOutput.isAvailable = true;
+
     await pressButton(/Try again/);
 
     expect(playback.stateStore.getState().status).toBe('playing');

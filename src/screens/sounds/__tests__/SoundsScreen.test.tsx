@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 import type { ScenarioName } from '../../../../dev/scenarios/createScenarioData';
 import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
 import {
+  advancePlayback,
   dragSlider,
+  moveSlider,
   openTab,
   pressButton,
+  queryPaywall,
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
-import { moveSlider } from '../../../../dev/testing/moveSlider';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { ResponseCurve } from '../../../components/ResponseCurve';
 import { updateSelectedSound } from '../../../state/selectionActions';
@@ -28,7 +30,7 @@ describe('the shown sound', () => {
     const { services } = await renderSounds('free');
 
     await pressButton(/Play Pink noise/);
-    await runAndRender(() => services.audioOutput.advanceTime(3));
+    await advancePlayback(services, 3);
 
     expect(services.audioOutput.getOutputGain()).toBeGreaterThan(0);
   });
@@ -147,9 +149,7 @@ describe('layers', () => {
 
       await pressButton(name);
 
-      expect(
-        screen.getByRole('heading', { name: 'Sotto Premium' }),
-      ).toBeOnTheScreen();
+      expect(queryPaywall()).toBeOnTheScreen();
     },
   );
 
@@ -199,9 +199,7 @@ describe('layers', () => {
     await pressButton(/Ambience/);
     await selectRadio(/Ocean/);
 
-    expect(
-      screen.getByRole('heading', { name: 'Sotto Premium' }),
-    ).toBeOnTheScreen();
+    expect(queryPaywall()).toBeOnTheScreen();
     expect(getPlayingSound()?.ambience).toBe('rain');
   });
 });

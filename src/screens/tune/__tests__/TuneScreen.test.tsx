@@ -164,12 +164,16 @@ describe('saving a match', () => {
 });
 
 describe('the guided match', () => {
+  async function repeatAnswer(label: string, answerCount: number) {
+    for (let index = 0; index < answerCount; index++) {
+      await pressButton(label);
+    }
+  }
+
   it('returns its result to Tune', async () => {
     await openTune();
     await pressButton(/step by step/);
-    for (let answerCount = 0; answerCount < 13; answerCount++) {
-      await pressButton('I can’t hear one of them');
-    }
+    await repeatAnswer('I can’t hear one of them', 13);
 
     await pressButton('Fine-tune it');
 
