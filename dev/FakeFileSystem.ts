@@ -7,16 +7,16 @@ export class FakeFileSystem implements FileSystem {
   readonly CachesDirectoryPath = '/Caches';
   readonly DocumentDirectoryPath = '/Documents';
   readonly backupExcludedPaths: string[] = [];
-  readonly textByPath: Record<string, string> = {};
+  readonly textsByPath: Record<string, string> = {};
   private readonly directoryPaths = new Set<string>();
 
   addFile(path: string, text: string) {
     this.directoryPaths.add(getParentPath(path));
-    this.textByPath[path] = text;
+    this.textsByPath[path] = text;
   }
 
   async exists(path: string) {
-    return path in this.textByPath || this.directoryPaths.has(path);
+    return path in this.textsByPath || this.directoryPaths.has(path);
   }
 
   async mkdir(path: string, options?: MkdirOptionsT) {
@@ -36,7 +36,7 @@ export class FakeFileSystem implements FileSystem {
 
   async readFile(path: string) {
     await this.assertExists(path);
-    return this.textByPath[path] ?? '';
+    return this.textsByPath[path] ?? '';
   }
 
   async stat(path: string) {
@@ -46,14 +46,14 @@ export class FakeFileSystem implements FileSystem {
   async unlink(path: string) {
     await this.assertExists(path);
     this.directoryPaths.delete(path);
-    Object.keys(this.textByPath)
+    Object.keys(this.textsByPath)
       .filter(filePath => filePath === path || filePath.startsWith(`${path}/`))
-      .forEach(filePath => delete this.textByPath[filePath]);
+      .forEach(filePath => delete this.textsByPath[filePath]);
   }
 
   async writeFile(path: string, text: string) {
     await this.assertExists(getParentPath(path));
-    this.textByPath[path] = text;
+    this.textsByPath[path] = text;
   }
 
   private async assertExists(path: string) {

@@ -6,9 +6,9 @@ import { createPlayback } from './playback/createPlayback';
 import { startSelectionSync } from './playback/selectionPlayback';
 import { startMusicPitchSync } from './playback/startMusicPitchSync';
 import type { Services } from './services/Services';
-import { startLanguageSync } from './state/languageActions';
 import { openAppStore, type UnreadableCause } from './state/openAppStore';
 import { startEntitlementSync } from './state/startEntitlementSync';
+import { startLanguageSync } from './state/startLanguageSync';
 import { startReminderSync } from './state/startReminderSync';
 import type { StateContext } from './state/StateContext';
 

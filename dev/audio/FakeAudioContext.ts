@@ -110,7 +110,7 @@ export class FakeAudioContext implements AudioOutputContext {
     }));
     return [...sourceEvents, ...musicEvents]
       .filter(event => event.timeSec <= endTimeSec)
-      .sort((a, b) => a.timeSec - b.timeSec)[0];
+      .sort((first, second) => first.timeSec - second.timeSec)[0];
   }
 
   private setState(state: 'running' | 'suspended') {

@@ -1,12 +1,12 @@
 import type { AudioOutput } from '../../src/services/AudioOutput';
 import type { FakeClock } from '../FakeClock';
+import { flushMicrotasks } from '../flushMicrotasks';
 import { FakeAudioContext } from './FakeAudioContext';
-import { flushMicrotasks } from './flushMicrotasks';
 
 const ROUNDING_TOLERANCE_SEC = 1e-9;
 
 export class FakeAudioOutput implements AudioOutput {
-  /** Applies to contexts that are created afterwards. */
+  /** Applies to contexts that are created afterward. */
   sampleRate = 48_000;
   /** While false, audio fails to start. */
   isAvailable = true;

@@ -29,7 +29,7 @@ function createExerciseTask(exerciseId: ExerciseId): ProgramTask {
   return { kind: 'exercise', exerciseId };
 }
 
-/** Each program's lessons in day order. `id` is the key of a lesson's text in lessons.json. */
+/** Each program's lessons in day order. A lesson's text has the translation key `lessons.<id>`. */
 const LESSONS = {
   sleepReset: [
     { id: 'wakeTime', task: JOURNAL_TASK },

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import {
   addLocalDays,
@@ -8,8 +9,6 @@ import {
 } from './localDate';
 import { createRange } from './math';
 
-const DAYS_PER_WEEK = 7;
-
 /** Both dates are included. */
 export interface DateRange {
   startDate: LocalDate;
@@ -19,7 +18,7 @@ export interface DateRange {
 /** Returns the week of `date`, from Monday to Sunday. */
 export function getWeekRange(date: LocalDate): DateRange {
   const startDate = toLocalDate(startOfISOWeek(parseLocalDate(date)));
-  return { startDate, endDate: addLocalDays(startDate, DAYS_PER_WEEK - 1) };
+  return { startDate, endDate: addLocalDays(startDate, daysInWeek - 1) };
 }
 
 /** Returns the `dayCount` days that end on `endDate`. */

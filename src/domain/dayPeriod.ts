@@ -1,12 +1,14 @@
 type DayPeriod = 'night' | 'morning' | 'afternoon' | 'evening';
 
+const START_HOURS = { morning: 5, afternoon: 12, evening: 18 };
+
 export function getDayPeriod(now: Date): DayPeriod {
   const hour = now.getHours();
-  if (hour < 5) {
+  if (hour < START_HOURS.morning) {
     return 'night';
   }
-  if (hour < 12) {
+  if (hour < START_HOURS.afternoon) {
     return 'morning';
   }
-  return hour < 18 ? 'afternoon' : 'evening';
+  return hour < START_HOURS.evening ? 'afternoon' : 'evening';
 }

@@ -18,6 +18,11 @@ export function parseLocalDate(date: LocalDate): Date {
   return parseISO(date);
 }
 
+/** Returns the instant of `time` (`HH:mm`) on `date` in the current time zone. */
+export function parseLocalDateTime(date: LocalDate, time: string): Date {
+  return parseISO(`${date}T${time}`);
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }

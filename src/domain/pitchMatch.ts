@@ -3,7 +3,7 @@ import type { Profile } from './schemas/profile';
 import type { EarSelection } from './tone';
 
 /** The pitch of each ear selection. An ear without its own follows `both`. */
-export type Pitches = Record<EarSelection, number | null>;
+type Pitches = Record<EarSelection, number | null>;
 
 export interface PitchMatch {
   pitches: Pitches;

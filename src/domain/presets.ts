@@ -34,10 +34,14 @@ export function addsPremiumLayer(
   );
 }
 
-export function createPresetSelection(preset: Preset): SoundSelection {
+export function getPresetSound(preset: Preset): Sound {
   // Parsing drops the fields that are not part of the sound.
+  return soundSchema.parse(preset);
+}
+
+export function createPresetSelection(preset: Preset): SoundSelection {
   return {
-    sound: soundSchema.parse(preset),
+    sound: getPresetSound(preset),
     presetId: preset.id,
     timerMin: preset.timerMin,
   };

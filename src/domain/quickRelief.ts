@@ -1,7 +1,8 @@
+import { getPresetSound } from './presets';
 import { getEligibleNoiseTypes, rankReliefScores } from './relief';
 import type { AppData } from './schemas/appData';
 import type { Preset } from './schemas/preset';
-import { DEFAULT_SOUND, type Sound, soundSchema } from './schemas/sound';
+import { DEFAULT_SOUND, type Sound } from './schemas/sound';
 import { createTunedSound } from './tuning';
 
 interface QuickReliefChoice {
@@ -33,7 +34,7 @@ export function chooseQuickReliefSound({
 
   if (!topScore && lastPreset) {
     return {
-      sound: soundSchema.parse(lastPreset),
+      sound: getPresetSound(lastPreset),
       preset: lastPreset,
       isPreferred: false,
     };

@@ -53,7 +53,11 @@ export function rankReliefScores(
 ): ReliefScore[] {
   return scores
     .filter(({ trials, isExcluded }) => trials > 0 && !isExcluded)
-    .sort((a, b) => b.score - a.score || getLastUseMs(b) - getLastUseMs(a));
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        getLastUseMs(second) - getLastUseMs(first),
+    );
 }
 
 export function isEarlyRank({ trials }: ReliefScore): boolean {
@@ -86,11 +90,11 @@ export function proposeReliefPair(
 function addResult(
   scores: readonly ReliefScore[],
   soundKey: NoiseType,
-  isWin: boolean,
+  result: 'win' | 'loss',
   now: Date,
 ): ReliefScore[] {
   const previousScore = getReliefScore(scores, soundKey);
-  const wins = previousScore.wins + (isWin ? 1 : 0);
+  const wins = previousScore.wins + (result === 'win' ? 1 : 0);
   const trials = previousScore.trials + 1;
   return replaceReliefScore(scores, {
     ...previousScore,
@@ -111,7 +115,8 @@ export function addReliefTrial(
   { winner, loser }: ReliefTrial,
   now: Date,
 ): ReliefScore[] {
-  return addResult(addResult(scores, loser, false, now), winner, true, now);
+  const scoresAfterLoss = addResult(scores, loser, 'loss', now);
+  return addResult(scoresAfterLoss, winner, 'win', now);
 }
 
 export function setExclusion(

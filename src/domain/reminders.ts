@@ -1,5 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { parseLocalDateTime } from './localDate';
 import type { Reminder, ReminderKind } from './schemas/reminder';
 
 const DEFAULT_REMINDERS: Record<ReminderKind, Reminder> = {
@@ -22,7 +22,7 @@ export function getReminder(
 
 /** Returns an instant whose local time is `time`. Its date has no meaning. */
 export function parseReminderTime(time: Reminder['time']): Date {
-  return parseISO(`${REFERENCE_DATE}T${time}`);
+  return parseLocalDateTime(REFERENCE_DATE, time);
 }
 
 export function toReminderTime(instant: Date): Reminder['time'] {

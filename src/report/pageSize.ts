@@ -1,8 +1,9 @@
-export interface PageSize {
-  pageWidthPt: number;
-  pageHeightPt: number;
-  pageMarginPt: number;
-}
+import type { PdfDocument } from '../services/PdfExporter';
+
+export type PageSize = Pick<
+  PdfDocument,
+  'pageWidthPt' | 'pageHeightPt' | 'pageMarginPt'
+>;
 
 const A4: PageSize = { pageWidthPt: 595, pageHeightPt: 842, pageMarginPt: 36 };
 const LETTER: PageSize = {

@@ -1,9 +1,10 @@
 import { MAX_RATING } from '../domain/schemas/journal';
 import { type Html, html } from './html';
+import { REPORT_COLORS } from './reportColors';
 import type { ReportContext } from './ReportContext';
 
-const WIDTH = 300;
-const HEIGHT = 50;
+export const CHART_WIDTH = 300;
+const CHART_HEIGHT = 50;
 const PADDING = 5;
 const PLOT_START_X = 18;
 const GRID_RATINGS = [0, MAX_RATING / 2, MAX_RATING];
@@ -13,13 +14,14 @@ export function renderRatingChart(
   { formatNumber }: ReportContext,
   dailyRatings: readonly (number | null)[],
 ): Html {
-  const dayWidth = (WIDTH - PLOT_START_X - PADDING) / (dailyRatings.length - 1);
+  const dayWidth =
+    (CHART_WIDTH - PLOT_START_X - PADDING) / (dailyRatings.length - 1);
   const getX = (dayIndex: number) =>
     (PLOT_START_X + dayIndex * dayWidth).toFixed(1);
 
   function renderGridLine(rating: number): Html {
     const y = getY(rating);
-    return html`<path d="M${PLOT_START_X} ${y}H${WIDTH - PADDING}" />
+    return html`<path d="M${PLOT_START_X} ${y}H${CHART_WIDTH - PADDING}" />
       <text x="${PLOT_START_X - PADDING}" y="${y}" dy="3" stroke="none"
         >${formatNumber(rating)}</text
       >`;
@@ -44,22 +46,34 @@ export function renderRatingChart(
     return html`<circle cx="${x}" cy="${y}" r="1.2" />${segment}`;
   }
 
-  return html`<svg width="${WIDTH}" height="${HEIGHT}" aria-hidden="true">
+  return html`<svg
+    width="${CHART_WIDTH}"
+    height="${CHART_HEIGHT}"
+    aria-hidden="true"
+  >
     <g
-      fill="#4a4c5e"
-      stroke="#b9bac7"
+      fill="${REPORT_COLORS.secondaryText}"
+      stroke="${REPORT_COLORS.gridLine}"
       stroke-width="0.5"
       font-size="8"
       text-anchor="end"
     >
       ${GRID_RATINGS.map(renderGridLine)}
     </g>
-    <g fill="#3b2f96" stroke="#3b2f96" stroke-width="1.3">
+    <g
+      fill="${REPORT_COLORS.accent}"
+      stroke="${REPORT_COLORS.accent}"
+      stroke-width="1.3"
+    >
       ${dailyRatings.map(renderDay)}
     </g>
   </svg>`;
 }
 
 function getY(rating: number): number {
-  return HEIGHT - PADDING - (rating * (HEIGHT - 2 * PADDING)) / MAX_RATING;
+  return (
+    CHART_HEIGHT -
+    PADDING -
+    (rating * (CHART_HEIGHT - 2 * PADDING)) / MAX_RATING
+  );
 }

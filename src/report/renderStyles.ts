@@ -1,5 +1,7 @@
 import { type Html, html } from './html';
 import type { PageSize } from './pageSize';
+import { CHART_WIDTH } from './renderRatingChart';
+import { REPORT_COLORS } from './reportColors';
 
 /**
  * The layout is all tables, which WebKit and Chromium paginate alike. It has no
@@ -19,7 +21,7 @@ export function renderStyles({
     body {
       max-width: ${pageWidthPt - 2 * pageMarginPt}pt;
       margin: 0 auto;
-      color: #14122b;
+      color: ${REPORT_COLORS.text};
       font:
         11px/1.28 'Helvetica Neue',
         Roboto,
@@ -37,7 +39,7 @@ export function renderStyles({
       margin: 12px 0 0;
       padding-bottom: 3px;
       border-bottom: 1.5px solid;
-      color: #3b2f96;
+      color: ${REPORT_COLORS.accent};
       font-size: 13px;
     }
     p {
@@ -66,7 +68,7 @@ export function renderStyles({
     section th,
     section td {
       padding: 2px 0;
-      border-bottom: 1px solid #d9d9e3;
+      border-bottom: 1px solid ${REPORT_COLORS.border};
     }
     section tr > * + * {
       padding-inline-start: 8px;
@@ -88,7 +90,7 @@ export function renderStyles({
     }
     .note,
     thead th {
-      color: #4a4c5e;
+      color: ${REPORT_COLORS.secondaryText};
       font-size: 10px;
       font-weight: normal;
     }
@@ -96,7 +98,7 @@ export function renderStyles({
       padding: 0 4px;
       border: 1.5px solid;
       border-radius: 4px;
-      color: #9c1c1c;
+      color: ${REPORT_COLORS.redFlag};
       font-size: 10px;
       white-space: nowrap;
     }
@@ -109,7 +111,7 @@ export function renderStyles({
       font-weight: bold;
     }
     .chart {
-      width: 300px;
+      width: ${CHART_WIDTH}px;
     }
     .chart svg {
       display: block;

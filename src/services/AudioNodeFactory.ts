@@ -22,7 +22,7 @@ export interface GainNode extends AudioNode {
   readonly gain: AudioParam;
 }
 
-export interface StereoPannerNode extends AudioNode {
+interface StereoPannerNode extends AudioNode {
   readonly pan: AudioParam;
 }
 
@@ -33,7 +33,7 @@ export interface BiquadFilterNode extends AudioNode {
   readonly gain: AudioParam;
 }
 
-export interface WaveShaperNode extends AudioNode {
+interface WaveShaperNode extends AudioNode {
   curve: Float32Array | null;
 }
 
@@ -44,11 +44,11 @@ export interface SourceNode extends AudioNode {
   stop(timeSec: number): void;
 }
 
-export interface OscillatorNode extends SourceNode {
+interface OscillatorNode extends SourceNode {
   readonly frequency: AudioParam;
 }
 
-export interface ConstantSourceNode extends SourceNode {
+interface ConstantSourceNode extends SourceNode {
   readonly offset: AudioParam;
 }
 
@@ -56,7 +56,7 @@ export interface AudioBuffer {
   getChannelData(channelIndex: number): Float32Array;
 }
 
-export interface BufferSourceNode extends SourceNode {
+interface BufferSourceNode extends SourceNode {
   buffer: AudioBuffer | null;
   loop: boolean;
   start(timeSec: number, offsetSec?: number): void;

@@ -6,7 +6,7 @@ import type { SoundSelection } from '../domain/schemas/sound';
 import { limitSoundVolume } from '../domain/soundVolume';
 import type { StateContext } from './StateContext';
 
-function changePreset(
+function applyPresetChanges(
   presets: Preset[],
   presetId: string,
   changes: Partial<Preset>,
@@ -63,7 +63,7 @@ export function updatePreset({ store }: StateContext, presetId: string): void {
   const { sound, timerMin } = editorSelection;
   const sleepSound = limitSoundVolume(sound, sleepSelection.sound);
   store.commitChanges({
-    presets: changePreset(presets, presetId, { ...sound, timerMin }),
+    presets: applyPresetChanges(presets, presetId, { ...sound, timerMin }),
     settings: {
       ...settings,
       editorSelection: { sound, presetId, timerMin },
@@ -82,7 +82,7 @@ export function renamePreset(
   name: string,
 ): void {
   store.commitChanges({
-    presets: changePreset(store.getState().presets, presetId, { name }),
+    presets: applyPresetChanges(store.getState().presets, presetId, { name }),
   });
 }
 
@@ -92,7 +92,9 @@ export function movePreset(
   folderId: string | null,
 ): void {
   store.commitChanges({
-    presets: changePreset(store.getState().presets, presetId, { folderId }),
+    presets: applyPresetChanges(store.getState().presets, presetId, {
+      folderId,
+    }),
   });
 }
 

@@ -8,6 +8,7 @@ import {
 import type { ReminderScheduler } from '../services/ReminderScheduler';
 import type { StateContext } from './StateContext';
 
+/** The tail of each scheduler's queue of syncs. */
 const lastSyncs = new WeakMap<ReminderScheduler, Promise<boolean>>();
 
 export function saveReminder(

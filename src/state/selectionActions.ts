@@ -1,4 +1,4 @@
-import { createPresetSelection } from '../domain/presets';
+import { createPresetSelection, getPresetSound } from '../domain/presets';
 import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
 import { SELECTION_KEYS, type SelectionOrigin } from '../domain/soundSelection';
@@ -66,13 +66,12 @@ export function selectSleepNoiseType(
   });
 }
 
-/** Keeps the timer, and never raises the volume: a daytime preset must not startle at night. */
+/** Keeps the timer, and limits `preset` to the current Sleep Mode volume. */
 export function selectSleepPreset(context: StateContext, preset: Preset): void {
   const { sound, timerMin } = getSelection(context, 'sleep');
-  const presetSound = createPresetSelection(preset).sound;
   updateSettings(context, {
     sleepSelection: {
-      sound: limitSoundVolume(presetSound, sound),
+      sound: limitSoundVolume(getPresetSound(preset), sound),
       presetId: preset.id,
       timerMin,
     },

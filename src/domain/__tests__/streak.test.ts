@@ -10,6 +10,7 @@ describe('calculateCurrentStreak', () => {
   });
 
   it.each([
+    ['after westward travel moves the date back', '2026-12-31', 3],
     ['on the last completed date', '2027-01-01', 3],
     ['on the following date', '2027-01-02', 3],
     ['once a date has been missed', '2027-01-03', 0],

@@ -123,7 +123,7 @@ function advanceSearch(
   const estimate = estimatePitch(distribution);
   return isFrequencyInRange(estimate.frequencyHz * 2)
     ? { phase: 'octaveCheck', estimate, ratio: 2, winCount: 0 }
-    : checkLowerOctave(estimate);
+    : startLowerOctaveCheck(estimate);
 }
 
 function estimatePitch(distribution: PitchDistribution): PitchEstimate {
@@ -137,7 +137,7 @@ function estimatePitch(distribution: PitchDistribution): PitchEstimate {
   };
 }
 
-function checkLowerOctave(estimate: PitchEstimate): GuidedMatchState {
+function startLowerOctaveCheck(estimate: PitchEstimate): GuidedMatchState {
   return isFrequencyInRange(estimate.frequencyHz / 2)
     ? { phase: 'octaveCheck', estimate, ratio: 0.5, winCount: 0 }
     : { phase: 'done', estimate };
@@ -154,7 +154,7 @@ function advanceOctaveCheck(
       isInconsistent: estimate.isInconsistent || state.winCount > 0,
     };
     return ratio === 2
-      ? checkLowerOctave(keptEstimate)
+      ? startLowerOctaveCheck(keptEstimate)
       : { phase: 'done', estimate: keptEstimate };
   }
   const winCount = state.winCount + 1;

@@ -8,8 +8,8 @@ import { calculateSum, createRange } from '../math';
 const BINS_PER_OCTAVE = 48;
 /** The probability that an answer is wrong however easy the comparison is. */
 const LAPSE_PROBABILITY = 0.05;
-/** The scale of the logistic curve that models a judgement error of 0.25 octave. */
-const JUDGEMENT_SCALE_OCT = 0.147;
+/** The scale of the logistic curve that models a judgment error of 0.25 octave. */
+const JUDGMENT_SCALE_OCT = 0.147;
 
 /** The probability of each pitch being the user's, ascending by frequency. */
 export type PitchDistribution = { frequencyHz: number; probability: number }[];
@@ -35,7 +35,7 @@ export function applyComparison(
   const direction = Math.sign(chosenHz - rejectedHz);
   const weightedBins = distribution.map(({ frequencyHz, probability }) => {
     const marginOct = direction * Math.log2(frequencyHz / midpointHz);
-    const agreement = 1 / (1 + Math.exp(-marginOct / JUDGEMENT_SCALE_OCT));
+    const agreement = 1 / (1 + Math.exp(-marginOct / JUDGMENT_SCALE_OCT));
     const likelihood =
       LAPSE_PROBABILITY + (1 - 2 * LAPSE_PROBABILITY) * agreement;
     return { frequencyHz, weight: probability * likelihood };

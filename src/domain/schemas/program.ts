@@ -29,7 +29,7 @@ export const programProgressSchema = z
       ),
     {
       path: ['completedDays'],
-      error: 'A day number exceeds the program length',
+      error: 'completedDays must not exceed the day count of programId',
     },
   );
 export type ProgramProgress = z.infer<typeof programProgressSchema>;

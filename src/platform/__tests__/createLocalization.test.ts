@@ -1,6 +1,6 @@
 import { createLocalization } from '../createLocalization';
 
-function setUpLocalization() {
+function createFixture() {
   const libraries = {
     localize: {
       findBestLanguageTag: jest.fn(),
@@ -21,7 +21,7 @@ afterEach(() => {
 });
 
 it('falls back to English when no phone language is supported', () => {
-  const { localization, localize } = setUpLocalization();
+  const { localization, localize } = createFixture();
   localize.findBestLanguageTag.mockReturnValue(undefined);
 
   expect(localization.getDeviceLanguage()).toBe('en');
@@ -31,7 +31,7 @@ it.each([
   ['rtl', true],
   ['ltr', false],
 ] as const)('sets both direction flags for %s', (direction, expected) => {
-  const { localization, i18nManager } = setUpLocalization();
+  const { localization, i18nManager } = createFixture();
 
   localization.restartWithDirection(direction);
 
@@ -39,12 +39,17 @@ it.each([
   expect(i18nManager.forceRTL).toHaveBeenCalledWith(expected);
 });
 
-it('delays the restart, so that Android can save the direction', () => {
-  const { localization, restartApp } = setUpLocalization();
+it.each([
+  [399, 0],
+  [400, 1],
+])(
+  'delays the restart: after %i ms, the restart count is %i',
+  (elapsedMs, expectedCount) => {
+    const { localization, restartApp } = createFixture();
 
-  localization.restartWithDirection('rtl');
-  expect(restartApp).not.toHaveBeenCalled();
+    localization.restartWithDirection('rtl');
+    jest.advanceTimersByTime(elapsedMs);
 
-  jest.advanceTimersByTime(400);
-  expect(restartApp).toHaveBeenCalledTimes(1);
-});
+    expect(restartApp).toHaveBeenCalledTimes(expectedCount);
+  },
+);

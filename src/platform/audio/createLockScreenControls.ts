@@ -1,6 +1,7 @@
 import type { PlatformOSType } from 'react-native';
 import type { PlaybackControlName } from 'react-native-audio-api';
 import type { LockScreenControls } from '../../services/LockScreenControls';
+import { convertFileUrlToPath } from '../files/fileUrls';
 import type { AudioLibrary } from './AudioLibrary';
 
 type NotificationManager = Pick<
@@ -25,15 +26,6 @@ const COMMAND_EVENTS = [
   ['playbackNotificationDismissed', 'stop'],
 ] as const;
 
-const FILE_SCHEME = 'file://';
-
-/** A bundled image resolves to a file URL on iOS, where the library needs a plain path. */
-function getArtworkLocation(uri: string): string {
-  return uri.startsWith(FILE_SCHEME)
-    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
-    : uri;
-}
-
 export function createLockScreenControls(
   manager: NotificationManager,
   artworkUri: string,
@@ -42,7 +34,7 @@ export function createLockScreenControls(
   let queue = Promise.resolve();
   let shouldConfigureControls = platformOs === 'ios';
 
-  /** `enableControl` also shows the notification, so it must never overtake `hide`. */
+  /** `enableControl` also shows the notification, so it must finish before `hide` runs. */
   function enqueueTask(task: () => Promise<void>): void {
     // Playback continues without controls, and the next state change retries.
     queue = queue.then(task).catch(() => {});
@@ -54,7 +46,8 @@ export function createLockScreenControls(
         await manager.show({
           title,
           artist: subtitle,
-          artwork: { uri: getArtworkLocation(artworkUri) },
+          // A bundled image resolves to a file URL on iOS, where the library needs a path.
+          artwork: { uri: convertFileUrlToPath(artworkUri) },
           androidSmallIcon: 'ic_notification',
           // Android reads `state`; iOS reads `speed`.
           state: isPlaying ? 'playing' : 'paused',

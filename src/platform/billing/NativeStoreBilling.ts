@@ -22,7 +22,7 @@ export interface Spec extends TurboModule {
   purchase(productId: string): Promise<'purchased' | 'pending' | 'cancelled'>;
   /** Returns paid subscriptions only, never pending or unverified ones. */
   getActiveSubscriptions(): Promise<StoreSubscription[]>;
-  /** May show the store's sign-in sheet. Cancelling that sheet is not an error. */
+  /** May show the store's sign-in sheet. Canceling that sheet is not an error. */
   synchronizeAccount(): Promise<void>;
   openSubscriptionManagement(): Promise<void>;
   readonly onTransactionUpdate: CodegenTypes.EventEmitter<void>;

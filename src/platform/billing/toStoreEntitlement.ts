@@ -4,7 +4,7 @@ import {
   NO_STORE_ENTITLEMENT,
   type StoreEntitlement,
 } from '../../domain/entitlement';
-import { PRODUCT_IDS, type ProductId } from '../../domain/schemas/entitlement';
+import { PRODUCT_IDS } from '../../domain/schemas/entitlement';
 import type { StoreSubscription } from './NativeStoreBilling';
 
 function getNextPeriodBoundary(

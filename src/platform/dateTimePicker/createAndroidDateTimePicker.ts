@@ -5,7 +5,7 @@ import type {
   DateTimePickerProps,
 } from '../../services/DateTimePicker';
 
-/** The dialog takes its colours from the activity's theme, and its language and hour cycle from the phone. */
+/** The dialog takes its colors from the activity's theme, and its language and hour cycle from the phone. */
 export function createAndroidDateTimePicker(
   dialog: typeof DateTimePickerAndroid,
 ): DateTimePicker {

@@ -7,8 +7,8 @@ import {
   prepareDestination,
 } from './fileOperations';
 import type { FileSystem } from './FileSystem';
+import { convertFileUrlToPath, convertPathToFileUrl } from './fileUrls';
 
-const FILE_SCHEME = 'file://';
 /** On Android, `keepLocalCopy` fails with this `copyError` for a file of 0 bytes. */
 const EMPTY_FILE_ERROR = 'No data was copied to the destination file';
 
@@ -77,9 +77,7 @@ export function createFileService({
         }
         throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
       }
-      const copyPath = decodeURIComponent(
-        copy.localUri.slice(FILE_SCHEME.length),
-      );
+      const copyPath = convertFileUrlToPath(copy.localUri);
       try {
         await prepareDestination(fileSystem, path);
         await fileSystem.moveFile(copyPath, path);
@@ -102,7 +100,7 @@ export function createFileService({
 
     async shareFile(path, mimeType) {
       const { success } = await share.open({
-        url: FILE_SCHEME + encodeURI(path),
+        url: convertPathToFileUrl(path),
         type: mimeType,
         failOnCancel: false,
       });

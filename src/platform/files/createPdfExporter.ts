@@ -25,7 +25,9 @@ export function createPdfExporter({
 
   async function printToTemporaryFile(pdf: PdfDocument): Promise<string> {
     if (isConverting) {
-      throw new Error('A PDF conversion is already in progress');
+      throw new Error(
+        `Cannot print "${pdf.fileName}": a conversion is already in progress`,
+      );
     }
     isConverting = true;
     try {

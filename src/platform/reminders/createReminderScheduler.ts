@@ -1,6 +1,9 @@
 import type { NotificationSettings } from '@notifee/react-native';
-import { parseISO } from 'date-fns/parseISO';
-import { addLocalDays, toLocalDate } from '../../domain/localDate';
+import {
+  addLocalDays,
+  parseLocalDateTime,
+  toLocalDate,
+} from '../../domain/localDate';
 import type { Clock } from '../../services/Clock';
 import type {
   NotificationPermission,
@@ -18,10 +21,10 @@ interface ReminderDependencies {
 
 function getNextOccurrence(time: string, now: Date): Date {
   const today = toLocalDate(now);
-  const occurrenceToday = parseISO(`${today}T${time}`);
+  const occurrenceToday = parseLocalDateTime(today, time);
   return occurrenceToday > now
     ? occurrenceToday
-    : parseISO(`${addLocalDays(today, 1)}T${time}`);
+    : parseLocalDateTime(addLocalDays(today, 1), time);
 }
 
 /** A reminder's kind is the id of its notification and of its Android channel. */

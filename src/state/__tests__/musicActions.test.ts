@@ -45,7 +45,7 @@ describe('importMusicFile', () => {
     });
   });
 
-  it('changes nothing when the picker is cancelled', async () => {
+  it('changes nothing when the picker is canceled', async () => {
     const context = await createContextWithMusic();
     const previousData = context.store.getState();
     context.services.files.nextPickedFile = null;

@@ -1,4 +1,4 @@
-import { flushMicrotasks } from '../../../dev/audio/flushMicrotasks';
+import { flushMicrotasks } from '../../../dev/flushMicrotasks';
 import type { FakeServices } from '../../../dev/createFakeServices';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import { startEntitlementSync } from '../startEntitlementSync';

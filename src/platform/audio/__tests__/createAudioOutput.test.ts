@@ -63,12 +63,14 @@ describe('a context', () => {
     const { context, output } = createFixture();
     const outputContext = output.createContext();
     context.state = 'suspended';
+
     expect(outputContext.isRunning()).toBe(false);
   });
 
   it('downmixes with an explicit one-channel gain node', () => {
     const { context, library, output } = createFixture();
     output.createContext().createDownmixNode();
+
     expect(library.GainNode).toHaveBeenCalledWith(context, {
       channelCount: 1,
       channelCountMode: 'explicit',
@@ -80,6 +82,7 @@ describe('a context', () => {
     async file => {
       const { context, output } = createFixture();
       context.context.createFileSource.mockReturnValue(file);
+
       expect(
         await output.createContext().openMusicStream(MUSIC_PATH),
       ).toBeNull();
@@ -91,6 +94,7 @@ describe('a music stream', () => {
   it('closes without disconnecting the media source, which would bypass the notch', async () => {
     const { stream, file, mediaSource } = await openStream();
     stream.close();
+
     expect(file.pause).toHaveBeenCalled();
     expect(mediaSource.disconnect).not.toHaveBeenCalled();
   });
@@ -99,6 +103,7 @@ describe('a music stream', () => {
     const { stream, source } = await openStream();
     stream.start(jest.fn());
     stream.stop(1);
+
     expect(source.onEnded).toBeNull();
   });
 
@@ -111,6 +116,7 @@ describe('a music stream', () => {
       const { stream, file } = await openStream();
       stream.seek(100);
       file.currentTime = filePositionSec;
+
       expect(stream.getPositionSec()).toBe(positionSec);
     },
   );
@@ -124,6 +130,7 @@ describe('readMusicDurationSec', () => {
   ])('handles %s', async (_name, getAudioDuration, expected) => {
     const { library, output } = createFixture();
     library.getAudioDuration.mockImplementation(getAudioDuration);
+
     expect(await output.readMusicDurationSec(MUSIC_PATH)).toBe(expected);
   });
 });

@@ -33,6 +33,7 @@ describe('hasHeadphones', () => {
         currentOutputs: current.map(category => ({ category })),
         availableOutputs: available.map(category => ({ category })),
       });
+
       expect(await route.hasHeadphones()).toBe(expected);
     },
   );
@@ -42,6 +43,7 @@ describe('hasHeadphones', () => {
     audioManager.getDevicesInfo.mockRejectedValue(
       new Error('Audio server unavailable'),
     );
+
     expect(await route.hasHeadphones()).toBe(false);
   });
 });
@@ -59,16 +61,23 @@ describe('listeners', () => {
       const listener = jest.fn();
       route.addDeviceChangeListener(listener);
       emitter.emit('routeChange', { reason });
+
       expect(listener).toHaveBeenCalledTimes(callCount);
     },
   );
 
-  it('a system volume change is observed and reported', () => {
-    const { emitter, audioManager, route } = createFixture();
+  it('the system volume is observed', () => {
+    const { audioManager } = createFixture();
+
+    expect(audioManager.observeVolumeChanges).toHaveBeenCalledWith(true);
+  });
+
+  it('a system volume change is reported', () => {
+    const { emitter, route } = createFixture();
     const listener = jest.fn();
     route.addSystemVolumeListener(listener);
     emitter.emit('volumeChange', { value: 0.5 });
-    expect(audioManager.observeVolumeChanges).toHaveBeenCalledWith(true);
+
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });

@@ -25,6 +25,7 @@ describe('activate', () => {
     async (shouldMix, iosOptions) => {
       const { audioManager, session } = createFixture();
       await session.activate(shouldMix);
+
       expect(audioManager.setAudioSessionOptions).toHaveBeenCalledWith({
         iosCategory: 'playback',
         iosMode: 'default',
@@ -43,6 +44,7 @@ describe('activate', () => {
     async (platformOs, shouldMix, isObserving) => {
       const { audioManager, session } = createFixture(platformOs);
       await session.activate(shouldMix);
+
       expect(audioManager.observeAudioInterruptions).toHaveBeenCalledWith(
         isObserving,
       );
@@ -54,6 +56,7 @@ describe('activate', () => {
     audioManager.setAudioSessionActivity.mockRejectedValue(
       new Error('InsufficientPriority'),
     );
+
     await expect(session.activate(false)).rejects.toThrow(
       'InsufficientPriority',
     );
@@ -64,6 +67,7 @@ describe('deactivate', () => {
   it('releases the audio focus and the session', async () => {
     const { audioManager, session } = createFixture();
     await session.deactivate();
+
     expect(audioManager.observeAudioInterruptions).toHaveBeenCalledWith(false);
     expect(audioManager.setAudioSessionActivity).toHaveBeenCalledWith(false);
   });
@@ -96,6 +100,7 @@ describe('events', () => {
   ])('maps %s %j', (eventName, event, expectedEvents) => {
     const { emitter, listener } = createFixture();
     emitter.emit(eventName, event);
+
     expect(listener.mock.calls.flat()).toEqual(expectedEvents);
   });
 
@@ -103,6 +108,7 @@ describe('events', () => {
     const { emitter, listener, unsubscribe } = createFixture();
     unsubscribe();
     emitter.emit('duck');
+
     expect(listener).not.toHaveBeenCalled();
   });
 });

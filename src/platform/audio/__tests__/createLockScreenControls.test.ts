@@ -1,6 +1,6 @@
 import type { PlatformOSType } from 'react-native';
 import { FakeLibraryEmitter } from '../../../../dev/audio/FakeLibraryEmitter';
-import { flushMicrotasks } from '../../../../dev/audio/flushMicrotasks';
+import { flushMicrotasks } from '../../../../dev/flushMicrotasks';
 import { createLockScreenControls } from '../createLockScreenControls';
 
 const CONTENT = {
@@ -45,6 +45,7 @@ describe('show', () => {
     const { manager, controls } = createFixture();
     controls.show({ ...CONTENT, isPlaying });
     await flushMicrotasks();
+
     expect(manager.show).toHaveBeenCalledWith(
       expect.objectContaining({
         title: 'Pink noise',
@@ -67,6 +68,7 @@ describe('show', () => {
     const { manager, controls } = createFixture('ios', artworkUri);
     controls.show(CONTENT);
     await flushMicrotasks();
+
     expect(manager.show).toHaveBeenCalledWith(
       expect.objectContaining({ artwork: { uri } }),
     );
@@ -76,6 +78,7 @@ describe('show', () => {
     const { notification, controls } = createFixture('ios');
     controls.show(CONTENT);
     await flushMicrotasks();
+
     expect(Object.fromEntries(notification.controls)).toEqual({
       stop: true,
       nextTrack: false,
@@ -91,6 +94,7 @@ describe('show', () => {
     manager.enableControl.mockReturnValue(new Promise(() => {}));
     controls.show(CONTENT);
     await flushMicrotasks();
+
     expect(manager.enableControl).toHaveBeenCalledTimes(1);
   });
 
@@ -98,6 +102,7 @@ describe('show', () => {
     const { manager, controls } = createFixture('android');
     controls.show(CONTENT);
     await flushMicrotasks();
+
     expect(manager.enableControl).not.toHaveBeenCalled();
   });
 
@@ -109,6 +114,7 @@ describe('show', () => {
     controls.show(CONTENT);
     controls.show(CONTENT);
     await flushMicrotasks();
+
     expect(notification.controls.get('stop')).toBe(true);
   });
 });
@@ -119,6 +125,7 @@ describe('hide', () => {
     controls.show(CONTENT);
     controls.hide();
     await flushMicrotasks();
+
     expect(notification.isShown).toBe(false);
   });
 });
@@ -134,6 +141,7 @@ describe('commands', () => {
     const listener = jest.fn();
     controls.addCommandListener(listener);
     emitter.emit(eventName);
+
     expect(listener.mock.calls).toEqual([[command]]);
   });
 });

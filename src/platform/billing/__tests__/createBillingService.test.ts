@@ -14,7 +14,7 @@ const MONTHLY_PRODUCT = {
   currencyCode: 'EUR',
 };
 
-function setUpBilling() {
+function createFixture() {
   const store = {
     getProducts: jest.fn(),
     purchase: jest.fn(),
@@ -27,7 +27,7 @@ function setUpBilling() {
 }
 
 it('lists the annual product first, in any order from the store', async () => {
-  const { billing, store } = setUpBilling();
+  const { billing, store } = createFixture();
   store.getProducts.mockResolvedValue([MONTHLY_PRODUCT, ANNUAL_PRODUCT]);
 
   expect(await billing.getProducts()).toEqual([
@@ -37,29 +37,29 @@ it('lists the annual product first, in any order from the store', async () => {
 });
 
 it('rejects when the store sells neither product', async () => {
-  const { billing, store } = setUpBilling();
+  const { billing, store } = createFixture();
   store.getProducts.mockResolvedValue([]);
 
   await expect(billing.getProducts()).rejects.toThrow('The store sells none');
 });
 
 it('rejects a failed entitlement query instead of reporting a lapse', async () => {
-  const { billing, store } = setUpBilling();
+  const { billing, store } = createFixture();
   store.getActiveSubscriptions.mockRejectedValue(new Error('Disconnected'));
 
   await expect(billing.getEntitlement()).rejects.toThrow('Disconnected');
 });
 
-it('checks the entitlement without the sign-in that synchronising needs', async () => {
-  const { billing, store } = setUpBilling();
+it('checks the entitlement without the sign-in that synchronizing needs', async () => {
+  const { billing, store } = createFixture();
 
   await billing.getEntitlement();
 
   expect(store.synchronizeAccount).not.toHaveBeenCalled();
 });
 
-it('restores a subscription that appears after synchronising', async () => {
-  const { billing, store } = setUpBilling();
+it('restores a subscription that appears after synchronizing', async () => {
+  const { billing, store } = createFixture();
   store.synchronizeAccount.mockImplementation(async () => {
     store.getActiveSubscriptions.mockResolvedValue([
       {

@@ -4,7 +4,7 @@ import { createFileService } from '../createFileService';
 const PICKED_FILE = { uri: 'content://songs/1', name: 'a.mp3', sizeBytes: 5 };
 const MUSIC_PATH = '/Documents/music/track.mp3';
 
-function setUpFiles() {
+function createFixture() {
   const fileSystem = new FakeFileSystem();
   const share = { open: jest.fn() };
   const documentPicker = {
@@ -26,7 +26,7 @@ function setUpFiles() {
 
 describe('pickFile', () => {
   it('returns a file whose provider reports no name or size', async () => {
-    const { files, documentPicker } = setUpFiles();
+    const { files, documentPicker } = createFixture();
     documentPicker.pick.mockResolvedValue([
       { uri: 'content://1', name: null, size: null },
     ]);
@@ -39,14 +39,14 @@ describe('pickFile', () => {
   });
 
   it('returns null when the user cancels', async () => {
-    const { files, documentPicker } = setUpFiles();
+    const { files, documentPicker } = createFixture();
     documentPicker.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
 
     expect(await files.pickFile('audio')).toBeNull();
   });
 
   it('rejects on any other picker error', async () => {
-    const { files, documentPicker } = setUpFiles();
+    const { files, documentPicker } = createFixture();
     documentPicker.pick.mockRejectedValue({ code: 'NULL_PRESENTER' });
 
     await expect(files.pickFile('audio')).rejects.toEqual({
@@ -57,16 +57,16 @@ describe('pickFile', () => {
 
 describe('copyPickedFile', () => {
   it('replaces an existing file', async () => {
-    const { files, fileSystem } = setUpFiles();
+    const { files, fileSystem } = createFixture();
     fileSystem.addFile(MUSIC_PATH, 'previous audio');
 
     await files.copyPickedFile(PICKED_FILE, MUSIC_PATH);
 
-    expect(fileSystem.textByPath).toEqual({ [MUSIC_PATH]: 'audio' });
+    expect(fileSystem.textsByPath).toEqual({ [MUSIC_PATH]: 'audio' });
   });
 
   it('excludes the music directory from iOS backups', async () => {
-    const { files, fileSystem } = setUpFiles();
+    const { files, fileSystem } = createFixture();
 
     await files.copyPickedFile(
       PICKED_FILE,
@@ -77,7 +77,7 @@ describe('copyPickedFile', () => {
   });
 
   it('rejects when the picker resolves with an error status', async () => {
-    const { files, documentPicker } = setUpFiles();
+    const { files, documentPicker } = createFixture();
     documentPicker.keepLocalCopy.mockResolvedValue([
       { status: 'error', copyError: 'ENOSPC' },
     ]);
@@ -88,7 +88,7 @@ describe('copyPickedFile', () => {
   });
 
   it('copies an empty file, which Android reports as an error', async () => {
-    const { files, fileSystem, documentPicker } = setUpFiles();
+    const { files, fileSystem, documentPicker } = createFixture();
     documentPicker.keepLocalCopy.mockResolvedValue([
       {
         status: 'error',
@@ -98,36 +98,36 @@ describe('copyPickedFile', () => {
 
     await files.copyPickedFile(PICKED_FILE, MUSIC_PATH);
 
-    expect(fileSystem.textByPath).toEqual({ [MUSIC_PATH]: '' });
+    expect(fileSystem.textsByPath).toEqual({ [MUSIC_PATH]: '' });
   });
 
   it('deletes the intermediate copy when the move fails', async () => {
-    const { files, fileSystem } = setUpFiles();
+    const { files, fileSystem } = createFixture();
     fileSystem.moveFile = () => Promise.reject(new Error('EIO'));
 
     await expect(files.copyPickedFile(PICKED_FILE, MUSIC_PATH)).rejects.toThrow(
       'EIO',
     );
 
-    expect(fileSystem.textByPath).toEqual({});
+    expect(fileSystem.textsByPath).toEqual({});
   });
 });
 
 describe('deletion', () => {
   it('accepts a missing file', async () => {
     await expect(
-      setUpFiles().files.deleteFile(MUSIC_PATH),
+      createFixture().files.deleteFile(MUSIC_PATH),
     ).resolves.toBeUndefined();
   });
 
   it('clears only the given directory', async () => {
-    const { files, fileSystem } = setUpFiles();
+    const { files, fileSystem } = createFixture();
     fileSystem.addFile(MUSIC_PATH, 'audio');
     await files.writeText(files.getPath('transfer', 'backup.json'), '{}');
 
     await files.clearDirectory('transfer');
 
-    expect(fileSystem.textByPath).toEqual({ [MUSIC_PATH]: 'audio' });
+    expect(fileSystem.textsByPath).toEqual({ [MUSIC_PATH]: 'audio' });
   });
 });
 
@@ -136,7 +136,7 @@ describe('shareFile', () => {
     [true, 'shared'],
     [false, 'cancelled'],
   ])('reports success %p as %p', async (success, expected) => {
-    const { files, share } = setUpFiles();
+    const { files, share } = createFixture();
     share.open.mockResolvedValue({ success });
 
     expect(
@@ -145,7 +145,7 @@ describe('shareFile', () => {
   });
 
   it('passes the path as an encoded file URL', async () => {
-    const { files, share } = setUpFiles();
+    const { files, share } = createFixture();
     share.open.mockResolvedValue({ success: true });
 
     await files.shareFile('/Caches/transfer/my report.pdf', 'application/pdf');

@@ -10,7 +10,7 @@ const PDF = {
 };
 const UNSETTLED_PROMISE = new Promise(() => {});
 
-function setUpExporter() {
+function createFixture() {
   const fileSystem = new FakeFileSystem();
   const convertHtml = jest.fn().mockImplementation(async () => {
     fileSystem.addFile('/tmp/PDF_1.pdf', '%PDF');
@@ -33,7 +33,7 @@ afterEach(() => {
 });
 
 it('shares the PDF under its file name', async () => {
-  const { exporter, files } = setUpExporter();
+  const { exporter, files } = createFixture();
 
   await exporter.sharePdf(PDF);
 
@@ -44,18 +44,18 @@ it('shares the PDF under its file name', async () => {
 });
 
 it('leaves one file after two exports', async () => {
-  const { exporter, fileSystem } = setUpExporter();
+  const { exporter, fileSystem } = createFixture();
 
   await exporter.sharePdf(PDF);
   await exporter.sharePdf(PDF);
 
-  expect(fileSystem.textByPath).toEqual({
+  expect(fileSystem.textsByPath).toEqual({
     '/Caches/transfer/report.pdf': '%PDF',
   });
 });
 
 it('rejects a conversion that does not settle within 30 s', async () => {
-  const { exporter, convertHtml } = setUpExporter();
+  const { exporter, convertHtml } = createFixture();
   convertHtml.mockReturnValue(UNSETTLED_PROMISE);
   const onRejected = jest.fn();
 
@@ -68,7 +68,7 @@ it('rejects a conversion that does not settle within 30 s', async () => {
 });
 
 it('rejects a second export during a conversion', async () => {
-  const { exporter, convertHtml } = setUpExporter();
+  const { exporter, convertHtml } = createFixture();
   convertHtml.mockReturnValue(UNSETTLED_PROMISE);
   exporter.sharePdf(PDF);
 
@@ -76,7 +76,7 @@ it('rejects a second export during a conversion', async () => {
 });
 
 it('exports again after a failed conversion', async () => {
-  const { exporter, convertHtml } = setUpExporter();
+  const { exporter, convertHtml } = createFixture();
   convertHtml.mockRejectedValueOnce(new Error('WEBVIEW_ERROR'));
   await expect(exporter.sharePdf(PDF)).rejects.toThrow('WEBVIEW_ERROR');
 

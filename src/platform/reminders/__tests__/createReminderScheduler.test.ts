@@ -18,7 +18,7 @@ function createEvent(type: EventType, notificationId: string) {
   return { type, detail: { notification: { id: notificationId } } };
 }
 
-function setUpScheduler(initialNotification: object | null = null) {
+function createFixture(initialNotification: object | null = null) {
   const clock = new FakeClock();
   const notifee = {
     cancelNotification: jest.fn(),
@@ -61,7 +61,7 @@ it.each([
 ] as const)(
   'reports the authorization status %s as %s',
   async (status, expected) => {
-    const { scheduler, notifee } = setUpScheduler();
+    const { scheduler, notifee } = createFixture();
     notifee.getNotificationSettings.mockResolvedValue({
       authorizationStatus: AuthorizationStatus[status],
     });
@@ -85,7 +85,7 @@ describe('schedule', () => {
     ],
   ])('first fires %s', async (_description, now, expected) => {
     setTimeZone('America/New_York');
-    const { scheduler, clock, getTrigger } = setUpScheduler();
+    const { scheduler, clock, getTrigger } = createFixture();
     clock.setNow(now);
 
     await scheduler.schedule('bedtime', '22:30', CONTENT);
@@ -94,7 +94,7 @@ describe('schedule', () => {
   });
 
   it('repeats daily on an inexact alarm', async () => {
-    const { scheduler, getTrigger } = setUpScheduler();
+    const { scheduler, getTrigger } = createFixture();
 
     await scheduler.schedule('bedtime', '22:30', CONTENT);
 
@@ -107,7 +107,7 @@ describe('schedule', () => {
 
 describe('addPressListener', () => {
   it('reports a press in the foreground', async () => {
-    const { scheduler, listener, emitForegroundEvent } = setUpScheduler();
+    const { scheduler, listener, emitForegroundEvent } = createFixture();
     scheduler.addPressListener(listener);
 
     await emitForegroundEvent(createEvent(EventType.PRESS, 'streak'));
@@ -116,7 +116,7 @@ describe('addPressListener', () => {
   });
 
   it('reports a background press that preceded the listener', async () => {
-    const { scheduler, listener, emitBackgroundEvent } = setUpScheduler();
+    const { scheduler, listener, emitBackgroundEvent } = createFixture();
     await emitBackgroundEvent(createEvent(EventType.PRESS, 'bedtime'));
 
     scheduler.addPressListener(listener);
@@ -125,7 +125,7 @@ describe('addPressListener', () => {
   });
 
   it('reports the press that launched the app', async () => {
-    const { scheduler } = setUpScheduler({ notification: { id: 'streak' } });
+    const { scheduler } = createFixture({ notification: { id: 'streak' } });
 
     const kind = await new Promise(resolve =>
       scheduler.addPressListener(resolve),
@@ -135,7 +135,7 @@ describe('addPressListener', () => {
   });
 
   it('does not repeat a delivered press to a later listener', async () => {
-    const { scheduler, listener, emitBackgroundEvent } = setUpScheduler();
+    const { scheduler, listener, emitBackgroundEvent } = createFixture();
     await emitBackgroundEvent(createEvent(EventType.PRESS, 'bedtime'));
     scheduler.addPressListener(jest.fn());
 
@@ -148,7 +148,7 @@ describe('addPressListener', () => {
     ['a dismissal', createEvent(EventType.DISMISSED, 'bedtime')],
     ['a press on another notification', createEvent(EventType.PRESS, 'other')],
   ])('ignores %s', async (_description, event) => {
-    const { scheduler, listener, emitBackgroundEvent } = setUpScheduler();
+    const { scheduler, listener, emitBackgroundEvent } = createFixture();
     scheduler.addPressListener(listener);
 
     await emitBackgroundEvent(event);
