@@ -30,6 +30,4 @@ export interface Playback {
   getMusicPositionSec(): number;
   /** `play` starts at position 0, so seek after it to start elsewhere. */
   seekMusic(positionSec: number): void;
-  /** Resolves to null when the file cannot be decoded. Does not affect playback. */
-  readMusicDurationSec(path: string): Promise<number | null>;
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getMaxVolume } from '../domain/volume';
 import type { StateContext } from '../state/StateContext';
+import { createOutputConfig } from './createOutputConfig';
 import { AudioDevice } from './engine/AudioDevice';
 import { getMusicPath } from './engine/OutputConfig';
 import { PlaybackEngine } from './engine/PlaybackEngine';
@@ -14,8 +15,8 @@ import {
   type PlaybackSource,
   type PlaybackState,
 } from './PlaybackState';
-import { capVolumes, createOutputConfig, isLouderNoise } from './requestRules';
 import { SessionRecorder } from './SessionRecorder';
+import { capVolumes, isLouderNoise } from './volumeLimits';
 
 const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
 
@@ -109,9 +110,6 @@ export class PlaybackController implements Playback {
 
   seekMusic = (positionSec: number): void =>
     this.engine.seekMusic(Math.max(positionSec, 0));
-
-  readMusicDurationSec = (path: string): Promise<number | null> =>
-    this.context.services.audioOutput.readMusicDurationSec(path);
 
   /** Pauses, or replaces the reason of an interruption so that its end resumes nothing. */
   pauseWithReason(reason: PauseReason): void {

@@ -10,7 +10,7 @@ import {
 import type { StateContext } from '../state/StateContext';
 import { ignoreWriteError } from '../storage/ignoreWriteError';
 import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
-import { SESSION_MODE_BY_ORIGIN } from './requestRules';
+import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 
 /** The audible time of one sound within a session. */
 type SoundUsage = Pick<Session, 'noiseType' | 'presetId' | 'durationSec'>;

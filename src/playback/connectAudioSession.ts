@@ -22,6 +22,7 @@ export function connectAudioSession(
     const initialInterruptionCount = interruptionCount;
     const hasLostHeadphones =
       (await hadHeadphones) && !(await audioRoute.hasHeadphones());
+    // A command or another interruption may have arrived during the route queries.
     if (
       !controller.isInterrupted() ||
       interruptionCount !== initialInterruptionCount

@@ -4,7 +4,7 @@ import type { LockScreenContent } from '../services/LockScreenControls';
 import type { StateContext } from '../state/StateContext';
 import type { Playback } from './Playback';
 import type { PlaybackState } from './PlaybackState';
-import { SESSION_MODE_BY_ORIGIN } from './requestRules';
+import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 
 /** Returns null when the controls are hidden. Test signals never play in the background. */
 function getContent(

@@ -4,14 +4,18 @@ import { connectAudioSession } from './connectAudioSession';
 import { connectLockScreen } from './connectLockScreen';
 import type { Playback } from './Playback';
 import { PlaybackController } from './PlaybackController';
-import { SESSION_MODE_BY_ORIGIN } from './requestRules';
+import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 
-function hasOutputSettingChanged(data: AppData, previous: AppData): boolean {
+function hasOutputSettingChanged(
+  data: AppData,
+  previousData: AppData,
+): boolean {
   return (
-    data.calibrations !== previous.calibrations ||
-    data.settings.isVolumeCapEnabled !== previous.settings.isVolumeCapEnabled ||
+    data.calibrations !== previousData.calibrations ||
+    data.settings.isVolumeCapEnabled !==
+      previousData.settings.isVolumeCapEnabled ||
     data.settings.shouldMixWithOtherAudio !==
-      previous.settings.shouldMixWithOtherAudio
+      previousData.settings.shouldMixWithOtherAudio
   );
 }
 
@@ -22,8 +26,8 @@ export function createPlayback(context: StateContext): Playback {
   connectAudioSession(controller, services);
   connectLockScreen(controller, context);
 
-  store.subscribe((data, previous) => {
-    if (hasOutputSettingChanged(data, previous)) {
+  store.subscribe((data, previousData) => {
+    if (hasOutputSettingChanged(data, previousData)) {
       controller.refreshOutput();
     }
   });

@@ -15,6 +15,7 @@ describe('play', () => {
     const { playback, getState } = createPlaybackFixture();
     const request = createRequest();
     playback.play(request);
+
     expect(getState()).toEqual({ status: 'starting', request });
   });
 
@@ -26,6 +27,7 @@ describe('play', () => {
       createRequest({ source: createNoiseSource({ volume: 0.6 }) }),
     );
     await audioOutput.advanceTime(0.3);
+
     expect(getRelativeGain()).toBeCloseTo(0.5);
   });
 
@@ -38,6 +40,7 @@ describe('play', () => {
     appLifecycle.setIsInForeground(true);
     playback.play(createRequest());
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 
@@ -46,6 +49,7 @@ describe('play', () => {
     playback.stop();
     playback.play(createRequest());
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 });
@@ -56,6 +60,7 @@ describe('stop', () => {
       await startPlayback({ timerMin: 30 });
     playback.stop();
     await audioOutput.advanceTime(1);
+
     expect(audioOutput.countConnectedNodes()).toBe(0);
     expect(audioOutput.contexts.map(({ state }) => state)).toEqual([
       'suspended',
@@ -69,6 +74,7 @@ describe('stop', () => {
     playback.play(createRequest());
     playback.stop();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getState().status).toBe('stopped');
     expect(audioOutput.isRunning()).toBe(false);
   });
@@ -79,6 +85,7 @@ describe('updateSource', () => {
     const { playback, audioOutput } = createPlaybackFixture();
     playback.updateSource(createNoiseSource());
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(audioOutput.contexts).toEqual([]);
   });
 
@@ -93,17 +100,26 @@ describe('updateSource', () => {
     const { playback, audioOutput } = await startPlayback({ source });
     const nodeCount = audioOutput.countConnectedNodes();
     playback.updateSource(nextSource);
+
     expect(audioOutput.countConnectedNodes()).toBe(nodeCount);
+  });
+
+  it('stays silent during a pause', async () => {
+    const { playback, audioOutput, getRelativeGain } = await startPlayback();
+    playback.pause();
+    playback.updateSource(createNoiseSource({ volume: 0.15 }));
+    await audioOutput.advanceTime(SETTLE_SEC);
+
+    expect(getRelativeGain()).toBe(0);
   });
 
   it('applies a change made during a pause at the resume', async () => {
     const { playback, audioOutput, getRelativeGain } = await startPlayback();
     playback.pause();
     playback.updateSource(createNoiseSource({ volume: 0.15 }));
-    await audioOutput.advanceTime(SETTLE_SEC);
-    expect(getRelativeGain()).toBe(0);
     playback.resume();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(0.25);
   });
 
@@ -141,6 +157,7 @@ describe('in the background', () => {
         source,
       });
       appLifecycle.setIsInForeground(false);
+
       expect(getState().status).toBe(status);
     },
   );

@@ -18,6 +18,7 @@ async function interruptPlayback() {
 describe('a call or an alarm', () => {
   it('silences playback and shows why', async () => {
     const { getState, getRelativeGain } = await interruptPlayback();
+
     expect(getState()).toMatchObject({
       status: 'paused',
       reason: 'interruption',
@@ -30,6 +31,7 @@ describe('a call or an alarm', () => {
     playback.play(createRequest());
     audioSession.beginInterruption();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(audioOutput.isRunning()).toBe(false);
   });
 
@@ -44,6 +46,7 @@ describe('a call or an alarm', () => {
         await interruptPlayback();
       audioSession.endInterruption();
       await audioOutput.advanceTime(elapsedSec);
+
       expect(getRelativeGain()).toBeCloseTo(gain);
     },
   );
@@ -52,6 +55,7 @@ describe('a call or an alarm', () => {
     const { playback, audioOutput, audioSession } = await interruptPlayback();
     audioSession.endInterruption();
     await audioOutput.advanceTime(0);
+
     expect(playback.getRemainingSec()).toBeCloseTo(1797);
   });
 
@@ -62,6 +66,7 @@ describe('a call or an alarm', () => {
     audioSession.beginInterruption();
     audioSession.endInterruption();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBe(0);
   });
 
@@ -71,6 +76,7 @@ describe('a call or an alarm', () => {
     playback.pause();
     audioSession.endInterruption();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBe(0);
   });
 
@@ -78,6 +84,7 @@ describe('a call or an alarm', () => {
     const { audioOutput, audioSession, getState } = await interruptPlayback();
     audioSession.endInterruption({ shouldResume: false });
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getState()).toMatchObject({
       status: 'paused',
       reason: 'otherAudio',
@@ -90,6 +97,7 @@ describe('a call or an alarm', () => {
     audioSession.endInterruption();
     audioSession.beginInterruption();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBe(0);
   });
 });
@@ -98,6 +106,7 @@ describe('losing headphones', () => {
   it('pauses at once, with no fade on the speaker', async () => {
     const { audioRoute, getState, getRelativeGain } = await startPlayback();
     audioRoute.disconnectHeadphones();
+
     expect(getState()).toMatchObject({
       status: 'paused',
       reason: 'headphonesDisconnected',
@@ -110,6 +119,7 @@ describe('losing headphones', () => {
     audioRoute.disconnectHeadphones();
     audioRoute.connectHeadphones();
     await audioOutput.advanceTime(600);
+
     expect(getRelativeGain()).toBe(0);
   });
 
@@ -119,6 +129,7 @@ describe('losing headphones', () => {
     audioRoute.disconnectHeadphones();
     audioSession.endInterruption();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getState()).toMatchObject({
       status: 'paused',
       reason: 'headphonesDisconnected',
@@ -131,6 +142,7 @@ describe('losing headphones', () => {
     audioRoute.outputDevice = 'speaker';
     audioSession.endInterruption();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getState()).toMatchObject({
       status: 'paused',
       reason: 'headphonesDisconnected',
@@ -144,6 +156,7 @@ describe('ducking', () => {
       await startPlayback();
     audioSession.emitEvent({ type: 'duckingBegan' });
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(0.3);
   });
 
@@ -154,6 +167,7 @@ describe('ducking', () => {
     await audioOutput.advanceTime(SETTLE_SEC);
     audioSession.endInterruption({ shouldResume: false });
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 });

@@ -5,6 +5,7 @@ import {
   SETTLE_SEC,
   startPlayback,
 } from '../../../dev/audio/playbackFixtures';
+import { activateLanguage } from '../../i18n/createI18n';
 
 jest.useFakeTimers();
 
@@ -23,12 +24,14 @@ describe('lock-screen content', () => {
     ['tune', createToneSource(), null],
   ] as const)('follows a request from %s', async (origin, source, content) => {
     const { lockScreenControls } = await startPlayback({ origin, source });
+
     expect(lockScreenControls.content).toEqual(content);
   });
 
   it('stays up during a call and gives the reason', async () => {
     const { audioSession, lockScreenControls } = await startPlayback();
     audioSession.beginInterruption();
+
     expect(lockScreenControls.content).toEqual({
       title: 'Pink noise',
       subtitle: 'Paused for a call or other audio',
@@ -38,8 +41,8 @@ describe('lock-screen content', () => {
 
   it('follows a change of language', async () => {
     const { i18n, lockScreenControls } = await startPlayback();
-    i18n.addResource('es', 'translation', 'sound.noiseName.pink', 'Ruido rosa');
-    await i18n.changeLanguage('es');
+    activateLanguage(i18n, 'es', 'ES');
+
     expect(lockScreenControls.content?.title).toBe('Ruido rosa');
   });
 
@@ -47,19 +50,29 @@ describe('lock-screen content', () => {
     const { playback, lockScreenControls } = await startPlayback();
     const { content } = lockScreenControls;
     playback.updateSource(createNoiseSource({ volume: 0.5 }));
+
     expect(lockScreenControls.content).toBe(content);
   });
 });
 
 describe('lock-screen commands', () => {
-  it('pause, then play', async () => {
+  it('pause the sound', async () => {
     const { audioOutput, lockScreenControls, getRelativeGain } =
       await startPlayback();
     lockScreenControls.emitCommand('pause');
     await audioOutput.advanceTime(600);
+
     expect(getRelativeGain()).toBe(0);
+  });
+
+  it('resume the sound after a pause', async () => {
+    const { audioOutput, lockScreenControls, getRelativeGain } =
+      await startPlayback();
+    lockScreenControls.emitCommand('pause');
+    await audioOutput.advanceTime(600);
     lockScreenControls.emitCommand('play');
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 
@@ -70,6 +83,7 @@ describe('lock-screen commands', () => {
     lockScreenControls.emitCommand('play');
     await audioOutput.advanceTime(17);
     lockScreenControls.emitCommand('stop');
+
     expect(store.getState().sessions).toMatchObject([{ durationSec: 20 }]);
   });
 
@@ -77,6 +91,7 @@ describe('lock-screen commands', () => {
     const { playback, lockScreenControls, getState } = await startPlayback();
     playback.stop();
     lockScreenControls.emitCommand('play');
+
     expect(getState().status).toBe('stopped');
   });
 });

@@ -19,6 +19,7 @@ async function failToStart() {
 describe('when audio cannot start', () => {
   it('reports the failure', async () => {
     const { getState } = await failToStart();
+
     expect(getState()).toMatchObject({
       status: 'failed',
       reason: 'audioUnavailable',
@@ -27,6 +28,7 @@ describe('when audio cannot start', () => {
 
   it('releases the audio session', async () => {
     const { audioSession } = await failToStart();
+
     expect(audioSession.state).toBe('inactive');
   });
 
@@ -35,6 +37,7 @@ describe('when audio cannot start', () => {
     audioOutput.isAvailable = true;
     playback.resume();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getState().status).toBe('playing');
     expect(audioOutput.getOutputGain()).toBeGreaterThan(0);
   });
@@ -48,6 +51,7 @@ describe('when audio cannot start', () => {
     });
     playback.updateSource(createNoiseSource({ noiseType: 'notched' }));
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getState()).toMatchObject({
       status: 'failed',
       reason: 'audioUnavailable',
@@ -62,6 +66,7 @@ describe('when the stream fails', () => {
       await startPlayback({ timerMin: 30 });
     audioOutput.failStream();
     clock.advanceTime(60);
+
     expect(playback.getRemainingSec()).toBeCloseTo(1797);
     await audioOutput.advanceTime(SETTLE_SEC);
     expect(getRelativeGain()).toBeCloseTo(1);
@@ -71,6 +76,7 @@ describe('when the stream fails', () => {
     const { audioOutput, appLifecycle, getState } = await startPlayback();
     audioOutput.failStream();
     appLifecycle.setIsInForeground(true);
+
     expect(getState().status).toBe('starting');
   });
 
@@ -81,6 +87,7 @@ describe('when the stream fails', () => {
     audioOutput.failStream();
     playback.resume();
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(audioOutput.contexts.map(({ state }) => state)).toEqual([
       'closed',
       'running',
@@ -92,6 +99,7 @@ describe('when the stream fails', () => {
     audioOutput.failStream();
     playback.stop();
     await audioOutput.advanceTime(0);
+
     expect(audioSession.state).toBe('inactive');
   });
 });

@@ -28,6 +28,7 @@ describe('a listening session', () => {
     });
     await audioOutput.advanceTime(87);
     playback.stop();
+
     expect(store.getState()).toMatchObject({
       activeSession: null,
       sessions: [
@@ -55,6 +56,7 @@ describe('a listening session', () => {
     'from %s has the mode %s',
     async (origin, mode, source, noiseType) => {
       const { store } = await startPlayback({ origin, source });
+
       expect(store.getState().activeSession).toMatchObject({ mode, noiseType });
     },
   );
@@ -62,6 +64,7 @@ describe('a listening session', () => {
   it('is dropped when it is shorter than 5 s', async () => {
     const { playback, store } = await startPlayback();
     playback.stop();
+
     expect(store.getState()).toMatchObject({
       activeSession: null,
       sessions: [],
@@ -74,6 +77,7 @@ describe('a listening session', () => {
     playback.play(createRequest({ origin: 'sleep' }));
     await audioOutput.advanceTime(30);
     playback.stop();
+
     expect(store.getState().sessions).toMatchObject([
       { mode: 'sounds', durationSec: 20 },
       { mode: 'sleep', durationSec: 30 },
@@ -89,6 +93,7 @@ describe('a listening session', () => {
     playback.updateSource(createNoiseSource({ noiseType: 'white' }));
     await audioOutput.advanceTime(7);
     playback.stop();
+
     expect(store.getState().sessions).toMatchObject([
       { noiseType: 'brown', presetId: 'preset-1', durationSec: 610 },
     ]);
@@ -101,6 +106,7 @@ describe('a listening session', () => {
     playback.play(createRequest());
     await audioOutput.advanceTime(10);
     playback.stop();
+
     expect(store.getState().sessions).toMatchObject([
       { date: '2027-01-07' },
       { date: '2027-01-08' },
@@ -127,6 +133,7 @@ describe('a listening session', () => {
           ],
         },
       );
+
       expect(store.getState().plan).toMatchObject([{ done }]);
     },
   );
@@ -136,6 +143,7 @@ describe('after the process dies', () => {
   it('the next launch records 6 hours of sound to within a minute', async () => {
     const fixture = await startPlayback({ origin: 'sleep' });
     await fixture.audioOutput.advanceTime(6 * 3600 + 40);
+
     expect(relaunchPlayback(fixture)).toMatchObject({
       activeSession: null,
       sessions: [{ durationSec: 21_600, endedAt: '2027-01-09T02:00:00.000Z' }],
@@ -146,6 +154,7 @@ describe('after the process dies', () => {
     const fixture = await startPlayback();
     await fixture.audioOutput.advanceTime(37);
     fixture.playback.pause();
+
     expect(relaunchPlayback(fixture).sessions).toMatchObject([
       { durationSec: 40 },
     ]);
@@ -159,6 +168,7 @@ describe('with a full disk', () => {
     fixture.playback.stop();
     fixture.playback.play(createRequest());
     await fixture.audioOutput.advanceTime(600);
+
     expect(fixture.getRelativeGain()).toBeCloseTo(1);
   });
 
@@ -168,6 +178,7 @@ describe('with a full disk', () => {
     await fixture.audioOutput.advanceTime(597);
     setDiskFull(fixture, false);
     fixture.playback.stop();
+
     expect(fixture.store.getState().sessions).toMatchObject([
       { durationSec: 600 },
     ]);
@@ -180,6 +191,7 @@ describe('with a full disk', () => {
     fixture.playback.stop();
     setDiskFull(fixture, false);
     fixture.playback.play(createRequest());
+
     expect(fixture.store.getState().sessions).toMatchObject([
       { durationSec: 120 },
     ]);
@@ -193,6 +205,7 @@ describe('with a full disk', () => {
     setDiskFull(fixture, false);
     await fixture.audioOutput.advanceTime(10);
     fixture.playback.stop();
+
     expect(fixture.store.getState().sessions).toMatchObject([
       { durationSec: 120 },
       { durationSec: 10 },

@@ -38,6 +38,7 @@ describe('the volume cap', () => {
     ['music', createMusicSource({ volume: 1 }), { music: { volume: 0.8 } }],
   ])('limits %s', async (_name, source, expectedSource) => {
     const { getState } = await startPlayback({ source });
+
     expect(getState().request?.source).toMatchObject(expectedSource);
   });
 
@@ -47,28 +48,41 @@ describe('the volume cap', () => {
     });
     playback.updateSource(createNoiseSource({ volume: 1 }));
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 
-  it('does not raise a capped sound when it is lifted', async () => {
+  it('does not raise a capped sound when it is disabled', async () => {
     const fixture = await startPlayback({
       source: createNoiseSource({ volume: 1 }),
     });
     updateSettings(fixture, { isVolumeCapEnabled: false });
     await fixture.audioOutput.advanceTime(SETTLE_SEC);
+
     expect(fixture.getRelativeGain()).toBeCloseTo(1);
   });
 
-  it('lowers a playing sound when it is put back', async () => {
+  it('allows full volume while it is disabled', async () => {
     const fixture = await startPlayback({
       source: createNoiseSource({ volume: 0.8 }),
     });
     updateSettings(fixture, { isVolumeCapEnabled: false });
     fixture.playback.updateSource(createNoiseSource({ volume: 1 }));
     await fixture.audioOutput.advanceTime(SETTLE_SEC);
+
     expect(fixture.getRelativeGain()).toBeCloseTo(1.5625);
+  });
+
+  it('lowers a playing sound when it is enabled again', async () => {
+    const fixture = await startPlayback({
+      source: createNoiseSource({ volume: 0.8 }),
+    });
+    updateSettings(fixture, { isVolumeCapEnabled: false });
+    fixture.playback.updateSource(createNoiseSource({ volume: 1 }));
+    await fixture.audioOutput.advanceTime(SETTLE_SEC);
     updateSettings(fixture, { isVolumeCapEnabled: true });
     await fixture.audioOutput.advanceTime(SETTLE_SEC);
+
     expect(fixture.getRelativeGain()).toBeCloseTo(1);
   });
 });
@@ -76,6 +90,7 @@ describe('the volume cap', () => {
 describe('playing alongside other audio', () => {
   it('is off by default', async () => {
     const { audioSession } = await startPlayback();
+
     expect(audioSession.state).toBe('exclusive');
   });
 
@@ -83,6 +98,7 @@ describe('playing alongside other audio', () => {
     const fixture = await startPlayback();
     updateSettings(fixture, { shouldMixWithOtherAudio: true });
     await fixture.audioOutput.advanceTime(SETTLE_SEC);
+
     expect(fixture.audioSession.state).toBe('mixing');
     expect(fixture.getRelativeGain()).toBeCloseTo(1);
   });
@@ -107,6 +123,7 @@ describe('calibration', () => {
         { origin, source },
         { calibrations: UNEVEN_CALIBRATIONS },
       );
+
       expect(await measureLeftAttenuationDb(audioOutput, 1)).toBeCloseTo(
         attenuationDb,
         0,
@@ -118,6 +135,7 @@ describe('calibration', () => {
     const { audioOutput, store } = await startPlayback({ source: WHITE_NOISE });
     store.commitChanges({ calibrations: UNEVEN_CALIBRATIONS });
     await audioOutput.advanceTime(SETTLE_SEC);
+
     expect(await measureLeftAttenuationDb(audioOutput, 4)).toBeCloseTo(6, 0);
   });
 });

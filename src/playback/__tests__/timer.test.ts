@@ -22,6 +22,7 @@ describe('a 90-minute timer', () => {
     'fades over its last minute: after %i s, the gain is %f',
     async (elapsedSec, gain) => {
       const { getRelativeGain } = await playWithTimer(90, elapsedSec);
+
       expect(getRelativeGain()).toBeCloseTo(gain);
     },
   );
@@ -33,12 +34,14 @@ describe('a 90-minute timer', () => {
     'stops on time: after %f s, playback is %s',
     async (elapsedSec, status) => {
       const { getState } = await playWithTimer(90, elapsedSec);
+
       expect(getState().status).toBe(status);
     },
   );
 
   it('records one listening session', async () => {
     const { store } = await playWithTimer(90, 6000);
+
     expect(store.getState().sessions).toMatchObject([
       { mode: 'sleep', durationSec: 5400 },
     ]);
@@ -46,6 +49,7 @@ describe('a 90-minute timer', () => {
 
   it('uses no JavaScript timer', async () => {
     await playWithTimer(90, 600);
+
     expect(jest.getTimerCount()).toBe(0);
   });
 });
@@ -65,6 +69,7 @@ describe('during the fade', () => {
       );
       playback.setTimer(15);
       await audioOutput.advanceTime(elapsedSec);
+
       expect(getRelativeGain()).toBeCloseTo(gain);
     },
   );
@@ -76,6 +81,7 @@ describe('during the fade', () => {
     );
     playback.setTimer(null);
     await audioOutput.advanceTime(8 * 3600);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 
@@ -88,6 +94,7 @@ describe('during the fade', () => {
     await audioOutput.advanceTime(600);
     playback.resume();
     await audioOutput.advanceTime(3);
+
     expect(getRelativeGain()).toBeCloseTo(0.45);
   });
 });
@@ -96,6 +103,7 @@ describe('the time left', () => {
   it('is kept by updateSource', async () => {
     const { playback } = await playWithTimer(15, 100);
     playback.updateSource(createNoiseSource({ noiseType: 'brown' }));
+
     expect(playback.getRemainingSec()).toBeCloseTo(800);
   });
 
@@ -106,6 +114,7 @@ describe('the time left', () => {
     );
     playback.play(createRequest({ timerMin: null }));
     await audioOutput.advanceTime(1000);
+
     expect(getRelativeGain()).toBeCloseTo(1);
   });
 
@@ -114,6 +123,7 @@ describe('the time left', () => {
     playback.pause();
     playback.setTimer(30);
     await audioOutput.advanceTime(600);
+
     expect(playback.getRemainingSec()).toBeCloseTo(1800);
   });
 });

@@ -67,6 +67,7 @@ describe('rendered output has no click and no overshoot', () => {
     runCommand(playback);
     await audioOutput.advanceTime(1);
     const { left } = await renderRecording(audioOutput);
+
     expectSmoothSignal(left, sliceSignal(left, 2, 3));
   });
 
@@ -79,10 +80,13 @@ describe('rendered output has no click and no overshoot', () => {
     playback.resume();
     await audioOutput.advanceTime(1);
     const { left } = await renderRecording(audioOutput);
+
     expectSmoothSignal(left, sliceSignal(left, 2, 3));
   });
+});
 
-  it('when the timer is extended during its fade', async () => {
+describe('a timer that is extended halfway through its fade', () => {
+  async function renderExtension() {
     const { playback, audioOutput } = await startPlayback({
       source: TONE,
       timerMin: 1,
@@ -90,10 +94,20 @@ describe('rendered output has no click and no overshoot', () => {
     await audioOutput.advanceTime(27);
     playback.setTimer(15);
     await audioOutput.advanceTime(4);
-    const { left } = await renderRecording(audioOutput);
-    expectSmoothSignal(left, sliceSignal(left, 33, 34));
+    return (await renderRecording(audioOutput)).left;
+  }
+
+  it('causes no click and no overshoot', async () => {
+    const signal = await renderExtension();
+
+    expectSmoothSignal(signal, sliceSignal(signal, 33, 34));
+  });
+
+  it('continues from the faded level', async () => {
+    const signal = await renderExtension();
+
     expect(
-      measurePeak(sliceSignal(left, 30, 30.05)) / measurePeak(left),
+      measurePeak(sliceSignal(signal, 30, 30.05)) / measurePeak(signal),
     ).toBeCloseTo(0.5);
   });
 });
@@ -111,6 +125,7 @@ describe('rendered noise', () => {
       });
       const { left } = await renderRecording(audioOutput);
       const window = sliceSignal(left, timeSec - 0.1, timeSec + 0.1);
+
       expect(
         measureLevelDb(window) - measureLevelDb(sliceSignal(left, 2.5)),
       ).toBeCloseTo(levelDb, 0);
@@ -126,6 +141,7 @@ describe('rendered noise', () => {
     playback.stop();
     await audioOutput.advanceTime(1);
     const { left } = await renderRecording(audioOutput);
+
     expect(
       measurePeak(sliceSignal(left, 0.5)) /
         measurePeak(sliceSignal(left, 0, 0.5)),
@@ -162,6 +178,7 @@ describe('five presets tapped within a second', () => {
       measureLevelDb(sliceSignal(signal, 2.1, 3)),
       measureLevelDb(sliceSignal(signal, 4)),
     );
+
     expect(
       Math.max(...measureEnvelopeDb(signal, 0.05)) - steadyLevelDb,
     ).toBeLessThan(1);

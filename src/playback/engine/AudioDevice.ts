@@ -9,7 +9,7 @@ export interface OpenOutput {
 
 /**
  * Owns the audio context and the audio session. Native lifecycle calls run on
- * a thread pool and can overtake each other, so they are queued here.
+ * a thread pool and can complete out of order, so they are queued here.
  */
 export class AudioDevice {
   private output: OpenOutput | null = null;

@@ -8,7 +8,7 @@ import type {
  * time. JavaScript timers stop on a locked Android phone; audio events do not.
  */
 export class AudioTimer {
-  /** Includes cancelled sources whose stop has not been rendered yet. */
+  /** Includes canceled sources whose stop has not been rendered yet. */
   private readonly connectedSources = new Set<SourceNode>();
   private pendingSource: SourceNode | null = null;
 

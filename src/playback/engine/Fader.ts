@@ -12,7 +12,7 @@ interface GainPoint {
 
 /** The gain is held this long before a new curve, so that no ramp starts in the past. */
 const HOLD_SEC = 0.05;
-/** Keeps the cancellation clear of the event that pins the current gain. */
+/** Keeps the cancellation clear of the event that sets the current gain. */
 const CANCEL_DELAY_SEC = 0.0001;
 
 /** A gain stage whose ramps can be interrupted at any time without a step. */
@@ -44,7 +44,7 @@ export class Fader {
     const param = this.input.gain;
     const nowSec = this.nodeFactory.currentTime;
     const hold = { timeSec: nowSec + HOLD_SEC, gain: this.getGain(nowSec) };
-    // Cancelling a running ramp restores its start value, so pin the gain first.
+    // Canceling a running ramp restores its start value, so set the current gain first.
     param.setValueAtTime(hold.gain, nowSec);
     param.cancelScheduledValues(
       this.nodeFactory.currentTime + CANCEL_DELAY_SEC,

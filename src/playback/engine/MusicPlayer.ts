@@ -11,7 +11,7 @@ import type { SourcePlayer } from './SourcePlayer';
 
 const MUTE_RAMP_SEC = 0.03;
 
-interface Filter {
+interface ConnectedFilter {
   graph: FilterGraph;
   design: ReturnType<typeof getFilterDesign>;
 }
@@ -32,7 +32,7 @@ function getFilterDesign(
 export class MusicPlayer implements SourcePlayer {
   private readonly fader: Fader;
   private readonly muteTimer: AudioTimer;
-  private filter: Filter;
+  private filter: ConnectedFilter;
   private isMuting = false;
   private pendingPositionSec: number | null = null;
 
@@ -111,7 +111,7 @@ export class MusicPlayer implements SourcePlayer {
     );
   }
 
-  private connectFilter(): Filter {
+  private connectFilter(): ConnectedFilter {
     const { music, earGains } = this;
     const graph = this.output.graphFactory.createMusicGraph(music, earGains);
     this.stream.output.connect(graph.input);

@@ -26,7 +26,7 @@ interface PlayerOptions {
 }
 
 /**
- * One uninterrupted stretch of sound on a running context, from its fade-in to
+ * One uninterrupted interval of sound on a running context, from its fade-in to
  * its fade-out. It owns every node involved; a resume creates a new player.
  */
 export class Player {

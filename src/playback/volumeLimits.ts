@@ -1,25 +1,5 @@
-import { calculateEarGains, type EarGains } from '../domain/earGains';
-import type { AppData } from '../domain/schemas/appData';
-import type { Session } from '../domain/schemas/session';
 import { getEffectiveVolume } from '../domain/soundVolume';
-import type { OutputConfig } from './engine/OutputConfig';
-import type {
-  PlaybackOrigin,
-  PlaybackRequest,
-  PlaybackSource,
-} from './PlaybackState';
-
-export const SESSION_MODE_BY_ORIGIN: Record<PlaybackOrigin, Session['mode']> = {
-  tune: 'tune',
-  guidedMatch: 'tune',
-  calibration: 'tune',
-  sounds: 'sounds',
-  program: 'sounds',
-  reliefEngine: 'sounds',
-  sleep: 'sleep',
-  quickRelief: 'quickRelief',
-  music: 'music',
-};
+import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
 
 function getHighestVolume(source: PlaybackSource): number {
   switch (source.kind) {
@@ -72,27 +52,4 @@ export function isLouderNoise(
     referenceSource.kind === 'noise' &&
     getEffectiveVolume(source.sound) > getEffectiveVolume(referenceSource.sound)
   );
-}
-
-function getEarGains(
-  { origin, source }: PlaybackRequest,
-  { calibrations }: AppData,
-): EarGains {
-  if (source.kind === 'noise' && source.earGains) {
-    return source.earGains;
-  }
-  // An earlier calibration must not bias the tones that measure a new one.
-  const isCalibrationTone = origin === 'calibration' && source.kind === 'tone';
-  return calculateEarGains(isCalibrationTone ? [] : calibrations);
-}
-
-export function createOutputConfig(
-  request: PlaybackRequest,
-  data: AppData,
-): OutputConfig {
-  return {
-    source: request.source,
-    earGains: getEarGains(request, data),
-    shouldMixWithOtherAudio: data.settings.shouldMixWithOtherAudio,
-  };
 }
