@@ -14,7 +14,7 @@ it('declares the nine languages', () => {
   );
 });
 
-it('has the same colours as the theme', () => {
+it('has the same colors as the theme', () => {
   expect(readResource('values/colors').resources.color).toEqual([
     { name: 'accent', '#text': colors.accent },
     { name: 'background', '#text': colors.background },
@@ -22,7 +22,7 @@ it('has the same colours as the theme', () => {
   ]);
 });
 
-it('launches on the background colour before Android 12', () => {
+it('launches on the background color before Android 12', () => {
   const [baseTheme] = readResource('values/styles').resources.style;
 
   expect(baseTheme.item).toContainEqual({
@@ -31,7 +31,7 @@ it('launches on the background colour before Android 12', () => {
   });
 });
 
-it('launches on the background colour from Android 12', () => {
+it('launches on the background color from Android 12', () => {
   expect(readResource('values-v31/styles').resources.style.item).toContainEqual(
     {
       name: 'android:windowSplashScreenBackground',

@@ -18,7 +18,7 @@ import type { ReliefScore } from '../../src/domain/schemas/relief';
 import { NOISE_TYPES } from '../../src/domain/schemas/sound';
 import { createSeededRandom } from '../createSeededRandom';
 
-const JUDGEMENT_NOISE_OCT = 0.25;
+const JUDGMENT_NOISE_OCT = 0.25;
 const RANDOM_ANSWER_PROBABILITY = 0.1;
 const RELIEF_TRIAL_COUNT = 10;
 
@@ -67,7 +67,7 @@ export function simulateGuidedMatch(random: RandomSource): boolean {
     }
     return chooseCloserTone(
       state,
-      pitchHz * 2 ** (JUDGEMENT_NOISE_OCT * sampleStandardNormal(random)),
+      pitchHz * 2 ** (JUDGMENT_NOISE_OCT * sampleStandardNormal(random)),
     );
   });
   return Math.abs(Math.log2(frequencyHz / pitchHz)) <= 0.5;
@@ -79,7 +79,7 @@ export function simulateReliefTrials(random: RandomSource): boolean {
     noiseType,
     sortKey: random(),
   }))
-    .sort((a, b) => a.sortKey - b.sortKey)
+    .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ noiseType }) => noiseType);
   let scores: ReliefScore[] = [];
   for (const trialIndex of createRange(RELIEF_TRIAL_COUNT)) {

@@ -37,7 +37,7 @@ const BACKGROUND_ELEMENTS = `
   <path d="M0 80C14 80 20 74.5 34 74.5S56 80 70 80S92 74 108 74V108H0Z" fill="#42337C"/>
   <path d="M0 80C16 80 24 85 40 85S66 81.5 80 81.5S98 85 108 85V108H0Z" fill="#17123F"/>`;
 
-/** Returns the transform that centres the mark, and the stroke width before that transform. */
+/** Returns the transform that centers the mark, and the stroke width before that transform. */
 function getMarkTransform({ canvasSize, width, strokeWidth }: MarkLayout) {
   const scale = width / MARK_WIDTH;
   return {

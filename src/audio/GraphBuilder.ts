@@ -12,7 +12,7 @@ import type { NoiseLoopCache, NoiseLoopName } from './NoiseLoopCache';
 const GLIDE_TIME_CONSTANT_SEC = 0.03;
 /**
  * The native engine stores a parameter's initial value as an event at its
- * creation time. Cancelling from `currentTime` within the same render quantum
+ * creation time. Canceling from `currentTime` within the same render quantum
  * would remove it, and the glide would start from the default gain of 1.
  */
 const GLIDE_DELAY_SEC = 1e-6;

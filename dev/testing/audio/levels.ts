@@ -59,7 +59,7 @@ export function measureKurtosis(signal: Signal): number {
   return calculateMeanProduct(squares, squares) / measurePower(signal) ** 2;
 }
 
-/** Returns the normalised correlation of `first` with `second`, `lagFrames` later. */
+/** Returns the normalized correlation of `first` with `second`, `lagFrames` later. */
 export function measureCorrelation(
   first: Signal,
   second: Signal,

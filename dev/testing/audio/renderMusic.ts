@@ -14,6 +14,11 @@ interface MusicRenderOptions extends RenderOptions {
   channels: SampleGenerator[];
 }
 
+/** Generates a full-scale sine far below the default notch: 382 Hz at 48 kHz. */
+export function generateSine(frameIndex: number): number {
+  return Math.sin(frameIndex / 20);
+}
+
 /** Renders `channels` through a music graph. It defaults to one octave at 4 kHz, volume 1. */
 export function renderMusic(
   overrides: Partial<Music>,

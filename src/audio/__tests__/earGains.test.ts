@@ -5,7 +5,10 @@ import {
   renderTone,
   STANDARD_SAMPLE_RATES,
 } from '../../../dev/testing/audio/renderGraphs';
-import { renderMusic } from '../../../dev/testing/audio/renderMusic';
+import {
+  generateSine,
+  renderMusic,
+} from '../../../dev/testing/audio/renderMusic';
 import type { RenderOptions } from '../../../dev/testing/audio/renderOffline';
 import type { StereoSignal } from '../../../dev/testing/audio/Signal';
 import type { EarGains } from '../../domain/earGains';
@@ -14,8 +17,6 @@ import { convertDbToGain } from '../../domain/math';
 type Renderer = (
   options: RenderOptions & { earGains: EarGains },
 ) => Promise<StereoSignal>;
-
-const generateSine = (frameIndex: number) => Math.sin(frameIndex / 20);
 
 const RENDERERS: Record<string, Renderer> = {
   noise: options => renderNoise({}, options),

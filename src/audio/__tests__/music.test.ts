@@ -1,9 +1,11 @@
 import { measureLevelDb, measurePeak } from '../../../dev/testing/audio/levels';
-import { renderMusic } from '../../../dev/testing/audio/renderMusic';
+import {
+  generateSine,
+  renderMusic,
+} from '../../../dev/testing/audio/renderMusic';
 import { sliceSignal } from '../../../dev/testing/audio/Signal';
 import { clamp } from '../../domain/math';
 
-const generateSine = (frameIndex: number) => Math.sin(frameIndex / 20);
 const generateClippedSine = (frameIndex: number) =>
   clamp(4 * generateSine(frameIndex), -1, 1);
 const generateSilence = () => 0;

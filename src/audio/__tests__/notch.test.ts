@@ -75,7 +75,10 @@ describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
         const deviationsDb = passBandPowers.map(power =>
           Math.abs(convertPowerToDb(power / meanPower)),
         );
-        expect(deviationsDb.reduce((a, b) => Math.max(a, b))).toBeLessThan(0.1);
+        const maxDeviationDb = deviationsDb.reduce((first, second) =>
+          Math.max(first, second),
+        );
+        expect(maxDeviationDb).toBeLessThan(0.1);
       });
     },
   );

@@ -8,7 +8,7 @@ const PINK_POLE_COUNT = 6;
 
 const BROWN_CORNER_HZ = 22;
 
-// A digital pole's slope flattens towards the Nyquist frequency. One zero on
+// A digital pole's slope flattens toward the Nyquist frequency. One zero on
 // the negative real axis restores it up to 16 kHz at 44.1 kHz and above.
 const PINK_CORRECTION_ZERO = -0.063;
 const BROWN_CORRECTION_ZERO = -0.13;

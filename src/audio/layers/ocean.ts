@@ -79,7 +79,7 @@ function addSwellShelf(
 
 /**
  * Adds mono surf. Every wave generator starts in phase, so the two shelves and
- * the two ears stay synchronised without sharing a node.
+ * the two ears stay synchronized without sharing a node.
  *
  *     rumble ─► breaker shelf ─► foam shelf ─► output
  *                 ▲       ▲          ▲
