@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { getProfileTuning } from '../../domain/tuning';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useFormatters';
+import { isCurrentOrigin } from '../../hooks/usePlayback';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { StackScreenProps } from '../../navigation/routes';
 import {
@@ -37,8 +38,15 @@ export function NotchedMusicScreen({
     const result = await importMusicFile(runtime);
     setIsImporting(false);
     setError(result.status === 'failed' ? result.error : null);
-    if (result.status === 'imported') {
+    if (result.status !== 'imported') {
+      return;
+    }
+    // During a slow copy, the user may have left and started another sound.
+    if (navigation.isFocused()) {
       playFile(result.musicFile, 0);
+    } else if (isCurrentOrigin(runtime.playback, 'music')) {
+      // The import has deleted the file that is playing.
+      runtime.playback.stop();
     }
   }
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   advancePlayback,
+  advanceTimers,
   dragSlider,
   openMoreItem,
   openTab,
@@ -126,6 +127,39 @@ describe('NotchedMusicScreen', () => {
 
   it('stays stopped after a bad file', async () => {
     const { playback } = await chooseFile({ text: 'not audio' }, null);
+
+    expect(playback.stateStore.getState().status).toBe('stopped');
+  });
+});
+
+describe('an import that ends after the screen was closed', () => {
+  const IMPORT_DURATION_MS = 5000;
+
+  async function leaveDuringImport() {
+    const app = await chooseFile();
+    app.services.audioOutput.readMusicDurationSec = () =>
+      new Promise(resolve =>
+        setTimeout(() => resolve(180), IMPORT_DURATION_MS),
+      );
+    await pressButton('Choose other music');
+    await pressButton('Back');
+    await pressButton('Back');
+    return app;
+  }
+
+  it('does not replace Sleep Mode', async () => {
+    const { playback } = await leaveDuringImport();
+    await pressButton(/^Sleep Mode/);
+
+    await advanceTimers(IMPORT_DURATION_MS);
+
+    expect(playback.stateStore.getState().request?.origin).toBe('sleep');
+  });
+
+  it('stops the file that it replaced', async () => {
+    const { playback } = await leaveDuringImport();
+
+    await advanceTimers(IMPORT_DURATION_MS);
 
     expect(playback.stateStore.getState().status).toBe('stopped');
   });
