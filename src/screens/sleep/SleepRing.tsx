@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { clamp } from '../../domain/math';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlaybackState } from '../../hooks/usePlayback';
 import { sleepColors } from '../../theme/colors';
