@@ -100,6 +100,6 @@ export function ResponseCurve({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xxs },
+  container: { gap: spacing.xxs, paddingBottom: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -41,11 +41,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const lineCount = useWindowDimensions().height / useTextStyle().lineHeight;
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const isFooterFixed =
     isFooterAlwaysFixed ||
     !isScrollable ||
     lineCount >= breakpoints.minLineCountForFixedFooter;
+  // With nothing fixed below it, the content scrolls under the home indicator.
+  const scrollInset =
+    isScrollable && !(footer && isFooterFixed) ? bottomInset : 0;
+  const paddingBottom = bottomInset - scrollInset;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
@@ -56,7 +60,10 @@ export function Screen({
           <ScrollView
             key={scrollKey}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: spacing.md + scrollInset },
+            ]}
           >
             {children}
             {footer && !isFooterFixed ? (
@@ -82,7 +89,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
   },
   inlineFooter: { gap: spacing.sm, marginTop: 'auto' },
   fixedFooter: {
