@@ -4,11 +4,6 @@ import { advanceTimers, pressButton } from '../interactions';
 /** Covers the progress state and the closing animation of the dialog. */
 const RESTORE_DURATION_MS = 500;
 
-export async function openSettings(): Promise<void> {
-  await pressButton('More');
-  await pressButton('Settings');
-}
-
 export function chooseBackupFile(
   files: FakeFileService,
   text: string,

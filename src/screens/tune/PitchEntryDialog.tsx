@@ -4,7 +4,7 @@ import { Dialog } from '../../components/Dialog';
 import { DialogButtons } from '../../components/DialogButtons';
 import { TextField } from '../../components/TextField';
 import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../../domain/frequency';
-import { parseFrequencyHz } from '../../domain/parseFrequency';
+import { parseFrequencyHz } from '../../domain/parseFrequencyHz';
 
 interface PitchFormProps {
   frequencyHz: number;

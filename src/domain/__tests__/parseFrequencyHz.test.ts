@@ -1,4 +1,4 @@
-import { parseFrequencyHz } from '../parseFrequency';
+import { parseFrequencyHz } from '../parseFrequencyHz';
 
 describe('parseFrequencyHz', () => {
   it.each([
