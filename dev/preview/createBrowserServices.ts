@@ -30,7 +30,10 @@ export function createBrowserServices(
   reminderScheduler.permission = options.notifications ?? 'granted';
 
   return {
-    ...createBrowserAudioServices(path => files.getFileUrl(path)),
+    ...createBrowserAudioServices(
+      path => files.getFileUrl(path),
+      options.output ?? 'headphones',
+    ),
     appLifecycle: new FakeAppLifecycle(),
     billing,
     clock,

@@ -11,6 +11,7 @@ const previewOptionsSchema = z
     billing: z.enum(BILLING_BEHAVIORS),
     network: z.literal('offline'),
     notifications: z.literal('denied'),
+    output: z.literal('speaker'),
     /** Needs `scenario`. */
     storage: z.enum(['full', 'corrupt']),
   })

@@ -46,6 +46,7 @@ export const exercisesFlows: ScreenFlow[] = [
     async visitStates(app, captureState) {
       const { t, page } = app;
       await app.openMoreItem(t('more.Exercises.title'));
+      await captureState('list');
       await app.pressButton(t('exercises.name.relaxedBreathing'));
       await captureState('running');
       await app.pressButton(t('common.pause'));

@@ -1,5 +1,6 @@
 import { calibrationFlows } from './calibration';
 import { dataFlows } from './data';
+import { errorFlows } from './error';
 import { exercisesFlows } from './exercises';
 import { homeFlows } from './home';
 import { insightsFlows } from './insights';
@@ -17,6 +18,7 @@ import { tuneFlows } from './tune';
 export const screenFlows = [
   calibrationFlows,
   dataFlows,
+  errorFlows,
   exercisesFlows,
   homeFlows,
   insightsFlows,

@@ -39,4 +39,13 @@ export const onboardingFlows: ScreenFlow[] = [
       await captureState('plan');
     },
   },
+  {
+    name: 'doctor-advice',
+    options: { scenario: 'free' },
+    async visitStates(app, captureState) {
+      await app.openMoreItem(app.t('more.settings'));
+      await app.pressButton(app.t('doctorAdvice.title'));
+      await captureState('no-flags');
+    },
+  },
 ];

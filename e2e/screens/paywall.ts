@@ -29,6 +29,10 @@ export const paywallFlows: ScreenFlow[] = [
       await openPaywall(app);
       await app.pressButton(app.t('paywall.subscribe'));
       await captureState('refused');
+      await app.openPreview({ scenario: 'free', billing: 'cancel' });
+      await openPaywall(app);
+      await app.pressButton(app.t('paywall.subscribe'));
+      await captureState('cancelled');
       await app.openPreview({ scenario: 'free', network: 'offline' });
       await openPaywall(app);
       await captureState('offline');

@@ -7,11 +7,11 @@ import { createBrowserLockScreenControls } from './createBrowserLockScreenContro
 /** Real Web Audio. A browser reveals neither calls nor the output device, so those are fakes. */
 export function createBrowserAudioServices(
   getFileUrl: (path: string) => Promise<string>,
+  outputDevice: FakeAudioRoute['outputDevice'],
 ): AudioServices {
   const audioSession = new FakeAudioSession();
   const audioRoute = new FakeAudioRoute(audioSession);
-  // Headphones keep calibration reachable in the preview.
-  audioRoute.connectHeadphones();
+  audioRoute.outputDevice = outputDevice;
   return {
     audioOutput: createBrowserAudioOutput(getFileUrl),
     audioRoute,
