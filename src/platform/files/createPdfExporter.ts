@@ -2,7 +2,7 @@ import type { generatePDF } from 'react-native-html-to-pdf';
 import { withTimeout } from '../../domain/withTimeout';
 import type { FileService } from '../../services/FileService';
 import type { PdfDocument, PdfExporter } from '../../services/PdfExporter';
-import { prepareDestination } from './fileOperations';
+import { deleteIfExists, prepareDestination } from './fileOperations';
 import type { FileSystem } from './FileSystem';
 
 /** iOS never settles a conversion whose page fails to load. */
@@ -23,6 +23,20 @@ export function createPdfExporter({
   // The native module holds a single promise, which a second call would replace.
   let isConverting = false;
 
+  async function waitForConversion(conversion: ReturnType<typeof generatePDF>) {
+    try {
+      return await withTimeout(conversion, CONVERSION_TIMEOUT_MS);
+    } catch (error) {
+      // A late result would leave the report outside the directories that the app clears.
+      conversion
+        .then(({ filePath }) => deleteIfExists(fileSystem, filePath))
+        .catch(() => {
+          // The caller already receives `error`.
+        });
+      throw error;
+    }
+  }
+
   async function printToTemporaryFile(pdf: PdfDocument): Promise<string> {
     if (isConverting) {
       throw new Error(
@@ -38,7 +52,7 @@ export function createPdfExporter({
         padding: pdf.pageMarginPt,
         bgColor: PAGE_COLOR,
       });
-      return (await withTimeout(conversion, CONVERSION_TIMEOUT_MS)).filePath;
+      return (await waitForConversion(conversion)).filePath;
     } finally {
       isConverting = false;
     }

@@ -67,6 +67,21 @@ it('rejects a conversion that does not settle within 30 s', async () => {
   );
 });
 
+it('deletes the file of a conversion that finishes after the timeout', async () => {
+  const { exporter, convertHtml, fileSystem } = createFixture();
+  fileSystem.addFile('/tmp/PDF_1.pdf', '%PDF');
+  convertHtml.mockReturnValue(
+    new Promise(resolve =>
+      setTimeout(() => resolve({ filePath: '/tmp/PDF_1.pdf' }), 40_000),
+    ),
+  );
+
+  exporter.sharePdf(PDF).catch(jest.fn());
+  await jest.advanceTimersByTimeAsync(40_000);
+
+  expect(fileSystem.textsByPath).toEqual({});
+});
+
 it('rejects a second export during a conversion', async () => {
   const { exporter, convertHtml } = createFixture();
   convertHtml.mockReturnValue(UNSETTLED_PROMISE);
