@@ -5,6 +5,7 @@ describe('normalizeName', () => {
     ['  Night rain ', 'Night rain'],
     ['Night\n\train', 'Night rain'],
     ['\u3000夜の雨\u00a0', '夜の雨'],
+    ['\u200b', ''],
   ])('turns %j into %j', (text, expectedName) => {
     expect(normalizeName(text)).toBe(expectedName);
   });

@@ -34,6 +34,13 @@ describe('chooseQuickReliefSound', () => {
     ).toMatchObject({ noiseType: 'pink', volume: 0.3 });
   });
 
+  it('does not call a sound without a win preferred', () => {
+    const scores = addReliefTrial([], { winner: 'pink', loser: 'brown' }, NOW);
+    const relief = setExclusion(scores, 'pink', true);
+
+    expect(chooseQuickReliefSound({ ...DATA, relief }).isPreferred).toBe(false);
+  });
+
   it('does not fall back to an excluded sound', () => {
     const relief = setExclusion([], 'pink', true);
     const presets = DATA.presets.filter(

@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { FakeFileService } from '../../../dev/FakeFileService';
 import { createBackupText } from '../../../dev/testing/backups/backupFixtures';
 import { createTestContext } from '../../../dev/testing/createTestContext';
-import { openReadyStore } from '../../../dev/testing/storageServices';
+import {
+  openReadyStore,
+  setDiskFull,
+} from '../../../dev/testing/storageServices';
 import { userDataArbitrary } from '../../../dev/testing/userDataArbitrary';
 import { parseBackup } from '../../domain/backup';
 import { exportBackup, readBackupFile, restoreBackup } from '../backupActions';
@@ -17,6 +20,13 @@ describe('exportBackup', () => {
     expect(context.services.files.sharedFiles).toMatchObject([
       { name: 'sotto-backup-2027-01-08.json', mimeType: 'application/json' },
     ]);
+  });
+
+  it('succeeds when only the backup time cannot be stored', async () => {
+    const context = createTestContext();
+    setDiskFull(context.services, true);
+
+    expect(await exportBackup(context)).toBe('shared');
   });
 
   it.each([

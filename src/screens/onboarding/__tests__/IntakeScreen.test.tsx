@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { answerIntake } from '../../../../dev/testing/answerIntake';
-import { pressButton, selectRadio } from '../../../../dev/testing/interactions';
+import {
+  openMoreItem,
+  pressButton,
+  selectRadio,
+} from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 
@@ -41,6 +45,25 @@ describe('IntakeScreen', () => {
     await pressButton('Get started');
 
     expect(screen.getByText('2 of 8')).toBeOnTheScreen();
+  });
+
+  it('resumes at the last question after a restart on the doctor advice', async () => {
+    const { services } = await openIntake();
+    await answerIntake({ side: 'Left ear' });
+
+    await restartApp(services);
+    await pressButton('Get started');
+
+    expect(screen.getByText('8 of 8')).toBeOnTheScreen();
+  });
+
+  it('starts a retake from the saved answers, not from an abandoned retake', async () => {
+    await renderApp({ data: { intakeDraft: { duration: 'overOneYear' } } });
+    await openMoreItem('Settings');
+
+    await pressButton('Retake intake');
+
+    expect(screen.getByRole('radio', { name: '3 to 12 months' })).toBeChecked();
   });
 
   it('goes straight to the plan when there is no red flag', async () => {

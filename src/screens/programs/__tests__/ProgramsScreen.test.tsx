@@ -120,6 +120,16 @@ describe('listen task', () => {
     });
   });
 
+  it('keeps control of its sound after the timer changes', async () => {
+    const { playback } = await openListenDay();
+    await pressButton('Play Pink noise');
+    await runAndRender(() => playback.setTimer(30));
+
+    expect(
+      screen.getByRole('button', { name: 'Pause Pink noise' }),
+    ).toBeOnTheScreen();
+  });
+
   it('starts at the volume chosen on another day', async () => {
     const { playback } = await openListenDay();
     await dragSlider('Volume', 0.15);

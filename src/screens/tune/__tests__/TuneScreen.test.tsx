@@ -5,8 +5,10 @@ import {
   advanceTimers,
   dragSlider,
   getSlider,
+  openMoreItem,
   openTab,
   pressButton,
+  runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -96,6 +98,34 @@ describe('the tone', () => {
     await openTab('Home');
 
     expect(playback.stateStore.getState().status).toBe('stopped');
+  });
+});
+
+describe('the unsaved match', () => {
+  it('survives a change of language', async () => {
+    await openTune();
+    await typePitch('9000');
+    await openTab('Home');
+    await openMoreItem('Settings');
+    await pressButton('Language');
+
+    await selectRadio('English');
+    await pressButton('Back');
+    await pressButton('Back');
+    await openTab('Tune');
+
+    expect(getSlider('Pitch')).toHaveAccessibilityValue({
+      text: '9,000\u00a0Hz',
+    });
+  });
+
+  it('returns to both ears when the subscription lapses', async () => {
+    const { services } = await openTune({ scenario: 'premium' });
+    await selectRadio('Right');
+
+    await runAndRender(() => services.billing.revokeSubscription());
+
+    expect(screen.getByRole('radio', { name: 'Both ears' })).toBeChecked();
   });
 });
 
