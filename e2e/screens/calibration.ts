@@ -16,6 +16,12 @@ export const calibrationFlows: ScreenFlow[] = [
       await captureState('channel-check');
       await app.pressButton(t('tune.ears.left'));
       await captureState('trial');
+      await app.page.evaluate(() =>
+        navigator.mediaDevices.dispatchEvent(new Event('devicechange')),
+      );
+      await captureState('voided');
+      await app.pressButton(t('calibration.start'));
+      await app.pressButton(t('tune.ears.left'));
       for (const answer of ANSWERS.replaceAll(' ', '')) {
         await app.pressButton(t(answer === 'y' ? 'intake.yes' : 'intake.no'));
       }

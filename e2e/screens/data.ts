@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createBackupText } from '../../dev/testing/backups/backupFixtures';
 import { chooseBackupFile } from '../support/chooseBackupFile';
 import type { ScreenFlow } from './ScreenFlow';
@@ -34,9 +35,19 @@ export const dataFlows: ScreenFlow[] = [
 
       await app.pressButton(t('data.delete.confirm'));
       await page.getByRole('button', { name: t('welcome.start') }).waitFor();
+      await app.waitForAnimations();
+      await expect(page.getByText(t('data.delete.done'))).not.toBeInViewport();
       await chooseBackupFile(app, createBackupText());
       await page.getByText(t('data.restore.title')).waitFor();
       await captureState('welcome');
+
+      // The restore waits for a frame, so withholding frames holds the progress state.
+      await page.evaluate(() => {
+        window.requestAnimationFrame = () => 0;
+      });
+      await app.pressButton(t('data.restore.confirm'));
+      await page.getByText(t('data.restore.restoring')).waitFor();
+      await captureState('restoring');
     },
   },
   {

@@ -21,10 +21,15 @@ export const musicFlows: ScreenFlow[] = [
         .waitFor();
       await app.setSlider(t('music.position'), 0.3);
       await captureState('playing');
+      await app.pressButton(t('common.pause'));
+      await app.setSlider(t('music.position'), 0.98);
       await app.pressButton(t('common.back'));
       await app.pressButton(t('common.back'));
       await app.pressButton('Canción 1');
       await captureState('player');
+      await app.pressButton(t('common.play'));
+      await page.getByText(t('player.ended')).waitFor();
+      await captureState('ended');
     },
   },
 ];

@@ -12,6 +12,9 @@ export function createBrowserAudioServices(
   const audioSession = new FakeAudioSession();
   const audioRoute = new FakeAudioRoute(audioSession);
   audioRoute.outputDevice = outputDevice;
+  navigator.mediaDevices.addEventListener('devicechange', () =>
+    audioRoute.connectHeadphones(),
+  );
   return {
     audioOutput: createBrowserAudioOutput(getFileUrl),
     audioRoute,
