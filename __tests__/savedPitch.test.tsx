@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pressButton } from '../dev/testing/interactions';
+import { openTab, pressButton, typePitch } from '../dev/testing/interactions';
 import { renderApp, restartApp } from '../dev/testing/renderApp';
-import { typePitch } from '../dev/testing/typePitch';
 
 async function saveMatch() {
   const app = await renderApp({ scenario: 'free' });

@@ -7,7 +7,7 @@ import { measureLevelDb, measurePeak } from '../dev/testing/audio/levels';
 import { sliceSignal } from '../dev/testing/audio/Signal';
 import { pressButton, selectRadio } from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
-import { convertDbToGain } from '../src/domain/math';
+import { convertDbToGain } from '../src/utils/math';
 
 async function runSleepTimer() {
   const app = await renderApp({ data: { sessions: [] } });

@@ -11,7 +11,7 @@ import type {
   PurchaseOutcome,
 } from '../src/services/BillingService';
 import type { Clock } from '../src/services/Clock';
-import { ListenerSet } from './ListenerSet';
+import { ListenerSet } from './fakes/ListenerSet';
 
 /**
  * `cancel`, `pending` and `refuse` affect only a purchase. `timeout` leaves

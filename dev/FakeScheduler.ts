@@ -4,7 +4,7 @@ import type {
   ReminderContent,
   ReminderScheduler,
 } from '../src/services/ReminderScheduler';
-import { ListenerSet } from './ListenerSet';
+import { ListenerSet } from './fakes/ListenerSet';
 
 export class FakeScheduler implements ReminderScheduler {
   permission: NotificationPermission = 'undetermined';

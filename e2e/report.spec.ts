@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import { extractText } from 'unpdf';
-import { FAKE_NOW } from '../dev/FakeClock';
-import { FakeLocalization } from '../dev/FakeLocalization';
+import { FAKE_NOW } from '../dev/fakes/FakeClock';
+import { FakeLocalization } from '../dev/fakes/FakeLocalization';
 import { createScenarioData } from '../dev/scenarios/createScenarioData';
-import { CALIBRATION_FREQUENCIES_HZ } from '../src/domain/calibration';
+import { CALIBRATION_FREQUENCIES_HZ } from '../src/domain/hearing/calibration';
 import type { UserData } from '../src/domain/schemas/appData';
 import { EARS } from '../src/domain/schemas/calibration';
 import { createReport } from '../src/report/createReport';

@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { encode } from 'wav-encoder';
 import { z } from 'zod';
-import { createSeededRandom } from '../dev/createSeededRandom';
+import { createSeededRandom } from '../dev/fakes/createSeededRandom';
 import { renderOffline } from '../dev/testing/audio/renderOffline';
 import type { StereoSignal } from '../dev/testing/audio/Signal';
 import { SoundGraphFactory } from '../src/audio/SoundGraphFactory';

@@ -1,5 +1,5 @@
-import { calculateSum } from '../../src/domain/math';
 import type { AudioOutputContext } from '../../src/services/AudioOutput';
+import { calculateSum } from '../../src/utils/math';
 import { CallLog } from './CallLog';
 import { FakeAudioBuffer } from './FakeAudioBuffer';
 import { FakeAudioNode } from './FakeAudioNode';

@@ -1,6 +1,6 @@
 import type { AudioOutput } from '../../src/services/AudioOutput';
-import type { FakeClock } from '../FakeClock';
-import { flushMicrotasks } from '../flushMicrotasks';
+import type { FakeClock } from '../fakes/FakeClock';
+import { flushMicrotasks } from '../fakes/flushMicrotasks';
 import { FakeAudioContext } from './FakeAudioContext';
 
 const ROUNDING_TOLERANCE_SEC = 1e-9;

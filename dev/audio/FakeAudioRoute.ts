@@ -1,5 +1,5 @@
 import type { AudioRoute } from '../../src/services/AudioRoute';
-import { ListenerSet } from '../ListenerSet';
+import { ListenerSet } from '../fakes/ListenerSet';
 import type { FakeAudioSession } from './FakeAudioSession';
 
 export class FakeAudioRoute implements AudioRoute {

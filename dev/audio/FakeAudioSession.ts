@@ -2,7 +2,7 @@ import type {
   AudioSession,
   AudioSessionEvent,
 } from '../../src/services/AudioSession';
-import { ListenerSet } from '../ListenerSet';
+import { ListenerSet } from '../fakes/ListenerSet';
 
 export class FakeAudioSession implements AudioSession {
   state: 'inactive' | 'exclusive' | 'mixing' = 'inactive';

@@ -3,7 +3,7 @@ import type {
   LockScreenContent,
   LockScreenControls,
 } from '../../src/services/LockScreenControls';
-import { ListenerSet } from '../ListenerSet';
+import { ListenerSet } from '../fakes/ListenerSet';
 
 export class FakeLockScreenControls implements LockScreenControls {
   /** Null while the controls are hidden. */

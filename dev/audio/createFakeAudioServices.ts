@@ -1,5 +1,5 @@
-import type { AudioServices } from '../../src/services/AudioServices';
-import type { FakeClock } from '../FakeClock';
+import type { AudioServices } from '../../src/services/Services';
+import type { FakeClock } from '../fakes/FakeClock';
 import { FakeAudioOutput } from './FakeAudioOutput';
 import { FakeAudioRoute } from './FakeAudioRoute';
 import { FakeAudioSession } from './FakeAudioSession';

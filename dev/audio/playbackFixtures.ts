@@ -1,9 +1,9 @@
+import type { Tone } from '../../src/domain/hearing/tone';
 import type { EarCalibration } from '../../src/domain/schemas/calibration';
 import { DEFAULT_SOUND, type Sound } from '../../src/domain/schemas/sound';
-import type { Tone } from '../../src/domain/tone';
 import { createPlayback } from '../../src/playback/createPlayback';
 import type { Music, PlaybackRequest } from '../../src/playback/PlaybackState';
-import { FAKE_NOW } from '../FakeClock';
+import { FAKE_NOW } from '../fakes/FakeClock';
 import { createTestContext } from '../testing/createTestContext';
 import type { TestOptions } from '../testing/createTestServices';
 import { RECORDING_SAMPLE_RATE } from './renderRecording';

@@ -2,7 +2,7 @@ import {
   type LayoutDirection,
   resolveLanguage,
 } from '../../src/domain/language';
-import { FakeLocalization } from '../FakeLocalization';
+import { FakeLocalization } from '../fakes/FakeLocalization';
 import type { PreviewOptions } from './previewOptions';
 
 const DIRECTION_KEY = 'sotto.direction';

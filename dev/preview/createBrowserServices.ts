@@ -1,10 +1,10 @@
 import type { Services } from '../../src/services/Services';
-import { FakeAppLifecycle } from '../FakeAppLifecycle';
 import { FakeBilling } from '../FakeBilling';
-import { FakeHaptics } from '../FakeHaptics';
-import { FakeNetworkMonitor } from '../FakeNetworkMonitor';
+import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
+import { FakeHaptics } from '../fakes/FakeHaptics';
+import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
+import { FakeScreenWakeLock } from '../fakes/FakeScreenWakeLock';
 import { FakeScheduler } from '../FakeScheduler';
-import { FakeScreenWakeLock } from '../FakeScreenWakeLock';
 import { createBrowserAudioServices } from './audio/createBrowserAudioServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserFileService } from './BrowserFileService';

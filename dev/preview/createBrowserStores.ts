@@ -1,6 +1,6 @@
 import type { Services } from '../../src/services/Services';
 import type { FakeBilling } from '../FakeBilling';
-import { FakeKeyValueStore } from '../FakeKeyValueStore';
+import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
 import { createScenarioData } from '../scenarios/createScenarioData';
 import { seedServices } from '../scenarios/seedServices';
 import { LocalStorageStore } from './LocalStorageStore';

@@ -1,19 +1,19 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import {
-  addLocalDays,
-  type LocalDate,
-  parseLocalDate,
-  toLocalDate,
-} from '../../src/domain/localDate';
-import { clamp, createRange } from '../../src/domain/math';
-import type { RandomSource } from '../../src/domain/random';
 import type { AppData } from '../../src/domain/schemas/appData';
 import {
   type JournalEntry,
   MAX_RATING,
 } from '../../src/domain/schemas/journal';
 import type { Session } from '../../src/domain/schemas/session';
-import { createSeededRandom } from '../createSeededRandom';
+import {
+  addLocalDays,
+  type LocalDate,
+  parseLocalDate,
+  toLocalDate,
+} from '../../src/utils/localDate';
+import { clamp, createRange } from '../../src/utils/math';
+import type { RandomSource } from '../../src/utils/random';
+import { createSeededRandom } from '../fakes/createSeededRandom';
 
 /** Ten years give 15,000 sessions. */
 const SESSIONS_PER_DAY = 15_000 / 3650;

@@ -1,11 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { createInitialData } from '../../src/domain/initialData';
-import { createPlan } from '../../src/domain/plan';
+import { createInitialData } from '../../src/domain/appData/initialData';
+import { createPlan } from '../../src/domain/intake/plan';
 import type { AppData } from '../../src/domain/schemas/appData';
 import type { Entitlement } from '../../src/domain/schemas/entitlement';
 import type { Intake } from '../../src/domain/schemas/intake';
-import { createTunedSound } from '../../src/domain/tuning';
-import { createSeededRandom } from '../createSeededRandom';
+import { createTunedSound } from '../../src/domain/sound/tuning';
+import { createSeededRandom } from '../fakes/createSeededRandom';
 import { createHistory } from './createHistory';
 import {
   createSubscriberData,

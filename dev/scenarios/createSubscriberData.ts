@@ -1,6 +1,4 @@
 import { subDays } from 'date-fns/subDays';
-import { addLocalDays, toLocalDate } from '../../src/domain/localDate';
-import { createRange } from '../../src/domain/math';
 import type { AppData } from '../../src/domain/schemas/appData';
 import type { Preset } from '../../src/domain/schemas/preset';
 import type {
@@ -8,6 +6,8 @@ import type {
   ProgramProgress,
 } from '../../src/domain/schemas/program';
 import { DEFAULT_SOUND } from '../../src/domain/schemas/sound';
+import { addLocalDays, toLocalDate } from '../../src/utils/localDate';
+import { createRange } from '../../src/utils/math';
 import { createHistory } from './createHistory';
 
 export const MATCHED_FREQUENCY_HZ = 6000;

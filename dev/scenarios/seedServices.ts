@@ -1,6 +1,6 @@
 import type { AppData } from '../../src/domain/schemas/appData';
 import { overwriteStoredData } from '../../src/state/openAppStore';
-import type { FakeServices } from '../createFakeServices';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 /** Stores `data`, and gives the fake store account the same subscription. */
 export function seedServices(

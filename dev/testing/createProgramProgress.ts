@@ -1,9 +1,12 @@
-import type { LocalDate } from '../../src/domain/localDate';
-import { addCompletedDay, getProgramProgress } from '../../src/domain/program';
+import {
+  addCompletedDay,
+  getProgramProgress,
+} from '../../src/domain/programs/program';
 import type {
   ProgramId,
   ProgramProgress,
 } from '../../src/domain/schemas/program';
+import type { LocalDate } from '../../src/utils/localDate';
 
 /** Creates the progress of someone who completed one day on each of `dates`. */
 export function createProgramProgress(

@@ -1,6 +1,9 @@
 import type { LanguageCode } from '../../src/domain/language';
 import type { AppData } from '../../src/domain/schemas/appData';
-import { createFakeServices, type FakeServices } from '../createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../fakes/createFakeServices';
 import {
   createScenarioData,
   type ScenarioName,

@@ -1,9 +1,9 @@
-import type { LocalDate } from '../../src/domain/localDate';
 import type {
   JournalDraft,
   JournalEntry,
 } from '../../src/domain/schemas/journal';
 import { type Session, sessionSchema } from '../../src/domain/schemas/session';
+import type { LocalDate } from '../../src/utils/localDate';
 
 export function createTestDraft(
   date: LocalDate,

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import type { FakeServices } from '../createFakeServices';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 type AccessibleName = string | RegExp;
 
@@ -86,4 +86,11 @@ export function typeText(label: AccessibleName, text: string): Promise<void> {
 export function pickDateTime(value: Date): Promise<void> {
   const picker = screen.getByTestId('date-time-picker');
   return runAndRender(() => fireEvent(picker, 'valueChange', value));
+}
+
+/** Enters `text` in the pitch dialog of the Tune tab. */
+export async function typePitch(text: string): Promise<void> {
+  await pressButton(/Type a pitch/);
+  await typeText('Pitch in hertz', text);
+  await pressButton('Done');
 }

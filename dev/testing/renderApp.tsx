@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { launchApp } from '../../src/launchApp';
-import type { FakeServices } from '../createFakeServices';
+import type { FakeServices } from '../fakes/createFakeServices';
 import { createTestServices, type TestOptions } from './createTestServices';
 import { advanceTimers } from './interactions';
 

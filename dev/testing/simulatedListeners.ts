@@ -1,4 +1,4 @@
-import { convertPositionToFrequency } from '../../src/domain/frequency';
+import { convertPositionToFrequency } from '../../src/domain/hearing/frequency';
 import {
   applyMatchAnswer,
   getTonePair,
@@ -6,17 +6,17 @@ import {
   type PitchEstimate,
   type QuestionState,
   startGuidedMatch,
-} from '../../src/domain/guidedMatch/guidedMatch';
-import { calculateMean, createRange } from '../../src/domain/math';
-import type { RandomSource } from '../../src/domain/random';
+} from '../../src/domain/hearing/guidedMatch';
 import {
   addReliefTrial,
   proposeReliefPair,
   rankReliefScores,
-} from '../../src/domain/relief';
+} from '../../src/domain/relief/relief';
 import type { ReliefScore } from '../../src/domain/schemas/relief';
 import { NOISE_TYPES } from '../../src/domain/schemas/sound';
-import { createSeededRandom } from '../createSeededRandom';
+import { calculateMean, createRange } from '../../src/utils/math';
+import type { RandomSource } from '../../src/utils/random';
+import { createSeededRandom } from '../fakes/createSeededRandom';
 
 const JUDGMENT_NOISE_OCT = 0.25;
 const RANDOM_ANSWER_PROBABILITY = 0.1;

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../src/services/KeyValueStore';
 import type { Services } from '../../src/services/Services';
-import { FakeKeyValueStore } from '../FakeKeyValueStore';
+import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
 import { readAllValues } from './storageServices';
 
 type Instances = Services['keyValueStores'];

@@ -5,9 +5,9 @@ import {
   openAppStore,
   overwriteStoredData,
 } from '../../src/state/openAppStore';
-import { createSeededRandom } from '../createSeededRandom';
-import { FakeClock } from '../FakeClock';
-import { FakeKeyValueStore } from '../FakeKeyValueStore';
+import { createSeededRandom } from '../fakes/createSeededRandom';
+import { FakeClock } from '../fakes/FakeClock';
+import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
 
 /** Returns the services that `openAppStore` needs, with `data` already stored. */
 export function createStorageServices(data?: AppData) {

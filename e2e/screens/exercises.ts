@@ -1,4 +1,4 @@
-import { EXERCISES } from '../../src/domain/exercise';
+import { EXERCISES } from '../../src/domain/exercises/exercise';
 import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 

@@ -1,8 +1,8 @@
-import type { RandomSource } from '../domain/random';
 import type {
   AudioBuffer,
   AudioNodeFactory,
 } from '../services/AudioNodeFactory';
+import type { RandomSource } from '../utils/random';
 
 /**
  * Each `frameCount` is prime, so a signal that combines two loops repeats only

@@ -1,9 +1,9 @@
-import type { EarGains } from '../domain/earGains';
-import type { RandomSource } from '../domain/random';
+import type { EarGains } from '../domain/hearing/earGains';
+import type { Tone } from '../domain/hearing/tone';
 import { EARS } from '../domain/schemas/calibration';
 import type { Sound } from '../domain/schemas/sound';
-import type { Tone } from '../domain/tone';
 import type { AudioNode, AudioNodeFactory } from '../services/AudioNodeFactory';
+import type { RandomSource } from '../utils/random';
 import { addEarBalance } from './chains/earBalance';
 import { addMusicChain } from './chains/musicChain';
 import { addNoiseChain } from './chains/noiseChain';

@@ -1,4 +1,4 @@
-import { convertVolumeToGain } from '../domain/volume';
+import { convertVolumeToGain } from '../domain/sound/volume';
 import type { AudioNode, AudioParam } from '../services/AudioNodeFactory';
 import type { GraphBuilder } from './GraphBuilder';
 import type { SoundVolumes } from './SoundGraph';

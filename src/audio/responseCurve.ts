@@ -1,5 +1,5 @@
-import { clamp } from '../domain/math';
-import { isTunedNoiseType } from '../domain/tuning';
+import { isTunedNoiseType } from '../domain/sound/tuning';
+import { clamp } from '../utils/math';
 import { calculateMagnitudes } from './filters/Filter';
 import { designNoiseFilter, type NoiseSpectrum } from './filters/noiseFilter';
 

@@ -1,5 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
-import { parseLocalDateTime } from './localDate';
+import { parseLocalDateTime } from '../utils/localDate';
 import type { Reminder, ReminderKind } from './schemas/reminder';
 
 const DEFAULT_REMINDERS: Record<ReminderKind, Reminder> = {

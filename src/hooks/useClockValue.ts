@@ -1,4 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
+import { type LocalDate, toLocalDate } from '../utils/localDate';
 import { useServices } from './useServices';
 
 /** Derives a value from the current time, again each minute and on foreground. */
@@ -20,4 +21,8 @@ export function useClockValue<Value extends string | number | boolean>(
   return useSyncExternalStore(subscribeToTime, () =>
     selectValue(clock.getNow()),
   );
+}
+
+export function useToday(): LocalDate {
+  return useClockValue(toLocalDate);
 }

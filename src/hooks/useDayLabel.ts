@@ -4,9 +4,9 @@ import {
   addLocalDays,
   type LocalDate,
   parseLocalDate,
-} from '../domain/localDate';
-import { useFormatters } from './useFormatters';
-import { useToday } from './useToday';
+} from '../utils/localDate';
+import { useToday } from './useClockValue';
+import { useFormatters } from './useLocale';
 
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
 export function useDayLabel(date: LocalDate): string {

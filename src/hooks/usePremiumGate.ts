@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useIsPremium } from './useIsPremium';
+import { useIsPremium } from './useSubscription';
 
 /**
  * The gate for premium controls. `requirePremium` runs `action` at once for a

@@ -7,7 +7,7 @@ import {
   TEXT_VARIANTS,
   type TextVariant,
 } from '../theme/typography';
-import { useLanguage } from './useLanguage';
+import { useLanguage } from './useLocale';
 
 /** Large variants shrink in proportion on a narrower window. */
 const FULL_SIZE_WIDTH = 375;

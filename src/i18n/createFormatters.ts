@@ -1,7 +1,7 @@
 import type { i18n as I18n } from 'i18next';
 import { LANGUAGES } from '../domain/language';
-import { type LocalDate, parseLocalDate } from '../domain/localDate';
 import type { Localization } from '../services/Localization';
+import { type LocalDate, parseLocalDate } from '../utils/localDate';
 import { getActiveLanguage } from './createI18n';
 import { formatInstant, getNumberFormat } from './intlCache';
 

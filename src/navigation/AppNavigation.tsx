@@ -5,10 +5,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { OverlayHost } from '../components/OverlayHost';
-import { useLayoutDirection } from '../hooks/useLayoutDirection';
+import { OverlayHost } from '../components/overlays/OverlayHost';
+import { useLayoutDirection } from '../hooks/useLocale';
 import { useServices } from '../hooks/useServices';
-import { DirectionMismatchDialog } from '../screens/language/DirectionMismatchDialog';
+import { DirectionMismatchDialog } from '../screens/language';
 import { colors } from '../theme/colors';
 import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './routes';

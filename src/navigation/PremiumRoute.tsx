@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useState } from 'react';
-import { useIsPremium } from '../hooks/useIsPremium';
-import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { useIsPremium } from '../hooks/useSubscription';
+import { PaywallScreen } from '../screens/subscription';
 
 /**
  * Shows the Paywall in place of a premium screen, so a purchase continues to

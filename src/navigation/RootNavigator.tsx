@@ -3,34 +3,33 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useAppData } from '../hooks/useAppData';
-import { CalibrationScreen } from '../screens/calibration/CalibrationScreen';
-import { DoctorAdviceScreen } from '../screens/doctorAdvice/DoctorAdviceScreen';
-import { ExerciseRecordScreen } from '../screens/exercises/ExerciseRecordScreen';
-import { ExerciseRecordsScreen } from '../screens/exercises/ExerciseRecordsScreen';
-import { ExerciseScreen } from '../screens/exercises/ExerciseScreen';
-import { ExercisesScreen } from '../screens/exercises/ExercisesScreen';
-import { GuidedMatchScreen } from '../screens/guidedMatch/GuidedMatchScreen';
-import { InsightsScreen } from '../screens/insights/InsightsScreen';
-import { SessionHistoryScreen } from '../screens/insights/SessionHistoryScreen';
-import { JournalEntryScreen } from '../screens/journal/JournalEntryScreen';
-import { LegalDocumentScreen } from '../screens/legal/LegalDocumentScreen';
-import { LicensesScreen } from '../screens/legal/LicensesScreen';
-import { MoreScreen } from '../screens/more/MoreScreen';
-import { NotchedMusicScreen } from '../screens/music/NotchedMusicScreen';
-import { IntakeAdviceScreen } from '../screens/onboarding/IntakeAdviceScreen';
-import { IntakeScreen } from '../screens/onboarding/IntakeScreen';
-import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { PaywallScreen } from '../screens/paywall/PaywallScreen';
-import { PlanScreen } from '../screens/plan/PlanScreen';
-import { PlayerScreen } from '../screens/player/PlayerScreen';
-import { ProgramDayScreen } from '../screens/programs/ProgramDayScreen';
-import { ProgramScreen } from '../screens/programs/ProgramScreen';
-import { QuickReliefScreen } from '../screens/relief/QuickReliefScreen';
-import { ReliefEngineScreen } from '../screens/relief/ReliefEngineScreen';
-import { RemindersScreen } from '../screens/reminders/RemindersScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
-import { SleepModeScreen } from '../screens/sleep/SleepModeScreen';
+import { CalibrationScreen } from '../screens/calibration';
+import { DoctorAdviceScreen } from '../screens/doctorAdvice';
+import {
+  ExerciseRecordScreen,
+  ExerciseRecordsScreen,
+  ExerciseScreen,
+  ExercisesScreen,
+} from '../screens/exercises';
+import { MoreScreen } from '../screens/home';
+import { InsightsScreen, SessionHistoryScreen } from '../screens/insights';
+import { JournalEntryScreen } from '../screens/journal';
+import { LegalDocumentScreen, LicensesScreen } from '../screens/legal';
+import { NotchedMusicScreen } from '../screens/music';
+import {
+  IntakeAdviceScreen,
+  IntakeScreen,
+  WelcomeScreen,
+} from '../screens/onboarding';
+import { PlanScreen } from '../screens/plan';
+import { PlayerScreen } from '../screens/player';
+import { ProgramDayScreen, ProgramScreen } from '../screens/programs';
+import { QuickReliefScreen, ReliefEngineScreen } from '../screens/relief';
+import { RemindersScreen } from '../screens/reminders';
+import { SettingsScreen } from '../screens/settings';
+import { SleepModeScreen } from '../screens/sleep';
+import { PaywallScreen, SubscriptionScreen } from '../screens/subscription';
+import { GuidedMatchScreen } from '../screens/tune';
 import { renderPremiumRoute } from './PremiumRoute';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';

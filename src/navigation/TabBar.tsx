@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { PressableScale } from '../components/PressableScale';
-import { MiniPlayer } from '../screens/player/MiniPlayer';
+import { PressableScale } from '../components/controls/PressableScale';
+import { Icon } from '../components/icons/Icon';
+import { MiniPlayer } from '../components/playback/MiniPlayer';
+import { AppText } from '../components/text/AppText';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/layout';
 

@@ -2,14 +2,12 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useIsPremium } from '../hooks/useIsPremium';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { JournalScreen } from '../screens/journal/JournalScreen';
-import { LockedJournalScreen } from '../screens/journal/LockedJournalScreen';
-import { LockedProgramsScreen } from '../screens/programs/LockedProgramsScreen';
-import { ProgramsScreen } from '../screens/programs/ProgramsScreen';
-import { SoundsScreen } from '../screens/sounds/SoundsScreen';
-import { TuneScreen } from '../screens/tune/TuneScreen';
+import { useIsPremium } from '../hooks/useSubscription';
+import { HomeScreen } from '../screens/home';
+import { JournalScreen, LockedJournalScreen } from '../screens/journal';
+import { LockedProgramsScreen, ProgramsScreen } from '../screens/programs';
+import { SoundsScreen } from '../screens/sounds';
+import { TuneScreen } from '../screens/tune';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 

@@ -4,11 +4,11 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LocalDate } from '../domain/localDate';
+import type { Tone } from '../domain/hearing/tone';
 import type { ExerciseId } from '../domain/schemas/cbt';
 import type { Intake } from '../domain/schemas/intake';
 import type { ProgramId } from '../domain/schemas/program';
-import type { Tone } from '../domain/tone';
+import type { LocalDate } from '../utils/localDate';
 
 export type TabParamList = {
   Home: undefined;

@@ -1,4 +1,4 @@
-import type { ReadonlyStore } from '../state/ReadonlyStore';
+import type { ReadonlyStore } from '../state/AppStore';
 import type {
   PlaybackRequest,
   PlaybackSource,

@@ -1,7 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getMaxVolume } from '../domain/volume';
+import { getMaxVolume } from '../domain/sound/volume';
 import type { StateContext } from '../state/StateContext';
 import { createOutputConfig } from './createOutputConfig';
 import { AudioDevice } from './engine/AudioDevice';

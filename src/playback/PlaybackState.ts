@@ -1,6 +1,6 @@
-import type { EarGains } from '../domain/earGains';
+import type { EarGains } from '../domain/hearing/earGains';
+import type { Tone } from '../domain/hearing/tone';
 import type { Sound } from '../domain/schemas/sound';
-import type { Tone } from '../domain/tone';
 
 export interface Music {
   title: string;

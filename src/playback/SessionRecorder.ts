@@ -1,6 +1,3 @@
-import { toLocalDate } from '../domain/localDate';
-import { calculateSum } from '../domain/math';
-import { createId } from '../domain/random';
 import type { Session } from '../domain/schemas/session';
 import {
   closeUnfinishedSession,
@@ -9,6 +6,9 @@ import {
 } from '../state/sessionActions';
 import type { StateContext } from '../state/StateContext';
 import { ignoreWriteError } from '../storage/ignoreWriteError';
+import { toLocalDate } from '../utils/localDate';
+import { calculateSum } from '../utils/math';
+import { createId } from '../utils/random';
 import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
 import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 

@@ -1,4 +1,4 @@
-import type { AudioServices } from '../services/AudioServices';
+import type { AudioServices } from '../services/Services';
 import type { PlaybackController } from './PlaybackController';
 
 /** Pauses, ducks and resumes playback as the system's audio session demands. */

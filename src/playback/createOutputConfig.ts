@@ -1,4 +1,4 @@
-import { calculateEarGains, type EarGains } from '../domain/earGains';
+import { calculateEarGains, type EarGains } from '../domain/hearing/earGains';
 import type { AppData } from '../domain/schemas/appData';
 import type { OutputConfig } from './engine/OutputConfig';
 import type { PlaybackRequest } from './PlaybackState';

@@ -1,11 +1,11 @@
-import { findMatchingPreset } from '../domain/presets';
 import type { Preset } from '../domain/schemas/preset';
 import type { SoundSelection } from '../domain/schemas/sound';
+import { findMatchingPreset } from '../domain/sound/presets';
 import {
   isSelectionOrigin,
   SELECTION_KEYS,
   type SelectionOrigin,
-} from '../domain/soundSelection';
+} from '../domain/sound/soundSelection';
 import type { AppStore } from '../state/AppStore';
 import type { Playback } from './Playback';
 import type { PlaybackSource } from './PlaybackState';

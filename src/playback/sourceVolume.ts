@@ -1,5 +1,5 @@
 import type { Settings } from '../domain/schemas/settings';
-import { isSelectionOrigin } from '../domain/soundSelection';
+import { isSelectionOrigin } from '../domain/sound/soundSelection';
 import { updateSelectedSound } from '../state/selectionActions';
 import { updateSettings } from '../state/settingsActions';
 import type { StateContext } from '../state/StateContext';

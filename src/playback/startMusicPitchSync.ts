@@ -1,4 +1,4 @@
-import { getProfileTuning } from '../domain/tuning';
+import { getProfileTuning } from '../domain/sound/tuning';
 import type { AppStore } from '../state/AppStore';
 import type { Playback } from './Playback';
 

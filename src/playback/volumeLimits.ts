@@ -1,4 +1,4 @@
-import { getEffectiveVolume } from '../domain/soundVolume';
+import { getEffectiveVolume } from '../domain/sound/soundVolume';
 import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
 
 function getHighestVolume(source: PlaybackSource): number {

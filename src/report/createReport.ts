@@ -1,14 +1,14 @@
-import type { DateRange } from '../domain/dateRange';
-import { summarizeJournal } from '../domain/journalTrends';
+import { summarizeJournal } from '../domain/insights/journalTrends';
+import { getSessionsInRange } from '../domain/insights/listening';
 import { type LanguageCode, LANGUAGES } from '../domain/language';
-import { getSessionsInRange } from '../domain/listening';
-import type { LocalDate } from '../domain/localDate';
 import type { UserData } from '../domain/schemas/appData';
 import { createFormatters } from '../i18n/createFormatters';
 import { createI18n } from '../i18n/createI18n';
 import type { Localization } from '../services/Localization';
 import type { PdfDocument } from '../services/PdfExporter';
 import { MARK_PATH, MARK_VIEW_BOX } from '../theme/mark';
+import type { DateRange } from '../utils/dateRange';
+import type { LocalDate } from '../utils/localDate';
 import { type Html, html } from './html';
 import { renderColumns } from './layout';
 import { getPageSize } from './pageSize';

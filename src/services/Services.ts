@@ -1,6 +1,8 @@
-import type { RandomSource } from '../domain/random';
+import type { RandomSource } from '../utils/random';
 import type { AppLifecycle } from './AppLifecycle';
-import type { AudioServices } from './AudioServices';
+import type { AudioOutput } from './AudioOutput';
+import type { AudioRoute } from './AudioRoute';
+import type { AudioSession } from './AudioSession';
 import type { BillingService } from './BillingService';
 import type { Clock } from './Clock';
 import type { DateTimePicker } from './DateTimePicker';
@@ -8,6 +10,7 @@ import type { FileService } from './FileService';
 import type { Haptics } from './Haptics';
 import type { KeyValueStore } from './KeyValueStore';
 import type { Localization } from './Localization';
+import type { LockScreenControls } from './LockScreenControls';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PdfExporter } from './PdfExporter';
 import type { ReminderScheduler } from './ReminderScheduler';
@@ -29,4 +32,11 @@ export interface Services extends AudioServices {
   random: RandomSource;
   reminderScheduler: ReminderScheduler;
   screenWakeLock: ScreenWakeLock;
+}
+
+export interface AudioServices {
+  audioOutput: AudioOutput;
+  audioRoute: AudioRoute;
+  audioSession: AudioSession;
+  lockScreenControls: LockScreenControls;
 }

@@ -1,6 +1,6 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { AppData } from '../domain/schemas/appData';
 import type { Settings } from '../domain/schemas/settings';
-import type { ReadonlyStore } from './ReadonlyStore';
 
 /**
  * The app's data. A write reaches storage before subscribers see it; a failed
@@ -17,3 +17,5 @@ export interface AppStore extends ReadonlyStore<AppData> {
   /** Atomically replaces everything, leaving no old text in the storage files. */
   replaceData(data: AppData): void;
 }
+
+export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;

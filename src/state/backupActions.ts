@@ -5,7 +5,7 @@ import {
   getBackupFileName,
   parseBackup,
   serializeBackup,
-} from '../domain/backup';
+} from '../domain/backup/backup';
 import type {
   FileService,
   PickedFile,

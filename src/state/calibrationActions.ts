@@ -1,7 +1,7 @@
 import {
   type CalibrationResults,
   createCalibrations,
-} from '../domain/calibration';
+} from '../domain/hearing/calibration';
 import type { StateContext } from './StateContext';
 
 export function saveCalibration(

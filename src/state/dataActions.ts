@@ -1,5 +1,5 @@
-import { type Backup, createRestoredData } from '../domain/backup';
-import { createInitialData } from '../domain/initialData';
+import { createInitialData } from '../domain/appData/initialData';
+import { type Backup, createRestoredData } from '../domain/backup/backup';
 import type { FileService } from '../services/FileService';
 import type { Services } from '../services/Services';
 import { overwriteStoredData } from './openAppStore';

@@ -1,7 +1,7 @@
 import { createProvisionalReply } from '../domain/entitlement';
 import type { ProductId } from '../domain/schemas/entitlement';
-import { withTimeout } from '../domain/withTimeout';
 import type { Product } from '../services/BillingService';
+import { withTimeout } from '../utils/withTimeout';
 import { checkEntitlement, type CheckResult } from './checkEntitlement';
 import type { StateContext } from './StateContext';
 

@@ -1,10 +1,10 @@
-import { hasAnyAnswer } from '../domain/exercise';
-import { toLocalDate } from '../domain/localDate';
-import { markPlanStepDone } from '../domain/plan';
-import { createId } from '../domain/random';
+import { hasAnyAnswer } from '../domain/exercises/exercise';
+import { markPlanStepDone } from '../domain/intake/plan';
 import type { AppData } from '../domain/schemas/appData';
 import type { CbtRecord, ExerciseId } from '../domain/schemas/cbt';
-import { insertSortedRecord } from '../domain/sortedRecords';
+import { toLocalDate } from '../utils/localDate';
+import { createId } from '../utils/random';
+import { insertSortedRecord } from '../utils/sortedRecords';
 import type { StateContext } from './StateContext';
 
 function omitDraft(drafts: AppData['exerciseDrafts'], exerciseId: ExerciseId) {

@@ -1,4 +1,4 @@
-import { createId } from '../domain/random';
+import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
 /** Returns the new folder's id. */

@@ -1,5 +1,5 @@
-import { createPlan } from '../domain/plan';
-import { getRedFlags } from '../domain/redFlags';
+import { createPlan } from '../domain/intake/plan';
+import { getRedFlags } from '../domain/intake/redFlags';
 import type { Intake, IntakeDraft } from '../domain/schemas/intake';
 import type { StateContext } from './StateContext';
 

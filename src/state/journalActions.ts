@@ -1,13 +1,13 @@
+import { markPlanStepDone } from '../domain/intake/plan';
 import {
   findJournalEntry,
   hasDraftChanges,
   omitDate,
   upsertJournalEntry,
-} from '../domain/journal';
-import { type LocalDate, toLocalDate } from '../domain/localDate';
-import { markPlanStepDone } from '../domain/plan';
-import { createId } from '../domain/random';
+} from '../domain/journal/journal';
 import type { JournalDraft } from '../domain/schemas/journal';
+import { type LocalDate, toLocalDate } from '../utils/localDate';
+import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
 /** Stores the form's contents. A draft that changes nothing is removed. */

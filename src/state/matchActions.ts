@@ -1,13 +1,13 @@
-import { applyPitchMatch, type PitchMatch } from '../domain/pitchMatch';
-import { markPlanStepDone } from '../domain/plan';
+import { applyPitchMatch, type PitchMatch } from '../domain/hearing/pitchMatch';
+import { markPlanStepDone } from '../domain/intake/plan';
 import type { SoundSelection } from '../domain/schemas/sound';
-import { getEffectiveVolume } from '../domain/soundVolume';
+import { getEffectiveVolume } from '../domain/sound/soundVolume';
 import {
   createTunedSound,
   getProfileTuning,
   needsRetuning,
   type Tuning,
-} from '../domain/tuning';
+} from '../domain/sound/tuning';
 import type { StateContext } from './StateContext';
 
 function retuneSelection(

@@ -2,10 +2,10 @@ import {
   findMusicSizeError,
   type MusicFileError,
   splitMusicFileName,
-} from '../domain/musicFile';
-import { createId } from '../domain/random';
+} from '../domain/music/musicFile';
 import type { MusicFile } from '../domain/schemas/musicFile';
 import type { PickedFile } from '../services/FileService';
+import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
 export type MusicImportError = MusicFileError | 'saveFailed';

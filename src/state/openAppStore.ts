@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { createInitialData } from '../domain/initialData';
+import { createInitialData } from '../domain/appData/initialData';
 import type { AppData } from '../domain/schemas/appData';
 import type { Services } from '../services/Services';
 import { AppDataStorage } from '../storage/AppDataStorage';

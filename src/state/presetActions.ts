@@ -1,9 +1,9 @@
 import { hasPremiumAccess } from '../domain/entitlement';
-import { canCreatePreset } from '../domain/presets';
-import { createId } from '../domain/random';
 import type { Preset } from '../domain/schemas/preset';
 import type { SoundSelection } from '../domain/schemas/sound';
-import { limitSoundVolume } from '../domain/soundVolume';
+import { canCreatePreset } from '../domain/sound/presets';
+import { limitSoundVolume } from '../domain/sound/soundVolume';
+import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
 function applyPresetChanges(

@@ -1,11 +1,11 @@
-import { toLocalDate } from '../domain/localDate';
-import { markPlanStepDone, PLAN_PROGRAM_ID } from '../domain/plan';
+import { markPlanStepDone, PLAN_PROGRAM_ID } from '../domain/intake/plan';
 import {
   addCompletedDay,
   getProgramProgress,
   type ProgramDay,
-} from '../domain/program';
+} from '../domain/programs/program';
 import type { ProgramId, ProgramProgress } from '../domain/schemas/program';
+import { toLocalDate } from '../utils/localDate';
 import type { StateContext } from './StateContext';
 
 function upsertProgress(

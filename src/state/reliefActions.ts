@@ -3,7 +3,7 @@ import {
   getEligibleNoiseTypes,
   type ReliefTrial,
   setExclusion,
-} from '../domain/relief';
+} from '../domain/relief/relief';
 import type { NoiseType } from '../domain/schemas/sound';
 import { selectSleepNoiseType } from './selectionActions';
 import type { StateContext } from './StateContext';

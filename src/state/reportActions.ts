@@ -1,7 +1,7 @@
 import type { LanguageCode } from '../domain/language';
-import { toLocalDate } from '../domain/localDate';
 import { createReport } from '../report/createReport';
 import type { ShareOutcome } from '../services/FileService';
+import { toLocalDate } from '../utils/localDate';
 import type { StateContext } from './StateContext';
 
 /** Prints the clinician report in `language` and opens the share sheet. */

@@ -1,9 +1,12 @@
-import { createPresetSelection, getPresetSound } from '../domain/presets';
 import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
-import { SELECTION_KEYS, type SelectionOrigin } from '../domain/soundSelection';
-import { limitSoundVolume } from '../domain/soundVolume';
-import { createTunedSound, getProfileTuning } from '../domain/tuning';
+import { createPresetSelection, getPresetSound } from '../domain/sound/presets';
+import {
+  SELECTION_KEYS,
+  type SelectionOrigin,
+} from '../domain/sound/soundSelection';
+import { limitSoundVolume } from '../domain/sound/soundVolume';
+import { createTunedSound, getProfileTuning } from '../domain/sound/tuning';
 import { updateSettings } from './settingsActions';
 import type { StateContext } from './StateContext';
 

@@ -1,7 +1,7 @@
 import { addSeconds } from 'date-fns/addSeconds';
-import { markPlanStepDone } from '../domain/plan';
+import { markPlanStepDone } from '../domain/intake/plan';
 import type { Session } from '../domain/schemas/session';
-import { insertSortedRecord } from '../domain/sortedRecords';
+import { insertSortedRecord } from '../utils/sortedRecords';
 import type { StateContext } from './StateContext';
 
 const MIN_SESSION_SEC = 5;

@@ -7,3 +7,7 @@ export function updateSettings(
 ): void {
   store.applySettings({ ...store.getState().settings, ...changes });
 }
+
+export function setLocale({ store }: StateContext, locale: string): void {
+  store.commitChanges({ profile: { ...store.getState().profile, locale } });
+}

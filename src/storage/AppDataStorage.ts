@@ -2,7 +2,7 @@ import {
   migrateData,
   SCHEMA_VERSION,
   versionedDataSchema,
-} from '../domain/migrations';
+} from '../domain/appData/migrations';
 import { type AppData, appDataSchema } from '../domain/schemas/appData';
 import type { Services } from '../services/Services';
 import { MirroredStorage } from './MirroredStorage';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findCollectionWithDuplicates } from '../domain/duplicateRecords';
+import { findCollectionWithDuplicates } from '../domain/appData/duplicateRecords';
 import { type AppData, appDataSchema } from '../domain/schemas/appData';
 import { StorageWriteError } from './StorageWriteError';
 

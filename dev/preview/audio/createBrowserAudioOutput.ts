@@ -1,5 +1,5 @@
 import type { AudioOutput } from '../../../src/services/AudioOutput';
-import { createWebAudioNodeFactory } from '../../createWebAudioNodeFactory';
+import { createWebAudioNodeFactory } from '../../audio/createWebAudioNodeFactory';
 import { createBrowserMusicStream, loadAudioElement } from './browserMusic';
 
 export function createBrowserAudioOutput(

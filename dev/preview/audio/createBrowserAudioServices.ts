@@ -1,4 +1,4 @@
-import type { AudioServices } from '../../../src/services/AudioServices';
+import type { AudioServices } from '../../../src/services/Services';
 import { FakeAudioRoute } from '../../audio/FakeAudioRoute';
 import { FakeAudioSession } from '../../audio/FakeAudioSession';
 import { createBrowserAudioOutput } from './createBrowserAudioOutput';

@@ -1,4 +1,4 @@
-import { createRange } from '../../../src/domain/math';
+import { createRange } from '../../../src/utils/math';
 import { type Signal, sliceSignal } from './Signal';
 
 export function convertPowerToDb(power: number): number {

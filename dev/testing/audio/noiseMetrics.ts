@@ -7,7 +7,7 @@ import {
   calculateMean,
   calculateSum,
   createRange,
-} from '../../../src/domain/math';
+} from '../../../src/utils/math';
 import { convertPowerToDb } from './levels';
 import type { Signal, StereoSignal } from './Signal';
 import {

@@ -1,9 +1,9 @@
 import type { SoundGraph, ToneGraph } from '../../../src/audio/SoundGraph';
 import { SoundGraphFactory } from '../../../src/audio/SoundGraphFactory';
-import type { EarGains } from '../../../src/domain/earGains';
+import type { EarGains } from '../../../src/domain/hearing/earGains';
+import type { Tone } from '../../../src/domain/hearing/tone';
 import { DEFAULT_SOUND, type Sound } from '../../../src/domain/schemas/sound';
-import type { Tone } from '../../../src/domain/tone';
-import { createSeededRandom } from '../../createSeededRandom';
+import { createSeededRandom } from '../../fakes/createSeededRandom';
 import {
   type ActionScheduler,
   renderOffline,

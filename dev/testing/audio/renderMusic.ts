@@ -1,7 +1,7 @@
 import { SoundGraphFactory } from '../../../src/audio/SoundGraphFactory';
-import type { EarGains } from '../../../src/domain/earGains';
+import type { EarGains } from '../../../src/domain/hearing/earGains';
 import type { Music } from '../../../src/playback/PlaybackState';
-import { createSeededRandom } from '../../createSeededRandom';
+import { createSeededRandom } from '../../fakes/createSeededRandom';
 import { EQUAL_EAR_GAINS } from './renderGraphs';
 import { renderOffline, type RenderOptions } from './renderOffline';
 import type { StereoSignal } from './Signal';

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { OfflineAudioContext } from 'node-web-audio-api';
 import type { AudioNodeFactory } from '../../../src/services/AudioNodeFactory';
-import { createWebAudioNodeFactory } from '../../createWebAudioNodeFactory';
+import { createWebAudioNodeFactory } from '../../audio/createWebAudioNodeFactory';
 import type { StereoSignal } from './Signal';
 
 export interface RenderOptions {

@@ -1,5 +1,5 @@
 import FFT from 'fft.js';
-import { calculateSum, createRange } from '../../../src/domain/math';
+import { calculateSum, createRange } from '../../../src/utils/math';
 import { convertPowerToDb } from './levels';
 import type { Signal } from './Signal';
 

@@ -1,4 +1,7 @@
-import { createRestoredData, parseBackup } from '../../../src/domain/backup';
+import {
+  createRestoredData,
+  parseBackup,
+} from '../../../src/domain/backup/backup';
 import type { AppData } from '../../../src/domain/schemas/appData';
 import version1 from './version1.json';
 import version1Minimal from './version1Minimal.json';

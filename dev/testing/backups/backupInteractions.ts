@@ -1,4 +1,4 @@
-import type { FakeFileService } from '../../FakeFileService';
+import type { FakeFileService } from '../../fakes/FakeFileService';
 import { advanceTimers, pressButton } from '../interactions';
 
 /** Covers the progress state and the closing animation of the dialog. */

@@ -11,8 +11,8 @@ import {
 } from '../../../dev/testing/audio/renderMusic';
 import type { RenderOptions } from '../../../dev/testing/audio/renderOffline';
 import type { StereoSignal } from '../../../dev/testing/audio/Signal';
-import type { EarGains } from '../../domain/earGains';
-import { convertDbToGain } from '../../domain/math';
+import type { EarGains } from '../../domain/hearing/earGains';
+import { convertDbToGain } from '../../utils/math';
 
 type Renderer = (
   options: RenderOptions & { earGains: EarGains },

@@ -1,9 +1,9 @@
 import { FakeAudioOutput } from '../../../dev/audio/FakeAudioOutput';
-import { createSeededRandom } from '../../../dev/createSeededRandom';
-import { FakeClock } from '../../../dev/FakeClock';
+import { createSeededRandom } from '../../../dev/fakes/createSeededRandom';
+import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { EQUAL_EAR_GAINS } from '../../../dev/testing/audio/renderGraphs';
-import { calculateSum } from '../../domain/math';
 import { DEFAULT_SOUND, type Sound } from '../../domain/schemas/sound';
+import { calculateSum } from '../../utils/math';
 import { SoundGraphFactory } from '../SoundGraphFactory';
 
 async function startGraph(overrides: Partial<Sound>) {

@@ -4,7 +4,7 @@ import {
   renderMusic,
 } from '../../../dev/testing/audio/renderMusic';
 import { sliceSignal } from '../../../dev/testing/audio/Signal';
-import { clamp } from '../../domain/math';
+import { clamp } from '../../utils/math';
 
 const generateClippedSine = (frameIndex: number) =>
   clamp(4 * generateSine(frameIndex), -1, 1);

@@ -1,4 +1,4 @@
-import { createSeededRandom } from '../../../dev/createSeededRandom';
+import { createSeededRandom } from '../../../dev/fakes/createSeededRandom';
 import { convertPowerToDb } from '../../../dev/testing/audio/levels';
 import { measureNotchDepthDb } from '../../../dev/testing/audio/noiseMetrics';
 import {
@@ -12,7 +12,7 @@ import {
   getBinPowers,
   measureSpectrum,
 } from '../../../dev/testing/audio/spectrum';
-import { calculateMean } from '../../domain/math';
+import { calculateMean } from '../../utils/math';
 
 /** Lets the transient of the abrupt start decay. */
 const SETTLE_SEC = 0.5;

@@ -17,7 +17,7 @@ import {
   getCentroidHz,
   measureSpectrum,
 } from '../../../dev/testing/audio/spectrum';
-import { calculateMean } from '../../domain/math';
+import { calculateMean } from '../../utils/math';
 
 const WINDOW_SEC = 0.5;
 const CREST_RADIUS_WINDOWS = 12;

@@ -15,9 +15,9 @@ import {
   getCentroidHz,
   measureSpectrum,
 } from '../../../dev/testing/audio/spectrum';
-import { convertDbToGain } from '../../domain/math';
-import { TONE_TYPES } from '../../domain/tone';
-import { convertGainToVolume } from '../../domain/volume';
+import { TONE_TYPES } from '../../domain/hearing/tone';
+import { convertGainToVolume } from '../../domain/sound/volume';
+import { convertDbToGain } from '../../utils/math';
 
 describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
   const options = { durationSec: 1, sampleRate };

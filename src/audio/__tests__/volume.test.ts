@@ -8,7 +8,7 @@ import {
   renderTone,
 } from '../../../dev/testing/audio/renderGraphs';
 import { sliceSignal } from '../../../dev/testing/audio/Signal';
-import { createRange } from '../../domain/math';
+import { createRange } from '../../utils/math';
 
 describe('volume', () => {
   it('is 12 dB lower at half of the slider', async () => {

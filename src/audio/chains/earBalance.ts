@@ -1,5 +1,5 @@
-import type { EarGains } from '../../domain/earGains';
-import type { EarSelection } from '../../domain/tone';
+import type { EarGains } from '../../domain/hearing/earGains';
+import type { EarSelection } from '../../domain/hearing/tone';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { GraphBuilder } from '../GraphBuilder';
 

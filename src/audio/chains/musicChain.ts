@@ -1,4 +1,4 @@
-import type { EarGains } from '../../domain/earGains';
+import type { EarGains } from '../../domain/hearing/earGains';
 import { designNotchFilter, type Notch } from '../filters/bandFilters';
 import type { GraphBuilder } from '../GraphBuilder';
 import type { FilterGraph } from '../SoundGraph';

@@ -1,6 +1,6 @@
 import type { Ear } from '../../domain/schemas/calibration';
 import type { Sound } from '../../domain/schemas/sound';
-import { getEarCenterHz } from '../../domain/tuning';
+import { getEarCenterHz } from '../../domain/sound/tuning';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { Filter } from '../filters/Filter';
 import { calculateNoiseLoudnessGain } from '../filters/loudness';

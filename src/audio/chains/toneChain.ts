@@ -1,6 +1,6 @@
-import { clamp, createRange } from '../../domain/math';
-import type { Tone } from '../../domain/tone';
+import type { Tone } from '../../domain/hearing/tone';
 import type { AudioNode } from '../../services/AudioNodeFactory';
+import { clamp, createRange } from '../../utils/math';
 import { designNarrowbandFilter } from '../filters/bandFilters';
 import { calculateSineLoudnessGain } from '../filters/loudness';
 import type { GraphBuilder } from '../GraphBuilder';

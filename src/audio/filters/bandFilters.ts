@@ -1,6 +1,6 @@
 import elliptic from 'digital-filter/iir/elliptic.js';
-import { createRange } from '../../domain/math';
 import type { Sound } from '../../domain/schemas/sound';
+import { createRange } from '../../utils/math';
 import type { Filter } from './Filter';
 
 export type Notch = Pick<Sound, 'centerHz' | 'notchWidthOct'>;

@@ -1,5 +1,5 @@
 import { type FilterSection, highpass } from 'digital-filter/iir/biquad.js';
-import { createRange } from '../../domain/math';
+import { createRange } from '../../utils/math';
 import type { Filter } from './Filter';
 
 const PINK_FIRST_POLE_HZ = 20;

@@ -1,4 +1,4 @@
-import { calculateSum, convertDbToGain, createRange } from '../../domain/math';
+import { calculateSum, convertDbToGain, createRange } from '../../utils/math';
 import { calculateMagnitudes, type Filter } from './Filter';
 
 const FULL_VOLUME_LUFS = -20;

@@ -1,6 +1,6 @@
 import { bandpass } from 'digital-filter/iir/biquad.js';
-import { createRange } from '../../domain/math';
 import type { AudioNode } from '../../services/AudioNodeFactory';
+import { createRange } from '../../utils/math';
 import type { GraphBuilder } from '../GraphBuilder';
 import { addFilteredNoise } from './noise';
 

@@ -11,7 +11,7 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { useIsRtl } from '../../hooks/useLayoutDirection';
+import { useIsRtl } from '../../hooks/useLocale';
 import { artworkStyles, type ArtworkSubject } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
 import {

@@ -1,5 +1,5 @@
-import { createRange } from '../../domain/math';
 import type { WaveShape } from '../../theme/artwork';
+import { createRange } from '../../utils/math';
 
 const WAVE_SEGMENT_COUNT = 56;
 

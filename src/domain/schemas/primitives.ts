@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../frequency';
+import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../hearing/frequency';
 
 export const MAX_NAME_LENGTH = 40;
 

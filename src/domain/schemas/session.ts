@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { toLocalDate } from '../localDate';
+import { toLocalDate } from '../../utils/localDate';
 import {
   countSchema,
   dateTimeSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DEFAULT_FREQUENCY_HZ } from '../frequency';
+import { DEFAULT_FREQUENCY_HZ } from '../hearing/frequency';
 import { frequencyHzSchema, idSchema, volumeSchema } from './primitives';
 
 export const NOISE_TYPES = [

@@ -1,5 +1,5 @@
-import { getLesson } from '../../domain/curriculum';
-import { getDayNumbers } from '../../domain/program';
+import { getLesson } from '../../domain/programs/curriculum';
+import { getDayNumbers } from '../../domain/programs/program';
 import { PROGRAM_IDS } from '../../domain/schemas/program';
 import { lessons } from '../locales/en/translation.json';
 

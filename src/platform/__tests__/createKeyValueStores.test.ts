@@ -1,4 +1,4 @@
-import { FakeFileSystem } from '../../../dev/FakeFileSystem';
+import { FakeFileSystem } from '../../../dev/fakes/FakeFileSystem';
 import { createKeyValueStores } from '../createKeyValueStores';
 
 it('opens the two instance ids that installed apps hold their data in', () => {

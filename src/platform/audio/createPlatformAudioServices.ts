@@ -1,6 +1,6 @@
 import { Image, Platform } from 'react-native';
 import * as audioLibrary from 'react-native-audio-api';
-import type { AudioServices } from '../../services/AudioServices';
+import type { AudioServices } from '../../services/Services';
 import { createAudioOutput } from './createAudioOutput';
 import { createAudioRoute } from './createAudioRoute';
 import { createAudioSession } from './createAudioSession';

@@ -1,7 +1,7 @@
 import type { generatePDF } from 'react-native-html-to-pdf';
-import { withTimeout } from '../../domain/withTimeout';
 import type { FileService } from '../../services/FileService';
 import type { PdfDocument, PdfExporter } from '../../services/PdfExporter';
+import { withTimeout } from '../../utils/withTimeout';
 import { deleteIfExists, prepareDestination } from './fileOperations';
 import type { FileSystem } from './FileSystem';
 

@@ -1,15 +1,15 @@
 import type { NotificationSettings } from '@notifee/react-native';
-import {
-  addLocalDays,
-  parseLocalDateTime,
-  toLocalDate,
-} from '../../domain/localDate';
 import type { Clock } from '../../services/Clock';
 import type {
   NotificationPermission,
   ReminderScheduler,
 } from '../../services/ReminderScheduler';
 import { colors } from '../../theme/colors';
+import {
+  addLocalDays,
+  parseLocalDateTime,
+  toLocalDate,
+} from '../../utils/localDate';
 import type { NotifeeLibrary } from './NotifeeLibrary';
 import { observeReminderPresses } from './observeReminderPresses';
 

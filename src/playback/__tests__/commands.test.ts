@@ -6,7 +6,7 @@ import {
   SETTLE_SEC,
   startPlayback,
 } from '../../../dev/audio/playbackFixtures';
-import { createRange } from '../../domain/math';
+import { createRange } from '../../utils/math';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { FilterGraph } from '../../audio/SoundGraph';
-import type { EarGains } from '../../domain/earGains';
+import type { EarGains } from '../../domain/hearing/earGains';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { MusicStream } from '../../services/AudioOutput';
 import type { Music, MusicSource } from '../PlaybackState';

@@ -1,4 +1,4 @@
-import type { EarGains } from '../../domain/earGains';
+import type { EarGains } from '../../domain/hearing/earGains';
 import type { PlaybackSource } from '../PlaybackState';
 
 /** Everything that determines what the engine outputs. */

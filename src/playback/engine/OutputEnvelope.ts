@@ -1,8 +1,8 @@
-import { clamp } from '../../domain/math';
 import type {
   AudioNode,
   AudioNodeFactory,
 } from '../../services/AudioNodeFactory';
+import { clamp } from '../../utils/math';
 import type { PlaybackSource } from '../PlaybackState';
 import { Fader } from './Fader';
 

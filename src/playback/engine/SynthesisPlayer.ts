@@ -1,4 +1,4 @@
-import type { EarGains } from '../../domain/earGains';
+import type { EarGains } from '../../domain/hearing/earGains';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { SynthesizedSource } from '../PlaybackState';
 import type { OpenOutput } from './AudioDevice';

@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { SoundGraph } from '../../audio/SoundGraph';
 import type { SoundGraphFactory } from '../../audio/SoundGraphFactory';
-import type { EarGains } from '../../domain/earGains';
+import type { EarGains } from '../../domain/hearing/earGains';
+import type { Tone } from '../../domain/hearing/tone';
 import type { Sound } from '../../domain/schemas/sound';
-import type { Tone } from '../../domain/tone';
 import type { SynthesizedSource } from '../PlaybackState';
 
 /** A graph, and the changes that it can follow without being rebuilt. */

@@ -1,5 +1,5 @@
-import { FAKE_NOW } from '../../../dev/FakeClock';
-import { FakeLocalization } from '../../../dev/FakeLocalization';
+import { FAKE_NOW } from '../../../dev/fakes/FakeClock';
+import { FakeLocalization } from '../../../dev/fakes/FakeLocalization';
 import {
   createScenarioData,
   SAMPLE_INTAKE,

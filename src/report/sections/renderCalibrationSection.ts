@@ -1,8 +1,8 @@
-import { toLocalDate } from '../../domain/localDate';
 import type {
   EarCalibration,
   Threshold,
 } from '../../domain/schemas/calibration';
+import { toLocalDate } from '../../utils/localDate';
 import { type Html, html } from '../html';
 import { renderNote, renderParagraph, renderSection } from '../layout';
 import type { ReportContext } from '../ReportContext';

@@ -1,4 +1,4 @@
-import { getRedFlags, type RedFlag } from '../../domain/redFlags';
+import { getRedFlags, type RedFlag } from '../../domain/intake/redFlags';
 import { type Intake, intakeSchema } from '../../domain/schemas/intake';
 import { getImpactLabels } from '../../i18n/intakeLabels';
 import { type Html, html } from '../html';

@@ -2,7 +2,7 @@ import type {
   JournalSummary,
   MetricSummary,
   Trend,
-} from '../../domain/journalTrends';
+} from '../../domain/insights/journalTrends';
 import { type Html, html } from '../html';
 import { renderNote, renderParagraph, renderSection } from '../layout';
 import { renderRatingChart } from '../renderRatingChart';

@@ -1,7 +1,7 @@
 import {
   calculateTotalDurationSec,
   getMostUsedNoiseType,
-} from '../../domain/listening';
+} from '../../domain/insights/listening';
 import type { Session } from '../../domain/schemas/session';
 import type { Html } from '../html';
 import { renderSection, renderValueTable } from '../layout';

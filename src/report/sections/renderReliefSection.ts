@@ -1,4 +1,4 @@
-import { rankReliefScores } from '../../domain/relief';
+import { rankReliefScores } from '../../domain/relief/relief';
 import type { ReliefScore } from '../../domain/schemas/relief';
 import type { Html } from '../html';
 import {

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Columns } from '../../components/layout/Columns';
+import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
+import { AppText } from '../../components/text/AppText';
 import {
   calculateBalanceOffsetDb,
   calculateEarGains,
-} from '../../domain/earGains';
+} from '../../domain/hearing/earGains';
 import { DEFAULT_SOUND } from '../../domain/schemas/sound';
+import { useIsPlaying } from '../../hooks/playback/usePlayback';
+import { useScreenSound } from '../../hooks/playback/useScreenSound';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsPlaying } from '../../hooks/usePlayback';
-import { useScreenSound } from '../../hooks/useScreenSound';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 
 const VERSIONS = ['before', 'after'] as const;
 type Version = (typeof VERSIONS)[number];

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { IconList } from '../../components/IconList';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { useHasHeadphones } from '../../hooks/useHasHeadphones';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { IconList } from '../../components/rows/IconList';
+import { useHasHeadphones } from '../../hooks/playback/useHasHeadphones';
 
 interface CalibrationIntroProps {
   isAfterInvalidRun: boolean;

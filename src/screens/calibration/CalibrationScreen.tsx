@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { CalibrationResults } from '../../domain/calibration';
+import type { CalibrationResults } from '../../domain/hearing/calibration';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import { saveCalibration } from '../../state/calibrationActions';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
+import { PageTitle } from '../../components/text/PageTitle';
 import type { Ear } from '../../domain/schemas/calibration';
 import { useBackButton } from '../../hooks/useBackButton';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 import { EarCards } from './EarCards';
 import { useCalibrationTone } from './useCalibrationTone';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card, PressableCard } from '../../components/Card';
-import { IconDisc } from '../../components/IconDisc';
-import { Row } from '../../components/Row';
+import { IconDisc } from '../../components/icons/IconDisc';
+import { Card, PressableCard } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import { type Ear, EARS } from '../../domain/schemas/calibration';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useBreakpoints';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 

@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Polyline } from 'react-native-svg';
-import { FrequencyAxisLabels } from '../../components/FrequencyAxisLabels';
-import { MAX_LEVEL_DB, MIN_LEVEL_DB } from '../../domain/calibration';
-import { clamp } from '../../domain/math';
+import { FrequencyAxisLabels } from '../../components/charts/FrequencyAxisLabels';
+import { MAX_LEVEL_DB, MIN_LEVEL_DB } from '../../domain/hearing/calibration';
 import type { EarCalibration } from '../../domain/schemas/calibration';
 import { colors, earColors } from '../../theme/colors';
+import { clamp } from '../../utils/math';
 import { ThresholdMarker } from './ThresholdMarker';
 
 const WIDTH = 320;

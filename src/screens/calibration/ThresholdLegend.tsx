@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Row';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import type {
   EarCalibration,
   Threshold,
 } from '../../domain/schemas/calibration';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { earColors } from '../../theme/colors';
 import { iconSizes, spacing } from '../../theme/layout';
 import { ThresholdMarker } from './ThresholdMarker';

@@ -1,25 +1,25 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Columns } from '../../components/Columns';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
-import { StepHeader } from '../../components/StepHeader';
-import { ToneWave } from '../../components/ToneWave';
+import { ToneWave } from '../../components/charts/ToneWave';
+import { Button } from '../../components/controls/Button';
+import { Columns } from '../../components/layout/Columns';
+import { Screen } from '../../components/layout/Screen';
+import { StepHeader } from '../../components/layout/StepHeader';
+import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
+import { AppText } from '../../components/text/AppText';
+import { PageTitle } from '../../components/text/PageTitle';
 import {
   type CalibrationResults,
+  type CalibrationTrial,
   evaluateCalibrationAnswer,
   FIRST_TRIAL,
   TEST_POINT_COUNT,
-  type CalibrationTrial,
-} from '../../domain/calibration';
+} from '../../domain/hearing/calibration';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useBreakpoints';
+import { useFormatters } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { colors } from '../../theme/colors';
-import { PlaybackNotice } from '../player/PlaybackNotice';
 import { EarCards } from './EarCards';
 import { useCalibrationTone } from './useCalibrationTone';
 

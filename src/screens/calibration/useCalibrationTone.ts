@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import type { CalibrationTrial } from '../../domain/calibration';
-import { convertDbToGain } from '../../domain/math';
-import { convertGainToVolume } from '../../domain/volume';
+import type { CalibrationTrial } from '../../domain/hearing/calibration';
+import { convertGainToVolume } from '../../domain/sound/volume';
+import { useScreenSound } from '../../hooks/playback/useScreenSound';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useScreenSound } from '../../hooks/useScreenSound';
+import { convertDbToGain } from '../../utils/math';
 
 /** Plays the pulsed tone of a trial for as long as the screen is visible. */
 export function useCalibrationTone({

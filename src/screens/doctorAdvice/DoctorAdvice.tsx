@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import { IconList } from '../../components/IconList';
-import { PageTitle } from '../../components/PageTitle';
+import type { IconName } from '../../components/icons/Icon';
+import { Card } from '../../components/layout/Card';
+import { IconList } from '../../components/rows/IconList';
+import { AppText } from '../../components/text/AppText';
+import { PageTitle } from '../../components/text/PageTitle';
 import {
   getIndicatedTiers,
   getRedFlags,
   type RedFlag,
   type UrgencyTier,
-} from '../../domain/redFlags';
+} from '../../domain/intake/redFlags';
 import type { Intake } from '../../domain/schemas/intake';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';

@@ -1,6 +1,6 @@
-import { IconDisc } from '../../components/IconDisc';
-import { Row } from '../../components/Row';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { IconDisc } from '../../components/icons/IconDisc';
+import { Row } from '../../components/layout/Row';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
 

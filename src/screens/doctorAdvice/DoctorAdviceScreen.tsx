@@ -1,4 +1,4 @@
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { useAppData } from '../../hooks/useAppData';
 import { DoctorAdvice } from './DoctorAdvice';
 import { DoctorAdviceHeader } from './DoctorAdviceHeader';

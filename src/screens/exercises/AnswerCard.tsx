@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import type { AnsweredQuestion } from '../../domain/exercise';
+import { Card } from '../../components/layout/Card';
+import { AppText } from '../../components/text/AppText';
+import type { AnsweredQuestion } from '../../domain/exercises/exercise';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

@@ -16,7 +16,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import type { BreathingState } from '../../domain/breathing';
+import type { BreathingState } from '../../domain/exercises/breathing';
 import { breathingColors } from '../../theme/breathingColors';
 import { radii } from '../../theme/layout';
 

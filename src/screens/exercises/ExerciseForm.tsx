@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StepHeader } from '../../components/StepHeader';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { StepHeader } from '../../components/layout/StepHeader';
 import {
   canSaveAnswers,
   getQuestionIds,
   getReferencedAnswer,
   getResumeIndex,
-} from '../../domain/exercise';
+} from '../../domain/exercises/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAction } from '../../hooks/useAction';
 import { saveExerciseRecord } from '../../state/exerciseActions';

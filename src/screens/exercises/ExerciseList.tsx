@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
+import { SettingsGroup } from '../../components/rows/SettingsGroup';
+import { SettingsRow } from '../../components/rows/SettingsRow';
 import { EXERCISE_IDS } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { ExerciseRow } from './ExerciseRow';
 
 export function ExerciseList() {

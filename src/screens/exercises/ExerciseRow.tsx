@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { LinkRow } from '../../components/LinkRow';
-import { EXERCISES } from '../../domain/exercise';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { EXERCISES } from '../../domain/exercises/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
+import { useFormatters } from '../../hooks/useLocale';
 import { EXERCISE_SUBJECTS } from './exerciseArtwork';
 
 export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { getConclusion } from '../../domain/exercise';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { getConclusion } from '../../domain/exercises/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AnswerCard } from './AnswerCard';

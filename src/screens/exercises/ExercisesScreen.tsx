@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ExerciseList } from './ExerciseList';
 
 export function ExercisesScreen() {

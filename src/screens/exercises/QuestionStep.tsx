@@ -1,13 +1,16 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
-import { MAX_ANSWER_LENGTH, type QuestionId } from '../../domain/exercise';
+import { TextField } from '../../components/controls/TextField';
+import { Notice } from '../../components/feedback/Notice';
+import { AppText } from '../../components/text/AppText';
+import {
+  MAX_ANSWER_LENGTH,
+  type QuestionId,
+} from '../../domain/exercises/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScaledWindowHeight } from '../../hooks/useScaledWindowHeight';
+import { useScaledWindowHeight } from '../../hooks/useBreakpoints';
 import { breakpoints } from '../../theme/breakpoints';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';

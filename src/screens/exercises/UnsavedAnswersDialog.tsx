@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 
 /** While `isEnabled`, asks for confirmation before the screen closes. */
 export function UnsavedAnswersDialog({ isEnabled }: { isEnabled: boolean }) {

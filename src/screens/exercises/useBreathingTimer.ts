@@ -3,7 +3,7 @@ import {
   BREATHING_DURATION_SEC,
   type BreathingState,
   getBreathingState,
-} from '../../domain/breathing';
+} from '../../domain/exercises/breathing';
 
 const TICK_INTERVAL_MS = 1000;
 

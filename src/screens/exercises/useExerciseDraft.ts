@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { getQuestionIds } from '../../domain/exercise';
+import { getQuestionIds } from '../../domain/exercises/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getRecordDate, isExerciseId } from '../../domain/exercise';
+import { getRecordDate, isExerciseId } from '../../domain/exercises/exercise';
 import type { CbtRecord } from '../../domain/schemas/cbt';
 import { useDayLabel } from '../../hooks/useDayLabel';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { PageTitle } from '../../components/PageTitle';
-import { SottoMark } from '../../components/SottoMark';
+import { IconButton } from '../../components/controls/IconButton';
+import { SottoMark } from '../../components/icons/SottoMark';
+import { PageTitle } from '../../components/text/PageTitle';
 import { getDayPeriod } from '../../domain/dayPeriod';
 import { useClockValue } from '../../hooks/useClockValue';
 import { colors } from '../../theme/colors';

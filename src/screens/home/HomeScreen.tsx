@@ -1,6 +1,6 @@
-import { Screen } from '../../components/Screen';
-import { QuickReliefCard } from '../relief/QuickReliefCard';
-import { SleepModeRow } from '../sleep/SleepModeRow';
+import { Screen } from '../../components/layout/Screen';
+import { QuickReliefCard } from '../relief';
+import { SleepModeRow } from '../sleep';
 import { HomeHeader } from './HomeHeader';
 import { HomeStats } from './HomeStats';
 import { NextStepRow } from './NextStepRow';

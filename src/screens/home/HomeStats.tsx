@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
-import { Columns } from '../../components/Columns';
-import { Icon } from '../../components/Icon';
-import { LockIcon } from '../../components/LockIcon';
-import { StatTile } from '../../components/StatTile';
-import { calculateWeeklyListeningSec } from '../../domain/listening';
-import { calculateCurrentStreak } from '../../domain/streak';
+import { Icon } from '../../components/icons/Icon';
+import { LockIcon } from '../../components/icons/LockIcon';
+import { Columns } from '../../components/layout/Columns';
+import { StatTile } from '../../components/rows/StatTile';
+import { calculateWeeklyListeningSec } from '../../domain/insights/listening';
+import { calculateCurrentStreak } from '../../domain/programs/streak';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/useIsPremium';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
+import { useIsPremium } from '../../hooks/useSubscription';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/layout';
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { LinkRow } from '../../components/LinkRow';
-import { ProgressRing } from '../../components/ProgressRing';
-import { getNextPlanStep, isPremiumPlanStep } from '../../domain/plan';
-import { getSuggestedProgramDay } from '../../domain/program';
+import { ProgressRing } from '../../components/feedback/ProgressRing';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { AppText } from '../../components/text/AppText';
+import { getNextPlanStep, isPremiumPlanStep } from '../../domain/intake/plan';
+import { getSuggestedProgramDay } from '../../domain/programs/program';
 import { PROGRAM_DAY_COUNTS } from '../../domain/schemas/program';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/useIsPremium';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
+import { useIsPremium } from '../../hooks/useSubscription';
 import { sizes } from '../../theme/layout';
-import { useOpenPlanStep } from '../plan/useOpenPlanStep';
+import { useOpenPlanStep } from '../plan';
 
 /** Suggests the next plan step, else the active program's next day, else a sound. */
 export function NextStepRow() {

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Row';
-import type { DailyListening } from '../../domain/listening';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import type { DailyListening } from '../../domain/insights/listening';
 import { useDayLabel } from '../../hooks/useDayLabel';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { Columns } from '../../components/Columns';
-import { Icon } from '../../components/Icon';
-import { StatTile } from '../../components/StatTile';
-import { getMostUsedNoiseType } from '../../domain/listening';
-import { calculateLongestStreak } from '../../domain/streak';
+import { Icon } from '../../components/icons/Icon';
+import { Columns } from '../../components/layout/Columns';
+import { StatTile } from '../../components/rows/StatTile';
+import { getMostUsedNoiseType } from '../../domain/insights/listening';
+import { calculateLongestStreak } from '../../domain/programs/streak';
 import { useAppData } from '../../hooks/useAppData';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/layout';

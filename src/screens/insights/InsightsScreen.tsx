@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { IconDisc } from '../../components/IconDisc';
-import { LinkRow } from '../../components/LinkRow';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '../../components/controls/Button';
+import { IconDisc } from '../../components/icons/IconDisc';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { LinkRow } from '../../components/rows/LinkRow';
 import { useAppData } from '../../hooks/useAppData';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ExportReportSheet } from './ExportReportSheet';

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { summarizeJournal } from '../../domain/journalTrends';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
+import { Card } from '../../components/layout/Card';
+import { AppText } from '../../components/text/AppText';
+import { summarizeJournal } from '../../domain/insights/journalTrends';
 import {
   JOURNAL_METRICS,
   type JournalMetric,
 } from '../../domain/schemas/journal';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
 import { colors, metricColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { RatingChart } from './RatingChart';

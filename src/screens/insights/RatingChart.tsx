@@ -2,18 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { AxisLabels } from '../../components/AxisLabels';
-import { Row } from '../../components/Row';
+import { AxisLabels } from '../../components/charts/AxisLabels';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import {
   type MetricSummary,
   TREND_DAY_COUNT,
-} from '../../domain/journalTrends';
-import type { LocalDate } from '../../domain/localDate';
+} from '../../domain/insights/journalTrends';
 import { MAX_RATING } from '../../domain/schemas/journal';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors, metricColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import type { LocalDate } from '../../utils/localDate';
 import { type ChartScale, RatingSeries } from './RatingSeries';
 
 const GRID_RATINGS = [MAX_RATING, MAX_RATING / 2, 0];

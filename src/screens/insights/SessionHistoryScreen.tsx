@@ -2,14 +2,14 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import {
   type HistoryItem,
   listHistoryItems,
-} from '../../domain/sessionHistory';
+} from '../../domain/insights/sessionHistory';
 import { useAppData } from '../../hooks/useAppData';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import type { Session } from '../../domain/schemas/session';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Row';
-import type { MetricSummary } from '../../domain/journalTrends';
-import { useFormatters } from '../../hooks/useFormatters';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import type { MetricSummary } from '../../domain/insights/journalTrends';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors, metricColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 

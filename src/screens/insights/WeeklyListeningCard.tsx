@@ -1,21 +1,21 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
-import { Row } from '../../components/Row';
-import { getWeekRange } from '../../domain/dateRange';
+import { Card } from '../../components/layout/Card';
+import { Columns } from '../../components/layout/Columns';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import {
   calculateDailyListening,
   calculateTotalDurationSec,
   type DailyListening,
-} from '../../domain/listening';
+} from '../../domain/insights/listening';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { getWeekRange } from '../../utils/dateRange';
 
 const BAR_WIDTH = 14;
 const BAR_RADIUS = 5;

@@ -3,14 +3,14 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button';
-import { DateTimePickerSheet } from '../../components/DateTimePickerSheet';
+import { Button } from '../../components/controls/Button';
+import { DateTimePickerSheet } from '../../components/overlays/DateTimePickerSheet';
+import { useToday } from '../../hooks/useClockValue';
 import {
   addLocalDays,
   parseLocalDate,
   toLocalDate,
-} from '../../domain/localDate';
-import { useToday } from '../../hooks/useToday';
+} from '../../utils/localDate';
 
 export function AddDayButton() {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { PressableCard } from '../../components/Card';
-import { DisclosureIcon } from '../../components/DisclosureIcon';
-import { Row } from '../../components/Row';
-import { RowText } from '../../components/RowText';
+import { DisclosureIcon } from '../../components/icons/DisclosureIcon';
+import { PressableCard } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { RowText } from '../../components/rows/RowText';
+import { AppText } from '../../components/text/AppText';
 import {
   JOURNAL_METRICS,
   type JournalDraft,
 } from '../../domain/schemas/journal';
 import { useDayLabel } from '../../hooks/useDayLabel';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors, metricColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 

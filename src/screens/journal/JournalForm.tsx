@@ -1,17 +1,17 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { LabeledSlider } from '../../components/LabeledSlider';
-import { TextField } from '../../components/TextField';
-import { isDistressSevere } from '../../domain/journal';
+import { LabeledSlider } from '../../components/controls/LabeledSlider';
+import { TextField } from '../../components/controls/TextField';
+import { Card } from '../../components/layout/Card';
+import { isDistressSevere } from '../../domain/journal/journal';
 import {
   JOURNAL_METRICS,
   type JournalDraft,
   MAX_NOTE_LENGTH,
   MAX_RATING,
 } from '../../domain/schemas/journal';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { metricColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { SupportLink } from './SupportLink';

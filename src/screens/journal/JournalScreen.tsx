@@ -5,8 +5,8 @@ import {
 } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/Screen';
-import { listEntriesNewestFirst } from '../../domain/journal';
+import { Screen } from '../../components/layout/Screen';
+import { listEntriesNewestFirst } from '../../domain/journal/journal';
 import type { JournalEntry } from '../../domain/schemas/journal';
 import { useAppData } from '../../hooks/useAppData';
 import { spacing } from '../../theme/layout';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LockedTab } from '../../components/LockedTab';
+import { LockedTab } from '../../components/feedback/LockedTab';
 
 export function LockedJournalScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { PressableCard } from '../../components/Card';
-import { DisclosureIcon } from '../../components/DisclosureIcon';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { DisclosureIcon } from '../../components/icons/DisclosureIcon';
+import { Icon } from '../../components/icons/Icon';
+import { PressableCard } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

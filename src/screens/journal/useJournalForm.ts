@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { createInitialDraft, findJournalEntry } from '../../domain/journal';
-import type { LocalDate } from '../../domain/localDate';
+import {
+  createInitialDraft,
+  findJournalEntry,
+} from '../../domain/journal/journal';
 import type { JournalDraft } from '../../domain/schemas/journal';
 import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import { saveJournalDraft, saveJournalEntry } from '../../state/journalActions';
+import type { LocalDate } from '../../utils/localDate';
 
 /** The state of the journal form for `date`. Every change is stored as a draft. */
 export function useJournalForm(date: LocalDate) {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { LANGUAGES } from '../../domain/language';
 import { useAppData } from '../../hooks/useAppData';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useLayoutDirection } from '../../hooks/useLayoutDirection';
+import { useLanguage, useLayoutDirection } from '../../hooks/useLocale';
 import { RestartDialog } from './RestartDialog';
 
 /**

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { PressableScale } from '../../components/PressableScale';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { Icon } from '../../components/icons/Icon';
+import { AppText } from '../../components/text/AppText';
 import { LANGUAGES } from '../../domain/language';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { LanguageSheet } from './LanguageSheet';

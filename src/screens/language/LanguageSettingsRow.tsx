@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsRow } from '../../components/SettingsRow';
+import { SettingsRow } from '../../components/rows/SettingsRow';
 import { LANGUAGES } from '../../domain/language';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/useLocale';
 import { LanguageSheet } from './LanguageSheet';
 
 export function LanguageSettingsRow() {

@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet';
-import type { OverlayControlProps } from '../../components/Overlay';
-import { RadioGroup, type RadioOption } from '../../components/RadioGroup';
+import {
+  RadioGroup,
+  type RadioOption,
+} from '../../components/controls/RadioGroup';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import {
   LANGUAGE_CODES,
   LANGUAGES,
@@ -11,9 +14,9 @@ import {
 } from '../../domain/language';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { setLocale } from '../../state/languageActions';
+import { setLocale } from '../../state/settingsActions';
 import { RestartDialog } from './RestartDialog';
 
 export function LanguageSheet({ isVisible, onDismiss }: OverlayControlProps) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import type { OverlayControlProps } from '../../components/Overlay';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import { LANGUAGES, resolveLanguage } from '../../domain/language';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
-import { setLocale } from '../../state/languageActions';
+import { setLocale } from '../../state/settingsActions';
 
 interface RestartDialogProps extends OverlayControlProps {
   locale: string;

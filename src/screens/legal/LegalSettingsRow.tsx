@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SettingsRow } from '../../components/SettingsRow';
+import { SettingsRow } from '../../components/rows/SettingsRow';
 import { DOCUMENT_ICONS, type DocumentId } from './documentIcons';
 
 export function LegalSettingsRow({ documentId }: { documentId: DocumentId }) {

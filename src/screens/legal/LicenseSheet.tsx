@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
 import type { LicenseData, LicensedPackage } from './LicenseData';
 

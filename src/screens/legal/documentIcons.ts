@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/Icon';
+import type { IconName } from '../../components/icons/Icon';
 import type { RootStackParamList } from '../../navigation/routes';
 
 export type DocumentId = RootStackParamList['LegalDocument']['documentId'];

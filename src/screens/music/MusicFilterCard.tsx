@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FilterCard } from '../../components/FilterCard';
-import { VolumeSlider } from '../../components/VolumeSlider';
+import { FilterCard } from '../../components/playback/FilterCard';
+import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { useAppData } from '../../hooks/useAppData';
 import { spacing } from '../../theme/layout';
 import { useMusicPlayer } from './useMusicPlayer';

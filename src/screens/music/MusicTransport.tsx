@@ -2,20 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { IconDisc } from '../../components/IconDisc';
-import { PlayButton } from '../../components/PlayButton';
-import { PressableScale } from '../../components/PressableScale';
-import { Row } from '../../components/Row';
-import { RowText } from '../../components/RowText';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { IconDisc } from '../../components/icons/IconDisc';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { PlaybackToggle } from '../../components/playback/PlaybackToggle';
+import { PlayButton } from '../../components/playback/PlayButton';
+import { RowText } from '../../components/rows/RowText';
 import type { MusicFile } from '../../domain/schemas/musicFile';
+import {
+  useIsCurrentOrigin,
+  usePlayback,
+} from '../../hooks/playback/usePlayback';
+import { useReasonText } from '../../hooks/playback/usePlaybackText';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsCurrentOrigin, usePlayback } from '../../hooks/usePlayback';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
-import { useReasonText } from '../player/playbackText';
-import { PlaybackToggle } from '../player/PlaybackToggle';
 import { PositionSlider } from './PositionSlider';
 import { useMusicPlayer } from './useMusicPlayer';
 

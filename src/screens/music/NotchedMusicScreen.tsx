@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { getProfileTuning } from '../../domain/tuning';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { DefaultPitchNotice } from '../../components/playback/DefaultPitchNotice';
+import { getProfileTuning } from '../../domain/sound/tuning';
+import { isCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { isCurrentOrigin } from '../../hooks/usePlayback';
+import { useFormatters } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { StackScreenProps } from '../../navigation/routes';
 import {
   importMusicFile,
   type MusicImportError,
 } from '../../state/musicActions';
-import { DefaultPitchNotice } from '../sounds/DefaultPitchNotice';
 import { MusicFilterCard } from './MusicFilterCard';
 import { MusicTransport } from './MusicTransport';
 import { useMusicPlayer } from './useMusicPlayer';

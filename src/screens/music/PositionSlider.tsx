@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AxisLabels } from '../../components/AxisLabels';
-import { Slider } from '../../components/Slider';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsPlaying } from '../../hooks/usePlayback';
-import { usePolledPlaybackValue } from '../../hooks/usePolledPlaybackValue';
+import { AxisLabels } from '../../components/charts/AxisLabels';
+import { Slider } from '../../components/controls/Slider';
+import { useIsPlaying } from '../../hooks/playback/usePlayback';
+import { usePolledPlaybackValue } from '../../hooks/playback/usePolledPlaybackValue';
+import { useFormatters } from '../../hooks/useLocale';
 
 const PROGRESS_STEP = 0.002;
 const ACCESSIBILITY_STEP = 0.05;

@@ -1,8 +1,8 @@
 import type { MusicFile } from '../../domain/schemas/musicFile';
 import type { Settings } from '../../domain/schemas/settings';
-import { getProfileTuning } from '../../domain/tuning';
+import { getProfileTuning } from '../../domain/sound/tuning';
+import { isCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { useAction } from '../../hooks/useAction';
-import { isCurrentOrigin } from '../../hooks/usePlayback';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MusicSource } from '../../playback/PlaybackState';
 import { updateSettings } from '../../state/settingsActions';

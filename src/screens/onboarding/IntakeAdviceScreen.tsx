@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { PressableCard } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/icons/Icon';
+import { PressableCard } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/text/AppText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { iconSizes } from '../../theme/layout';
-import { DoctorAdvice } from '../doctorAdvice/DoctorAdvice';
-import { DoctorAdviceHeader } from '../doctorAdvice/DoctorAdviceHeader';
+import { DoctorAdvice, DoctorAdviceHeader } from '../doctorAdvice';
 import { useFinishIntake } from './useFinishIntake';
 
 export function IntakeAdviceScreen({

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { RadioGroup } from '../../components/RadioGroup';
-import { Screen } from '../../components/Screen';
-import { StepHeader } from '../../components/StepHeader';
-import { getRedFlags } from '../../domain/redFlags';
+import { Button } from '../../components/controls/Button';
+import { RadioGroup } from '../../components/controls/RadioGroup';
+import { Screen } from '../../components/layout/Screen';
+import { StepHeader } from '../../components/layout/StepHeader';
+import { AppText } from '../../components/text/AppText';
+import { getRedFlags } from '../../domain/intake/redFlags';
 import { intakeSchema } from '../../domain/schemas/intake';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Artwork } from '../../components/artwork/Artwork';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { HeroScreen } from '../../components/HeroScreen';
-import { Icon } from '../../components/Icon';
-import { Screen } from '../../components/Screen';
-import { SottoMark } from '../../components/SottoMark';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { Button } from '../../components/controls/Button';
+import { Icon } from '../../components/icons/Icon';
+import { SottoMark } from '../../components/icons/SottoMark';
+import { Card } from '../../components/layout/Card';
+import { HeroScreen } from '../../components/layout/HeroScreen';
+import { Screen } from '../../components/layout/Screen';
+import { AppText } from '../../components/text/AppText';
+import { useIsShortScreen } from '../../hooks/useBreakpoints';
 import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { RestoreBackupButton } from '../data/RestoreBackupButton';
-import { LanguageButton } from '../language/LanguageButton';
+import { RestoreBackupButton } from '../backup';
+import { LanguageButton } from '../language';
 
 const MARK_WIDTH = 68;
 

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { RadioOption } from '../../components/RadioGroup';
+import type { RadioOption } from '../../components/controls/RadioGroup';
 import { type Intake, intakeSchema } from '../../domain/schemas/intake';
 import { getImpactLabels } from '../../i18n/intakeLabels';
 

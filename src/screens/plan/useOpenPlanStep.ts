@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { PLAN_EXERCISE_ID, PLAN_PROGRAM_ID } from '../../domain/plan';
+import { PLAN_EXERCISE_ID, PLAN_PROGRAM_ID } from '../../domain/intake/plan';
 import type { PlanStep } from '../../domain/schemas/plan';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
-import { useStartSleepMode } from '../sleep/useStartSleepMode';
+import { useStartSleepMode } from '../sleep';
 
 export function useOpenPlanStep(): (step: PlanStep) => void {
   const navigation = useNavigation();

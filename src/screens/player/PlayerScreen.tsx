@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { useIsPremium } from '../../hooks/useIsPremium';
-import { usePlaybackState } from '../../hooks/usePlayback';
+import { Button } from '../../components/controls/Button';
+import { PlayerView } from '../../components/playback/player/PlayerView';
+import { usePlaybackState } from '../../hooks/playback/usePlayback';
+import { useIsPremium } from '../../hooks/useSubscription';
 import type { StackScreenProps } from '../../navigation/routes';
-import { PlayerView } from './PlayerView';
 
 export function PlayerScreen({ navigation }: StackScreenProps<'Player'>) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Row } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
 import type { ProgramId } from '../../domain/schemas/program';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getCompletionText } from './completionText';

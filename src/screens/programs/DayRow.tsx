@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/Icon';
-import { IconDisc } from '../../components/IconDisc';
-import { LinkRow } from '../../components/LinkRow';
-import { getLesson, type ProgramTask } from '../../domain/curriculum';
-import type { DayStatus, ProgramDay } from '../../domain/program';
-import { useFormatters } from '../../hooks/useFormatters';
+import type { IconName } from '../../components/icons/Icon';
+import { IconDisc } from '../../components/icons/IconDisc';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { getLesson, type ProgramTask } from '../../domain/programs/curriculum';
+import type { DayStatus, ProgramDay } from '../../domain/programs/program';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
 
 const TASK_ICONS: Record<ProgramTask['kind'], IconName> = {

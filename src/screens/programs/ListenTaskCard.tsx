@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
-import { PlayButton } from '../../components/PlayButton';
-import { Row } from '../../components/Row';
-import { RowText } from '../../components/RowText';
-import { VolumeSlider } from '../../components/VolumeSlider';
-import type { ListenTask } from '../../domain/curriculum';
-import { createTaskSound } from '../../domain/listenTask';
+import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
+import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
+import { PlayButton } from '../../components/playback/PlayButton';
+import { VolumeSlider } from '../../components/playback/VolumeSlider';
+import { RowText } from '../../components/rows/RowText';
+import type { ListenTask } from '../../domain/programs/curriculum';
+import { createTaskSound } from '../../domain/programs/listenTask';
 import type { Sound } from '../../domain/schemas/sound';
+import { useTimerText } from '../../hooks/playback/usePlaybackText';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { useFormatters } from '../../hooks/useLocale';
+import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
 import { updateSettings } from '../../state/settingsActions';
-import { PlaybackNotice } from '../player/PlaybackNotice';
-import { useTimerText } from '../player/playbackText';
-import { getSoundArtworkSubject } from '../player/playerSelectors';
-import { useSoundLabels } from '../player/useSoundLabels';
 import { useTaskPlayback } from './useTaskPlayback';
 
 export function ListenTaskCard({ task }: { task: ListenTask }) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { getLesson } from '../../domain/curriculum';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { AppText } from '../../components/text/AppText';
+import { getLesson } from '../../domain/programs/curriculum';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { StackScreenProps } from '../../navigation/routes';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { sortProgramIds } from '../../domain/program';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { Screen } from '../../components/layout/Screen';
+import { PageTitle } from '../../components/text/PageTitle';
+import { sortProgramIds } from '../../domain/programs/program';
 import { useAppData } from '../../hooks/useAppData';
-import { ExerciseList } from '../exercises/ExerciseList';
+import { ExerciseList } from '../exercises';
 import { ProgramCard } from './ProgramCard';
 
 type Section = 'programs' | 'exercises';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Button } from '../../components/controls/Button';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import type { ProgramId } from '../../domain/schemas/program';
 import { useAction } from '../../hooks/useAction';
 import { restartProgram } from '../../state/programActions';

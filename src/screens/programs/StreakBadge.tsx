@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
+import { Badge } from '../../components/text/Badge';
 
 /** Renders nothing for a `dayCount` of 0, so a missed day is never pointed out. */
 export function StreakBadge({ dayCount }: { dayCount: number }) {

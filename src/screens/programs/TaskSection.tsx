@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { LinkRow } from '../../components/LinkRow';
-import type { ProgramTask } from '../../domain/curriculum';
-import { findJournalEntry } from '../../domain/journal';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { AppText } from '../../components/text/AppText';
+import { findJournalEntry } from '../../domain/journal/journal';
+import type { ProgramTask } from '../../domain/programs/curriculum';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { ExerciseRow } from '../exercises/ExerciseRow';
+import { ExerciseRow } from '../exercises';
 import { ListenTaskCard } from './ListenTaskCard';
 
 interface TaskSectionProps {

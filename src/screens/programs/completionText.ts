@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { getLesson } from '../../domain/curriculum';
-import type { ProgramDay } from '../../domain/program';
+import { getLesson } from '../../domain/programs/curriculum';
+import type { ProgramDay } from '../../domain/programs/program';
 
 /** Says what follows a completed day. `nextDay` is null after the last one. */
 export function getCompletionText(nextDay: ProgramDay | null, t: TFunction) {

@@ -3,14 +3,14 @@ import {
   getNextDayNumber,
   getProgramProgress,
   isDoneForToday,
-} from '../../domain/program';
+} from '../../domain/programs/program';
+import { calculateCurrentStreak } from '../../domain/programs/streak';
 import {
   PROGRAM_DAY_COUNTS,
   type ProgramId,
 } from '../../domain/schemas/program';
-import { calculateCurrentStreak } from '../../domain/streak';
 import { useAppData } from '../../hooks/useAppData';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClockValue';
 
 /** Returns a program's state as of today. `nextDay` is null when it is complete. */
 export function useProgram(programId: ProgramId) {

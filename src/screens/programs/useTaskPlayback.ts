@@ -1,7 +1,10 @@
-import { applyTaskVolume } from '../../domain/listenTask';
+import { applyTaskVolume } from '../../domain/programs/listenTask';
 import type { Sound } from '../../domain/schemas/sound';
+import {
+  usePlayback,
+  usePlaybackState,
+} from '../../hooks/playback/usePlayback';
 import { useAppData } from '../../hooks/useAppData';
-import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
 import {
   isPlayingOrStarting,
   type PlaybackRequest,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { BottomSheet } from '../../components/BottomSheet';
-import type { OverlayControlProps } from '../../components/Overlay';
-import { RadioGroup } from '../../components/RadioGroup';
-import { getEligibleNoiseTypes } from '../../domain/relief';
+import { RadioGroup } from '../../components/controls/RadioGroup';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
+import { getEligibleNoiseTypes } from '../../domain/relief/relief';
 import type { NoiseType } from '../../domain/schemas/sound';
 import { useAppData } from '../../hooks/useAppData';
 import { sizes } from '../../theme/layout';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
+import { SettingsGroup } from '../../components/rows/SettingsGroup';
+import { SettingsRow } from '../../components/rows/SettingsRow';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import { setSoundExcluded } from '../../state/reliefActions';

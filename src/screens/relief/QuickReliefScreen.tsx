@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
+import { PlayerView } from '../../components/playback/player/PlayerView';
 import type { StackScreenProps } from '../../navigation/routes';
-import { PlayerView } from '../player/PlayerView';
 
 export function QuickReliefScreen({
   navigation,

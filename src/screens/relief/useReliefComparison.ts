@@ -3,13 +3,13 @@ import {
   proposeReliefPair,
   type ReliefPair,
   type ReliefTrial,
-} from '../../domain/relief';
+} from '../../domain/relief/relief';
 import type { NoiseType } from '../../domain/schemas/sound';
-import { createTunedSound } from '../../domain/tuning';
+import { createTunedSound } from '../../domain/sound/tuning';
+import { usePlayingValue } from '../../hooks/playback/usePlayback';
+import { useScreenSound } from '../../hooks/playback/useScreenSound';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { usePlayingValue } from '../../hooks/usePlayback';
-import { useScreenSound } from '../../hooks/useScreenSound';
 import type { PlaybackSource } from '../../playback/PlaybackState';
 import { recordReliefTrial, setSoundExcluded } from '../../state/reliefActions';
 

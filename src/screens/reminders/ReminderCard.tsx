@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimePickerSheet } from '../../components/DateTimePickerSheet';
-import { Notice } from '../../components/Notice';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
+import { Notice } from '../../components/feedback/Notice';
+import { DateTimePickerSheet } from '../../components/overlays/DateTimePickerSheet';
+import { SettingsGroup } from '../../components/rows/SettingsGroup';
+import { SettingsRow } from '../../components/rows/SettingsRow';
 import {
   getReminder,
   parseReminderTime,
@@ -12,7 +12,7 @@ import {
 import type { Reminder, ReminderKind } from '../../domain/schemas/reminder';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { NotificationPermission } from '../../services/ReminderScheduler';
 import { saveReminder, syncReminder } from '../../state/reminderActions';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SettingsRow } from '../../components/SettingsRow';
+import { SettingsRow } from '../../components/rows/SettingsRow';
 import { getReminder, parseReminderTime } from '../../domain/reminders';
 import type { ReminderKind } from '../../domain/schemas/reminder';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsPremium } from '../../hooks/useIsPremium';
+import { useFormatters } from '../../hooks/useLocale';
+import { useIsPremium } from '../../hooks/useSubscription';
 import { REMINDER_ICONS } from './reminderIcons';
 import { useNotificationPermission } from './useNotificationPermission';
 

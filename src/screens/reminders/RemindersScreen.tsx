@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { HeroScreen } from '../../components/HeroScreen';
-import { Notice } from '../../components/Notice';
-import { PageTitle } from '../../components/PageTitle';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Notice } from '../../components/feedback/Notice';
+import { HeroScreen } from '../../components/layout/HeroScreen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PageTitle } from '../../components/text/PageTitle';
 import { REMINDER_KINDS } from '../../domain/schemas/reminder';
 import { showToast } from '../../hooks/showToast';
 import { useAppData } from '../../hooks/useAppData';

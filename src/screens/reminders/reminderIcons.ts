@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/Icon';
+import type { IconName } from '../../components/icons/Icon';
 import type { ReminderKind } from '../../domain/schemas/reminder';
 
 export const REMINDER_ICONS: Record<ReminderKind, IconName> = {

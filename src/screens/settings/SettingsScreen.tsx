@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { InfoRow, SettingsRow } from '../../components/SettingsRow';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { SettingsGroup } from '../../components/rows/SettingsGroup';
+import { InfoRow, SettingsRow } from '../../components/rows/SettingsRow';
 import { useAction } from '../../hooks/useAction';
 import type { StackScreenProps } from '../../navigation/routes';
 import { clearIntakeDraft } from '../../state/intakeActions';
-import { DataSettingsGroup } from '../data/DataSettingsGroup';
-import { DeleteDataGroup } from '../data/DeleteDataGroup';
-import { LanguageSettingsRow } from '../language/LanguageSettingsRow';
-import { LegalSettingsRow } from '../legal/LegalSettingsRow';
-import { ReminderSettingsRow } from '../reminders/ReminderSettingsRow';
-import { PremiumSettingsGroup } from './PremiumSettingsGroup';
+import { DataSettingsGroup, DeleteDataGroup } from '../backup';
+import { LanguageSettingsRow } from '../language';
+import { LegalSettingsRow } from '../legal';
+import { ReminderSettingsRow } from '../reminders';
+import { PremiumSettingsGroup } from '../subscription';
 import { SoundSettingsGroup } from './SoundSettingsGroup';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsRow } from '../../components/SettingsRow';
-import { VolumeCapDialog } from '../../components/VolumeCapDialog';
-import { VOLUME_CAP } from '../../domain/volume';
+import { VolumeCapDialog } from '../../components/playback/VolumeCapDialog';
+import { SettingsGroup } from '../../components/rows/SettingsGroup';
+import { SettingsRow } from '../../components/rows/SettingsRow';
+import { VOLUME_CAP } from '../../domain/sound/volume';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { updateSettings } from '../../state/settingsActions';
 
 export function SoundSettingsGroup() {

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Columns } from '../../components/Columns';
-import { usePlayback, usePlaybackState } from '../../hooks/usePlayback';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
+import { Button } from '../../components/controls/Button';
+import { Columns } from '../../components/layout/Columns';
+import {
+  usePlayback,
+  usePlaybackState,
+} from '../../hooks/playback/usePlayback';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 
 export function SleepButtons({ isActive }: { isActive: boolean }) {
   const { t } = useTranslation();

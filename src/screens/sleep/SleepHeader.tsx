@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { PressableScale } from '../../components/PressableScale';
-import { Row } from '../../components/Row';
+import { IconButton } from '../../components/controls/IconButton';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { Icon } from '../../components/icons/Icon';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import { useIsPlaying } from '../../hooks/playback/usePlayback';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPlaying } from '../../hooks/usePlayback';
 import { sleepColors } from '../../theme/colors';
 import { iconSizes, radii, sizes, spacing } from '../../theme/layout';
-import { useSoundLabels } from '../player/useSoundLabels';
 import { SleepSoundSheet } from './SleepSoundSheet';
 
 export function SleepHeader() {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { LinkRow } from '../../components/LinkRow';
-import { PlayDisc } from '../../components/PlayDisc';
+import { PlayDisc } from '../../components/playback/PlayDisc';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
+import { useReasonText } from '../../hooks/playback/usePlaybackText';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCurrentOrigin } from '../../hooks/usePlayback';
-import { useReasonText } from '../player/playbackText';
-import { useSoundLabels } from '../player/useSoundLabels';
+import { useFormatters } from '../../hooks/useLocale';
 import { useStartSleepMode } from './useStartSleepMode';
 
 export function SleepModeRow() {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsCurrentOrigin } from '../../hooks/usePlayback';
+import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { sleepColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { SleepButtons } from './SleepButtons';

@@ -1,17 +1,17 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { ProgressRing } from '../../components/ProgressRing';
-import { clamp } from '../../domain/math';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { usePlaybackState } from '../../hooks/usePlayback';
+import { ProgressRing } from '../../components/feedback/ProgressRing';
+import { Icon } from '../../components/icons/Icon';
+import { CountdownText } from '../../components/playback/CountdownText';
+import { AppText } from '../../components/text/AppText';
+import { usePlaybackState } from '../../hooks/playback/usePlayback';
+import { useReasonText } from '../../hooks/playback/usePlaybackText';
+import { useRemainingSec } from '../../hooks/playback/useRemainingSec';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { sleepColors } from '../../theme/colors';
 import { iconSizes, spacing } from '../../theme/layout';
-import { CountdownText } from '../player/CountdownText';
-import { useReasonText } from '../player/playbackText';
-import { useRemainingSec } from '../player/useRemainingSec';
+import { clamp } from '../../utils/math';
 
 const FULL_SIZE = 252;
 const MIN_SIZE = 132;

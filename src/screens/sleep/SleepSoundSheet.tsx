@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Icon } from '../../components/Icon';
-import type { OverlayControlProps } from '../../components/Overlay';
-import { PressableScale } from '../../components/PressableScale';
-import { findMatchingPreset } from '../../domain/presets';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { Icon } from '../../components/icons/Icon';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
+import { AppText } from '../../components/text/AppText';
 import { NOISE_TYPES } from '../../domain/schemas/sound';
+import { findMatchingPreset } from '../../domain/sound/presets';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import {

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { PressableScale } from '../../components/PressableScale';
-import { Row } from '../../components/Row';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
 import { TIMER_OPTIONS_MIN } from '../../domain/schemas/sound';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
+import { useFormatters } from '../../hooks/useLocale';
 import { sleepColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
-import { useSoundLabels } from '../player/useSoundLabels';
 
 export function SleepTimerChoices() {
   const { t } = useTranslation();

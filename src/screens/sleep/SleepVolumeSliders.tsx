@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { VolumeSlider } from '../../components/VolumeSlider';
+import { Icon, type IconName } from '../../components/icons/Icon';
+import { Row } from '../../components/layout/Row';
+import { AMBIENCE_ICONS } from '../../components/playback/layerIcons';
+import { VolumeSlider } from '../../components/playback/VolumeSlider';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useAppData } from '../../hooks/useAppData';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
 import type { VolumeField } from '../../playback/sourceVolume';
 import { sleepColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { AMBIENCE_ICONS } from '../sounds/layerIcons';
 
 export function SleepVolumeSliders() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isCurrentOrigin } from '../../hooks/usePlayback';
+import { isCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { useRuntime } from '../../hooks/useRuntime';
 import { playSelection } from '../../playback/selectionPlayback';
 

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { BottomSheet } from '../../components/BottomSheet';
-import { Card } from '../../components/Card';
-import type { OverlayControlProps } from '../../components/Overlay';
-import { RadioGroup, type RadioOption } from '../../components/RadioGroup';
-import { VolumeSlider } from '../../components/VolumeSlider';
+import {
+  RadioGroup,
+  type RadioOption,
+} from '../../components/controls/RadioGroup';
+import { Card } from '../../components/layout/Card';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
+import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { AMBIENCE_TYPES, type AmbienceType } from '../../domain/schemas/sound';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useAppData } from '../../hooks/useAppData';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
 import { sizes } from '../../theme/layout';
 import { LayerSheetFooter } from './LayerSheetFooter';
 

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { BottomSheet } from '../../components/BottomSheet';
-import type { OverlayControlProps } from '../../components/Overlay';
-import { RadioGroup, type RadioOption } from '../../components/RadioGroup';
+import {
+  RadioGroup,
+  type RadioOption,
+} from '../../components/controls/RadioGroup';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
+import { HeadphoneHint } from '../../components/playback/HeadphoneHint';
+import { BINAURAL_ICONS } from '../../components/playback/layerIcons';
+import { AppText } from '../../components/text/AppText';
 import {
   BINAURAL_BEAT_HZ,
   BINAURAL_TYPES,
   type BinauralType,
 } from '../../domain/schemas/sound';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
-import { HeadphoneHint } from '../player/HeadphoneHint';
-import { BINAURAL_ICONS } from './layerIcons';
 import { LayerSheetFooter } from './LayerSheetFooter';
 
 interface BinauralSheetProps extends OverlayControlProps {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { PlayButton } from '../../components/PlayButton';
-import { Row } from '../../components/Row';
-import { useIsPlaying, usePlayback } from '../../hooks/usePlayback';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
+import { Button } from '../../components/controls/Button';
+import { Row } from '../../components/layout/Row';
+import { PlayButton } from '../../components/playback/PlayButton';
+import { useIsPlaying, usePlayback } from '../../hooks/playback/usePlayback';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { sizes } from '../../theme/layout';
 
 /** Lets the user hear a layer while its sheet covers the other play controls. */

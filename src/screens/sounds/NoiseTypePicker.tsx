@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { PressableScale } from '../../components/PressableScale';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { AppText } from '../../components/text/AppText';
 import { NOISE_TYPES } from '../../domain/schemas/sound';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { selectEditorNoiseType } from '../../state/selectionActions';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { PressableCard } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { LockIcon } from '../../components/LockIcon';
+import { Icon, type IconName } from '../../components/icons/Icon';
+import { LockIcon } from '../../components/icons/LockIcon';
+import { PressableCard } from '../../components/layout/Card';
+import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

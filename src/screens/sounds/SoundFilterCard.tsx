@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { FilterCard } from '../../components/FilterCard';
-import { VolumeSlider } from '../../components/VolumeSlider';
+import { FilterCard } from '../../components/playback/FilterCard';
+import { VolumeSlider } from '../../components/playback/VolumeSlider';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useAppData } from '../../hooks/useAppData';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
 import { spacing } from '../../theme/layout';
 
 export function SoundFilterCard() {

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Columns } from '../../components/Columns';
+import { Columns } from '../../components/layout/Columns';
+import { HeadphoneHint } from '../../components/playback/HeadphoneHint';
+import { AMBIENCE_ICONS } from '../../components/playback/layerIcons';
+import { TimerSheet } from '../../components/playback/TimerSheet';
 import type { Sound } from '../../domain/schemas/sound';
-import { limitAmbienceVolume } from '../../domain/soundVolume';
+import { limitAmbienceVolume } from '../../domain/sound/soundVolume';
+import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsCurrentOrigin } from '../../hooks/usePlayback';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
-import { HeadphoneHint } from '../player/HeadphoneHint';
-import { TimerSheet } from '../player/TimerSheet';
-import { useSoundLabels } from '../player/useSoundLabels';
 import { AmbienceSheet } from './AmbienceSheet';
 import { BinauralSheet } from './BinauralSheet';
-import { AMBIENCE_ICONS } from './layerIcons';
 import { OptionTile } from './OptionTile';
 
 type LayerName = 'ambience' | 'binaural';

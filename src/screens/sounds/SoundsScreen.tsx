@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { PageTitle } from '../../components/PageTitle';
-import { Screen } from '../../components/Screen';
-import { isTunedNoiseType } from '../../domain/tuning';
+import { Button } from '../../components/controls/Button';
+import { Screen } from '../../components/layout/Screen';
+import { DefaultPitchNotice } from '../../components/playback/DefaultPitchNotice';
+import { PageTitle } from '../../components/text/PageTitle';
+import { isTunedNoiseType } from '../../domain/sound/tuning';
+import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsCurrentOrigin } from '../../hooks/usePlayback';
-import { useSelectionControls } from '../../hooks/useSelectionControls';
-import { PresetList } from '../presets/PresetList';
-import { DefaultPitchNotice } from './DefaultPitchNotice';
 import { NoiseTypePicker } from './NoiseTypePicker';
+import { PresetList } from './presets/PresetList';
 import { SoundFilterCard } from './SoundFilterCard';
 import { SoundOptions } from './SoundOptions';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { FrequencyAxisLabels } from '../../components/FrequencyAxisLabels';
-import { PressableScale } from '../../components/PressableScale';
-import { Row } from '../../components/Row';
-import { Slider } from '../../components/Slider';
-import { ToneWave } from '../../components/ToneWave';
+import { FrequencyAxisLabels } from '../../components/charts/FrequencyAxisLabels';
+import { ToneWave } from '../../components/charts/ToneWave';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { Slider } from '../../components/controls/Slider';
+import { Card } from '../../components/layout/Card';
+import { Row } from '../../components/layout/Row';
 import {
   clampFrequency,
   convertFrequencyToPosition,
@@ -14,8 +14,8 @@ import {
   FREQUENCY_RANGE_OCT,
   FREQUENCY_STEP_HZ,
   roundFrequency,
-} from '../../domain/frequency';
-import { useFormatters } from '../../hooks/useFormatters';
+} from '../../domain/hearing/frequency';
+import { useFormatters } from '../../hooks/useLocale';
 import { PitchEntryDialog } from './PitchEntryDialog';
 import { PitchStepper } from './PitchStepper';
 import { PitchValue } from './PitchValue';

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
-import { DialogButtons } from '../../components/DialogButtons';
-import { TextField } from '../../components/TextField';
-import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../../domain/frequency';
-import { parseFrequencyHz } from '../../domain/parseFrequencyHz';
+import { TextField } from '../../components/controls/TextField';
+import { Dialog } from '../../components/overlays/Dialog';
+import { DialogButtons } from '../../components/overlays/DialogButtons';
+import {
+  MAX_FREQUENCY_HZ,
+  MIN_FREQUENCY_HZ,
+} from '../../domain/hearing/frequency';
+import { parseFrequencyHz } from '../../domain/hearing/parseFrequencyHz';
 
 interface PitchFormProps {
   frequencyHz: number;

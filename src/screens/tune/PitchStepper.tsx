@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { IconDisc } from '../../components/IconDisc';
-import { PressableScale } from '../../components/PressableScale';
+import { PressableScale } from '../../components/controls/PressableScale';
+import { IconDisc } from '../../components/icons/IconDisc';
 import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
 

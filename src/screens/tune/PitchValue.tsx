@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Row';
-import { useFormatters } from '../../hooks/useFormatters';
+import { Row } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 

@@ -4,13 +4,13 @@ import {
   getMatchedPitches,
   getPitchHz,
   type PitchMatch,
-} from '../../domain/pitchMatch';
+} from '../../domain/hearing/pitchMatch';
+import type { Tone, ToneType } from '../../domain/hearing/tone';
 import { EARS } from '../../domain/schemas/calibration';
 import type { Profile } from '../../domain/schemas/profile';
-import type { Tone, ToneType } from '../../domain/tone';
+import { useScreenSound } from '../../hooks/playback/useScreenSound';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/useIsPremium';
-import { useScreenSound } from '../../hooks/useScreenSound';
+import { useIsPremium } from '../../hooks/useSubscription';
 
 const DEFAULT_LEVEL = 0.2;
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import fc from 'fast-check';
-import { FakeFileService } from '../../../dev/FakeFileService';
+import { FakeFileService } from '../../../dev/fakes/FakeFileService';
 import { createBackupText } from '../../../dev/testing/backups/backupFixtures';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import {
@@ -8,7 +8,7 @@ import {
   setDiskFull,
 } from '../../../dev/testing/storageServices';
 import { userDataArbitrary } from '../../../dev/testing/userDataArbitrary';
-import { parseBackup } from '../../domain/backup';
+import { parseBackup } from '../../domain/backup/backup';
 import { exportBackup, readBackupFile, restoreBackup } from '../backupActions';
 
 describe('exportBackup', () => {

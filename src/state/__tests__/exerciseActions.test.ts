@@ -1,6 +1,6 @@
 import { SAMPLE_INTAKE } from '../../../dev/scenarios/createScenarioData';
 import { createTestContext } from '../../../dev/testing/createTestContext';
-import { createPlan } from '../../domain/plan';
+import { createPlan } from '../../domain/intake/plan';
 import {
   deleteExerciseRecord,
   saveExerciseDraft,

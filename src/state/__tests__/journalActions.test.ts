@@ -5,7 +5,7 @@ import {
   createTestEntry,
 } from '../../../dev/testing/historyFixtures';
 import { setTimeZone } from '../../../dev/testing/setTimeZone';
-import { createPlan } from '../../domain/plan';
+import { createPlan } from '../../domain/intake/plan';
 import {
   deleteJournalEntry,
   discardJournalDraft,

@@ -1,5 +1,5 @@
-import { flushMicrotasks } from '../../../dev/flushMicrotasks';
-import type { FakeServices } from '../../../dev/createFakeServices';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+import { flushMicrotasks } from '../../../dev/fakes/flushMicrotasks';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import { startEntitlementSync } from '../startEntitlementSync';
 

@@ -1,6 +1,6 @@
-import { flushMicrotasks } from '../../../dev/flushMicrotasks';
+import { flushMicrotasks } from '../../../dev/fakes/flushMicrotasks';
 import { createTestContext } from '../../../dev/testing/createTestContext';
-import { parseBackup, serializeBackup } from '../../domain/backup';
+import { parseBackup, serializeBackup } from '../../domain/backup/backup';
 import type { Reminder } from '../../domain/schemas/reminder';
 import { activateLanguage } from '../../i18n/createI18n';
 import { restoreBackup } from '../backupActions';

@@ -12,7 +12,7 @@ import {
   createStorageServices,
   openReadyStore,
 } from '../../../dev/testing/storageServices';
-import { createRestoredData, parseBackup } from '../../domain/backup';
+import { createRestoredData, parseBackup } from '../../domain/backup/backup';
 import type { AppData } from '../../domain/schemas/appData';
 import type { Services } from '../../services/Services';
 

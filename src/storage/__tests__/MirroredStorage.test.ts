@@ -1,4 +1,4 @@
-import { FakeKeyValueStore } from '../../../dev/FakeKeyValueStore';
+import { FakeKeyValueStore } from '../../../dev/fakes/FakeKeyValueStore';
 import { MirroredStorage } from '../MirroredStorage';
 
 const PAGE_SIZE = 16 * 1024;

@@ -1,6 +1,6 @@
 import type { PlatformOSType } from 'react-native';
 import { FakeLibraryEmitter } from '../../../../dev/audio/FakeLibraryEmitter';
-import { flushMicrotasks } from '../../../../dev/flushMicrotasks';
+import { flushMicrotasks } from '../../../../dev/fakes/flushMicrotasks';
 import { createLockScreenControls } from '../createLockScreenControls';
 
 const CONTENT = {

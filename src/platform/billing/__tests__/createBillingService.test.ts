@@ -1,4 +1,4 @@
-import { FakeClock } from '../../../../dev/FakeClock';
+import { FakeClock } from '../../../../dev/fakes/FakeClock';
 import { createBillingService } from '../createBillingService';
 
 const ANNUAL_PRODUCT = {

@@ -1,4 +1,4 @@
-import { FakeFileSystem } from '../../../../dev/FakeFileSystem';
+import { FakeFileSystem } from '../../../../dev/fakes/FakeFileSystem';
 import { createFileService } from '../createFileService';
 
 const PICKED_FILE = { uri: 'content://songs/1', name: 'a.mp3', sizeBytes: 5 };

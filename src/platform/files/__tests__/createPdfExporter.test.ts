@@ -1,4 +1,4 @@
-import { FakeFileSystem } from '../../../../dev/FakeFileSystem';
+import { FakeFileSystem } from '../../../../dev/fakes/FakeFileSystem';
 import { createPdfExporter } from '../createPdfExporter';
 
 const PDF = {

@@ -8,7 +8,7 @@ import {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native/dist/types/Trigger';
-import { FakeClock } from '../../../../dev/FakeClock';
+import { FakeClock } from '../../../../dev/fakes/FakeClock';
 import { setTimeZone } from '../../../../dev/testing/setTimeZone';
 import { createReminderScheduler } from '../createReminderScheduler';
 

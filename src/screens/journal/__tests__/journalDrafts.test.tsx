@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { FakeServices } from '../../../../dev/createFakeServices';
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import {
   openTab,
   pickDateTime,

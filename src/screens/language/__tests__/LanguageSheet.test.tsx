@@ -8,7 +8,7 @@ import {
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
-import { serializeBackup } from '../../../domain/backup';
+import { serializeBackup } from '../../../domain/backup/backup';
 
 async function selectLanguage(nativeName: string) {
   const app = await renderApp({ scenario: 'firstLaunch' });

@@ -7,9 +7,9 @@ import {
   openTab,
   pressButton,
   pressByRole,
+  typePitch,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
-import { typePitch } from '../../../../dev/testing/typePitch';
 
 async function chooseFile(
   file: { text: string; sizeBytes?: number } = { text: 'audio' },

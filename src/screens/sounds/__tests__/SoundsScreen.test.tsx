@@ -12,9 +12,9 @@ import {
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { ResponseCurve } from '../../../components/ResponseCurve';
+import { ResponseCurve } from '../../../components/charts/ResponseCurve';
+import { getNoiseSound } from '../../../playback/playbackSelectors';
 import { updateSelectedSound } from '../../../state/selectionActions';
-import { getNoiseSound } from '../../player/playerSelectors';
 
 async function renderSounds(scenario: ScenarioName) {
   const app = await renderApp({ scenario });

@@ -10,9 +10,9 @@ import {
   pressButton,
   runAndRender,
   selectRadio,
+  typePitch,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { typePitch } from '../../../../dev/testing/typePitch';
 
 async function openTune(options?: TestOptions) {
   const app = await renderApp(options);

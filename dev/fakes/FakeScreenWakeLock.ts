@@ -1,0 +1,13 @@
+import type { ScreenWakeLock } from '../../src/services/ScreenWakeLock';
+
+export class FakeScreenWakeLock implements ScreenWakeLock {
+  isHeld = false;
+
+  acquire() {
+    this.isHeld = true;
+  }
+
+  release() {
+    this.isHeld = false;
+  }
+}

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import type { NoiseSpectrum } from '../../audio/filters/noiseFilter';
+import { convertFrequencyToPosition } from '../../domain/hearing/frequency';
+import { getPitchSource } from '../../domain/hearing/pitchSource';
+import { isTunedNoiseType } from '../../domain/sound/tuning';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useLocale';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { FrequencyAxisLabels } from './FrequencyAxisLabels';
+import { CURVE_HEIGHT, CURVE_WIDTH } from './responseCurvePath';
+import { ResponseCurveTrace } from './ResponseCurveTrace';
+
+const TRACE_COLORS = {
+  both: { color: colors.success, markerColor: colors.warning },
+  left: { color: colors.accent, markerColor: colors.accent },
+  right: { color: colors.success, markerColor: colors.success },
+};
+
+interface ResponseCurveProps extends NoiseSpectrum {
+  leftCenterHz?: number | null;
+  rightCenterHz?: number | null;
+  height?: number;
+}
+
+/** Plots the filter that is applied to a sound, once per ear when their pitches differ. */
+export function ResponseCurve({
+  noiseType,
+  notchWidthOct,
+  centerHz,
+  leftCenterHz,
+  rightCenterHz,
+  height = CURVE_HEIGHT,
+}: ResponseCurveProps) {
+  const { t } = useTranslation();
+  const { formatFrequency } = useFormatters();
+  const leftHz = leftCenterHz ?? centerHz;
+  const rightHz = rightCenterHz ?? centerHz;
+  const pitchSource = useAppData(data => getPitchSource(leftHz, data.profile));
+  const isTuned = isTunedNoiseType(noiseType);
+  const isPerEar = isTuned && leftHz !== rightHz;
+  const traces = isPerEar
+    ? ([
+        { name: 'left', centerHz: leftHz, ...TRACE_COLORS.left },
+        { name: 'right', centerHz: rightHz, ...TRACE_COLORS.right },
+      ] as const)
+    : [{ name: pitchSource, centerHz: leftHz, ...TRACE_COLORS.both }];
+  // Dividing the free space in this ratio keeps the label over its marker and inside the plot.
+  const labelPosition =
+    isTuned && !isPerEar ? convertFrequencyToPosition(leftHz) : 0.5;
+
+  return (
+    <View style={styles.container}>
+      <Row isAlwaysLtr gap={0}>
+        <View style={{ flexGrow: labelPosition }} />
+        <Row isAlwaysLtr style={styles.label}>
+          {traces.map(trace => (
+            <AppText
+              key={trace.name}
+              variant="caption"
+              weight="semiBold"
+              color={isTuned ? trace.markerColor : colors.textSecondary}
+              style={styles.label}
+            >
+              {isTuned
+                ? t(`sound.pitch.${trace.name}`, {
+                    frequency: formatFrequency(trace.centerHz),
+                  })
+                : t(`sound.noiseName.${noiseType}`)}
+            </AppText>
+          ))}
+        </Row>
+        <View style={{ flexGrow: 1 - labelPosition }} />
+      </Row>
+      <View accessible role="img" aria-label={t(`sound.curve.${noiseType}`)}>
+        <Svg
+          width="100%"
+          height={height}
+          viewBox={`0 0 ${CURVE_WIDTH} ${height}`}
+          preserveAspectRatio="none"
+        >
+          {traces.map(({ name, ...traceProps }) => (
+            <ResponseCurveTrace
+              key={name}
+              height={height}
+              noiseType={noiseType}
+              notchWidthOct={notchWidthOct}
+              {...traceProps}
+            />
+          ))}
+        </Svg>
+      </View>
+      <FrequencyAxisLabels />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xxs, paddingBottom: spacing.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import { colors } from '../../theme/colors';
+import { sizes } from '../../theme/layout';
+import type { IconName } from '../icons/Icon';
+import { IconDisc } from '../icons/IconDisc';
+import { PressableScale } from './PressableScale';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  size?: number;
+  color?: string;
+  backgroundColor?: string;
+  onPress(): void;
+}
+
+export function IconButton({
+  icon,
+  label,
+  size = sizes.touchTarget,
+  color = colors.textPrimary,
+  backgroundColor,
+  onPress,
+}: IconButtonProps) {
+  return (
+    <PressableScale role="button" aria-label={label} onPress={onPress}>
+      <IconDisc
+        name={icon}
+        size={size}
+        color={color}
+        backgroundColor={backgroundColor}
+      />
+    </PressableScale>
+  );
+}

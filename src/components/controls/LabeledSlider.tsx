@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import { AxisLabels } from '../charts/AxisLabels';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { Slider, type SliderProps } from './Slider';
+
+interface LabeledSliderProps extends SliderProps {
+  /** Spread under the track, from low to high. */
+  axisLabels?: readonly string[];
+}
+
+/** A slider under its label and value. It holds the value during a drag, so its parent need not. */
+export function LabeledSlider({
+  axisLabels,
+  value,
+  onChange,
+  onCommit,
+  ...sliderProps
+}: LabeledSliderProps) {
+  const [dragValue, setDragValue] = useState<number | null>(null);
+  const { label, color = colors.accent, formatValue } = sliderProps;
+
+  function handleChange(nextValue: number) {
+    setDragValue(nextValue);
+    onChange?.(nextValue);
+  }
+
+  function handleCommit(nextValue: number) {
+    setDragValue(null);
+    onCommit(nextValue);
+  }
+
+  return (
+    <View>
+      <Row aria-hidden gap={0} justify="space-between" style={styles.labels}>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="label" color={color}>
+          {formatValue(dragValue ?? value)}
+        </AppText>
+      </Row>
+      <View style={styles.slider}>
+        <Slider
+          {...sliderProps}
+          value={value}
+          onChange={handleChange}
+          onCommit={handleCommit}
+        />
+      </View>
+      {axisLabels && <AxisLabels labels={axisLabels} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flexWrap: 'wrap' },
+  label: { flexShrink: 1, paddingEnd: spacing.sm },
+  // The touch target extends over the text above and below the track.
+  slider: { zIndex: 1, marginVertical: -(spacing.sm + spacing.xxs) },
+});

@@ -1,0 +1,127 @@
+import NativeSlider from '@react-native-community/slider';
+import { useState } from 'react';
+import {
+  type AccessibilityActionEvent,
+  I18nManager,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { colors, type PaletteName, sleepColors } from '../../theme/colors';
+import { sizes } from '../../theme/layout';
+import { clamp } from '../../utils/math';
+
+const THUMB_SIZE = 24;
+// Android multiplies the track color by the opacity of its own drawable.
+const TRACK_COLORS = Platform.select({
+  android: { default: colors.textSecondary, sleep: sleepColors.textSecondary },
+  default: { default: colors.track, sleep: sleepColors.outline },
+});
+const THUMB_COLORS = {
+  default: colors.inverseSurface,
+  sleep: sleepColors.textSecondary,
+};
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export interface SliderProps {
+  label: string;
+  value: number;
+  minimumValue?: number;
+  maximumValue?: number;
+  /** The thumb stops here, before the end of the track. */
+  upperLimit?: number;
+  step: number;
+  /** The change per screen reader gesture. Defaults to `step`. */
+  accessibilityStep?: number;
+  color?: string;
+  palette?: PaletteName;
+  formatValue(value: number): string;
+  /** Called on every movement. */
+  onChange?(value: number): void;
+  /** Called on release. */
+  onCommit(value: number): void;
+}
+
+/** A slider without visible text. It runs left to right in every language. */
+export function Slider({
+  label,
+  value,
+  minimumValue = 0,
+  maximumValue = 1,
+  upperLimit = maximumValue,
+  step,
+  accessibilityStep = step,
+  color = colors.accent,
+  palette = 'default',
+  formatValue,
+  onChange,
+  onCommit,
+}: SliderProps) {
+  // Sending values back to the native slider during a drag makes its thumb jump.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+
+  /** Removes the float32 error of native events. */
+  function normalizeValue(rawValue: number): number {
+    return clamp(Number(rawValue.toFixed(6)), minimumValue, upperLimit);
+  }
+
+  function handleSlidingComplete(rawValue: number) {
+    setDragStartValue(null);
+    onCommit(normalizeValue(rawValue));
+  }
+
+  function handleAccessibilityAction({
+    nativeEvent,
+  }: AccessibilityActionEvent) {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    const nextValue = normalizeValue(value + direction * accessibilityStep);
+    onChange?.(nextValue);
+    onCommit(nextValue);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      // Android accepts only integers here.
+      aria-valuemin={0}
+      aria-valuemax={Math.round((maximumValue - minimumValue) / step)}
+      aria-valuenow={Math.round((value - minimumValue) / step)}
+      aria-valuetext={formatValue(value)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      style={styles.container}
+      onAccessibilityAction={handleAccessibilityAction}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          tapToSeek
+          // Both platforms mirror the native slider in a right-to-left layout.
+          inverted={I18nManager.getConstants().isRTL}
+          value={dragStartValue ?? value}
+          minimumValue={minimumValue}
+          maximumValue={maximumValue}
+          upperLimit={upperLimit}
+          step={step}
+          minimumTrackTintColor={color}
+          maximumTrackTintColor={TRACK_COLORS[palette]}
+          thumbTintColor={THUMB_COLORS[palette]}
+          thumbSize={THUMB_SIZE}
+          style={styles.slider}
+          onSlidingStart={() => setDragStartValue(value)}
+          onValueChange={rawValue => onChange?.(normalizeValue(rawValue))}
+          onSlidingComplete={handleSlidingComplete}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'center', height: sizes.touchTarget },
+  // The iOS slider has a fixed height. A row stretches the Android one to the touch target.
+  slider: Platform.select({
+    ios: {},
+    default: { flexDirection: 'row', height: sizes.touchTarget },
+  }),
+});

@@ -1,0 +1,38 @@
+import { Component, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../controls/Button';
+import { Screen } from '../layout/Screen';
+import { EmptyState } from './EmptyState';
+
+function ErrorScreen({ onRetry }: { onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+      <EmptyState
+        subject="rain"
+        title={t('common.error.title')}
+        message={t('common.error.message')}
+      />
+    </Screen>
+  );
+}
+
+/** Replaces `children` with an error screen when one of them throws while rendering. */
+export class ErrorBoundary extends Component<
+  PropsWithChildren,
+  { hasError: boolean }
+> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    return this.state.hasError ? (
+      <ErrorScreen onRetry={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

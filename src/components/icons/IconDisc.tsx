@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, sizes } from '../../theme/layout';
+import { Icon, type IconName } from './Icon';
+
+const ICON_SIZE_RATIO = 0.46;
+
+interface IconDiscProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+  backgroundColor?: string;
+}
+
+export function IconDisc({
+  name,
+  size = sizes.iconDisc,
+  color,
+  backgroundColor = colors.control,
+}: IconDiscProps) {
+  return (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <Icon
+        name={name}
+        size={Math.round(size * ICON_SIZE_RATIO)}
+        color={color}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

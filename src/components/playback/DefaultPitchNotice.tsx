@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAppData } from '../../hooks/useAppData';
+import { Notice } from '../feedback/Notice';
+
+/** Links to Tune until a match is saved. */
+export function DefaultPitchNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDefaultPitch = useAppData(
+    data => data.profile.matchedFreqHz === null,
+  );
+  return isDefaultPitch ? (
+    <Notice
+      icon="pulse"
+      message={t('sounds.defaultPitch')}
+      action={{
+        label: t('sounds.findPitch'),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Tune' }, { pop: true }),
+      }}
+    />
+  ) : null;
+}

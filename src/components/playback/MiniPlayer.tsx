@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  usePlayback,
+  usePlaybackState,
+} from '../../hooks/playback/usePlayback';
+import {
+  useReasonText,
+  useSourceName,
+  useTimerText,
+} from '../../hooks/playback/usePlaybackText';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { useFormatters } from '../../hooks/useLocale';
+import { getArtworkSubject } from '../../playback/playbackSelectors';
+import { isPlayingOrStarting } from '../../playback/PlaybackState';
+import { colors } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/layout';
+import { Thumbnail } from '../artwork/Thumbnail';
+import { IconButton } from '../controls/IconButton';
+import { PressableScale } from '../controls/PressableScale';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { PlaybackToggle } from './PlaybackToggle';
+
+const PILL_HEIGHT = 64;
+
+export function MiniPlayer() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const playback = usePlayback();
+  const isLargeText = useIsLargeText();
+  const name = useSourceName();
+  const subject = usePlaybackState(getArtworkSubject);
+  const isPlaying = usePlaybackState(isPlayingOrStarting);
+  const routeName = usePlaybackState(({ request }) =>
+    request?.origin === 'sleep' ? 'SleepMode' : 'Player',
+  );
+  if (subject === null) {
+    return null;
+  }
+
+  return (
+    <Row gap={0} style={styles.pill}>
+      <PressableScale
+        role="button"
+        accessibilityHint={t('player.openHint')}
+        style={styles.summary}
+        onPress={() => navigation.navigate(routeName)}
+      >
+        {!isLargeText && (
+          <Thumbnail isRound subject={subject} size={sizes.touchTarget} />
+        )}
+        <View style={styles.text}>
+          <AppText variant="label" weight="bold" numberOfLines={1}>
+            {name}
+          </AppText>
+          <MiniPlayerStatus />
+        </View>
+      </PressableScale>
+      {!isPlaying && (
+        <IconButton
+          icon="stop"
+          label={t('common.stop')}
+          color={colors.textSecondary}
+          backgroundColor={colors.transparent}
+          onPress={playback.stop}
+        />
+      )}
+      <PlaybackToggle />
+    </Row>
+  );
+}
+
+function MiniPlayerStatus() {
+  const { t } = useTranslation();
+  const { joinDetails } = useFormatters();
+  const { getAmbienceLabel } = useSoundLabels();
+  const reasonText = useReasonText();
+  const timerText = useTimerText('player.timeLeft');
+  const sourceText = usePlaybackState(({ request }) =>
+    request?.source.kind === 'noise'
+      ? getAmbienceLabel(request.source.sound)
+      : t('player.music'),
+  );
+  const details = useIsLargeText()
+    ? [timerText ?? sourceText]
+    : [sourceText, timerText];
+  // The tabs stay mounted under every screen, so the full players need no announcement.
+  useAnnouncement(reasonText);
+
+  return (
+    <AppText
+      variant="caption"
+      color={reasonText ? colors.warning : colors.textSecondary}
+    >
+      {reasonText ?? joinDetails(details)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: PILL_HEIGHT,
+    marginHorizontal: spacing.md,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.sm - sizes.border,
+    borderRadius: PILL_HEIGHT / 2,
+    borderWidth: sizes.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceElevated,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+  },
+  text: { flex: 1, paddingStart: spacing.md, paddingVertical: spacing.xs },
+});

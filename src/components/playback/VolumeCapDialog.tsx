@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { VOLUME_CAP } from '../../domain/sound/volume';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useLocale';
+import { updateSettings } from '../../state/settingsActions';
+import type { PaletteName } from '../../theme/colors';
+import { ConfirmDialog } from '../overlays/ConfirmDialog';
+import type { OverlayControlProps } from '../overlays/Overlay';
+
+interface VolumeCapDialogProps extends OverlayControlProps {
+  palette?: PaletteName;
+}
+
+/** Warns about loud sound, and lifts the volume cap when confirmed. */
+export function VolumeCapDialog(dialogProps: VolumeCapDialogProps) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const saveSettings = useAction(updateSettings);
+
+  function liftCap() {
+    saveSettings({ isVolumeCapEnabled: false });
+    dialogProps.onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      title={t('common.volumeCap.title', { cap: formatPercent(VOLUME_CAP) })}
+      message={t('common.volumeCap.message')}
+      confirmLabel={t('common.volumeCap.confirm')}
+      cancelLabel={t('common.volumeCap.cancel')}
+      onConfirm={liftCap}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { getMaxVolume } from '../../domain/sound/volume';
+import { useAppData } from '../../hooks/useAppData';
+import { useFormatters } from '../../hooks/useLocale';
+import { LabeledSlider } from '../controls/LabeledSlider';
+import { Slider, type SliderProps } from '../controls/Slider';
+import { VolumeCapDialog } from './VolumeCapDialog';
+
+const VOLUME_STEP = 0.01;
+const ACCESSIBILITY_STEP = 0.05;
+
+interface VolumeSliderProps extends Pick<
+  SliderProps,
+  'label' | 'value' | 'color' | 'palette' | 'onChange' | 'onCommit'
+> {
+  isLabelHidden?: boolean;
+}
+
+/** A slider that stops at the volume cap, and offers to lift the cap when pushed past it. */
+export function VolumeSlider({
+  value,
+  isLabelHidden = false,
+  palette,
+  onChange,
+  onCommit,
+  ...sliderProps
+}: VolumeSliderProps) {
+  const { formatPercent } = useFormatters();
+  const maxVolume = useAppData(data => getMaxVolume(data.settings));
+  const [isWarningVisible, setIsWarningVisible] = useState(false);
+  const SliderComponent = isLabelHidden ? Slider : LabeledSlider;
+
+  function capVolume(volume: number): number {
+    return Math.min(volume, maxVolume);
+  }
+
+  function handleCommit(volume: number) {
+    onCommit(capVolume(volume));
+    setIsWarningVisible(volume > maxVolume);
+  }
+
+  return (
+    <>
+      <SliderComponent
+        {...sliderProps}
+        palette={palette}
+        value={capVolume(value)}
+        step={VOLUME_STEP}
+        accessibilityStep={ACCESSIBILITY_STEP}
+        // One extra step distinguishes reaching the cap from pushing past it.
+        upperLimit={Math.min(maxVolume + VOLUME_STEP, 1)}
+        formatValue={volume => formatPercent(capVolume(volume))}
+        onChange={volume => onChange?.(capVolume(volume))}
+        onCommit={handleCommit}
+      />
+      <VolumeCapDialog
+        isVisible={isWarningVisible}
+        palette={palette}
+        onDismiss={() => setIsWarningVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  usePlayback,
+  usePlaybackState,
+} from '../../../hooks/playback/usePlayback';
+import {
+  getArtworkSubject,
+  getNoiseSound,
+} from '../../../playback/playbackSelectors';
+import type {
+  PlaybackRequest,
+  PlaybackState,
+} from '../../../playback/PlaybackState';
+import { artworkStyles, type ArtworkSubject } from '../../../theme/artwork';
+import { Button } from '../../controls/Button';
+import { AppText } from '../../text/AppText';
+import { HeadphoneHint } from '../HeadphoneHint';
+import { PlayerControls } from './PlayerControls';
+import { PlayerFrame } from './PlayerFrame';
+import { PlayerHeading } from './PlayerHeading';
+import { PlayerMixer } from './PlayerMixer';
+
+interface PlayerViewProps extends PropsWithChildren {
+  title: string;
+  /** Replaces the artwork of the current sound. */
+  subject?: ArtworkSubject;
+}
+
+/** A whole screen that controls the current sound. `children` appear under the mixer. */
+export function PlayerView({ title, subject, children }: PlayerViewProps) {
+  const { t } = useTranslation();
+  const stateBeforeStop = useStateBeforeStop();
+  const sourceSubject = usePlaybackState(getArtworkSubject);
+  const binaural = usePlaybackState(
+    state => getNoiseSound(state)?.binaural ?? 'none',
+  );
+  const shownSubject =
+    subject ?? sourceSubject ?? getArtworkSubject(stateBeforeStop) ?? 'relief';
+
+  if (sourceSubject === null) {
+    return (
+      <PlayerFrame
+        title={title}
+        subject={shownSubject}
+        footer={<EndedButtons request={stateBeforeStop.request} />}
+      >
+        <AppText role="heading" variant="title" align="center">
+          {t('player.ended')}
+        </AppText>
+      </PlayerFrame>
+    );
+  }
+  return (
+    <PlayerFrame
+      title={title}
+      subject={shownSubject}
+      footer={<PlayerControls />}
+    >
+      <PlayerHeading />
+      <PlayerMixer color={artworkStyles[shownSubject].circleColor} />
+      {binaural !== 'none' && <HeadphoneHint />}
+      {children}
+    </PlayerFrame>
+  );
+}
+
+/** Returns the state that preceded the latest stop, or the state at mount until there is one. */
+function useStateBeforeStop(): PlaybackState {
+  const { stateStore } = usePlayback();
+  const [stateBeforeStop, setStateBeforeStop] = useState(stateStore.getState);
+  useEffect(
+    () =>
+      stateStore.subscribe((state, previousState) => {
+        if (state.status === 'stopped') {
+          setStateBeforeStop(previousState);
+        }
+      }),
+    [stateStore],
+  );
+  return stateBeforeStop;
+}
+
+function EndedButtons({ request }: { request: PlaybackRequest | null }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const playback = usePlayback();
+  return (
+    <>
+      {request && (
+        <Button
+          icon="play"
+          label={t('player.playAgain')}
+          onPress={() => playback.play(request)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t('common.done')}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Intake } from '../schemas/intake';
+import type { PlanStep } from '../schemas/plan';
+
+export const PLAN_PROGRAM_ID = 'focus';
+export const PLAN_EXERCISE_ID = 'thoughtRecord';
+
+const MODERATE_IMPACT = 2;
+const HIGH_IMPACT = 3;
+
+/** Creates the two to four starting steps for `intake`. */
+export function createPlan({
+  duration,
+  sleepImpact,
+  focusImpact,
+}: Intake): PlanStep[] {
+  const isDistressHigh = Math.max(sleepImpact, focusImpact) >= HIGH_IMPACT;
+  const steps: Pick<PlanStep, 'kind' | 'targetId'>[] = [
+    { kind: 'tune', targetId: null },
+  ];
+  if (sleepImpact >= MODERATE_IMPACT) {
+    steps.push({ kind: 'sleep', targetId: null });
+  }
+  if (focusImpact >= MODERATE_IMPACT) {
+    steps.push({ kind: 'program', targetId: PLAN_PROGRAM_ID });
+  }
+  if (duration === 'overOneYear' && isDistressHigh) {
+    steps.push({ kind: 'cbt', targetId: PLAN_EXERCISE_ID });
+  }
+  if (steps.length === 1) {
+    steps.push({ kind: 'journal', targetId: null });
+  }
+  return steps.map((step, index) => ({
+    ...step,
+    id: step.kind,
+    order: index + 1,
+    done: false,
+  }));
+}
+
+export function getNextPlanStep(
+  plan: readonly PlanStep[],
+): PlanStep | undefined {
+  return plan.find(step => !step.done);
+}
+
+export function isPremiumPlanStep({ kind }: PlanStep): boolean {
+  return kind !== 'tune' && kind !== 'sleep';
+}
+
+/** Marks the steps of `kind` as done. Returns `plan` itself when none is pending. */
+export function markPlanStepDone(
+  plan: PlanStep[],
+  kind: PlanStep['kind'],
+): PlanStep[] {
+  if (!plan.some(step => step.kind === kind && !step.done)) {
+    return plan;
+  }
+  return plan.map(step =>
+    step.kind === kind ? { ...step, done: true } : step,
+  );
+}

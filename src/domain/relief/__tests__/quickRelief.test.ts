@@ -1,0 +1,54 @@
+import { FAKE_NOW } from '../../../../dev/fakes/FakeClock';
+import { createScenarioData } from '../../../../dev/scenarios/createScenarioData';
+import { chooseQuickReliefSound } from '../quickRelief';
+import { addReliefTrial, setExclusion } from '../relief';
+
+const NOW = new Date(FAKE_NOW);
+const DATA = createScenarioData('premium', NOW);
+
+describe('chooseQuickReliefSound', () => {
+  it('chooses the top-ranked sound at the matched pitch', () => {
+    const relief = addReliefTrial(
+      [],
+      { winner: 'notched', loser: 'pink' },
+      NOW,
+    );
+
+    expect(chooseQuickReliefSound({ ...DATA, relief }).sound).toMatchObject({
+      noiseType: 'notched',
+      centerHz: 6000,
+    });
+  });
+
+  it('chooses the last preset when there is no ranking', () => {
+    const settings = { ...DATA.settings, lastPresetId: 'preset-1' };
+
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief: [], settings }).preset?.name,
+    ).toBe('Deep ocean');
+  });
+
+  it('chooses pink noise at 30% when there is no ranking and no preset', () => {
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief: [], presets: [] }).sound,
+    ).toMatchObject({ noiseType: 'pink', volume: 0.3 });
+  });
+
+  it('does not call a sound without a win preferred', () => {
+    const scores = addReliefTrial([], { winner: 'pink', loser: 'brown' }, NOW);
+    const relief = setExclusion(scores, 'pink', true);
+
+    expect(chooseQuickReliefSound({ ...DATA, relief }).isPreferred).toBe(false);
+  });
+
+  it('does not fall back to an excluded sound', () => {
+    const relief = setExclusion([], 'pink', true);
+    const presets = DATA.presets.filter(
+      ({ noiseType }) => noiseType === 'pink',
+    );
+
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief, presets }).sound.noiseType,
+    ).toBe('brown');
+  });
+});

@@ -1,0 +1,131 @@
+import type { ReliefScore } from '../schemas/relief';
+import type { NoiseType } from '../schemas/sound';
+
+/** Untried sounds are proposed in this order, the ones that need no pitch match first. */
+const PROPOSAL_ORDER: NoiseType[] = [
+  'pink',
+  'brown',
+  'white',
+  'notched',
+  'narrowband',
+];
+const MIN_RELIABLE_TRIAL_COUNT = 3;
+
+export type ReliefPair = readonly [NoiseType, NoiseType];
+
+function calculateReliefScore(winCount: number, trialCount: number): number {
+  return (winCount + 1) / (trialCount + 2);
+}
+
+function getReliefScore(
+  scores: readonly ReliefScore[],
+  soundKey: NoiseType,
+): ReliefScore {
+  const untriedScore = {
+    soundKey,
+    wins: 0,
+    trials: 0,
+    score: calculateReliefScore(0, 0),
+    lastUsedAt: null,
+    isExcluded: false,
+  };
+  return scores.find(score => score.soundKey === soundKey) ?? untriedScore;
+}
+
+/** Puts `newScore` first, where it wins a complete tie in the ranking. */
+function replaceReliefScore(
+  scores: readonly ReliefScore[],
+  newScore: ReliefScore,
+): ReliefScore[] {
+  return [
+    newScore,
+    ...scores.filter(score => score.soundKey !== newScore.soundKey),
+  ];
+}
+
+function getLastUseMs({ lastUsedAt }: ReliefScore): number {
+  return lastUsedAt === null ? 0 : Date.parse(lastUsedAt);
+}
+
+/** Ranks the tried sounds that are not excluded, best first. The most recent use breaks ties. */
+export function rankReliefScores(
+  scores: readonly ReliefScore[],
+): ReliefScore[] {
+  return scores
+    .filter(({ trials, isExcluded }) => trials > 0 && !isExcluded)
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        getLastUseMs(second) - getLastUseMs(first),
+    );
+}
+
+export function isEarlyRank({ trials }: ReliefScore): boolean {
+  return trials < MIN_RELIABLE_TRIAL_COUNT;
+}
+
+/** Returns the noise types that the user has not excluded. */
+export function getEligibleNoiseTypes(
+  scores: readonly ReliefScore[],
+): NoiseType[] {
+  return PROPOSAL_ORDER.filter(
+    noiseType => !getReliefScore(scores, noiseType).isExcluded,
+  );
+}
+
+/** Proposes untried sounds first, then the top two. Returns null with fewer than two eligible sounds. */
+export function proposeReliefPair(
+  scores: readonly ReliefScore[],
+): ReliefPair | null {
+  const untriedTypes = getEligibleNoiseTypes(scores).filter(
+    noiseType => getReliefScore(scores, noiseType).trials === 0,
+  );
+  const [first, second] = [
+    ...untriedTypes,
+    ...rankReliefScores(scores).map(({ soundKey }) => soundKey),
+  ];
+  return first && second ? [first, second] : null;
+}
+
+function addResult(
+  scores: readonly ReliefScore[],
+  soundKey: NoiseType,
+  result: 'win' | 'loss',
+  now: Date,
+): ReliefScore[] {
+  const previousScore = getReliefScore(scores, soundKey);
+  const wins = previousScore.wins + (result === 'win' ? 1 : 0);
+  const trials = previousScore.trials + 1;
+  return replaceReliefScore(scores, {
+    ...previousScore,
+    wins,
+    trials,
+    score: calculateReliefScore(wins, trials),
+    lastUsedAt: now.toISOString(),
+  });
+}
+
+export interface ReliefTrial {
+  winner: NoiseType;
+  loser: NoiseType;
+}
+
+export function addReliefTrial(
+  scores: readonly ReliefScore[],
+  { winner, loser }: ReliefTrial,
+  now: Date,
+): ReliefScore[] {
+  const scoresAfterLoss = addResult(scores, loser, 'loss', now);
+  return addResult(scoresAfterLoss, winner, 'win', now);
+}
+
+export function setExclusion(
+  scores: readonly ReliefScore[],
+  soundKey: NoiseType,
+  isExcluded: boolean,
+): ReliefScore[] {
+  return replaceReliefScore(scores, {
+    ...getReliefScore(scores, soundKey),
+    isExcluded,
+  });
+}

@@ -1,5 +1,0 @@
-import { useSubscriptionStatus } from './useSubscriptionStatus';
-
-export function useIsPremium(): boolean {
-  return useSubscriptionStatus() === 'active';
-}

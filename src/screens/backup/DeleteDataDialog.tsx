@@ -1,0 +1,51 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import type { OverlayControlProps } from '../../components/overlays/Overlay';
+import { showToast } from '../../hooks/showToast';
+import { StorageWriteError } from '../../storage/StorageWriteError';
+
+interface DeleteDataDialogProps extends OverlayControlProps, PropsWithChildren {
+  deleteData(): Promise<void>;
+  onDeleted(): void;
+}
+
+export function DeleteDataDialog({
+  isVisible,
+  deleteData,
+  onDeleted,
+  onDismiss,
+  children,
+}: DeleteDataDialogProps) {
+  const { t } = useTranslation();
+
+  async function handleConfirm() {
+    onDismiss();
+    try {
+      await deleteData();
+      showToast(t('data.delete.done'));
+    } catch (error) {
+      if (error instanceof StorageWriteError) {
+        showToast(t('data.delete.failed'), 'error');
+        return;
+      }
+      // The records are deleted; only the removal of the files failed.
+      showToast(t('data.delete.filesRemain'), 'error');
+    }
+    onDeleted();
+  }
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      isVisible={isVisible}
+      title={t('data.delete.title')}
+      message={t('data.delete.message')}
+      confirmLabel={t('data.delete.confirm')}
+      onConfirm={handleConfirm}
+      onDismiss={onDismiss}
+    >
+      {children}
+    </ConfirmDialog>
+  );
+}

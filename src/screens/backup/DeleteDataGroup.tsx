@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { SettingsGroup } from '../../components/rows/SettingsGroup';
+import { SettingsRow } from '../../components/rows/SettingsRow';
+import { useAppData } from '../../hooks/useAppData';
+import { useRuntime } from '../../hooks/useRuntime';
+import { deleteAllData } from '../../state/dataActions';
+import { DeleteDataDialog } from './DeleteDataDialog';
+import { useExportBackup } from './useExportBackup';
+import { useResetNavigation } from './useResetNavigation';
+
+export function DeleteDataGroup() {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  // Still true when only the offline grace period has ended, and billing continues.
+  const isSubscribed = useAppData(data => data.entitlement.premium);
+  const resetNavigation = useResetNavigation();
+  const { canExport, isExporting, startExport } = useExportBackup();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteData() {
+    runtime.playback.stop();
+    return deleteAllData(runtime);
+  }
+
+  return (
+    <>
+      <SettingsGroup>
+        <SettingsRow
+          isDestructive
+          icon="trash-outline"
+          label={t('data.delete.action')}
+          onPress={() => setIsConfirming(true)}
+        />
+      </SettingsGroup>
+      <DeleteDataDialog
+        isVisible={isConfirming}
+        deleteData={deleteData}
+        onDeleted={resetNavigation}
+        onDismiss={() => setIsConfirming(false)}
+      >
+        {isSubscribed && <Notice message={t('data.delete.billing')} />}
+        {canExport && (
+          <Button
+            variant="text"
+            icon="download-outline"
+            label={t('data.delete.backUpFirst')}
+            isLoading={isExporting}
+            onPress={startExport}
+          />
+        )}
+      </DeleteDataDialog>
+    </>
+  );
+}

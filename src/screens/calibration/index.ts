@@ -1,0 +1,1 @@
+export { CalibrationScreen } from './CalibrationScreen';

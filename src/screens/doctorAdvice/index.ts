@@ -1,0 +1,3 @@
+export { DoctorAdvice } from './DoctorAdvice';
+export { DoctorAdviceHeader } from './DoctorAdviceHeader';
+export { DoctorAdviceScreen } from './DoctorAdviceScreen';

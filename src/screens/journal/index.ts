@@ -1,0 +1,3 @@
+export { JournalEntryScreen } from './JournalEntryScreen';
+export { JournalScreen } from './JournalScreen';
+export { LockedJournalScreen } from './LockedJournalScreen';

@@ -1,0 +1,3 @@
+export { DirectionMismatchDialog } from './DirectionMismatchDialog';
+export { LanguageButton } from './LanguageButton';
+export { LanguageSettingsRow } from './LanguageSettingsRow';

@@ -1,0 +1,3 @@
+export { LegalDocumentScreen } from './LegalDocumentScreen';
+export { LegalSettingsRow } from './LegalSettingsRow';
+export { LicensesScreen } from './LicensesScreen';

@@ -1,0 +1,1 @@
+export { NotchedMusicScreen } from './NotchedMusicScreen';

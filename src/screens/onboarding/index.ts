@@ -1,0 +1,3 @@
+export { IntakeAdviceScreen } from './IntakeAdviceScreen';
+export { IntakeScreen } from './IntakeScreen';
+export { WelcomeScreen } from './WelcomeScreen';

@@ -1,0 +1,3 @@
+export { QuickReliefCard } from './QuickReliefCard';
+export { QuickReliefScreen } from './QuickReliefScreen';
+export { ReliefEngineScreen } from './ReliefEngineScreen';

@@ -1,0 +1,2 @@
+export { ReminderSettingsRow } from './ReminderSettingsRow';
+export { RemindersScreen } from './RemindersScreen';

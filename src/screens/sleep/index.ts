@@ -1,0 +1,3 @@
+export { SleepModeRow } from './SleepModeRow';
+export { SleepModeScreen } from './SleepModeScreen';
+export { useStartSleepMode } from './useStartSleepMode';

@@ -1,0 +1,1 @@
+export { SoundsScreen } from './SoundsScreen';

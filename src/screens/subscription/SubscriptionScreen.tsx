@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { HeroScreen } from '../../components/layout/HeroScreen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { AppText } from '../../components/text/AppText';
+import { PageTitle } from '../../components/text/PageTitle';
+import { showToast } from '../../hooks/showToast';
+import { useAppData } from '../../hooks/useAppData';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSubscriptionStatus } from '../../hooks/useSubscription';
+import type { StackScreenProps } from '../../navigation/routes';
+import { refreshEntitlement } from '../../state/entitlementActions';
+import { BillingResultDialog } from './BillingResultDialog';
+import { PremiumFeatureList } from './PremiumFeatureList';
+import { SubscriptionDetails } from './SubscriptionDetails';
+import { useBillingRequest } from './useBillingRequest';
+
+export function SubscriptionScreen({
+  navigation,
+}: StackScreenProps<'Subscription'>) {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const entitlement = useAppData(data => data.entitlement);
+  const status = useSubscriptionStatus();
+  const { activeRequest, dialogResult, dismissResult, startRestore } =
+    useBillingRequest();
+  const canSubscribe = status === 'free' || status === 'lapsed';
+
+  async function manageSubscription() {
+    try {
+      await runtime.services.billing.openSubscriptionManagement();
+      // On iOS this is a sheet inside the app, so no foreground event follows it.
+      await refreshEntitlement(runtime);
+    } catch {
+      showToast(t('paywall.notice.unreachable.title'), 'error');
+    }
+  }
+
+  return (
+    <HeroScreen
+      subject="relief"
+      header={<ScreenHeader />}
+      footer={
+        <>
+          {canSubscribe && (
+            <Button
+              label={t('common.seePremium')}
+              onPress={() => navigation.navigate('Paywall')}
+            />
+          )}
+          {status !== 'free' && (
+            <Button
+              variant="secondary"
+              label={t('settings.subscription.manage')}
+              onPress={manageSubscription}
+            />
+          )}
+          <Button
+            variant="text"
+            label={t('paywall.restore')}
+            isLoading={activeRequest !== null}
+            onPress={startRestore}
+          />
+        </>
+      }
+    >
+      <PageTitle
+        title={t(`settings.subscription.status.${status}.title`)}
+        subtitle={t(`settings.subscription.status.${status}.message`)}
+      />
+      {status === 'active' && <SubscriptionDetails entitlement={entitlement} />}
+      <Card>
+        {status !== 'active' && (
+          <AppText role="heading" variant="heading">
+            {t('paywall.title')}
+          </AppText>
+        )}
+        <PremiumFeatureList />
+      </Card>
+      <BillingResultDialog result={dialogResult} onDismiss={dismissResult} />
+    </HeroScreen>
+  );
+}

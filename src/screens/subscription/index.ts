@@ -1,0 +1,3 @@
+export { PaywallScreen } from './PaywallScreen';
+export { PremiumSettingsGroup } from './PremiumSettingsGroup';
+export { SubscriptionScreen } from './SubscriptionScreen';

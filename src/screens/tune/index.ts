@@ -1,0 +1,2 @@
+export { GuidedMatchScreen } from './guidedMatch/GuidedMatchScreen';
+export { TuneScreen } from './TuneScreen';

@@ -1,3 +1,0 @@
-import type { StoreApi } from 'zustand/vanilla';
-
-export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
