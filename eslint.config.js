@@ -1,13 +1,15 @@
+const { readdirSync } = require('node:fs');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
-const SHARED_LAYERS = ['domain', 'services', 'i18n', 'theme'];
+const SHARED_LAYERS = ['utils', 'domain', 'services', 'i18n', 'theme'];
 const STATE_LAYERS = [...SHARED_LAYERS, 'storage', 'state', 'report'];
 const PLAYBACK_LAYERS = [...STATE_LAYERS, 'audio', 'playback'];
 const COMPONENT_LAYERS = [...PLAYBACK_LAYERS, 'hooks', 'components'];
 
 /** The directories of src/ that each directory may import, besides itself. */
 const ALLOWED_LAYERS = {
-  domain: [],
+  utils: [],
+  domain: ['utils'],
   services: SHARED_LAYERS,
   i18n: SHARED_LAYERS,
   theme: SHARED_LAYERS,
@@ -29,6 +31,8 @@ const REACT_LAYERS = [
   'navigation',
   'platform',
 ];
+
+const FEATURES = readdirSync(`${__dirname}/src/screens`);
 
 const devImports = {
   regex: '^(\\.\\.?/)+dev/',
@@ -61,6 +65,10 @@ const platformImports = {
   regex: '^\\./platform/',
   message: 'Only entry points may import src/platform.',
 };
+const runtimeImports = {
+  regex: '/hooks/useRuntime$',
+  message: 'Use useAction, useAsyncAction, useAppData or usePlayback.',
+};
 const rootImports = ['date-fns', 'victory-native'].map(name => ({
   name,
   message:
@@ -76,7 +84,18 @@ function restrictImports(patterns) {
   };
 }
 
-function createLayerConfig([layer, allowedLayers]) {
+/** Forbids the files of every feature but `ownFeature`, except through its index.ts. */
+function restrictFeatureImports(ownFeature) {
+  const features = FEATURES.filter(feature => feature !== ownFeature);
+  const prefix = ownFeature ? '^(\\.\\./)+' : '/screens/';
+  return {
+    regex: `${prefix}(${features.join('|')})/`,
+    message: 'Import another feature through its index.ts.',
+  };
+}
+
+function getLayerPatterns(layer) {
+  const allowedLayers = ALLOWED_LAYERS[layer];
   const layerImports = Object.keys(ALLOWED_LAYERS)
     .filter(target => target !== layer && !allowedLayers.includes(target))
     .map(target => ({
@@ -85,13 +104,30 @@ function createLayerConfig([layer, allowedLayers]) {
       allowTypeImports: layer === 'screens' && target === 'navigation',
       message: `src/${layer} must not import src/${target}.`,
     }));
+  return [
+    ...layerImports,
+    ...(layer === 'platform' ? [] : [nativeModuleImports]),
+    ...(REACT_LAYERS.includes(layer) ? [] : [reactImports]),
+    restrictFeatureImports(),
+  ];
+}
+
+function createLayerConfig(layer) {
   return {
     files: [`src/${layer}/**`],
     ignores: ['**/__tests__/**'],
+    rules: restrictImports(getLayerPatterns(layer)),
+  };
+}
+
+function createFeatureConfig(feature) {
+  return {
+    files: [`src/screens/${feature}/**`],
+    ignores: ['**/__tests__/**'],
     rules: restrictImports([
-      ...layerImports,
-      ...(layer === 'platform' ? [] : [nativeModuleImports]),
-      ...(REACT_LAYERS.includes(layer) ? [] : [reactImports]),
+      ...getLayerPatterns('screens'),
+      restrictFeatureImports(feature),
+      runtimeImports,
     ]),
   };
 }
@@ -108,7 +144,9 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { project: './tsconfig.dev.json' } },
     rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },
@@ -118,6 +156,14 @@ module.exports = [
     ignores: ['**/__tests__/**'],
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+          message: 'Log the error with Services.logger, or throw it again.',
+        },
+      ],
       // Hermes has none of these globals.
       'no-restricted-globals': [
         'error',
@@ -131,7 +177,12 @@ module.exports = [
   { files: ['index.js'], rules: restrictImports([]) },
   {
     files: ['src/*.{ts,tsx}'],
-    rules: restrictImports([nativeModuleImports, platformImports]),
+    rules: restrictImports([
+      nativeModuleImports,
+      platformImports,
+      restrictFeatureImports(),
+    ]),
   },
-  ...Object.entries(ALLOWED_LAYERS).map(createLayerConfig),
+  ...Object.keys(ALLOWED_LAYERS).map(createLayerConfig),
+  ...FEATURES.map(createFeatureConfig),
 ];

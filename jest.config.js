@@ -4,11 +4,14 @@ const ESM_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'digital-filter',
+  'p-limit',
   'standard-navigation',
-  'victory-line',
+  'victory[^/]*',
+  'yocto-queue',
 ];
 
 const sharedConfig = {
+  setupFilesAfterEnv: ['./dev/testing/setupTests.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
 
@@ -18,8 +21,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'logic',
-      testMatch: ['**/__tests__/**/*.test.ts'],
-      setupFilesAfterEnv: ['./dev/testing/setupTimeZone.ts'],
+      testMatch: ['**/__tests__/**/*.test.ts', '!**/*.native.test.ts'],
     },
     {
       ...sharedConfig,
@@ -28,8 +30,12 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['./dev/testing/setupTimeZone.ts'],
       fakeTimers: { enableGlobally: true },
+    },
+    {
+      ...sharedConfig,
+      displayName: 'native',
+      testMatch: ['**/__tests__/**/*.native.test.ts'],
     },
   ],
 };

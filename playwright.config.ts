@@ -23,6 +23,8 @@ export default defineConfig<PreviewTestOptions>({
   testDir: 'e2e',
   outputDir: 'build/playwright',
   fullyParallel: true,
+  // Tests spend most of their time waiting for animations.
+  workers: '100%',
   reporter: 'dot',
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -5,6 +5,7 @@ import {
   confirmRestore,
 } from '../dev/testing/backups/backupInteractions';
 import { openMoreItem, pressButton } from '../dev/testing/interactions';
+import { expectLoggedErrors } from '../dev/testing/loggedErrors';
 import { renderApp, restartApp } from '../dev/testing/renderApp';
 import { openReadyStore } from '../dev/testing/storageServices';
 
@@ -41,6 +42,7 @@ describe('acceptance check 8: backup round trip', () => {
 
 describe('acceptance check 9: corrupt backup', () => {
   it('shows the error for a truncated file and leaves the data unchanged', async () => {
+    expectLoggedErrors('backup.read');
     const { store, services } = await renderApp({ scenario: 'premium' });
     const initialData = store.getState();
 

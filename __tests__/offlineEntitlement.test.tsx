@@ -7,6 +7,10 @@ import {
   queryPaywall,
   runAndRender,
 } from '../dev/testing/interactions';
+import {
+  allowLoggedErrors,
+  expectLoggedErrors,
+} from '../dev/testing/loggedErrors';
 import { renderApp } from '../dev/testing/renderApp';
 
 const END_OF_GRACE = '2028-01-11T20:00:00.000Z';
@@ -29,6 +33,7 @@ describe('acceptance check 11: offline entitlement', () => {
   it.each(['fail', 'timeout'] as const)(
     'opens the Journal when billing has behavior %s',
     async behavior => {
+      allowLoggedErrors('billing.checkEntitlement');
       services.billing.behavior = behavior;
       await openJournal();
 
@@ -46,6 +51,7 @@ describe('acceptance check 11: offline entitlement', () => {
   });
 
   it('opens the Journal at the last instant of grace', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     services.clock.setNow(END_OF_GRACE);
     await openJournal();
 
@@ -53,6 +59,7 @@ describe('acceptance check 11: offline entitlement', () => {
   });
 
   it('locks the Journal one millisecond after grace', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     services.clock.setNow(AFTER_GRACE);
     await openJournal();
 
@@ -62,6 +69,7 @@ describe('acceptance check 11: offline entitlement', () => {
   });
 
   it('unlocks the Journal when reconnecting reveals a renewal', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     services.clock.setNow(AFTER_GRACE);
     await openJournal();
     services.billing.behavior = 'succeed';

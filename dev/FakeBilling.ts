@@ -10,7 +10,7 @@ import type {
   Product,
   PurchaseOutcome,
 } from '../src/services/BillingService';
-import type { Clock } from '../src/services/Clock';
+import type { Clock } from '../src/services/deviceServices';
 import { ListenerSet } from './fakes/ListenerSet';
 
 /**

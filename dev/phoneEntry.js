@@ -2,17 +2,18 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
+import { AppLauncher } from '../src/AppLauncher';
 import { createPlatformServices } from '../src/platform/createPlatformServices';
 import { FakeBilling } from './FakeBilling';
 
 const platformServices = createPlatformServices();
-const services = {
+const launcher = new AppLauncher({
   ...platformServices,
   billing: new FakeBilling(platformServices.clock),
-};
+});
 
 function Root() {
-  return <App services={services} />;
+  return <App launcher={launcher} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

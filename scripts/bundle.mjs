@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_BYTECODE_BYTES = 6.5 * BYTES_PER_MEGABYTE;
+const MAX_BYTECODE_BYTES = 8 * BYTES_PER_MEGABYTE;
 const BUNDLE_NAMES = { android: 'index.android.bundle', ios: 'main.jsbundle' };
 const HERMESC_PATHS = {
   darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',

@@ -1,56 +1,35 @@
 import { useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { StatusBar } from 'react-native';
+import type { AppLauncher } from './AppLauncher';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
-import { TouchGuard } from './components/layout/TouchGuard';
+import { AppProviders } from './components/layout/AppProviders';
 import { OverlayHost } from './components/overlays/OverlayHost';
-import { ToastHost } from './components/overlays/ToastHost';
-import { RuntimeContext } from './hooks/useRuntime';
-import { ServicesContext } from './hooks/useServices';
-import { launchApp } from './launchApp';
 import { AppNavigation } from './navigation/AppNavigation';
 import { RecoveryScreen } from './screens/backup';
-import type { Services } from './services/Services';
-import { colors } from './theme/colors';
-import { paperTheme } from './theme/paperTheme';
 
-export function App({ services }: { services: Services }) {
-  const [launch, setLaunch] = useState(() => launchApp(services));
-
-  const content =
-    launch.status === 'ready' ? (
-      <RuntimeContext value={launch.runtime}>
-        <AppNavigation />
-      </RuntimeContext>
-    ) : (
-      <OverlayHost>
-        <RecoveryScreen
-          cause={launch.cause}
-          onRecovered={() => setLaunch(launchApp(services))}
-        />
-      </OverlayHost>
-    );
+export function App({ launcher }: { launcher: AppLauncher }) {
+  const [launch, setLaunch] = useState(() => launcher.launchApp());
+  const { services } = launcher;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <ServicesContext value={services}>
-        <I18nextProvider i18n={launch.i18n}>
-          {/* PaperProvider also provides the safe-area insets. */}
-          <PaperProvider theme={paperTheme}>
-            <StatusBar barStyle="light-content" />
-            <TouchGuard>
-              <ErrorBoundary>{content}</ErrorBoundary>
-            </TouchGuard>
-            <ToastHost />
-          </PaperProvider>
-        </I18nextProvider>
-      </ServicesContext>
-    </GestureHandlerRootView>
+    <AppProviders
+      services={services}
+      i18n={launch.i18n}
+      runtime={launch.status === 'ready' ? launch.runtime : null}
+    >
+      <StatusBar barStyle="light-content" />
+      <ErrorBoundary logger={services.logger}>
+        {launch.status === 'ready' ? (
+          <AppNavigation />
+        ) : (
+          <OverlayHost>
+            <RecoveryScreen
+              cause={launch.cause}
+              onRecovered={() => setLaunch(launcher.launchApp())}
+            />
+          </OverlayHost>
+        )}
+      </ErrorBoundary>
+    </AppProviders>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.background },
-});

@@ -1,4 +1,4 @@
-import type { AudioRoute } from '../../src/services/AudioRoute';
+import type { AudioRoute } from '../../src/services/AudioSession';
 import { ListenerSet } from '../fakes/ListenerSet';
 import type { FakeAudioSession } from './FakeAudioSession';
 

@@ -16,7 +16,7 @@ export function createCallReplayer(
   fakeContext: FakeAudioContext,
   nodeFactory: AudioNodeFactory,
 ): (call: RecordedCall) => void {
-  const replicas = new Map<unknown, object>([
+  const mirrors = new Map<unknown, object>([
     [fakeContext, nodeFactory],
     [fakeContext.destination, nodeFactory.destination],
   ]);
@@ -34,10 +34,10 @@ export function createCallReplayer(
     return buffer;
   }
 
-  function getReplica(value: unknown): unknown {
+  function getMirror(value: unknown): unknown {
     return value instanceof FakeAudioBuffer
       ? copyBuffer(value)
-      : (replicas.get(value) ?? value);
+      : (mirrors.get(value) ?? value);
   }
 
   function callMethod(
@@ -45,28 +45,28 @@ export function createCallReplayer(
     methodName: string,
     args: unknown[],
   ): object {
-    const replica = replicas.get(target) ?? {};
+    const mirror = mirrors.get(target) ?? {};
     return Reflect.apply(
-      Reflect.get(replica, methodName),
-      replica,
-      args.map(getReplica),
+      Reflect.get(mirror, methodName),
+      mirror,
+      args.map(getMirror),
     );
   }
 
-  function registerNode(node: FakeAudioNode, replica: object): void {
-    replicas.set(node, replica);
+  function registerNode(node: FakeAudioNode, mirror: object): void {
+    mirrors.set(node, mirror);
     PARAM_NAMES.forEach(name =>
-      replicas.set(node[name], Reflect.get(replica, name)),
+      mirrors.set(node[name], Reflect.get(mirror, name)),
     );
     PROPERTY_NAMES.filter(name => node[name]).forEach(name =>
-      Reflect.set(replica, name, getReplica(node[name])),
+      Reflect.set(mirror, name, getMirror(node[name])),
     );
   }
 
   return ({ target, methodName, args, result }) => {
-    const replica = callMethod(target, methodName, args);
+    const mirror = callMethod(target, methodName, args);
     if (result instanceof FakeAudioNode) {
-      registerNode(result, replica);
+      registerNode(result, mirror);
     }
     // node-web-audio-api rejects a second stop(), so only the final stop time is replayed.
     if (

@@ -33,6 +33,7 @@ export function createNoiseSource(
     kind: 'noise',
     sound: { ...DEFAULT_SOUND, centerHz: 2000, ...changes },
     presetId,
+    masterVolume: null,
   } as const;
 }
 

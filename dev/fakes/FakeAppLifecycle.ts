@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '../../src/services/AppLifecycle';
+import type { AppLifecycle } from '../../src/services/deviceServices';
 import { ListenerSet } from './ListenerSet';
 
 export class FakeAppLifecycle implements AppLifecycle {

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/services/Clock';
+import type { Clock } from '../../src/services/deviceServices';
 import { ListenerSet } from './ListenerSet';
 
 /** A Friday evening. */

@@ -1,4 +1,4 @@
-import type { HapticEffect, Haptics } from '../../src/services/Haptics';
+import type { HapticEffect, Haptics } from '../../src/services/deviceServices';
 
 export class FakeHaptics implements Haptics {
   readonly playedEffects: HapticEffect[] = [];

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import type { KeyValueStore } from '../../src/services/deviceServices';
 
 export class FakeKeyValueStore implements KeyValueStore {
   /** Makes `set` throw, as on a full disk. */

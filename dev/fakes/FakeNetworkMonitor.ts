@@ -1,4 +1,4 @@
-import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
+import type { NetworkMonitor } from '../../src/services/deviceServices';
 import { ListenerSet } from './ListenerSet';
 
 export class FakeNetworkMonitor implements NetworkMonitor {

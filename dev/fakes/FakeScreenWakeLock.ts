@@ -1,4 +1,4 @@
-import type { ScreenWakeLock } from '../../src/services/ScreenWakeLock';
+import type { ScreenWakeLock } from '../../src/services/deviceServices';
 
 export class FakeScreenWakeLock implements ScreenWakeLock {
   isHeld = false;

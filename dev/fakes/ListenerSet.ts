@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import type { Unsubscribe } from '../../src/services/deviceServices';
 
 export class ListenerSet<Args extends unknown[] = []> {
   private readonly listeners = new Set<(...args: Args) => void>();

@@ -12,6 +12,7 @@ import { FakeFileService } from './FakeFileService';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocalization } from './FakeLocalization';
+import { fakeLogger } from './fakeLogger';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePdfExporter } from './FakePdfExporter';
 import { FakeScreenWakeLock } from './FakeScreenWakeLock';
@@ -37,6 +38,7 @@ export function createFakeServices(deviceLanguage: LanguageCode = 'en') {
     haptics: new FakeHaptics(),
     keyValueStores: [new FakeKeyValueStore(), new FakeKeyValueStore()] as const,
     localization: new FakeLocalization(deviceLanguage),
+    logger: fakeLogger,
     network: new FakeNetworkMonitor(),
     pdfExporter: new FakePdfExporter(),
     random: createSeededRandom(1),

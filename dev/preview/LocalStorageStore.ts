@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import type { KeyValueStore } from '../../src/services/deviceServices';
 
 export class LocalStorageStore implements KeyValueStore {
   constructor(private readonly keyPrefix: string) {}

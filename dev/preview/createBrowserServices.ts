@@ -1,3 +1,4 @@
+import { createSystemLogger } from '../../src/platform/createSystemLogger';
 import type { Services } from '../../src/services/Services';
 import { FakeBilling } from '../FakeBilling';
 import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
@@ -45,6 +46,7 @@ export function createBrowserServices(
     haptics: new FakeHaptics(),
     keyValueStores: createBrowserStores(options, billing, clock.getNow()),
     localization: new BrowserLocalization(options, restartApp),
+    logger: createSystemLogger(console),
     network,
     pdfExporter: browserPdfExporter,
     random: Math.random,

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services/Services';
 import type { FakeBilling } from '../FakeBilling';
 import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
+import { fakeLogger } from '../fakes/fakeLogger';
 import { createScenarioData } from '../scenarios/createScenarioData';
 import { seedServices } from '../scenarios/seedServices';
 import { LocalStorageStore } from './LocalStorageStore';
@@ -29,7 +30,10 @@ export function createBrowserStores(
     new FakeKeyValueStore(),
     new FakeKeyValueStore(),
   ] as const;
-  seedServices({ billing, keyValueStores }, createScenarioData(scenario, now));
+  seedServices(
+    { billing, keyValueStores, logger: fakeLogger },
+    createScenarioData(scenario, now),
+  );
   for (const keyValueStore of keyValueStores) {
     keyValueStore.isFull = storage === 'full';
     if (storage === 'corrupt') {

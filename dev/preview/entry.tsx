@@ -1,9 +1,9 @@
 import { createRoot } from 'react-dom/client';
+import { AppLauncher } from '../../src/AppLauncher';
 import { systemClock } from '../../src/platform/systemClock';
 import { createBrowserServices } from './createBrowserServices';
-import { emulateFontScale } from './emulateFontScale';
 import { parsePreviewOptions } from './previewOptions';
-import { PreviewPhone } from './PreviewPhone';
+import { emulateFontScale, PreviewPhone } from './PreviewPhone';
 import { registerFonts } from './registerFonts';
 
 const options = parsePreviewOptions(window.location.search);
@@ -11,10 +11,12 @@ const services = createBrowserServices(options, systemClock, startApp);
 const root = createRoot(document.getElementById('root')!);
 let launchCount = 0;
 
-/** A new `services` object and key make the app launch from storage, as a new process would. */
+/** A new launcher and key make the app launch from storage, as a new process would. */
 function startApp() {
   launchCount += 1;
-  root.render(<PreviewPhone key={launchCount} services={{ ...services }} />);
+  root.render(
+    <PreviewPhone key={launchCount} launcher={new AppLauncher(services)} />,
+  );
 }
 
 registerFonts();

@@ -4,7 +4,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 
 /** Stores `data`, and gives the fake store account the same subscription. */
 export function seedServices(
-  services: Pick<FakeServices, 'billing' | 'keyValueStores'>,
+  services: Pick<FakeServices, 'billing' | 'keyValueStores' | 'logger'>,
   data: AppData,
 ): void {
   const { premium, expiresAt, isExpiryEstimated, productId } = data.entitlement;

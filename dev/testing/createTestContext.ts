@@ -1,5 +1,5 @@
 import { createI18n } from '../../src/i18n/createI18n';
-import type { StateContext } from '../../src/state/StateContext';
+import { createStateContext } from '../../src/state/StateContext';
 import { createTestServices, type TestOptions } from './createTestServices';
 import { openReadyStore } from './storageServices';
 
@@ -7,9 +7,9 @@ import { openReadyStore } from './storageServices';
 export function createTestContext(options?: TestOptions) {
   const services = createTestServices(options);
   const { deviceLanguage, regionCode } = services.localization;
+  const i18n = createI18n(deviceLanguage, regionCode);
   return {
+    ...createStateContext(openReadyStore(services), services, i18n),
     services,
-    store: openReadyStore(services),
-    i18n: createI18n(deviceLanguage, regionCode),
-  } satisfies StateContext;
+  };
 }

@@ -1,5 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import type { FakeServices } from '../fakes/createFakeServices';
 
 type AccessibleName = string | RegExp;
@@ -46,6 +47,16 @@ export function openTab(name: AccessibleName): Promise<void> {
 export async function openMoreItem(name: AccessibleName): Promise<void> {
   await pressButton('More');
   await pressButton(name);
+}
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+/** Sends Android's Back to the handler that was added last. */
+export function pressAndroidBack(): Promise<void> {
+  const [, latestListener] = addBackListener.mock.lastCall ?? [];
+  return runAndRender(() =>
+    latestListener?.({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
 }
 
 export function queryPaywall() {

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import type { KeyValueStore } from '../../src/services/deviceServices';
 import type { Services } from '../../src/services/Services';
 import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
 import { readAllValues } from './storageServices';

@@ -1,5 +1,5 @@
 import type { AppData } from '../../src/domain/schemas/appData';
-import type { KeyValueStore } from '../../src/services/KeyValueStore';
+import type { KeyValueStore } from '../../src/services/deviceServices';
 import type { AppStore } from '../../src/state/AppStore';
 import {
   openAppStore,
@@ -8,12 +8,15 @@ import {
 import { createSeededRandom } from '../fakes/createSeededRandom';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
+import { fakeLogger } from '../fakes/fakeLogger';
+import { allowLoggedErrors } from './loggedErrors';
 
 /** Returns the services that `openAppStore` needs, with `data` already stored. */
 export function createStorageServices(data?: AppData) {
   const services = {
     keyValueStores: [new FakeKeyValueStore(), new FakeKeyValueStore()] as const,
     clock: new FakeClock(),
+    logger: fakeLogger,
     random: createSeededRandom(1),
   };
   if (data) {
@@ -38,10 +41,12 @@ export function readAllValues(instance: KeyValueStore): Record<string, string> {
   );
 }
 
+/** A full disk also allows the current test to log failed writes. */
 export function setDiskFull(
   { keyValueStores }: { keyValueStores: readonly FakeKeyValueStore[] },
   isFull: boolean,
 ): void {
+  allowLoggedErrors('storage.write');
   keyValueStores.forEach(instance => {
     instance.isFull = isFull;
   });

@@ -77,6 +77,7 @@ const soundFields = {
   ambience: fc.constantFrom(...AMBIENCE_TYPES),
   ambienceVolume: fraction,
   binaural: fc.constantFrom(...BINAURAL_TYPES),
+  binauralVolume: fraction,
 };
 const selection = fc.record({
   sound: fc.record(soundFields),
@@ -178,6 +179,7 @@ const settings = fc.record({
   editorSelection: selection,
   sleepSelection: selection,
   lastPresetId: fc.option(id),
+  sleepVolume: fraction,
   reliefVolume: fraction,
   programVolume: fraction,
   musicVolume: fraction,

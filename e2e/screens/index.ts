@@ -1,5 +1,5 @@
+import { backupFlows } from './backup';
 import { calibrationFlows } from './calibration';
-import { dataFlows } from './data';
 import { errorFlows } from './error';
 import { exercisesFlows } from './exercises';
 import { homeFlows } from './home';
@@ -17,7 +17,7 @@ import { tuneFlows } from './tune';
 
 export const screenFlows = [
   calibrationFlows,
-  dataFlows,
+  backupFlows,
   errorFlows,
   exercisesFlows,
   homeFlows,

@@ -38,6 +38,7 @@ export const playerFlows: ScreenFlow[] = [
     name: 'player-failure',
     options: { scenario: 'free' },
     async visitStates(app, captureState) {
+      app.allowLoggedErrors('playback.start');
       const { t } = app;
       await disableAudio(app);
       await app.pressButton(t('sleep.title'));

@@ -9,10 +9,24 @@ type Role = Parameters<Page['getByRole']>[0];
 const THUMB_SIZE_PX = 20;
 const ANIMATION_DURATION_MS = 450;
 
+/** The operations that the `storage` and `billing` options can make fail. */
+const STORAGE_OPERATIONS = [
+  'storage.parse',
+  'storage.write',
+  'billing.checkEntitlement',
+];
+const BILLING_OPERATIONS = [
+  'billing.checkEntitlement',
+  'billing.getProducts',
+  'billing.purchase',
+  'billing.restore',
+];
+
 /** Operates the preview by role and name, in any language. */
 export class AppDriver {
   readonly t: TFunction;
   readonly isRtl: boolean;
+  readonly allowedErrorOperations = new Set<string>();
 
   constructor(
     readonly page: Page,
@@ -23,7 +37,18 @@ export class AppDriver {
     this.isRtl = LANGUAGES[locale].direction === 'rtl';
   }
 
+  /** Declares the errors that the test causes on purpose. */
+  allowLoggedErrors(...operations: string[]) {
+    operations.forEach(operation => this.allowedErrorOperations.add(operation));
+  }
+
   async openPreview(options: PreviewOptions = {}) {
+    if (options.storage) {
+      this.allowLoggedErrors(...STORAGE_OPERATIONS);
+    }
+    if (options.billing) {
+      this.allowLoggedErrors(...BILLING_OPERATIONS);
+    }
     const parameters = Object.entries({
       ...this.defaultOptions,
       ...options,

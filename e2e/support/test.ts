@@ -1,5 +1,6 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
+import { LOG_PREFIX } from '../../src/platform/createSystemLogger';
 import { AppDriver } from './AppDriver';
 
 export interface PreviewTestOptions {
@@ -7,13 +8,20 @@ export interface PreviewTestOptions {
   previewOptions: PreviewOptions;
 }
 
-/** Playwright's `test`, with an `app` fixture that fails on any uncaught error in the page. */
+/** Playwright's `test`, with an `app` fixture that fails on any uncaught or unexpected logged error. */
 export const test = baseTest.extend<PreviewTestOptions & { app: AppDriver }>({
   previewOptions: [{}, { option: true }],
   app: async ({ page, previewOptions }, runTest) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
-    await runTest(new AppDriver(page, previewOptions));
+    const app = new AppDriver(page, previewOptions);
+    page.on('console', message => {
+      const [prefix, operation = ''] = message.text().split(' ');
+      if (prefix === LOG_PREFIX && !app.allowedErrorOperations.has(operation)) {
+        pageErrors.push(new Error(message.text()));
+      }
+    });
+    await runTest(app);
     expect(pageErrors).toEqual([]);
   },
 });

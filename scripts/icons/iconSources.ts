@@ -1,4 +1,4 @@
-import { MARK_PATH, MARK_VIEW_BOX } from '../../src/theme/mark';
+import { MARK_PATH, MARK_VIEW_BOX } from '../../src/theme/artwork';
 
 const [, , MARK_WIDTH = 0, MARK_HEIGHT = 0] =
   MARK_VIEW_BOX.split(' ').map(Number);

@@ -1,15 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { pressButton } from '../../dev/testing/interactions';
+import { advanceTimers, pressButton } from '../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../dev/testing/loggedErrors';
 import { renderApp } from '../../dev/testing/renderApp';
+import { App } from '../App';
 
 describe('App', () => {
   it('attaches a new React tree to the sound that is already playing', async () => {
-    const { services } = await renderApp({ scenario: 'premium' });
+    const { launcher } = await renderApp({ scenario: 'premium' });
     await pressButton('Quick Relief');
     screen.unmount();
 
-    await renderApp({ services });
+    render(<App launcher={launcher} />);
+    await advanceTimers(0);
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
@@ -26,6 +29,7 @@ describe('App', () => {
 
 describe('after an error in the React tree', () => {
   beforeEach(async () => {
+    expectLoggedErrors('render');
     // React logs every error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementation(() => {});
     const services = createTestServices();

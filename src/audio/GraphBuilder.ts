@@ -9,7 +9,8 @@ import type {
 import type { Filter } from './filters/Filter';
 import type { NoiseLoopCache, NoiseLoopName } from './NoiseLoopCache';
 
-const GLIDE_TIME_CONSTANT_SEC = 0.03;
+/** Fast enough to seem immediate, and slow enough not to click. */
+export const GLIDE_TIME_CONSTANT_SEC = 0.03;
 /**
  * The native engine stores a parameter's initial value as an event at its
  * creation time. Canceling from `currentTime` within the same render quantum
@@ -71,6 +72,14 @@ export class GraphBuilder {
     return this.addNode(node, inputs);
   }
 
+  /** Sums `inputs`. A single input needs no node. */
+  addSum(inputs: AudioNode[]): AudioNode {
+    const [firstInput] = inputs;
+    return firstInput && inputs.length === 1
+      ? firstInput
+      : this.addGain(inputs);
+  }
+
   addDownmix(input: AudioNode): GainNode {
     return this.addNode(this.nodeFactory.createDownmixNode(), [input]);
   }
@@ -120,10 +129,18 @@ export class GraphBuilder {
     this.paramsByModulator.set(modulator, param);
   }
 
-  glideParam(param: AudioParam, value: number): void {
+  getCurrentTimeSec(): number {
+    return this.nodeFactory.currentTime;
+  }
+
+  glideParam(
+    param: AudioParam,
+    value: number,
+    timeConstantSec = GLIDE_TIME_CONSTANT_SEC,
+  ): void {
     const timeSec = this.nodeFactory.currentTime + GLIDE_DELAY_SEC;
     param.cancelScheduledValues(timeSec);
-    param.setTargetAtTime(value, timeSec, GLIDE_TIME_CONSTANT_SEC);
+    param.setTargetAtTime(value, timeSec, timeConstantSec);
   }
 
   startSources(timeSec: number): void {

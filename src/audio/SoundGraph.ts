@@ -1,14 +1,9 @@
-import type { Sound } from '../domain/schemas/sound';
+import type { LayerId } from '../domain/sound/layers';
 import type { AudioNode } from '../services/AudioNodeFactory';
-
-export type SoundVolumes = Pick<Sound, 'volume'> &
-  Partial<Pick<Sound, 'ambienceVolume'>>;
 
 interface AudioGraph {
   /** Stereo, at its steady level. The caller adds fades after it. */
   readonly output: AudioNode;
-  /** Glides to `volumes`. Call it only while the graph is rendering. */
-  setVolumes(volumes: SoundVolumes): void;
   /** Releases every node. Call it once the graph is silent and its sources have ended. */
   disconnect(): void;
 }
@@ -20,12 +15,22 @@ export interface SoundGraph extends AudioGraph {
   stop(timeSec: number, onEnded: () => void): void;
 }
 
+export interface NoiseGraph extends SoundGraph {
+  /** Glides one layer to `volume`. Call it only while the graph is rendering. */
+  setLayerVolume(layerId: LayerId, volume: number): void;
+}
+
+interface SingleVolumeGraph {
+  /** Glides to `volume`. Call it only while the graph is rendering. */
+  setVolume(volume: number): void;
+}
+
 /** A graph that processes the signal connected to `input`. */
-export interface FilterGraph extends AudioGraph {
+export interface FilterGraph extends AudioGraph, SingleVolumeGraph {
   readonly input: AudioNode;
 }
 
-export interface ToneGraph extends SoundGraph {
+export interface ToneGraph extends SoundGraph, SingleVolumeGraph {
   /**
    * Glides a pure tone to `frequencyHz`. Call it only while the graph is
    * rendering. Null for a narrowband tone, whose filter cannot be retuned.

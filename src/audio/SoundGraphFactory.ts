@@ -2,6 +2,7 @@ import type { EarGains } from '../domain/hearing/earGains';
 import type { Tone } from '../domain/hearing/tone';
 import { EARS } from '../domain/schemas/calibration';
 import type { Sound } from '../domain/schemas/sound';
+import { listLayers } from '../domain/sound/layers';
 import type { AudioNode, AudioNodeFactory } from '../services/AudioNodeFactory';
 import type { RandomSource } from '../utils/random';
 import { addEarBalance } from './chains/earBalance';
@@ -10,17 +11,20 @@ import { addNoiseChain } from './chains/noiseChain';
 import { addToneChain } from './chains/toneChain';
 import { GraphBuilder } from './GraphBuilder';
 import { NoiseLoopCache } from './NoiseLoopCache';
-import type { FilterGraph, SoundGraph, ToneGraph } from './SoundGraph';
-import { VolumeControls } from './VolumeControls';
+import type {
+  FilterGraph,
+  NoiseGraph,
+  SoundGraph,
+  ToneGraph,
+} from './SoundGraph';
+import { VolumeControl } from './VolumeControl';
 
 function createSoundGraph(
   builder: GraphBuilder,
-  volumeControls: VolumeControls,
   output: AudioNode,
 ): SoundGraph {
   return {
     output,
-    setVolumes: volumes => volumeControls.setVolumes(volumes),
     start: timeSec => builder.startSources(timeSec),
     stop: (timeSec, onEnded) => builder.stopSources(timeSec, onEnded),
     disconnect: () => builder.disconnectNodes(),
@@ -38,25 +42,35 @@ export class SoundGraphFactory {
     this.loopCache = new NoiseLoopCache(nodeFactory, random);
   }
 
-  createNoiseGraph(sound: Sound, earGains: EarGains): SoundGraph {
+  createNoiseGraph(sound: Sound, earGains: EarGains): NoiseGraph {
     const builder = new GraphBuilder(this.nodeFactory, this.loopCache);
-    const volumeControls = new VolumeControls(builder, sound);
+    const layers = listLayers(sound).map(layer => ({
+      ...layer,
+      volumeControl: new VolumeControl(builder, layer.volume),
+    }));
     const earOutputs = EARS.map(ear => {
-      const chain = addNoiseChain(builder, volumeControls, sound, ear);
+      const chain = addNoiseChain(builder, sound, layers, ear);
       return addEarBalance(builder, chain, ear, earGains);
     });
     const output = builder.addGain(earOutputs);
-    return createSoundGraph(builder, volumeControls, output);
+    return {
+      ...createSoundGraph(builder, output),
+      setLayerVolume: (layerId, volume) =>
+        layers
+          .find(({ id }) => id === layerId)
+          ?.volumeControl.setVolume(volume),
+    };
   }
 
   createToneGraph(tone: Tone, earGains: EarGains): ToneGraph {
     const builder = new GraphBuilder(this.nodeFactory, this.loopCache);
-    const volumeControls = new VolumeControls(builder, tone);
+    const volumeControl = new VolumeControl(builder, tone.volume);
     const chain = addToneChain(builder, tone);
-    const scaled = volumeControls.addControl(chain.output, 'volume');
+    const scaled = volumeControl.addGain(chain.output);
     const output = addEarBalance(builder, scaled, tone.ear, earGains);
     return {
-      ...createSoundGraph(builder, volumeControls, output),
+      ...createSoundGraph(builder, output),
+      setVolume: volume => volumeControl.setVolume(volume),
       setFrequency: chain.setFrequency,
     };
   }
@@ -66,12 +80,12 @@ export class SoundGraphFactory {
     earGains: EarGains,
   ): FilterGraph {
     const builder = new GraphBuilder(this.nodeFactory, this.loopCache);
-    const volumeControls = new VolumeControls(builder, music);
+    const volumeControl = new VolumeControl(builder, music.volume);
     const chain = addMusicChain(builder, music, earGains);
     return {
       input: chain.input,
-      output: volumeControls.addControl(chain.output, 'volume'),
-      setVolumes: volumes => volumeControls.setVolumes(volumes),
+      output: volumeControl.addGain(chain.output),
+      setVolume: volume => volumeControl.setVolume(volume),
       disconnect: () => builder.disconnectNodes(),
     };
   }

@@ -1,17 +1,17 @@
 import { useCallback } from 'react';
-import type { StateContext } from '../state/StateContext';
-import { StorageWriteError } from '../storage/StorageWriteError';
+import type { Runtime } from '../playback/Runtime';
+import { logStorageError, StorageWriteError } from '../storage/storageErrors';
 import { showToast } from './showToast';
 import { useRuntime } from './useRuntime';
 
 type ActionResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 
 /**
- * Binds a synchronous `action` to the app's state. A failed write shows an
+ * Binds a synchronous `action` to the runtime. A failed write shows an
  * error; check `isSaved` before clearing a form or reporting success.
  */
 export function useAction<Args extends unknown[], Value>(
-  action: (context: StateContext, ...args: Args) => Value,
+  action: (runtime: Runtime, ...args: Args) => Value,
 ): (...args: Args) => ActionResult<Value> {
   const runtime = useRuntime();
   return useCallback(
@@ -19,13 +19,23 @@ export function useAction<Args extends unknown[], Value>(
       try {
         return { isSaved: true, value: action(runtime, ...args) };
       } catch (error) {
-        if (!(error instanceof StorageWriteError)) {
-          throw error;
-        }
-        showToast(runtime.i18n.t('common.saveFailed'), 'error');
+        logStorageError(runtime.services.logger, error);
+        const messageKey =
+          error instanceof StorageWriteError
+            ? 'common.saveFailed'
+            : 'common.invalidChange';
+        showToast(runtime.i18n.t(messageKey), 'error');
         return { isSaved: false };
       }
     },
     [action, runtime],
   );
+}
+
+/** Binds `action` to the runtime, for a caller that logs and shows its errors itself. */
+export function useBoundAction<Args extends unknown[], Value>(
+  action: (runtime: Runtime, ...args: Args) => Value,
+): (...args: Args) => Value {
+  const runtime = useRuntime();
+  return (...args) => action(runtime, ...args);
 }

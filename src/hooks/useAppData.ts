@@ -8,3 +8,8 @@ export function useAppData<Value>(
 ): Value {
   return useStore(useRuntime().store, selectValue);
 }
+
+/** Returns a function that reads the current data, for callbacks that run after it has changed. */
+export function useAppDataReader(): () => AppData {
+  return useRuntime().store.getState;
+}

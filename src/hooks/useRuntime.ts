@@ -1,14 +1,9 @@
 import { createContext, useContext } from 'react';
-import type { Playback } from '../playback/Playback';
-import type { StateContext } from '../state/StateContext';
-
-/** The objects that live as long as the process. */
-export interface Runtime extends StateContext {
-  playback: Playback;
-}
+import type { Runtime } from '../playback/Runtime';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
+/** For the hooks in this directory. Screens use `useAction` and `useAsyncAction`. */
 export function useRuntime(): Runtime {
   const runtime = useContext(RuntimeContext);
   if (!runtime) {

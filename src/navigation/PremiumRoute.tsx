@@ -7,15 +7,11 @@ import { PaywallScreen } from '../screens/subscription';
  * the screen that the user asked for. A screen that is open stays open when
  * the subscription lapses.
  */
-function PremiumRoute({ children }: PropsWithChildren) {
+export function PremiumRoute({ children }: PropsWithChildren) {
   const isPremium = useIsPremium();
   const [isUnlocked, setIsUnlocked] = useState(isPremium);
   if (isPremium && !isUnlocked) {
     setIsUnlocked(true);
   }
   return isUnlocked ? children : <PaywallScreen />;
-}
-
-export function renderPremiumRoute({ children }: PropsWithChildren) {
-  return <PremiumRoute>{children}</PremiumRoute>;
 }

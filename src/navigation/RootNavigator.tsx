@@ -30,7 +30,7 @@ import { SettingsScreen } from '../screens/settings';
 import { SleepModeScreen } from '../screens/sleep';
 import { PaywallScreen, SubscriptionScreen } from '../screens/subscription';
 import { GuidedMatchScreen } from '../screens/tune';
-import { renderPremiumRoute } from './PremiumRoute';
+import { renderPremiumRoute, renderRoute } from './RouteFrame';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -56,6 +56,7 @@ export function RootNavigator() {
     <Stack.Navigator
       initialRouteName={isOnboarded ? 'Tabs' : 'Welcome'}
       screenOptions={DEFAULT_OPTIONS}
+      screenLayout={renderRoute}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

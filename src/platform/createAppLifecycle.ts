@@ -1,5 +1,5 @@
 import type { AppState, AppStateStatus } from 'react-native';
-import type { AppLifecycle } from '../services/AppLifecycle';
+import type { AppLifecycle } from '../services/deviceServices';
 
 /** iOS reports `inactive` while a system sheet covers the app, which is still visible. */
 function isForegroundStatus(status: AppStateStatus): boolean {

@@ -1,5 +1,5 @@
 import type { trigger } from 'react-native-haptic-feedback';
-import type { Haptics } from '../services/Haptics';
+import type { Haptics } from '../services/deviceServices';
 
 const FEEDBACK_TYPES = {
   light: 'impactLight',

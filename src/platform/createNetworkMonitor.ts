@@ -1,6 +1,6 @@
 import type NetInfo from '@react-native-community/netinfo';
 import type { NetInfoState } from '@react-native-community/netinfo';
-import type { NetworkMonitor } from '../services/NetworkMonitor';
+import type { NetworkMonitor } from '../services/deviceServices';
 
 /** `isConnected` is null while the state is unknown. */
 function hasConnection(state: NetInfoState): boolean {

@@ -25,6 +25,7 @@ import { createHaptics } from './createHaptics';
 import { createKeyValueStores } from './createKeyValueStores';
 import { createLocalization } from './createLocalization';
 import { createNetworkMonitor } from './createNetworkMonitor';
+import { createSystemLogger } from './createSystemLogger';
 import { createAndroidDateTimePicker } from './dateTimePicker/createAndroidDateTimePicker';
 import { createIosDateTimePicker } from './dateTimePicker/createIosDateTimePicker';
 import { createFileService } from './files/createFileService';
@@ -35,35 +36,39 @@ import { systemClock } from './systemClock';
 /** Call once, while the entry file loads: the adapters register process-wide handlers. */
 export function createPlatformServices(): Services {
   const isAndroid = Platform.OS === 'android';
+  const logger = createSystemLogger(console);
   const files = createFileService({ fileSystem, documentPicker, share });
 
   return {
-    ...createPlatformAudioServices(),
+    ...createPlatformAudioServices(logger),
     appLifecycle: createAppLifecycle(AppState),
     billing: createBillingService(NativeStoreBilling, systemClock),
     clock: systemClock,
     dateTimePicker: isAndroid
-      ? createAndroidDateTimePicker(DateTimePickerAndroid)
+      ? createAndroidDateTimePicker(DateTimePickerAndroid, logger)
       : createIosDateTimePicker(NativeDateTimePicker),
     files,
     haptics: createHaptics(triggerFeedback),
-    keyValueStores: createKeyValueStores(createMMKV, fileSystem),
+    keyValueStores: createKeyValueStores(createMMKV, fileSystem, logger),
     localization: createLocalization({
       localize,
       i18nManager: I18nManager,
       restartApp: () => Restart.restart(),
     }),
+    logger,
     network: createNetworkMonitor(NetInfo),
     pdfExporter: createPdfExporter({
       // Metro loads an import at its first use. This one creates a WKWebView, which would delay launch.
       convertHtml: options => generatePDF(options),
       fileSystem,
       files,
+      logger,
     }),
     random: Math.random,
     reminderScheduler: createReminderScheduler({
       notifeeLibrary,
       clock: systemClock,
+      logger,
       openSystemSettings: () =>
         isAndroid
           ? notifeeLibrary.default.openNotificationSettings()

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { Clock } from '../services/Clock';
+import type { Clock } from '../services/deviceServices';
 
 export const systemClock: Clock = {
   getNow: () => new Date(),

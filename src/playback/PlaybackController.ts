@@ -16,7 +16,7 @@ import {
   type PlaybackState,
 } from './PlaybackState';
 import { SessionRecorder } from './SessionRecorder';
-import { capVolumes, isLouderNoise } from './volumeLimits';
+import { capVolumes, isLouderNoise } from './sourceVolume';
 
 const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
 
@@ -30,14 +30,18 @@ export class PlaybackController implements Playback {
   private readonly recorder: SessionRecorder;
 
   constructor(private readonly context: StateContext) {
-    this.engine = new PlaybackEngine(new AudioDevice(context.services), {
-      onStarted: () =>
-        this.updateState(request => ({ status: 'playing', request })),
-      onFailed: reason =>
-        this.updateState(request => ({ status: 'failed', request, reason })),
-      onFinished: () => this.stop(),
-      onCheckpoint: () => this.recorder.saveCheckpoint(),
-    });
+    this.engine = new PlaybackEngine(
+      new AudioDevice(context.services),
+      {
+        onStarted: () =>
+          this.updateState(request => ({ status: 'playing', request })),
+        onFailed: reason =>
+          this.updateState(request => ({ status: 'failed', request, reason })),
+        onFinished: () => this.stop(),
+        onCheckpoint: () => this.recorder.saveCheckpoint(),
+      },
+      context.services.logger,
+    );
     this.recorder = new SessionRecorder(context, () =>
       this.engine.getAudibleSec(),
     );

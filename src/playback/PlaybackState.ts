@@ -1,6 +1,7 @@
 import type { EarGains } from '../domain/hearing/earGains';
 import type { Tone } from '../domain/hearing/tone';
 import type { Sound } from '../domain/schemas/sound';
+import type { PlaybackOrigin } from '../domain/sound/origins';
 
 export interface Music {
   title: string;
@@ -11,31 +12,21 @@ export interface Music {
   shouldRepeat: boolean;
 }
 
-export type SynthesizedSource =
-  | {
-      kind: 'noise';
-      sound: Sound;
-      presetId: string | null;
-      /** Overrides the stored calibration, for a before/after comparison. */
-      earGains?: EarGains;
-    }
-  | { kind: 'tone'; tone: Tone };
+export interface NoiseSource {
+  kind: 'noise';
+  sound: Sound;
+  presetId: string | null;
+  /** Scales all layers together to the loudness of plain noise at this volume. Null plays their own volumes. */
+  masterVolume: number | null;
+  /** Overrides the stored calibration, for a before/after comparison. */
+  earGains?: EarGains;
+}
+
+export type SynthesizedSource = NoiseSource | { kind: 'tone'; tone: Tone };
 
 export type MusicSource = { kind: 'music'; music: Music };
 
 export type PlaybackSource = SynthesizedSource | MusicSource;
-
-/** The feature that started playback. It determines the listening session's `mode`. */
-export type PlaybackOrigin =
-  | 'tune'
-  | 'guidedMatch'
-  | 'calibration'
-  | 'sounds'
-  | 'program'
-  | 'reliefEngine'
-  | 'sleep'
-  | 'quickRelief'
-  | 'music';
 
 export interface PlaybackRequest {
   origin: PlaybackOrigin;

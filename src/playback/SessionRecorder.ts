@@ -1,16 +1,16 @@
 import type { Session } from '../domain/schemas/session';
+import { ORIGINS } from '../domain/sound/origins';
 import {
   closeUnfinishedSession,
   finishSession,
   saveActiveSession,
 } from '../state/sessionActions';
 import type { StateContext } from '../state/StateContext';
-import { ignoreWriteError } from '../storage/ignoreWriteError';
+import { attemptWrite } from '../storage/storageErrors';
 import { toLocalDate } from '../utils/localDate';
 import { calculateSum } from '../utils/math';
 import { createId } from '../utils/random';
 import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
-import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 
 /** The audible time of one sound within a session. */
 type SoundUsage = Pick<Session, 'noiseType' | 'presetId' | 'durationSec'>;
@@ -44,7 +44,9 @@ export class SessionRecorder {
     private readonly context: StateContext,
     private readonly getAudibleSec: () => number,
   ) {
-    ignoreWriteError(() => closeUnfinishedSession(context));
+    attemptWrite(context.services.logger, () =>
+      closeUnfinishedSession(context),
+    );
   }
 
   /** Finishes the current session, if any, and starts one for `request`. */
@@ -59,7 +61,7 @@ export class SessionRecorder {
         startedAt: now.toISOString(),
         endedAt: null,
         date: toLocalDate(now),
-        mode: SESSION_MODE_BY_ORIGIN[origin],
+        mode: ORIGINS[origin].sessionMode,
       },
       usages: [usage],
       currentUsage: usage,
@@ -88,7 +90,9 @@ export class SessionRecorder {
   saveCheckpoint(): void {
     if (this.recording) {
       const session = this.buildSession(this.recording);
-      ignoreWriteError(() => saveActiveSession(this.context, session));
+      attemptWrite(this.context.services.logger, () =>
+        saveActiveSession(this.context, session),
+      );
     }
   }
 
@@ -97,7 +101,9 @@ export class SessionRecorder {
       const session = this.buildSession(this.recording);
       const now = this.context.services.clock.getNow();
       this.recording = null;
-      ignoreWriteError(() => finishSession(this.context, session, now));
+      attemptWrite(this.context.services.logger, () =>
+        finishSession(this.context, session, now),
+      );
     }
   }
 

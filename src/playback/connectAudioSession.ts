@@ -1,10 +1,11 @@
-import type { AudioServices } from '../services/Services';
+import { createErrorHandler } from '../services/Logger';
+import type { Services } from '../services/Services';
 import type { PlaybackController } from './PlaybackController';
 
 /** Pauses, ducks and resumes playback as the system's audio session demands. */
 export function connectAudioSession(
   controller: PlaybackController,
-  { audioRoute, audioSession }: AudioServices,
+  { audioRoute, audioSession, logger }: Services,
 ): void {
   let hadHeadphones = Promise.resolve(false);
   let interruptionCount = 0;
@@ -40,7 +41,7 @@ export function connectAudioSession(
     if (!controller.isInterrupted()) {
       controller.setDucked(false);
     } else if (shouldResume) {
-      resumeOnSameRoute();
+      resumeOnSameRoute().catch(createErrorHandler(logger, 'playback.resume'));
     } else {
       controller.pauseWithReason('otherAudio');
     }

@@ -1,10 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
+import { ORIGINS } from '../domain/sound/origins';
 import type { LockScreenContent } from '../services/LockScreenControls';
 import type { StateContext } from '../state/StateContext';
 import type { Playback } from './Playback';
 import type { PlaybackState } from './PlaybackState';
-import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 
 /** Returns null when the controls are hidden. Test signals never play in the background. */
 function getContent(
@@ -15,13 +15,9 @@ function getContent(
     return null;
   }
   const { origin, source } = state.request;
-  const mode = SESSION_MODE_BY_ORIGIN[origin];
+  const { sessionMode, isTestSignal } = ORIGINS[origin];
   const reason = 'reason' in state ? state.reason : null;
-  if (
-    source.kind === 'tone' ||
-    mode === 'tune' ||
-    reason === 'unplayableFile'
-  ) {
+  if (source.kind === 'tone' || isTestSignal || reason === 'unplayableFile') {
     return null;
   }
   return {
@@ -31,7 +27,7 @@ function getContent(
         : i18n.t(`sound.noiseName.${source.sound.noiseType}`),
     subtitle: reason
       ? i18n.t(`lockScreen.reason.${reason}`)
-      : i18n.t(`lockScreen.mode.${mode}`),
+      : i18n.t(`lockScreen.mode.${sessionMode}`),
     isPlaying: reason === null,
   };
 }

@@ -1,5 +1,6 @@
 import { calculateEarGains, type EarGains } from '../domain/hearing/earGains';
 import type { AppData } from '../domain/schemas/appData';
+import { ORIGINS } from '../domain/sound/origins';
 import type { OutputConfig } from './engine/OutputConfig';
 import type { PlaybackRequest } from './PlaybackState';
 
@@ -10,9 +11,7 @@ function getEarGains(
   if (source.kind === 'noise' && source.earGains) {
     return source.earGains;
   }
-  // An earlier calibration must not bias the tones that measure a new one.
-  const isCalibrationTone = origin === 'calibration' && source.kind === 'tone';
-  return calculateEarGains(isCalibrationTone ? [] : calibrations);
+  return calculateEarGains(ORIGINS[origin].isCalibrated ? calibrations : []);
 }
 
 export function createOutputConfig(

@@ -1,10 +1,10 @@
 import type { AppData } from '../domain/schemas/appData';
+import { ORIGINS } from '../domain/sound/origins';
 import type { StateContext } from '../state/StateContext';
 import { connectAudioSession } from './connectAudioSession';
 import { connectLockScreen } from './connectLockScreen';
 import type { Playback } from './Playback';
 import { PlaybackController } from './PlaybackController';
-import { SESSION_MODE_BY_ORIGIN } from './sessionModes';
 
 function hasOutputSettingChanged(
   data: AppData,
@@ -38,7 +38,7 @@ export function createPlayback(context: StateContext): Playback {
     const { request } = controller.stateStore.getState();
     if (isInForeground) {
       controller.recoverOutput();
-    } else if (request && SESSION_MODE_BY_ORIGIN[request.origin] === 'tune') {
+    } else if (request && ORIGINS[request.origin].isTestSignal) {
       controller.stop();
     }
   });

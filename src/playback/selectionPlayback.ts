@@ -1,57 +1,51 @@
-import type { Preset } from '../domain/schemas/preset';
+import type { AppData } from '../domain/schemas/appData';
 import type { SoundSelection } from '../domain/schemas/sound';
-import { findMatchingPreset } from '../domain/sound/presets';
 import {
   isSelectionOrigin,
   SELECTION_KEYS,
   type SelectionOrigin,
-} from '../domain/sound/soundSelection';
-import type { AppStore } from '../state/AppStore';
-import type { Playback } from './Playback';
-import type { PlaybackSource } from './PlaybackState';
+} from '../domain/sound/origins';
+import { findMatchingPreset } from '../domain/sound/presets';
+import type { Runtime } from './Runtime';
+import { createOriginSource, playSound } from './soundActions';
 
-interface SelectionContext {
-  store: AppStore;
-  playback: Playback;
-}
-
-function createSource(
-  selection: SoundSelection,
-  presets: readonly Preset[],
-): PlaybackSource {
+/** Returns the stored selection, without its preset once it no longer sounds like it. */
+function getPlayableSelection(
+  { settings, presets }: AppData,
+  origin: SelectionOrigin,
+): SoundSelection {
+  const selection = settings[SELECTION_KEYS[origin]];
   return {
-    kind: 'noise',
-    sound: selection.sound,
+    ...selection,
     presetId: findMatchingPreset(presets, selection)?.id ?? null,
   };
 }
 
-/** Starts a listening session. `selection` defaults to the one stored for `origin`. */
-export function playSelection(
-  { store, playback }: SelectionContext,
-  origin: SelectionOrigin,
-  selection = store.getState().settings[SELECTION_KEYS[origin]],
-): void {
-  playback.play({
+/** Starts a listening session with the selection that is stored for `origin`. */
+export function playSelection(runtime: Runtime, origin: SelectionOrigin): void {
+  playSound(
+    runtime,
     origin,
-    source: createSource(selection, store.getState().presets),
-    timerMin: selection.timerMin,
-  });
+    getPlayableSelection(runtime.store.getState(), origin),
+  );
 }
 
 /** Applies each change of a stored selection, such as an edit or a new pitch, to its playing sound. */
-export function startSelectionSync({
-  store,
-  playback,
-}: SelectionContext): void {
-  store.subscribe(({ settings, presets }, previousData) => {
+export function startSelectionSync({ store, playback }: Runtime): void {
+  store.subscribe((data, previousData) => {
     const origin = playback.stateStore.getState().request?.origin;
     if (!origin || !isSelectionOrigin(origin)) {
       return;
     }
     const key = SELECTION_KEYS[origin];
-    if (settings[key] !== previousData.settings[key]) {
-      playback.updateSource(createSource(settings[key], presets));
+    if (data.settings[key] !== previousData.settings[key]) {
+      playback.updateSource(
+        createOriginSource(
+          data.settings,
+          origin,
+          getPlayableSelection(data, origin),
+        ),
+      );
     }
   });
 }

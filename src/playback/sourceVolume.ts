@@ -1,76 +1,101 @@
-import type { Settings } from '../domain/schemas/settings';
-import { isSelectionOrigin } from '../domain/sound/soundSelection';
-import { updateSelectedSound } from '../state/selectionActions';
-import { updateSettings } from '../state/settingsActions';
-import type { StateContext } from '../state/StateContext';
-import type { Playback } from './Playback';
-import type { PlaybackRequest, PlaybackState } from './PlaybackState';
+import type { Sound } from '../domain/schemas/sound';
+import {
+  type LayerId,
+  listLayers,
+  mapLayerVolumes,
+} from '../domain/sound/layers';
+import { getEffectiveVolume, scaleSound } from '../domain/sound/soundVolume';
+import type {
+  NoiseSource,
+  PlaybackRequest,
+  PlaybackSource,
+} from './PlaybackState';
 
-/** Music has only `volume`. */
-export type VolumeField = 'volume' | 'ambienceVolume';
+/** Returns the sound with the layer volumes that are rendered. */
+export function getOutputSound({ sound, masterVolume }: NoiseSource): Sound {
+  return masterVolume === null ? sound : scaleSound(sound, masterVolume);
+}
 
-export function getSourceVolume(
-  { request }: PlaybackState,
-  field: VolumeField,
-): number {
-  switch (request?.source.kind) {
+/** Maps each volume that a slider of `source` shows. `layerId` is null for a volume of the whole source. */
+function mapSourceVolumes(
+  source: PlaybackSource,
+  getVolume: (volume: number, layerId: LayerId | null) => number,
+): PlaybackSource {
+  switch (source.kind) {
     case 'noise':
-      return request.source.sound[field];
+      return source.masterVolume === null
+        ? {
+            ...source,
+            sound: mapLayerVolumes(source.sound, ({ volume, id }) =>
+              getVolume(volume, id),
+            ),
+          }
+        : { ...source, masterVolume: getVolume(source.masterVolume, null) };
+    case 'tone':
+      return {
+        ...source,
+        tone: { ...source.tone, volume: getVolume(source.tone.volume, null) },
+      };
     case 'music':
-      return request.source.music.volume;
-    default:
-      return 0;
+      return {
+        ...source,
+        music: {
+          ...source.music,
+          volume: getVolume(source.music.volume, null),
+        },
+      };
   }
 }
 
-/** Changes the level of the current noise or music without writing to storage. */
+/** Sets the volume of the whole source, or of the layer `layerId` if each layer has its own. */
 export function setSourceVolume(
-  playback: Playback,
-  field: VolumeField,
-  volume: number,
-): void {
-  const source = playback.stateStore.getState().request?.source;
-  if (source?.kind === 'noise') {
-    playback.updateSource({
-      ...source,
-      sound: { ...source.sound, [field]: volume },
-    });
-  } else if (source?.kind === 'music') {
-    playback.updateSource({ ...source, music: { ...source.music, volume } });
-  }
+  source: PlaybackSource,
+  layerId: LayerId,
+  newVolume: number,
+): PlaybackSource {
+  return mapSourceVolumes(source, (volume, id) =>
+    id === null || id === layerId ? newVolume : volume,
+  );
 }
 
-/** Returns null when the volume came from no setting, as for a preset in Quick Relief. */
-function getVolumeSettingKey({
-  origin,
-  source,
-}: PlaybackRequest): keyof Settings | null {
-  switch (origin) {
+function listSourceVolumes(source: PlaybackSource): number[] {
+  switch (source.kind) {
+    case 'noise':
+      return source.masterVolume === null
+        ? listLayers(source.sound).map(({ volume }) => volume)
+        : [source.masterVolume];
+    case 'tone':
+      return [source.tone.volume];
     case 'music':
-      return 'musicVolume';
-    case 'program':
-      return 'programVolume';
-    case 'quickRelief':
-    case 'reliefEngine':
-      return source.kind === 'noise' && source.presetId === null
-        ? 'reliefVolume'
-        : null;
-    default:
-      return null;
+      return [source.music.volume];
   }
 }
 
-/** Stores `volume` where the request's volume came from. */
-export function saveSourceVolume(
-  context: StateContext,
+/** Returns `request` itself when no volume exceeds `maxVolume`. */
+export function capVolumes(
   request: PlaybackRequest,
-  field: VolumeField,
-  volume: number,
-): void {
-  const settingKey = getVolumeSettingKey(request);
-  if (isSelectionOrigin(request.origin)) {
-    updateSelectedSound(context, request.origin, { [field]: volume });
-  } else if (settingKey && field === 'volume') {
-    updateSettings(context, { [settingKey]: volume });
-  }
+  maxVolume: number,
+): PlaybackRequest {
+  const { source } = request;
+  return listSourceVolumes(source).some(volume => volume > maxVolume)
+    ? {
+        ...request,
+        source: mapSourceVolumes(source, volume => Math.min(volume, maxVolume)),
+      }
+    : request;
+}
+
+/** Rounding can make equally loud sounds differ by less than this. */
+const VOLUME_TOLERANCE = 1e-9;
+
+export function isLouderNoise(
+  source: PlaybackSource,
+  referenceSource: PlaybackSource,
+): boolean {
+  return (
+    source.kind === 'noise' &&
+    referenceSource.kind === 'noise' &&
+    getEffectiveVolume(getOutputSound(source)) >
+      getEffectiveVolume(getOutputSound(referenceSource)) + VOLUME_TOLERANCE
+  );
 }

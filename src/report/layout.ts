@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+import type { Formatters } from '../i18n/createFormatters';
 import { type Html, html, type HtmlValue } from './html';
 
 export type ValueRow = [label: string, value: HtmlValue];
@@ -41,4 +43,9 @@ export function renderParagraph(text: string): Html {
 
 export function renderNote(text: string): Html {
   return html`<p class="note">${text}</p>`;
+}
+
+/** Text and formats in the report's language, which may differ from the app's. */
+export interface ReportContext extends Formatters {
+  t: TFunction;
 }

@@ -1,7 +1,7 @@
 import { MAX_RATING } from '../domain/schemas/journal';
 import { type Html, html } from './html';
-import { REPORT_COLORS } from './reportColors';
-import type { ReportContext } from './ReportContext';
+import type { ReportContext } from './layout';
+import { REPORT_COLORS } from './renderStyles';
 
 export const CHART_WIDTH = 300;
 const CHART_HEIGHT = 50;

@@ -1,7 +1,6 @@
 import { type Html, html } from './html';
 import type { PageSize } from './pageSize';
 import { CHART_WIDTH } from './renderRatingChart';
-import { REPORT_COLORS } from './reportColors';
 
 /**
  * The layout is all tables, which WebKit and Chromium paginate alike. It has no
@@ -122,3 +121,13 @@ export function renderStyles({
     }
   </style>`;
 }
+
+/** The report prints on white paper, so it does not use the app's dark theme. */
+export const REPORT_COLORS = {
+  text: '#14122b',
+  secondaryText: '#4a4c5e',
+  accent: '#3b2f96',
+  border: '#d9d9e3',
+  gridLine: '#b9bac7',
+  redFlag: '#9c1c1c',
+};

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Unsubscribe';
+import type { Unsubscribe } from './deviceServices';
 
 export type AudioSessionEvent =
   | { type: 'interruptionBegan' }
@@ -13,4 +13,12 @@ export interface AudioSession {
   activate(shouldMixWithOtherAudio: boolean): Promise<void>;
   deactivate(): Promise<void>;
   addEventListener(listener: (event: AudioSessionEvent) => void): Unsubscribe;
+}
+
+/** The device that sound plays through. */
+export interface AudioRoute {
+  hasHeadphones(): Promise<boolean>;
+  /** Reports every change of output device, also while nothing plays. */
+  addDeviceChangeListener(listener: () => void): Unsubscribe;
+  addSystemVolumeListener(listener: () => void): Unsubscribe;
 }

@@ -1,6 +1,6 @@
 import type { StoreEntitlement } from '../domain/entitlement';
 import type { ProductId } from '../domain/schemas/entitlement';
-import type { Unsubscribe } from './Unsubscribe';
+import type { Unsubscribe } from './deviceServices';
 
 export interface Product {
   id: ProductId;

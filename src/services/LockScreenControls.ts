@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './Unsubscribe';
+import type { Unsubscribe } from './deviceServices';
 
 export interface LockScreenContent {
   title: string;

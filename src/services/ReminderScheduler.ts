@@ -1,5 +1,5 @@
 import type { ReminderKind } from '../domain/schemas/reminder';
-import type { Unsubscribe } from './Unsubscribe';
+import type { Unsubscribe } from './deviceServices';
 
 /** Android reports `denied` before the first request too. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

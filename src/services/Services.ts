@@ -1,22 +1,24 @@
 import type { RandomSource } from '../utils/random';
-import type { AppLifecycle } from './AppLifecycle';
 import type { AudioOutput } from './AudioOutput';
-import type { AudioRoute } from './AudioRoute';
-import type { AudioSession } from './AudioSession';
+import type { AudioRoute, AudioSession } from './AudioSession';
 import type { BillingService } from './BillingService';
-import type { Clock } from './Clock';
 import type { DateTimePicker } from './DateTimePicker';
+import type {
+  AppLifecycle,
+  Clock,
+  Haptics,
+  KeyValueStore,
+  NetworkMonitor,
+  ScreenWakeLock,
+} from './deviceServices';
 import type { FileService } from './FileService';
-import type { Haptics } from './Haptics';
-import type { KeyValueStore } from './KeyValueStore';
 import type { Localization } from './Localization';
 import type { LockScreenControls } from './LockScreenControls';
-import type { NetworkMonitor } from './NetworkMonitor';
+import type { Logger } from './Logger';
 import type { PdfExporter } from './PdfExporter';
 import type { ReminderScheduler } from './ReminderScheduler';
-import type { ScreenWakeLock } from './ScreenWakeLock';
 
-/** Everything that the app needs from its host. An entry point passes it to `App`. */
+/** Everything that the app needs from its host. Each entry point supplies its own. */
 export interface Services extends AudioServices {
   appLifecycle: AppLifecycle;
   billing: BillingService;
@@ -27,6 +29,7 @@ export interface Services extends AudioServices {
   /** Two independent instances that mirror each other. */
   keyValueStores: readonly [KeyValueStore, KeyValueStore];
   localization: Localization;
+  logger: Logger;
   network: NetworkMonitor;
   pdfExporter: PdfExporter;
   random: RandomSource;

@@ -4,7 +4,8 @@ import type { Settings } from '../domain/schemas/settings';
 
 /**
  * The app's data. A write reaches storage before subscribers see it; a failed
- * write throws `StorageWriteError` and leaves the state unchanged.
+ * write throws `StorageWriteError` and leaves the state unchanged. An invalid
+ * value throws `DataValidationError` and never reaches the state.
  */
 export interface AppStore extends ReadonlyStore<AppData> {
   /** Atomically writes the fields of `changes` whose reference differs from the state. */

@@ -11,14 +11,14 @@ import type {
   PickedFile,
   ShareOutcome,
 } from '../services/FileService';
-import { ignoreWriteError } from '../storage/ignoreWriteError';
+import { attemptWrite } from '../storage/storageErrors';
 import type { StateContext } from './StateContext';
 
 const PICKED_FILE_NAME = 'picked-backup.json';
 
 export async function exportBackup({
   store,
-  services: { clock, files },
+  services: { clock, files, logger },
 }: StateContext): Promise<ShareOutcome> {
   const now = clock.getNow();
   const path = files.getPath('transfer', getBackupFileName(now));
@@ -26,7 +26,7 @@ export async function exportBackup({
   // The file stays until the next launch, since Android's share target may read it later.
   const outcome = await files.shareFile(path, 'application/json');
   if (outcome === 'shared') {
-    ignoreWriteError(() =>
+    attemptWrite(logger, () =>
       store.commitChanges({ lastBackupAt: now.toISOString() }),
     );
   }

@@ -20,7 +20,7 @@ export async function refreshEntitlement(context: StateContext): Promise<void> {
 }
 
 export async function loadProducts({
-  services: { billing, network },
+  services: { billing, logger, network },
 }: StateContext): Promise<ProductsResult> {
   try {
     if (!(await network.isConnected())) {
@@ -28,7 +28,8 @@ export async function loadProducts({
     }
     const products = await withTimeout(billing.getProducts(), STORE_TIMEOUT_MS);
     return { status: 'loaded', products };
-  } catch {
+  } catch (error) {
+    logger.logError('billing.getProducts', error);
     return { status: 'unreachable' };
   }
 }
@@ -38,10 +39,11 @@ export async function purchaseProduct(
   context: StateContext,
   productId: ProductId,
 ): Promise<BillingResult> {
-  const { billing, clock } = context.services;
-  const outcome = await billing
-    .purchase(productId)
-    .catch(() => 'refused' as const);
+  const { billing, clock, logger } = context.services;
+  const outcome = await billing.purchase(productId).catch(error => {
+    logger.logError('billing.purchase', error);
+    return 'refused' as const;
+  });
   if (outcome !== 'purchased') {
     return outcome;
   }
@@ -63,9 +65,16 @@ export async function restorePurchases(
     const reply = await context.services.billing.restore();
     // The check starts only now, so that it supersedes any made during sign-in.
     return await checkEntitlement(context, async () => reply);
-  } catch {
+  } catch (error) {
+    context.services.logger.logError('billing.restore', error);
     return 'unreachable';
   }
+}
+
+export async function manageSubscription(context: StateContext): Promise<void> {
+  await context.services.billing.openSubscriptionManagement();
+  // On iOS this is a sheet inside the app, so no foreground event follows it.
+  await refreshEntitlement(context);
 }
 
 /** A reply that arrives after the timeout is still cached. */
@@ -75,5 +84,8 @@ function checkEntitlementWithTimeout(
   const check = checkEntitlement(context, () =>
     context.services.billing.getEntitlement(),
   );
-  return withTimeout(check, STORE_TIMEOUT_MS).catch(() => 'unreachable');
+  return withTimeout(check, STORE_TIMEOUT_MS).catch(error => {
+    context.services.logger.logError('billing.checkEntitlement', error);
+    return 'unreachable';
+  });
 }

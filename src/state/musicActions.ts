@@ -5,12 +5,13 @@ import {
 } from '../domain/music/musicFile';
 import type { MusicFile } from '../domain/schemas/musicFile';
 import type { PickedFile } from '../services/FileService';
+import { createErrorHandler } from '../services/Logger';
 import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
 export type MusicImportError = MusicFileError | 'saveFailed';
 
-type MusicImportResult =
+export type MusicImportResult =
   | { status: 'imported'; musicFile: MusicFile }
   | { status: 'cancelled' }
   | { status: 'failed'; error: MusicImportError };
@@ -22,7 +23,8 @@ export async function importMusicFile(
   let pickedFile: PickedFile | null;
   try {
     pickedFile = await context.services.files.pickFile('audio');
-  } catch {
+  } catch (error) {
+    context.services.logger.logError('music.import', error);
     return { status: 'failed', error: 'unplayable' };
   }
   if (!pickedFile) {
@@ -35,7 +37,8 @@ export async function importMusicFile(
   }
   try {
     return await replaceMusicFile(context, pickedFile);
-  } catch {
+  } catch (error) {
+    context.services.logger.logError('music.import', error);
     return { status: 'failed', error: 'saveFailed' };
   }
 }
@@ -45,7 +48,7 @@ async function replaceMusicFile(
   { store, services, i18n }: StateContext,
   pickedFile: PickedFile,
 ): Promise<MusicImportResult> {
-  const { audioOutput, clock, files, random } = services;
+  const { audioOutput, clock, files, logger, random } = services;
   const { title, extension } = splitMusicFileName(pickedFile.name ?? '');
   // The decoder opens neither content URIs nor percent-encoded paths.
   const fileName = createId(clock.getNow(), random) + extension;
@@ -74,9 +77,7 @@ async function replaceMusicFile(
     if (unusedFileName) {
       await files
         .deleteFile(files.getPath('music', unusedFileName))
-        .catch(() => {
-          // An undeleted copy does not change the outcome of the import.
-        });
+        .catch(createErrorHandler(logger, 'music.deleteCopy'));
     }
   }
 }

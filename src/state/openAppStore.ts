@@ -3,7 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createInitialData } from '../domain/appData/initialData';
 import type { AppData } from '../domain/schemas/appData';
 import type { Services } from '../services/Services';
-import { AppDataStorage } from '../storage/AppDataStorage';
+import {
+  AppDataStorage,
+  type StorageServices,
+} from '../storage/AppDataStorage';
+import { validateChanges } from '../storage/validateChanges';
 import type { AppStore } from './AppStore';
 
 export type UnreadableCause = 'corrupt' | 'newerVersion' | 'readFailed';
@@ -13,13 +17,11 @@ type OpenAppStoreResult =
   | { status: 'unreadable'; cause: UnreadableCause };
 
 /** Loads the stored data. Never throws, and never writes over unreadable data. */
-export function openAppStore({
-  keyValueStores,
-  clock,
-  random,
-}: Pick<Services, 'keyValueStores' | 'clock' | 'random'>): OpenAppStoreResult {
+export function openAppStore(
+  services: StorageServices & Pick<Services, 'clock' | 'random'>,
+): OpenAppStoreResult {
   try {
-    const storage = new AppDataStorage(keyValueStores);
+    const storage = new AppDataStorage(services);
     const result = storage.loadData();
     if (result.status === 'corrupt' || result.status === 'newerVersion') {
       return { status: 'unreadable', cause: result.status };
@@ -27,19 +29,20 @@ export function openAppStore({
     const data =
       result.status === 'loaded'
         ? result.data
-        : createInitialData(clock.getNow(), random);
+        : createInitialData(services.clock.getNow(), services.random);
     return { status: 'ready', store: createAppStore(storage, data) };
-  } catch {
+  } catch (error) {
+    services.logger.logError('storage.read', error);
     return { status: 'unreadable', cause: 'readFailed' };
   }
 }
 
 /** Replaces whatever is stored, readable or not. No `AppStore` may be open. */
 export function overwriteStoredData(
-  { keyValueStores }: Pick<Services, 'keyValueStores'>,
+  services: StorageServices,
   data: AppData,
 ): void {
-  new AppDataStorage(keyValueStores).replaceData(data);
+  new AppDataStorage(services).replaceData(data);
 }
 
 function createAppStore(
@@ -58,6 +61,7 @@ function createAppStore(
       }
     },
     applySettings(settings) {
+      validateChanges({ settings }, {});
       setState({ settings });
       storage.saveData(readonlyStore.getState());
     },

@@ -2,7 +2,6 @@ import { hasPremiumAccess } from '../domain/entitlement';
 import type { Preset } from '../domain/schemas/preset';
 import type { SoundSelection } from '../domain/schemas/sound';
 import { canCreatePreset } from '../domain/sound/presets';
-import { limitSoundVolume } from '../domain/sound/soundVolume';
 import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
@@ -55,13 +54,12 @@ export function createPreset(
 
 /**
  * Overwrites a preset with what the Sounds tab shows. Sleep Mode follows if it
- * uses that preset, without exceeding its own volume.
+ * uses that preset.
  */
 export function updatePreset({ store }: StateContext, presetId: string): void {
   const { presets, settings } = store.getState();
   const { editorSelection, sleepSelection } = settings;
   const { sound, timerMin } = editorSelection;
-  const sleepSound = limitSoundVolume(sound, sleepSelection.sound);
   store.commitChanges({
     presets: applyPresetChanges(presets, presetId, { ...sound, timerMin }),
     settings: {
@@ -69,7 +67,7 @@ export function updatePreset({ store }: StateContext, presetId: string): void {
       editorSelection: { sound, presetId, timerMin },
       sleepSelection:
         sleepSelection.presetId === presetId
-          ? { ...sleepSelection, sound: sleepSound }
+          ? { ...sleepSelection, sound }
           : sleepSelection,
       lastPresetId: presetId,
     },

@@ -5,11 +5,8 @@ import {
   REMINDER_KINDS,
   type ReminderKind,
 } from '../domain/schemas/reminder';
-import type { ReminderScheduler } from '../services/ReminderScheduler';
+import { createErrorHandler } from '../services/Logger';
 import type { StateContext } from './StateContext';
-
-/** The tail of each scheduler's queue of syncs. */
-const lastSyncs = new WeakMap<ReminderScheduler, Promise<boolean>>();
 
 export function saveReminder(
   { store }: StateContext,
@@ -21,27 +18,20 @@ export function saveReminder(
   store.commitChanges({ reminders: [...otherReminders, reminder] });
 }
 
-/**
- * Schedules or cancels `kind` to match the state, and resolves to whether that
- * succeeded. Calls run in sequence, so a slow `schedule` cannot undo a later `cancel`.
- */
+/** Schedules or cancels `kind` to match the state. */
 export function syncReminder(
   context: StateContext,
   kind: ReminderKind,
-): Promise<boolean> {
-  const { reminderScheduler } = context.services;
-  const sync = Promise.resolve(lastSyncs.get(reminderScheduler))
-    .then(() => applyReminder(context, kind))
-    .then(
-      () => true,
-      () => false,
-    );
-  lastSyncs.set(reminderScheduler, sync);
-  return sync;
+): Promise<void> {
+  return context.enqueueReminderTask(() => applyReminder(context, kind));
 }
 
 export function syncReminders(context: StateContext): void {
-  REMINDER_KINDS.forEach(kind => syncReminder(context, kind));
+  for (const kind of REMINDER_KINDS) {
+    syncReminder(context, kind).catch(
+      createErrorHandler(context.services.logger, 'reminders.sync'),
+    );
+  }
 }
 
 function applyReminder(

@@ -1,11 +1,7 @@
 import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
+import { SELECTION_KEYS, type SelectionOrigin } from '../domain/sound/origins';
 import { createPresetSelection, getPresetSound } from '../domain/sound/presets';
-import {
-  SELECTION_KEYS,
-  type SelectionOrigin,
-} from '../domain/sound/soundSelection';
-import { limitSoundVolume } from '../domain/sound/soundVolume';
 import { createTunedSound, getProfileTuning } from '../domain/sound/tuning';
 import { updateSettings } from './settingsActions';
 import type { StateContext } from './StateContext';
@@ -62,19 +58,18 @@ export function selectSleepNoiseType(
   noiseType: NoiseType,
 ): void {
   const sound = createTunedSound(noiseType, context.store.getState().profile);
-  const { volume } = getSelection(context, 'sleep').sound;
   updateSelection(context, 'sleep', {
-    sound: { ...sound, volume },
+    sound,
     presetId: null,
   });
 }
 
-/** Keeps the timer, and limits `preset` to the current Sleep Mode volume. */
+/** Keeps the volume and the timer. */
 export function selectSleepPreset(context: StateContext, preset: Preset): void {
-  const { sound, timerMin } = getSelection(context, 'sleep');
+  const { timerMin } = getSelection(context, 'sleep');
   updateSettings(context, {
     sleepSelection: {
-      sound: limitSoundVolume(getPresetSound(preset), sound),
+      sound: getPresetSound(preset),
       presetId: preset.id,
       timerMin,
     },

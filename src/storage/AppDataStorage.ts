@@ -4,10 +4,13 @@ import {
   versionedDataSchema,
 } from '../domain/appData/migrations';
 import { type AppData, appDataSchema } from '../domain/schemas/appData';
+import type { Logger } from '../services/Logger';
 import type { Services } from '../services/Services';
 import { MirroredStorage } from './MirroredStorage';
 import type { Entries } from './storageInstance';
 import { validateChanges } from './validateChanges';
+
+export type StorageServices = Pick<Services, 'keyValueStores' | 'logger'>;
 
 type LoadResult =
   | { status: 'loaded'; data: AppData; schemaVersion: number }
@@ -19,8 +22,11 @@ export class AppDataStorage {
   /** Null while storage is empty or holds an older version, so the next save writes every field. */
   private storedData: AppData | null = null;
 
-  constructor(instances: Services['keyValueStores']) {
-    this.storage = new MirroredStorage(instances);
+  private readonly logger: Logger;
+
+  constructor({ keyValueStores, logger }: StorageServices) {
+    this.storage = new MirroredStorage(keyValueStores, logger);
+    this.logger = logger;
   }
 
   /** Writes nothing unless the status is `loaded`. */
@@ -28,11 +34,13 @@ export class AppDataStorage {
     if (this.storage.isEmpty()) {
       return { status: 'empty' };
     }
-    const result = this.storage.loadEntries(parseEntries);
+    const result = this.storage.loadEntries(entries =>
+      parseEntries(entries, this.logger),
+    );
     if (result?.status === 'loaded') {
       this.storedData =
         result.schemaVersion === SCHEMA_VERSION ? result.data : null;
-      this.storage.tryRepairReplica();
+      this.storage.tryRepairMirror();
     }
     return result ?? { status: 'corrupt' };
   }
@@ -74,7 +82,7 @@ function serializeFields(fields: object): Entries {
 }
 
 /** Returns null when a value is not JSON or fails its schema. */
-function parseEntries(entries: Entries): LoadResult | null {
+function parseEntries(entries: Entries, logger: Logger): LoadResult | null {
   try {
     const schemaVersion = Number(entries.schemaVersion);
     // Checked first, because a newer version may encode its values differently.
@@ -88,7 +96,8 @@ function parseEntries(entries: Entries): LoadResult | null {
       migrateData(versionedDataSchema.parse(fields)),
     );
     return { status: 'loaded', data, schemaVersion };
-  } catch {
+  } catch (error) {
+    logger.logError('storage.parse', error);
     return null;
   }
 }

@@ -1,4 +1,6 @@
-import type { KeyValueStore } from '../services/KeyValueStore';
+import type { KeyValueStore } from '../services/deviceServices';
+import type { Logger } from '../services/Logger';
+import { StorageWriteError } from './storageErrors';
 import {
   type Entries,
   hasSameContents,
@@ -8,7 +10,6 @@ import {
   rewriteInstance,
   updateInstance,
 } from './storageInstance';
-import { StorageWriteError } from './StorageWriteError';
 
 const INITIAL_GENERATION = 0;
 
@@ -16,18 +17,21 @@ const INITIAL_GENERATION = 0;
  * Atomic multi-key writes on two key-value instances.
  *
  * A process that is killed during a write can leave that instance partly
- * written or empty. Therefore only `replica` is ever written, while `primary`
- * holds a complete state. Once the replica is complete the two swap roles, and
- * the same write is applied to the new replica.
+ * written or empty. Therefore only `mirror` is ever written, while `primary`
+ * holds a complete state. Once the mirror is complete the two swap roles, and
+ * the same write is applied to the new mirror.
  */
 export class MirroredStorage {
   private primary: KeyValueStore;
-  private replica: KeyValueStore;
-  private isReplicaVerified = false;
+  private mirror: KeyValueStore;
+  private isMirrorVerified = false;
 
-  constructor(instances: readonly [KeyValueStore, KeyValueStore]) {
-    [this.primary, this.replica] = instances;
-    if (readGeneration(this.replica) > readGeneration(this.primary)) {
+  constructor(
+    instances: readonly [KeyValueStore, KeyValueStore],
+    private readonly logger: Logger,
+  ) {
+    [this.primary, this.mirror] = instances;
+    if (readGeneration(this.mirror) > readGeneration(this.primary)) {
       this.swapRoles();
     }
   }
@@ -55,17 +59,17 @@ export class MirroredStorage {
     if (primaryResult !== null) {
       return primaryResult;
     }
-    const replicaResult = parseInstance(this.replica);
-    if (replicaResult !== null) {
+    const mirrorResult = parseInstance(this.mirror);
+    if (mirrorResult !== null) {
       this.swapRoles();
     }
-    return replicaResult;
+    return mirrorResult;
   }
 
   /** Writes `changes` and keeps every other key. */
   commitChanges(changes: Entries): void {
     this.commitWrite(changes, generation => {
-      this.repairReplica();
+      this.repairMirror();
       this.writeBothInstances(instance =>
         updateInstance(instance, changes, generation),
       );
@@ -81,12 +85,13 @@ export class MirroredStorage {
     );
   }
 
-  /** Makes the replica a copy of the primary if it differs. Never throws. */
-  tryRepairReplica(): void {
+  /** Makes the mirror a copy of the primary if it differs. Never throws. */
+  tryRepairMirror(): void {
     try {
-      this.repairReplica();
-    } catch {
+      this.repairMirror();
+    } catch (error) {
       // The primary is intact, and the next commit repeats the repair.
+      this.logger.logError('storage.write', error);
     }
   }
 
@@ -95,55 +100,53 @@ export class MirroredStorage {
       if (!this.hasKeys()) {
         // Distinguishes an interrupted first commit from damaged data.
         updateInstance(this.primary, {}, INITIAL_GENERATION);
-        updateInstance(this.replica, {}, INITIAL_GENERATION);
+        updateInstance(this.mirror, {}, INITIAL_GENERATION);
       }
       write(
         Math.max(
           readGeneration(this.primary),
-          readGeneration(this.replica),
+          readGeneration(this.mirror),
           INITIAL_GENERATION,
         ) + 1,
       );
     } catch (error) {
-      this.tryRepairReplica();
+      this.tryRepairMirror();
       throw new StorageWriteError(Object.keys(entries), error);
     }
   }
 
   private writeBothInstances(write: (instance: KeyValueStore) => void) {
-    this.isReplicaVerified = false;
-    write(this.replica);
+    this.isMirrorVerified = false;
+    write(this.mirror);
     this.swapRoles();
     try {
-      write(this.replica);
-      this.isReplicaVerified = true;
-    } catch {
+      write(this.mirror);
+      this.isMirrorVerified = true;
+    } catch (error) {
       // The next launch loads the new primary, so the commit has succeeded.
-      this.tryRepairReplica();
+      this.logger.logError('storage.write', error);
+      this.tryRepairMirror();
     }
   }
 
-  private repairReplica() {
-    if (
-      !this.isReplicaVerified &&
-      !hasSameContents(this.primary, this.replica)
-    ) {
+  private repairMirror() {
+    if (!this.isMirrorVerified && !hasSameContents(this.primary, this.mirror)) {
       rewriteInstance(
-        this.replica,
+        this.mirror,
         readEntries(this.primary),
         readGeneration(this.primary),
       );
     }
-    this.isReplicaVerified = true;
+    this.isMirrorVerified = true;
   }
 
   private hasKeys() {
-    return [this.primary, this.replica].some(
+    return [this.primary, this.mirror].some(
       instance => instance.getAllKeys().length > 0,
     );
   }
 
   private swapRoles() {
-    [this.primary, this.replica] = [this.replica, this.primary];
+    [this.primary, this.mirror] = [this.mirror, this.primary];
   }
 }

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '../services/KeyValueStore';
+import type { KeyValueStore } from '../services/deviceServices';
 
 export type Entries = Record<string, string>;
 

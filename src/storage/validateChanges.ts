@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { findCollectionWithDuplicates } from '../domain/appData/duplicateRecords';
 import { type AppData, appDataSchema } from '../domain/schemas/appData';
-import { StorageWriteError } from './StorageWriteError';
+import { DataValidationError } from './storageErrors';
 
 const SCHEMAS_BY_KEY: Record<string, z.ZodType> = appDataSchema.shape;
 
-/** Throws `StorageWriteError` for a value that a later launch or restore would reject. */
+/** Throws `DataValidationError` for a value that a later launch or restore would reject. */
 export function validateChanges(
   changes: Partial<AppData>,
   storedData: Record<string, unknown>,
@@ -13,18 +13,18 @@ export function validateChanges(
   for (const [key, value] of Object.entries(changes)) {
     const schema = SCHEMAS_BY_KEY[key];
     if (schema === undefined || value === undefined) {
-      throw new StorageWriteError([key], 'unknown key or undefined value');
+      throw new DataValidationError(key, 'unknown key or undefined value');
     }
     const { error } = schema.safeParse(
       omitStoredRecords(value, storedData[key]),
     );
     if (error) {
-      throw new StorageWriteError([key], z.prettifyError(error));
+      throw new DataValidationError(key, z.prettifyError(error));
     }
   }
   const collection = findCollectionWithDuplicates(changes);
   if (collection !== undefined) {
-    throw new StorageWriteError([collection], 'records must be unique');
+    throw new DataValidationError(collection, 'records must be unique');
   }
 }
 

@@ -4,4 +4,6 @@ export const motion = {
   switchMs: 150,
   overlayOpenMs: 300,
   overlayCloseMs: 250,
+  /** How long content that has just appeared ignores touches. */
+  touchDelayMs: 300,
 };

@@ -1,4 +1,8 @@
-import type { SoundGraph, ToneGraph } from '../../../src/audio/SoundGraph';
+import type {
+  NoiseGraph,
+  SoundGraph,
+  ToneGraph,
+} from '../../../src/audio/SoundGraph';
 import { SoundGraphFactory } from '../../../src/audio/SoundGraphFactory';
 import type { EarGains } from '../../../src/domain/hearing/earGains';
 import type { Tone } from '../../../src/domain/hearing/tone';
@@ -21,6 +25,13 @@ interface GraphRenderOptions<Graph> extends RenderOptions {
 export const STANDARD_SAMPLE_RATES = [44_100, 48_000];
 
 export const EQUAL_EAR_GAINS: EarGains = { left: 1, right: 1 };
+
+export const FULL_VOLUME_SOUND: Sound = {
+  ...DEFAULT_SOUND,
+  volume: 1,
+  ambienceVolume: 1,
+  binauralVolume: 1,
+};
 
 const DEFAULT_TONE: Tone = {
   toneType: 'pure',
@@ -48,17 +59,12 @@ function renderGraph<Graph extends SoundGraph>(
   });
 }
 
-/** Renders a noise graph without fades. Both volumes default to 1. */
+/** Renders a noise graph without fades. All volumes default to 1. */
 export function renderNoise(
   overrides: Partial<Sound>,
-  options: GraphRenderOptions<SoundGraph>,
+  options: GraphRenderOptions<NoiseGraph>,
 ): Promise<StereoSignal> {
-  const sound = {
-    ...DEFAULT_SOUND,
-    volume: 1,
-    ambienceVolume: 1,
-    ...overrides,
-  };
+  const sound = { ...FULL_VOLUME_SOUND, ...overrides };
   return renderGraph(options, (factory, earGains) =>
     factory.createNoiseGraph(sound, earGains),
   );

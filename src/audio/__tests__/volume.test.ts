@@ -8,6 +8,8 @@ import {
   renderTone,
 } from '../../../dev/testing/audio/renderGraphs';
 import { sliceSignal } from '../../../dev/testing/audio/Signal';
+import { DEFAULT_SOUND, type Sound } from '../../domain/schemas/sound';
+import { setLayerVolume } from '../../domain/sound/layers';
 import { createRange } from '../../utils/math';
 
 describe('volume', () => {
@@ -21,9 +23,9 @@ describe('volume', () => {
     );
   });
 
-  it('silences the binaural tones together with the noise', async () => {
+  it('of 0 on every layer gives silence', async () => {
     const { left } = await renderNoise(
-      { volume: 0, binaural: 'relax' },
+      { volume: 0, binaural: 'relax', binauralVolume: 0 },
       { durationSec: 1 },
     );
 
@@ -31,36 +33,87 @@ describe('volume', () => {
   });
 });
 
-describe('setVolumes', () => {
+/** Returns the gain of a tone, relative to full volume, over the 20 ms after `timeSec`. */
+async function measureGain(
+  initialVolume: number,
+  changes: [timeSec: number, volume: number][],
+  timeSec: number,
+) {
+  const full = await renderTone({}, { durationSec: 0.1 });
+  const { left } = await renderTone(
+    { volume: initialVolume },
+    {
+      durationSec: timeSec + 0.02,
+      controlGraph: (graph, scheduleAction) =>
+        changes.forEach(([changeSec, volume]) =>
+          scheduleAction(changeSec, () => graph.setVolume(volume)),
+        ),
+    },
+  );
+  return measurePeak(sliceSignal(left, timeSec)) / measurePeak(full.left);
+}
+
+describe('a volume change', () => {
   it.each([
-    { volume: 0.2, ambienceVolume: 0.9 },
-    { volume: 0.9, ambienceVolume: 0.2 },
-    { volume: 0 },
-  ])(
-    'with %j reaches the level of a graph that was built with it',
-    async volumes => {
-      const sound = {
+    ['noise', 0.2],
+    ['noise', 0],
+    ['rain', 0.9],
+    ['binaural', 0.9],
+  ] as const)(
+    'of the layer %s to %d reaches the level of a graph that was built with it',
+    async (layerId, volume) => {
+      const sound: Sound = {
+        ...DEFAULT_SOUND,
         ambience: 'rain',
-        volume: 0.5,
-        ambienceVolume: 0.5,
-      } as const;
+        binaural: 'relax',
+      };
       const expected = await renderNoise(
-        { ...sound, ...volumes },
-        { durationSec: 1 },
+        setLayerVolume(sound, layerId, volume),
+        { durationSec: 3 },
       );
 
       const { left } = await renderNoise(sound, {
-        durationSec: 1,
+        durationSec: 3,
         controlGraph: (graph, scheduleAction) =>
-          scheduleAction(0.1, () => graph.setVolumes(volumes)),
+          scheduleAction(0.1, () => graph.setLayerVolume(layerId, volume)),
       });
 
-      expect(measureLevelDb(sliceSignal(left, 0.5))).toBeCloseTo(
-        measureLevelDb(sliceSignal(expected.left, 0.5)),
+      expect(measureLevelDb(sliceSignal(left, 2.5))).toBeCloseTo(
+        measureLevelDb(sliceSignal(expected.left, 2.5)),
         1,
       );
     },
   );
+
+  it.each([
+    [0.2, 0.48],
+    [1, 0.95],
+  ])(
+    'rises slowly: after %d s, the gain is %d',
+    async (elapsedSec, expected) => {
+      expect(await measureGain(0, [[0.1, 1]], 0.1 + elapsedSec)).toBeCloseTo(
+        expected,
+        1,
+      );
+    },
+  );
+
+  it('falls within 0.15 s', async () => {
+    expect(await measureGain(1, [[0.1, 0]], 0.25)).toBeLessThan(0.01);
+  });
+
+  it('keeps rising slowly when the target is lowered during a rise', async () => {
+    expect(
+      await measureGain(
+        0,
+        [
+          [0.1, 1],
+          [0.15, 0.99],
+        ],
+        0.3,
+      ),
+    ).toBeLessThan(0.5);
+  });
 
   it('adds no click when called on every slider event', async () => {
     const steady = await renderTone({ frequencyHz: 250 }, { durationSec: 1 });
@@ -71,9 +124,7 @@ describe('setVolumes', () => {
         durationSec: 2,
         controlGraph: (graph, scheduleAction) =>
           createRange(100).forEach(index =>
-            scheduleAction(0.1 + index / 60, () =>
-              graph.setVolumes({ volume: index % 2 }),
-            ),
+            scheduleAction(0.1 + index / 60, () => graph.setVolume(index % 2)),
           ),
       },
     );
@@ -88,7 +139,7 @@ describe('setVolumes', () => {
       { volume: 0.1 },
       {
         durationSec: 0.5,
-        controlGraph: graph => graph.setVolumes({ volume: 0.05 }),
+        controlGraph: graph => graph.setVolume(0.05),
       },
     );
 

@@ -1,5 +1,6 @@
 import type { Ear } from '../../domain/schemas/calibration';
 import type { Sound } from '../../domain/schemas/sound';
+import type { SoundLayer } from '../../domain/sound/layers';
 import { getEarCenterHz } from '../../domain/sound/tuning';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { Filter } from '../filters/Filter';
@@ -10,7 +11,7 @@ import { addBinauralTone } from '../layers/binaural';
 import { addFilteredNoise, addWhiteNoise } from '../layers/noise';
 import { addOcean } from '../layers/ocean';
 import { addRain } from '../layers/rain';
-import type { VolumeControls } from '../VolumeControls';
+import type { VolumeControl } from '../VolumeControl';
 
 const AMBIENCE_LAYERS = { rain: addRain, ocean: addOcean };
 const CLAMP_CURVE = [-1, 1];
@@ -31,37 +32,46 @@ function addMaskingNoise(
     : noise;
 }
 
+type ControlledLayer = SoundLayer & { volumeControl: VolumeControl };
+
 /**
- * Adds the mono signal of one ear.
+ * Adds the mono signal of one ear. Each layer has its own volume.
  *
- *     noise ────► volume ─────────┐
- *     ambience ─► ambienceVolume ─┴─► notch, if notched ─┐
- *     binaural ─► volume ────────────────────────────────┴─► output
+ *     noise ────► volume ─┐
+ *     ambience ─► volume ─┴─► notch, if notched ─┐
+ *     binaural ─► volume ────────────────────────┴─► output
  */
 export function addNoiseChain(
   builder: GraphBuilder,
-  volumeControls: VolumeControls,
   sound: Sound,
+  layers: readonly ControlledLayer[],
   ear: Ear,
 ): AudioNode {
   const filter = designNoiseFilter(
     { ...sound, centerHz: getEarCenterHz(sound, ear) },
     builder.sampleRate,
   );
-  const noise = addMaskingNoise(builder, sound, filter);
-  let output = volumeControls.addControl(noise, 'volume');
-  if (sound.ambience !== 'none') {
-    const ambience = AMBIENCE_LAYERS[sound.ambience](builder);
-    const layer = volumeControls.addControl(ambience, 'ambienceVolume');
-    output = builder.addGain([output, layer]);
+
+  function addSignal(layer: SoundLayer): AudioNode {
+    switch (layer.kind) {
+      case 'noise':
+        return addMaskingNoise(builder, sound, filter);
+      case 'ambience':
+        return AMBIENCE_LAYERS[layer.id](builder);
+      case 'binaural':
+        return addBinauralTone(builder, layer.binaural, ear);
+    }
   }
-  if (sound.noiseType === 'notched') {
-    output = builder.addFilter(output, filter);
+
+  function addLayer(layer: ControlledLayer): AudioNode {
+    return layer.volumeControl.addGain(addSignal(layer));
   }
-  if (sound.binaural !== 'none') {
-    const tone = addBinauralTone(builder, sound.binaural, ear);
-    const layer = volumeControls.addControl(tone, 'volume');
-    output = builder.addGain([output, layer]);
-  }
-  return output;
+
+  const mix = builder.addSum(
+    layers.filter(({ kind }) => kind !== 'binaural').map(addLayer),
+  );
+  return builder.addSum([
+    sound.noiseType === 'notched' ? builder.addFilter(mix, filter) : mix,
+    ...layers.filter(({ kind }) => kind === 'binaural').map(addLayer),
+  ]);
 }

@@ -5,7 +5,7 @@ import type { GraphBuilder } from '../GraphBuilder';
 import { addFilteredNoise, addWhiteNoise } from './noise';
 
 /** A high shelf whose gain rises and falls with each wave. */
-interface SwellShelf {
+interface ModulatedShelf {
   frequencyHz: number;
   /** The corners of the one-pole filters that slow the rise and the fall. */
   smoothingHz: number[];
@@ -13,16 +13,21 @@ interface SwellShelf {
   gainCurveDb: number[];
 }
 
-const RUMBLE = { highPassHz: 100, cornerHz: 110, lowPassHz: 7500, gain: 0.72 };
+const BASE_NOISE = {
+  highPassHz: 100,
+  cornerHz: 110,
+  lowPassHz: 7500,
+  gain: 0.72,
+};
 
-const BREAKER: SwellShelf = {
+const BROADBAND_SHELF: ModulatedShelf = {
   frequencyHz: 80,
   smoothingHz: [0.07],
   gainCurveDb: [-14, -5.5, -1.5, 0, 1],
 };
 
-/** Lags the breaker, which leaves a hiss as the wave recedes. */
-const FOAM: SwellShelf = {
+/** Lags `BROADBAND_SHELF`, which leaves a hiss as the wave recedes. */
+const TREBLE_SHELF: ModulatedShelf = {
   frequencyHz: 1600,
   smoothingHz: [0.08, 0.12],
   gainCurveDb: [-7, 1, 3.5, 4, 4],
@@ -32,9 +37,9 @@ const WAVE_RATE_HZ = 0.1;
 /** Unrelated to WAVE_RATE_HZ by any simple ratio, so the wave intervals vary. */
 const WAVE_RATE_MODULATION = { rateHz: 0.02763, depthHz: 0.028 };
 /** Passes the top of each sine cycle as a pulse. */
-const CREST_CURVE = [0, 0, 0, 0, 1];
+const PULSE_CURVE = [0, 0, 0, 0, 1];
 
-const TURBULENCE = { cornerHz: 3, deviationDb: 0.8 };
+const GAIN_JITTER = { cornerHz: 3, deviationDb: 0.8 };
 
 function addWavePulses(builder: GraphBuilder): AudioNode {
   const { rateHz, depthHz } = WAVE_RATE_MODULATION;
@@ -43,26 +48,26 @@ function addWavePulses(builder: GraphBuilder): AudioNode {
     wave.frequency,
     builder.addSine(rateHz, depthHz).output,
   );
-  return builder.addWaveShaper(wave.output, CREST_CURVE);
+  return builder.addWaveShaper(wave.output, PULSE_CURVE);
 }
 
 /** Adds a slow random signal, in dB, that roughens the envelope. */
-function addTurbulence(builder: GraphBuilder): AudioNode {
+function addGainJitter(builder: GraphBuilder): AudioNode {
   const { sampleRate } = builder;
   // The standard deviation of unit uniform noise after a one-pole low-pass.
   const deviation = Math.sqrt(
-    (Math.PI * TURBULENCE.cornerHz) / (3 * sampleRate),
+    (Math.PI * GAIN_JITTER.cornerHz) / (3 * sampleRate),
   );
-  const noise = addWhiteNoise(builder, TURBULENCE.deviationDb / deviation);
+  const noise = addWhiteNoise(builder, GAIN_JITTER.deviationDb / deviation);
   return builder.addFilter(noise, [
-    designOnePoleLowPass(TURBULENCE.cornerHz, sampleRate),
+    designOnePoleLowPass(GAIN_JITTER.cornerHz, sampleRate),
   ]);
 }
 
-function addSwellShelf(
+function addModulatedShelf(
   builder: GraphBuilder,
   input: AudioNode,
-  { frequencyHz, smoothingHz, gainCurveDb }: SwellShelf,
+  { frequencyHz, smoothingHz, gainCurveDb }: ModulatedShelf,
 ) {
   const envelope = builder.addFilter(
     addWavePulses(builder),
@@ -81,22 +86,22 @@ function addSwellShelf(
  * Adds mono surf. Every wave generator starts in phase, so the two shelves and
  * the two ears stay synchronized without sharing a node.
  *
- *     rumble ─► breaker shelf ─► foam shelf ─► output
- *                 ▲       ▲          ▲
- *         turbulence    waves      waves
+ *     base noise ─► broadband shelf ─► treble shelf ─► output
+ *                     ▲         ▲           ▲
+ *                gain jitter  waves       waves
  */
 export function addOcean(builder: GraphBuilder): AudioNode {
   const { sampleRate } = builder;
-  const rumble = addFilteredNoise(
+  const baseNoise = addFilteredNoise(
     builder,
     [
-      highpass(RUMBLE.highPassHz, Math.SQRT1_2, sampleRate),
-      designOnePoleLowPass(RUMBLE.cornerHz, sampleRate),
-      lowpass(RUMBLE.lowPassHz, Math.SQRT1_2, sampleRate),
+      highpass(BASE_NOISE.highPassHz, Math.SQRT1_2, sampleRate),
+      designOnePoleLowPass(BASE_NOISE.cornerHz, sampleRate),
+      lowpass(BASE_NOISE.lowPassHz, Math.SQRT1_2, sampleRate),
     ],
-    RUMBLE.gain,
+    BASE_NOISE.gain,
   );
-  const breaker = addSwellShelf(builder, rumble, BREAKER);
-  builder.modulateParam(breaker.gain, addTurbulence(builder));
-  return addSwellShelf(builder, breaker, FOAM);
+  const broadbandShelf = addModulatedShelf(builder, baseNoise, BROADBAND_SHELF);
+  builder.modulateParam(broadbandShelf.gain, addGainJitter(builder));
+  return addModulatedShelf(builder, broadbandShelf, TREBLE_SHELF);
 }

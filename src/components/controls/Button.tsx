@@ -4,7 +4,6 @@ import { radii, sizes, spacing } from '../../theme/layout';
 import { Spinner } from '../feedback/Spinner';
 import { Icon, type IconName } from '../icons/Icon';
 import { LockIcon } from '../icons/LockIcon';
-import { useBlockTouches } from '../layout/TouchGuard';
 import { AppText } from '../text/AppText';
 import { PressableScale } from './PressableScale';
 
@@ -44,12 +43,6 @@ export function Button({
   const { backgroundColor, color } = VARIANT_COLORS[variant];
   const contentColor = isDisabled ? colors.textDisabled : color;
   const isTextButton = variant === 'text';
-  const blockTouches = useBlockTouches();
-
-  function handlePress() {
-    blockTouches();
-    onPress();
-  }
 
   return (
     <PressableScale
@@ -62,7 +55,7 @@ export function Button({
         isTextButton && styles.textButton,
         style,
       ]}
-      onPress={handlePress}
+      onPress={onPress}
     >
       {isLoading && <Spinner color={contentColor} />}
       {icon && !isLoading && <Icon name={icon} color={contentColor} />}

@@ -12,7 +12,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { useServices } from '../../hooks/useServices';
-import type { HapticEffect } from '../../services/Haptics';
+import type { HapticEffect } from '../../services/deviceServices';
 import { motion } from '../../theme/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);

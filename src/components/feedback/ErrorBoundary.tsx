@@ -1,5 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Logger } from '../../services/Logger';
 import { Button } from '../controls/Button';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
@@ -19,13 +20,17 @@ function ErrorScreen({ onRetry }: { onRetry(): void }) {
 
 /** Replaces `children` with an error screen when one of them throws while rendering. */
 export class ErrorBoundary extends Component<
-  PropsWithChildren,
+  PropsWithChildren<{ logger: Logger }>,
   { hasError: boolean }
 > {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    this.props.logger.logError('render', error);
   }
 
   override render() {

@@ -14,7 +14,7 @@ import { PageTitle } from '../text/PageTitle';
 
 const BANNER_HEIGHT = 210;
 /** Keeps the headline below the horizon of the artwork. */
-const SKY_HEIGHT = 96;
+const TEXT_TOP_OFFSET = 96;
 
 interface LockedTabProps {
   title: string;
@@ -62,7 +62,7 @@ export function LockedTab({
 const styles = StyleSheet.create({
   banner: {
     justifyContent: 'space-between',
-    gap: SKY_HEIGHT,
+    gap: TEXT_TOP_OFFSET,
     minHeight: BANNER_HEIGHT,
     padding: spacing.lg,
     borderRadius: radii.card,

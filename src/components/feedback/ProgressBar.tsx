@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
 import { colors } from '../../theme/colors';
-import { radii } from '../../theme/layout';
 
 interface ProgressBarProps {
   /** In [0, 1]. */
@@ -14,18 +13,13 @@ export function ProgressBar({
   color = colors.accent,
 }: ProgressBarProps) {
   return (
-    <View style={styles.track}>
-      <View
-        style={[
-          styles.fill,
-          { width: `${progress * 100}%`, backgroundColor: color },
-        ]}
-      />
-    </View>
+    <Bar
+      animated={false}
+      progress={progress}
+      width={null}
+      borderWidth={0}
+      color={color}
+      unfilledColor={colors.track}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.track },
-  fill: { height: '100%', borderRadius: radii.pill },
-});

@@ -1,5 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
-import { MARK_PATH, MARK_VIEW_BOX } from '../../theme/mark';
+import { MARK_PATH, MARK_VIEW_BOX } from '../../theme/artwork';
 
 const HEIGHT_RATIO = 0.6;
 

@@ -12,6 +12,7 @@ import { useTextStyle } from '../../hooks/useTextStyle';
 import { breakpoints } from '../../theme/breakpoints';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { TouchDelay } from './TouchDelay';
 
 interface ScreenProps extends PropsWithChildren {
   /** Stays above the content. */
@@ -24,8 +25,8 @@ interface ScreenProps extends PropsWithChildren {
   background?: ReactNode;
   /** Set it to false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
-  /** A new value scrolls back to the top, for screens with steps. */
-  scrollKey?: string | number;
+  /** Identifies the current step. A new step scrolls to the top and starts the touch delay. */
+  stepKey?: string | number;
 }
 
 /** The frame of every screen: safe areas, gutters, scrolling and keyboard avoidance. */
@@ -35,7 +36,7 @@ export function Screen({
   isFooterAlwaysFixed = false,
   background,
   isScrollable = true,
-  scrollKey,
+  stepKey,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -58,7 +59,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
-            key={scrollKey}
+            key={stepKey}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
@@ -77,6 +78,7 @@ export function Screen({
           <View style={styles.fixedFooter}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
+      <TouchDelay key={stepKey} />
     </View>
   );
 }

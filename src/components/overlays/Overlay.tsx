@@ -1,9 +1,8 @@
 import {
+  memo,
   type PropsWithChildren,
   useContext,
   useEffect,
-  useLayoutEffect,
-  useRef,
   useState,
 } from 'react';
 import {
@@ -27,7 +26,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { motion } from '../../theme/motion';
-import { useBlockTouches } from '../layout/TouchGuard';
+import { TouchDelay } from '../layout/TouchDelay';
 import { RegisterOverlayContext } from './OverlayHost';
 
 export interface OverlayControlProps {
@@ -42,6 +41,12 @@ interface OverlayProps extends OverlayControlProps, PropsWithChildren {
   placement: 'bottom' | 'center';
 }
 
+/** Skips every render while closing, so the animation shows the last visible content. */
+const OverlayContent = memo(
+  ({ children }: PropsWithChildren<{ isVisible: boolean }>) => children,
+  (_previousProps, { isVisible }) => !isVisible,
+);
+
 /**
  * The base of sheets and dialogs. It uses a portal rather than a native modal,
  * because iOS cannot present a picker or a share sheet while a modal is closing.
@@ -50,11 +55,6 @@ export function Overlay({ children, ...layerProps }: OverlayProps) {
   const { isVisible } = layerProps;
   const [isMounted, setIsMounted] = useState(isVisible);
 
-  // The closing animation shows the content as it was when last visible.
-  const contentRef = useRef(children);
-  if (isVisible) {
-    contentRef.current = children;
-  }
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
@@ -66,6 +66,7 @@ export function Overlay({ children, ...layerProps }: OverlayProps) {
     }
   }, [isVisible]);
 
+  // The closing layer covers the screen for the whole touch delay, which outlasts its animation.
   const isClosing = isMounted && !isVisible;
   useEffect(() => {
     if (!isClosing) {
@@ -73,14 +74,16 @@ export function Overlay({ children, ...layerProps }: OverlayProps) {
     }
     const timeoutId = setTimeout(
       () => setIsMounted(false),
-      motion.overlayCloseMs,
+      motion.touchDelayMs,
     );
     return () => clearTimeout(timeoutId);
   }, [isClosing]);
 
   return isMounted ? (
     <Portal>
-      <OverlayLayer {...layerProps}>{contentRef.current}</OverlayLayer>
+      <OverlayLayer {...layerProps}>
+        <OverlayContent isVisible={isVisible}>{children}</OverlayContent>
+      </OverlayLayer>
     </Portal>
   ) : null;
 }
@@ -95,12 +98,9 @@ function OverlayLayer({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const registerOverlay = useContext(RegisterOverlayContext);
-  const blockTouches = useBlockTouches();
   const openProgress = useSharedValue(0);
   const justifyContent = placement === 'bottom' ? 'flex-end' : 'center';
 
-  // Both opening and closing change what a second tap would hit.
-  useLayoutEffect(blockTouches, [blockTouches, isVisible]);
   useBackButton(isVisible, onDismiss);
   useAnnouncement(isVisible ? label : null);
   useEffect(
@@ -156,6 +156,7 @@ function OverlayLayer({
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      <TouchDelay key={String(isVisible)} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { Unsubscribe } from '../../services/deviceServices';
 
 /** Registers an open overlay until the returned function is called. */
 export const RegisterOverlayContext = createContext<(() => Unsubscribe) | null>(

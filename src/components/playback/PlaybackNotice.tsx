@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import type { PlaybackOrigin } from '../../domain/sound/origins';
 import {
   useIsCurrentOrigin,
   usePlayback,
 } from '../../hooks/playback/usePlayback';
 import { useReasonText } from '../../hooks/playback/usePlaybackText';
-import type { PlaybackOrigin } from '../../playback/PlaybackState';
 import { Notice } from '../feedback/Notice';
 
 /** Says why a sound of `origin` is paused or has failed, on a screen without a player. */

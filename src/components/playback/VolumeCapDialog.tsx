@@ -15,10 +15,10 @@ interface VolumeCapDialogProps extends OverlayControlProps {
 export function VolumeCapDialog(dialogProps: VolumeCapDialogProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const saveSettings = useAction(updateSettings);
+  const runUpdateSettings = useAction(updateSettings);
 
   function liftCap() {
-    saveSettings({ isVolumeCapEnabled: false });
+    runUpdateSettings({ isVolumeCapEnabled: false });
     dialogProps.onDismiss();
   }
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
+import { migrateToVersion2, type RawData } from './migrateToVersion2';
 
-type RawData = Record<string, unknown>;
 type Migration = (data: RawData) => RawData;
 
 /**
  * The migration at index `n` converts version `n + 1` to version `n + 2`. Each
  * one runs on stored data and on backups, which lack the device fields.
  */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [migrateToVersion2];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

@@ -114,7 +114,10 @@ function parseJson(text: string): unknown {
   }
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) {
+      throw error;
+    }
     throw new BackupReadError(text.startsWith('{') ? 'malformed' : 'notBackup');
   }
 }

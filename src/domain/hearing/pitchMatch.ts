@@ -9,7 +9,7 @@ export interface PitchMatch {
   pitches: Pitches;
   /** The selection at the time of saving. */
   ear: EarSelection;
-  level: number;
+  volume: number;
 }
 
 export function getMatchedPitches(profile: Profile): Pitches {
@@ -27,7 +27,7 @@ export function getPitchHz(pitches: Pitches, ear: EarSelection): number {
 /** A match for both ears replaces the per-ear pitches. A match for one ear keeps the other's. */
 export function applyPitchMatch(
   profile: Profile,
-  { pitches, ear, level }: PitchMatch,
+  { pitches, ear, volume }: PitchMatch,
 ): Profile {
   const pitchHz = getPitchHz(pitches, ear);
   const { left, right }: Pitches = { ...pitches, [ear]: pitchHz };
@@ -38,6 +38,6 @@ export function applyPitchMatch(
       left !== null && right !== null ? pitchHz : (pitches.both ?? pitchHz),
     leftMatchedFreqHz: ear === 'both' ? null : left,
     rightMatchedFreqHz: ear === 'both' ? null : right,
-    matchedLevel: level,
+    matchedLevel: volume,
   };
 }

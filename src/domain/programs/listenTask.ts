@@ -19,8 +19,3 @@ export function createTaskSound(
     ? null
     : { ...createTunedSound(noiseType, profile), ambience: task.ambience };
 }
-
-/** A task has one volume slider, which sets the noise and its ambience together. */
-export function applyTaskVolume(sound: Sound, volume: number): Sound {
-  return { ...sound, volume, ambienceVolume: volume };
-}

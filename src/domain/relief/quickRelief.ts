@@ -42,10 +42,7 @@ export function chooseQuickReliefSound({
   const noiseType =
     topScore?.soundKey ?? eligibleTypes[0] ?? DEFAULT_SOUND.noiseType;
   return {
-    sound: {
-      ...createTunedSound(noiseType, profile),
-      volume: settings.reliefVolume,
-    },
+    sound: createTunedSound(noiseType, profile),
     preset: null,
     isPreferred: topScore !== undefined && topScore.wins > 0,
   };

@@ -11,7 +11,7 @@ export const settingsSchema = z.object({
     presetId: null,
     timerMin: null,
   }),
-  /** What Sleep Mode played last. */
+  /** What Sleep Mode played last. `sleepVolume` sets its level. */
   sleepSelection: soundSelectionSchema.default({
     sound: DEFAULT_SOUND,
     presetId: null,
@@ -19,7 +19,8 @@ export const settingsSchema = z.object({
   }),
   /** The preset that was played or saved last. */
   lastPresetId: idSchema.nullable().default(null),
-  /** The volume of the Relief Engine and of its top-ranked sound in Quick Relief. */
+  sleepVolume: volumeSchema.default(DEFAULT_SOUND.volume),
+  /** The volume of the Relief Engine and of Quick Relief. */
   reliefVolume: volumeSchema.default(DEFAULT_SOUND.volume),
   /** The volume of listen tasks in programs. */
   programVolume: volumeSchema.default(DEFAULT_SOUND.volume),

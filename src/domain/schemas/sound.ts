@@ -45,6 +45,7 @@ export const soundSchema = z.object({
   ambience: z.enum(AMBIENCE_TYPES),
   ambienceVolume: volumeSchema,
   binaural: z.enum(BINAURAL_TYPES),
+  binauralVolume: volumeSchema,
 });
 export type Sound = z.infer<typeof soundSchema>;
 
@@ -58,6 +59,7 @@ export const DEFAULT_SOUND: Sound = {
   ambience: 'none',
   ambienceVolume: 0.5,
   binaural: 'none',
+  binauralVolume: 0.3,
 };
 
 /** What a screen plays next: a sound, the preset that it came from, and a timer. */

@@ -5,13 +5,9 @@ import {
   soundSchema,
   type SoundSelection,
 } from '../schemas/sound';
+import { getLayerKey, hasSameTimbre, isSameSound, listLayers } from './layers';
 
 export const FREE_PRESET_LIMIT = 3;
-
-const SOUND_FIELDS = soundSchema.keyof().options;
-const TIMBRE_FIELDS = SOUND_FIELDS.filter(
-  field => field !== 'volume' && field !== 'ambienceVolume',
-);
 
 export type PresetListItem =
   | { kind: 'preset'; preset: Preset }
@@ -29,8 +25,9 @@ export function addsPremiumLayer(
   sound: Sound,
   savedSound: Sound = DEFAULT_SOUND,
 ): boolean {
-  return (['ambience', 'binaural'] as const).some(
-    layer => sound[layer] !== 'none' && sound[layer] !== savedSound[layer],
+  const savedKeys = listLayers(savedSound).map(getLayerKey);
+  return listLayers(sound).some(
+    layer => layer.kind !== 'noise' && !savedKeys.includes(getLayerKey(layer)),
   );
 }
 
@@ -53,9 +50,7 @@ export function findMatchingPreset(
   { sound, presetId }: Pick<SoundSelection, 'sound' | 'presetId'>,
 ): Preset | undefined {
   return presets.find(
-    preset =>
-      preset.id === presetId &&
-      TIMBRE_FIELDS.every(field => preset[field] === sound[field]),
+    preset => preset.id === presetId && hasSameTimbre(preset, sound),
   );
 }
 
@@ -67,8 +62,7 @@ export function findEditedPreset(
   return presets.find(
     preset =>
       preset.id === presetId &&
-      (preset.timerMin !== timerMin ||
-        SOUND_FIELDS.some(field => preset[field] !== sound[field])),
+      (preset.timerMin !== timerMin || !isSameSound(preset, sound)),
   );
 }
 

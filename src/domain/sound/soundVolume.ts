@@ -1,37 +1,45 @@
 import { DEFAULT_SOUND, type Sound } from '../schemas/sound';
+import { listLayers, mapLayerVolumes, type SoundLayer } from './layers';
+import { convertGainToVolume, convertVolumeToGain } from './volume';
 
-/** Ambience is as loud as noise when their volumes have this ratio. */
-const AMBIENCE_VOLUME_RATIO =
-  DEFAULT_SOUND.ambienceVolume / DEFAULT_SOUND.volume;
+/** Each layer kind is as loud as noise when its volume is this many times the noise's. */
+const EQUAL_LOUDNESS_RATIOS: Record<SoundLayer['kind'], number> = {
+  noise: 1,
+  ambience: DEFAULT_SOUND.ambienceVolume / DEFAULT_SOUND.volume,
+  binaural: 1.5,
+};
 
-/** Returns the noise volume that matches the loudest audible layer of `sound`. */
-export function getEffectiveVolume({
-  volume,
-  ambience,
-  ambienceVolume,
-}: Sound): number {
-  return ambience === 'none'
-    ? volume
-    : Math.max(volume, ambienceVolume / AMBIENCE_VOLUME_RATIO);
+/** Returns the volume at which plain noise is as loud as all layers of `sound` together. */
+export function getEffectiveVolume(sound: Sound): number {
+  const gains = listLayers(sound).map(({ kind, volume }) =>
+    convertVolumeToGain(volume / EQUAL_LOUDNESS_RATIOS[kind]),
+  );
+  // The layers are uncorrelated, so their powers add.
+  return convertGainToVolume(Math.hypot(...gains));
 }
 
-/** Lowers `sound` to the level of `referenceSound`, keeping the balance between its layers. */
-export function limitSoundVolume(sound: Sound, referenceSound: Sound): Sound {
-  const maxVolume = getEffectiveVolume(referenceSound);
-  const volume = getEffectiveVolume(sound);
-  if (volume <= maxVolume) {
-    return sound;
-  }
-  return {
-    ...sound,
-    volume: (sound.volume / volume) * maxVolume,
-    ambienceVolume: (sound.ambienceVolume / volume) * maxVolume,
-  };
+/**
+ * Scales all layers together to `effectiveVolume`. A silent `sound` gets equally
+ * loud layers. A layer's volume can exceed 1, so the result is not for storage.
+ */
+export function scaleSound(sound: Sound, effectiveVolume: number): Sound {
+  const audibleSound =
+    getEffectiveVolume(sound) > 0
+      ? sound
+      : mapLayerVolumes(sound, ({ kind }) => EQUAL_LOUDNESS_RATIOS[kind]);
+  const currentVolume = getEffectiveVolume(audibleSound);
+  return mapLayerVolumes(
+    audibleSound,
+    ({ volume }) => (volume / currentVolume) * effectiveVolume,
+  );
 }
 
 /** Returns an ambience volume that is no louder than `sound` is now. */
 export function limitAmbienceVolume(sound: Sound): number {
   return sound.ambience === 'none'
-    ? Math.min(sound.ambienceVolume, sound.volume * AMBIENCE_VOLUME_RATIO)
+    ? Math.min(
+        sound.ambienceVolume,
+        getEffectiveVolume(sound) * EQUAL_LOUDNESS_RATIOS.ambience,
+      )
     : sound.ambienceVolume;
 }

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
+import type { PlaybackOrigin } from '../../domain/sound/origins';
 import type { Playback } from '../../playback/Playback';
 import {
   isPlayingOrStarting,
-  type PlaybackOrigin,
   type PlaybackSource,
   type PlaybackState,
 } from '../../playback/PlaybackState';

@@ -1,10 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import type { PlaybackOrigin } from '../../domain/sound/origins';
 import type { Playback } from '../../playback/Playback';
-import type {
-  PlaybackOrigin,
-  PlaybackSource,
-} from '../../playback/PlaybackState';
+import type { PlaybackSource } from '../../playback/PlaybackState';
 import { isCurrentOrigin, usePlayback } from './usePlayback';
 
 function createSoundControls(playback: Playback, origin: PlaybackOrigin) {

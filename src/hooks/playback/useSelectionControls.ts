@@ -1,7 +1,6 @@
 import type { Sound } from '../../domain/schemas/sound';
-import type { SelectionOrigin } from '../../domain/sound/soundSelection';
+import type { SelectionOrigin } from '../../domain/sound/origins';
 import { playSelection } from '../../playback/selectionPlayback';
-import { setSourceVolume, type VolumeField } from '../../playback/sourceVolume';
 import {
   updateSelectedSound,
   updateSelection,
@@ -14,8 +13,8 @@ import { isCurrentOrigin } from './usePlayback';
 export function useSelectionControls(origin: SelectionOrigin) {
   const runtime = useRuntime();
   const { playback } = runtime;
-  const saveSelection = useAction(updateSelection);
-  const saveSound = useAction(updateSelectedSound);
+  const runUpdateSelection = useAction(updateSelection);
+  const runUpdateSelectedSound = useAction(updateSelectedSound);
 
   /** Continues the selection's listening session if there is one. */
   function startPlayback() {
@@ -28,27 +27,15 @@ export function useSelectionControls(origin: SelectionOrigin) {
 
   /** `startSelectionSync` applies the saved change to the playing sound. */
   function changeSound(changes: Partial<Sound>) {
-    saveSound(origin, changes);
+    runUpdateSelectedSound(origin, changes);
   }
 
   function changeTimer(timerMin: number | null) {
     if (isCurrentOrigin(playback, origin)) {
       playback.setTimer(timerMin);
     }
-    saveSelection(origin, { timerMin });
+    runUpdateSelection(origin, { timerMin });
   }
 
-  /** Returns slider callbacks that change the level during a drag and save it on release. */
-  function getVolumeHandlers(field: VolumeField) {
-    return {
-      onChange(volume: number) {
-        if (isCurrentOrigin(playback, origin)) {
-          setSourceVolume(playback, field, volume);
-        }
-      },
-      onCommit: (volume: number) => changeSound({ [field]: volume }),
-    };
-  }
-
-  return { startPlayback, changeSound, changeTimer, getVolumeHandlers };
+  return { startPlayback, changeSound, changeTimer };
 }

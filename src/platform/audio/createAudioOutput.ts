@@ -2,6 +2,7 @@ import type {
   AudioOutput,
   AudioOutputContext,
 } from '../../services/AudioOutput';
+import type { Logger } from '../../services/Logger';
 import type { AudioLibrary } from './AudioLibrary';
 import { openMusicStream } from './openMusicStream';
 
@@ -37,12 +38,20 @@ function createContext(library: Library): AudioOutputContext {
   return extendedContext as AudioOutputContext;
 }
 
-export function createAudioOutput(library: Library): AudioOutput {
+export function createAudioOutput(
+  library: Library,
+  logger: Logger,
+): AudioOutput {
   return {
     createContext: () => createContext(library),
     async readMusicDurationSec(path) {
-      const durationSec = await library.getAudioDuration(path).catch(() => 0);
-      return durationSec > 0 ? durationSec : null;
+      try {
+        const durationSec = await library.getAudioDuration(path);
+        return durationSec > 0 ? durationSec : null;
+      } catch (error) {
+        logger.logError('music.readDuration', error);
+        return null;
+      }
     },
   };
 }

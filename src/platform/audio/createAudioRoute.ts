@@ -1,5 +1,6 @@
 import type { PlatformOSType } from 'react-native';
-import type { AudioRoute } from '../../services/AudioRoute';
+import type { AudioRoute } from '../../services/AudioSession';
+import type { Logger } from '../../services/Logger';
 import type { AudioLibrary } from './AudioLibrary';
 
 type AudioManager = Pick<
@@ -36,6 +37,7 @@ const SAME_DEVICE_REASONS = new Set([
 export function createAudioRoute(
   audioManager: AudioManager,
   platformOs: PlatformOSType,
+  logger: Logger,
 ): AudioRoute {
   audioManager.observeVolumeChanges(true);
 
@@ -50,7 +52,8 @@ export function createAudioRoute(
         return outputs.some(({ category }) =>
           HEADPHONE_CATEGORIES.has(category),
         );
-      } catch {
+      } catch (error) {
+        logger.logError('audioRoute.read', error);
         return false;
       }
     },

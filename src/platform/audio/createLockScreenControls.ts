@@ -1,6 +1,8 @@
+import pLimit from 'p-limit';
 import type { PlatformOSType } from 'react-native';
 import type { PlaybackControlName } from 'react-native-audio-api';
 import type { LockScreenControls } from '../../services/LockScreenControls';
+import { createErrorHandler, type Logger } from '../../services/Logger';
 import { convertFileUrlToPath } from '../files/fileUrls';
 import type { AudioLibrary } from './AudioLibrary';
 
@@ -30,14 +32,15 @@ export function createLockScreenControls(
   manager: NotificationManager,
   artworkUri: string,
   platformOs: PlatformOSType,
+  logger: Logger,
 ): LockScreenControls {
-  let queue = Promise.resolve();
+  const runInSequence = pLimit(1);
   let shouldConfigureControls = platformOs === 'ios';
 
   /** `enableControl` also shows the notification, so it must finish before `hide` runs. */
   function enqueueTask(task: () => Promise<void>): void {
     // Playback continues without controls, and the next state change retries.
-    queue = queue.then(task).catch(() => {});
+    runInSequence(task).catch(createErrorHandler(logger, 'lockScreen.update'));
   }
 
   return {

@@ -1,6 +1,6 @@
 import { PRODUCT_IDS } from '../../domain/schemas/entitlement';
 import type { BillingService } from '../../services/BillingService';
-import type { Clock } from '../../services/Clock';
+import type { Clock } from '../../services/deviceServices';
 import type { Spec as StoreBilling } from './NativeStoreBilling';
 import { toStoreEntitlement } from './toStoreEntitlement';
 

@@ -4,10 +4,12 @@ import type {
   DateTimePicker,
   DateTimePickerProps,
 } from '../../services/DateTimePicker';
+import { createErrorHandler, type Logger } from '../../services/Logger';
 
 /** The dialog takes its colors from the activity's theme, and its language and hour cycle from the phone. */
 export function createAndroidDateTimePicker(
   dialog: typeof DateTimePickerAndroid,
+  logger: Logger,
 ): DateTimePicker {
   function DateTimeDialog({
     mode,
@@ -27,10 +29,15 @@ export function createAndroidDateTimePicker(
         mode,
         onValueChange: (_event, date) => handleValueChange(date),
         onDismiss: () => handleDismiss(),
-        onError: () => handleDismiss(),
+        onError: error => {
+          logger.logError('dateTimePicker.open', error);
+          handleDismiss();
+        },
       });
       return () => {
-        dialog.dismiss(mode);
+        dialog
+          .dismiss(mode)
+          .catch(createErrorHandler(logger, 'dateTimePicker.dismiss'));
       };
     }, [mode]);
 

@@ -35,11 +35,8 @@ export function createFileService({
     transfer: `${fileSystem.CachesDirectoryPath}/transfer`,
   };
 
-  function isCancellation(error: unknown): boolean {
-    return (
-      documentPicker.isErrorWithCode(error) &&
-      error.code === documentPicker.errorCodes.OPERATION_CANCELED
-    );
+  function getErrorCode(error: unknown): string {
+    return documentPicker.isErrorWithCode(error) ? error.code : 'unknown';
   }
 
   async function writeText(path: string, text: string): Promise<void> {
@@ -59,10 +56,12 @@ export function createFileService({
         });
         return { uri, name, sizeBytes: size };
       } catch (error) {
-        if (isCancellation(error)) {
+        const code = getErrorCode(error);
+        if (code === documentPicker.errorCodes.OPERATION_CANCELED) {
           return null;
         }
-        throw error;
+        // The picker's messages can name the user's file, so they are left out.
+        throw new Error(`pick failed with code ${code}`);
       }
     },
 
@@ -75,7 +74,7 @@ export function createFileService({
         if (copy.copyError === EMPTY_FILE_ERROR) {
           return writeText(path, '');
         }
-        throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+        throw new Error('keepLocalCopy returned status "error"');
       }
       const copyPath = convertFileUrlToPath(copy.localUri);
       try {

@@ -1,5 +1,6 @@
 import type { generatePDF } from 'react-native-html-to-pdf';
 import type { FileService } from '../../services/FileService';
+import { createErrorHandler, type Logger } from '../../services/Logger';
 import type { PdfDocument, PdfExporter } from '../../services/PdfExporter';
 import { withTimeout } from '../../utils/withTimeout';
 import { deleteIfExists, prepareDestination } from './fileOperations';
@@ -13,12 +14,14 @@ interface PdfDependencies {
   convertHtml: typeof generatePDF;
   fileSystem: FileSystem;
   files: Pick<FileService, 'getPath' | 'shareFile'>;
+  logger: Logger;
 }
 
 export function createPdfExporter({
   convertHtml,
   fileSystem,
   files,
+  logger,
 }: PdfDependencies): PdfExporter {
   // The native module holds a single promise, which a second call would replace.
   let isConverting = false;
@@ -30,9 +33,7 @@ export function createPdfExporter({
       // A late result would leave the report outside the directories that the app clears.
       conversion
         .then(({ filePath }) => deleteIfExists(fileSystem, filePath))
-        .catch(() => {
-          // The caller already receives `error`.
-        });
+        .catch(createErrorHandler(logger, 'report.discardConversion'));
       throw error;
     }
   }

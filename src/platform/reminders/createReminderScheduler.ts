@@ -1,5 +1,6 @@
 import type { NotificationSettings } from '@notifee/react-native';
-import type { Clock } from '../../services/Clock';
+import type { Clock } from '../../services/deviceServices';
+import type { Logger } from '../../services/Logger';
 import type {
   NotificationPermission,
   ReminderScheduler,
@@ -16,6 +17,7 @@ import { observeReminderPresses } from './observeReminderPresses';
 interface ReminderDependencies {
   notifeeLibrary: NotifeeLibrary;
   clock: Clock;
+  logger: Logger;
   openSystemSettings(): Promise<void>;
 }
 
@@ -31,6 +33,7 @@ function getNextOccurrence(time: string, now: Date): Date {
 export function createReminderScheduler({
   notifeeLibrary,
   clock,
+  logger,
   openSystemSettings,
 }: ReminderDependencies): ReminderScheduler {
   const {
@@ -55,7 +58,7 @@ export function createReminderScheduler({
   }
 
   return {
-    ...observeReminderPresses(notifeeLibrary),
+    ...observeReminderPresses(notifeeLibrary, logger),
     getPermission: () => notifee.getNotificationSettings().then(toPermission),
     requestPermission: () => notifee.requestPermission().then(toPermission),
     async schedule(kind, time, { title, body, channelName }) {

@@ -3,6 +3,7 @@ import {
   REMINDER_KINDS,
   type ReminderKind,
 } from '../../domain/schemas/reminder';
+import { createErrorHandler, type Logger } from '../../services/Logger';
 import type { ReminderScheduler } from '../../services/ReminderScheduler';
 import type { NotifeeLibrary } from './NotifeeLibrary';
 
@@ -10,10 +11,10 @@ import type { NotifeeLibrary } from './NotifeeLibrary';
  * Must be called while the bundle loads: Android delivers a background press
  * before any component mounts. That press is kept for the first listener.
  */
-export function observeReminderPresses({
-  default: notifee,
-  EventType,
-}: NotifeeLibrary): Pick<ReminderScheduler, 'addPressListener'> {
+export function observeReminderPresses(
+  { default: notifee, EventType }: NotifeeLibrary,
+  logger: Logger,
+): Pick<ReminderScheduler, 'addPressListener'> {
   const listeners = new Set<(kind: ReminderKind) => void>();
   let pendingKind: ReminderKind | undefined;
 
@@ -41,12 +42,12 @@ export function observeReminderPresses({
 
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
-  notifee.getInitialNotification().then(
-    launchEvent => handlePress(launchEvent?.notification),
-    () => {
-      // The app then opens on its first screen, as after any other launch.
-    },
-  );
+  notifee
+    .getInitialNotification()
+    .then(
+      launchEvent => handlePress(launchEvent?.notification),
+      createErrorHandler(logger, 'reminders.readLaunchNotification'),
+    );
 
   return {
     addPressListener(listener) {

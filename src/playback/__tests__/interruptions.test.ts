@@ -16,7 +16,7 @@ async function interruptPlayback() {
 }
 
 describe('a call or an alarm', () => {
-  it('silences playback and shows why', async () => {
+  it('silences playback with the reason interruption', async () => {
     const { getState, getRelativeGain } = await interruptPlayback();
 
     expect(getState()).toMatchObject({

@@ -28,7 +28,7 @@ describe('lock-screen content', () => {
     expect(lockScreenControls.content).toEqual(content);
   });
 
-  it('stays up during a call and gives the reason', async () => {
+  it('shows the pause reason during an interruption', async () => {
     const { audioSession, lockScreenControls } = await startPlayback();
     audioSession.beginInterruption();
 

@@ -5,6 +5,7 @@ import {
   SETTLE_SEC,
   startPlayback,
 } from '../../../dev/audio/playbackFixtures';
+import { expectLoggedErrors } from '../../../dev/testing/loggedErrors';
 
 jest.useFakeTimers();
 
@@ -18,6 +19,7 @@ async function failToStart() {
 
 describe('when audio cannot start', () => {
   it('reports the failure', async () => {
+    expectLoggedErrors('playback.start');
     const { getState } = await failToStart();
 
     expect(getState()).toMatchObject({
@@ -27,12 +29,14 @@ describe('when audio cannot start', () => {
   });
 
   it('releases the audio session', async () => {
+    expectLoggedErrors('playback.start');
     const { audioSession } = await failToStart();
 
     expect(audioSession.state).toBe('inactive');
   });
 
   it('plays after a retry', async () => {
+    expectLoggedErrors('playback.start');
     const { playback, audioOutput, getState } = await failToStart();
     audioOutput.isAvailable = true;
     playback.resume();
@@ -43,6 +47,7 @@ describe('when audio cannot start', () => {
   });
 
   it('reports a graph that cannot be built instead of throwing', async () => {
+    expectLoggedErrors('playback.update', 'playback.start');
     const { playback, audioOutput, getState } = await startPlayback();
     audioOutput.contexts.forEach(context => {
       context.createIIRFilter = () => {
@@ -81,6 +86,7 @@ describe('when the stream fails', () => {
   });
 
   it('replaces a context that failed during a pause', async () => {
+    expectLoggedErrors('playback.start');
     const { playback, audioOutput } = await startPlayback();
     playback.pause();
     await audioOutput.advanceTime(SETTLE_SEC);

@@ -10,6 +10,7 @@ import {
   openReadyStore,
   setDiskFull,
 } from '../../../dev/testing/storageServices';
+import { createStateContext } from '../../state/StateContext';
 import { createPlayback } from '../createPlayback';
 
 jest.useFakeTimers();
@@ -17,7 +18,7 @@ jest.useFakeTimers();
 /** Launches playback again on the storage of `fixture`, as after a killed process. */
 function relaunchPlayback({ services, i18n }: PlaybackFixture) {
   const store = openReadyStore(services);
-  createPlayback({ services, i18n, store });
+  createPlayback(createStateContext(store, services, i18n));
   return store.getState();
 }
 
@@ -172,7 +173,7 @@ describe('with a full disk', () => {
     expect(fixture.getRelativeGain()).toBeCloseTo(1);
   });
 
-  it('the session is complete once there is space again', async () => {
+  it('the session is complete once the disk is no longer full', async () => {
     const fixture = await startPlayback();
     setDiskFull(fixture, true);
     await fixture.audioOutput.advanceTime(597);

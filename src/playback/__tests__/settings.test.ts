@@ -1,3 +1,4 @@
+import type { FakeAudioOutput } from '../../../dev/audio/FakeAudioOutput';
 import {
   createMusicSource,
   createNoiseSource,
@@ -6,7 +7,6 @@ import {
   startPlayback,
   UNEVEN_CALIBRATIONS,
 } from '../../../dev/audio/playbackFixtures';
-import type { FakeAudioOutput } from '../../../dev/audio/FakeAudioOutput';
 import { renderRecording } from '../../../dev/audio/renderRecording';
 import { measureLevelDb } from '../../../dev/testing/audio/levels';
 import { sliceSignal } from '../../../dev/testing/audio/Signal';
@@ -30,9 +30,15 @@ async function measureLeftAttenuationDb(
 describe('the volume cap', () => {
   it.each([
     [
-      'noise and ambience',
-      createNoiseSource({ volume: 1, ambienceVolume: 0.9 }),
-      { sound: { volume: 0.8, ambienceVolume: 0.8 } },
+      'every layer',
+      createNoiseSource({
+        volume: 1,
+        ambience: 'rain',
+        ambienceVolume: 0.9,
+        binaural: 'relax',
+        binauralVolume: 0.9,
+      }),
+      { sound: { volume: 0.8, ambienceVolume: 0.8, binauralVolume: 0.8 } },
     ],
     ['tones', createToneSource({ volume: 1 }), { tone: { volume: 0.8 } }],
     ['music', createMusicSource({ volume: 1 }), { music: { volume: 0.8 } }],

@@ -1,5 +1,7 @@
+import pLimit from 'p-limit';
 import { SoundGraphFactory } from '../../audio/SoundGraphFactory';
 import type { AudioOutputContext } from '../../services/AudioOutput';
+import { createErrorHandler } from '../../services/Logger';
 import type { Services } from '../../services/Services';
 
 export interface OpenOutput {
@@ -13,34 +15,43 @@ export interface OpenOutput {
  */
 export class AudioDevice {
   private output: OpenOutput | null = null;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = pLimit(1);
 
   constructor(
     private readonly services: Pick<
       Services,
-      'audioOutput' | 'audioSession' | 'random'
+      'audioOutput' | 'audioSession' | 'logger' | 'random'
     >,
   ) {}
 
   start(shouldMixWithOtherAudio: boolean): Promise<OpenOutput> {
-    const resumeOutput = () => this.resumeOutput(shouldMixWithOtherAudio);
-    // A context whose stream has failed never resumes, so retry once on a new one.
-    return this.enqueueTask(() => resumeOutput().catch(resumeOutput));
+    return this.enqueueTask(() =>
+      this.resumeOutput(shouldMixWithOtherAudio).catch(error => {
+        this.services.logger.logError('playback.start', error);
+        // A context whose stream has failed never resumes, so retry once on a new one.
+        return this.resumeOutput(shouldMixWithOtherAudio);
+      }),
+    );
   }
 
   suspend(): void {
-    this.enqueueTask(async () =>
-      this.output?.context.suspend().catch(() => this.closeOutput()),
-    );
+    this.enqueueRelease(async () => {
+      try {
+        await this.output?.context.suspend();
+      } catch (error) {
+        await this.closeOutput();
+        throw error;
+      }
+    });
   }
 
   /** Frees every node, including sources whose stop was never rendered. */
   close(): void {
-    this.enqueueTask(() => this.closeOutput());
+    this.enqueueRelease(() => this.closeOutput());
   }
 
   releaseSession(): void {
-    this.enqueueTask(() => this.services.audioSession.deactivate());
+    this.enqueueRelease(() => this.services.audioSession.deactivate());
   }
 
   private async resumeOutput(
@@ -71,10 +82,9 @@ export class AudioDevice {
     await context?.close();
   }
 
-  /** A failed task rejects its own promise only; later tasks still run. */
-  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => {});
-    return result;
+  private enqueueRelease(task: () => Promise<void>): void {
+    this.enqueueTask(task).catch(
+      createErrorHandler(this.services.logger, 'playback.release'),
+    );
   }
 }

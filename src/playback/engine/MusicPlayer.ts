@@ -7,7 +7,7 @@ import type { Music, MusicSource } from '../PlaybackState';
 import type { OpenOutput } from './AudioDevice';
 import { AudioTimer } from './AudioTimer';
 import { Fader } from './Fader';
-import type { SourcePlayer } from './SourcePlayer';
+import type { SourcePlayer } from './Player';
 
 const MUTE_RAMP_SEC = 0.03;
 
@@ -53,7 +53,7 @@ export class MusicPlayer implements SourcePlayer {
     this.music = music;
     this.earGains = earGains;
     this.stream.setLooping(music.shouldRepeat);
-    this.filter.graph.setVolumes({ volume: music.volume });
+    this.filter.graph.setVolume(music.volume);
     if (this.isFilterOutdated()) {
       this.scheduleMutedChanges();
     }

@@ -22,21 +22,21 @@ function getTimerGain(remainingSec: number | null): number {
  * The last stage before the output. It is silent until `fadeIn`, and
  * neither of its gains ever exceeds 1.
  *
- *     input ─► timerFader ─► levelFader ─► destination
+ *     input ─► timerFader ─► transitionFader ─► destination
  */
 export class OutputEnvelope {
   readonly input: AudioNode;
-  private readonly levelFader: Fader;
+  private readonly transitionFader: Fader;
   private readonly timerFader: Fader;
 
   constructor(
     private readonly nodeFactory: AudioNodeFactory,
     remainingSec: number | null,
   ) {
-    this.levelFader = new Fader(nodeFactory, nodeFactory.destination, 0);
+    this.transitionFader = new Fader(nodeFactory, nodeFactory.destination, 0);
     this.timerFader = new Fader(
       nodeFactory,
-      this.levelFader.input,
+      this.transitionFader.input,
       getTimerGain(remainingSec),
     );
     this.input = this.timerFader.input;
@@ -45,7 +45,7 @@ export class OutputEnvelope {
 
   /** Call it after building the graph, whose cost would otherwise shorten the fade. */
   fadeIn(sourceKind: PlaybackSource['kind']): void {
-    this.levelFader.rampTo(1, FADE_IN_SEC[sourceKind]);
+    this.transitionFader.rampTo(1, FADE_IN_SEC[sourceKind]);
   }
 
   /** Fades linearly over the last `TIMER_FADE_SEC` of `remainingSec`. Null removes the fade. */
@@ -71,19 +71,19 @@ export class OutputEnvelope {
 
   setDucked(isDucked: boolean): void {
     if (isDucked) {
-      this.levelFader.rampTo(DUCKED_GAIN, FADE_OUT_SEC);
+      this.transitionFader.rampTo(DUCKED_GAIN, FADE_OUT_SEC);
     } else {
-      this.levelFader.rampTo(1, RECOVERY_SEC);
+      this.transitionFader.rampTo(1, RECOVERY_SEC);
     }
   }
 
   /** Returns the time at which the output is silent. */
   fadeOut(): number {
-    return this.levelFader.rampTo(0, FADE_OUT_SEC);
+    return this.transitionFader.rampTo(0, FADE_OUT_SEC);
   }
 
   disconnect(): void {
-    this.levelFader.disconnect();
+    this.transitionFader.disconnect();
     this.timerFader.disconnect();
   }
 }

@@ -1,3 +1,4 @@
+import type { Logger } from '../../services/Logger';
 import type { FailureReason } from '../PlaybackState';
 import type { AudioDevice } from './AudioDevice';
 import {
@@ -37,6 +38,7 @@ export class PlaybackEngine {
   constructor(
     private readonly device: AudioDevice,
     private readonly listener: EngineListener,
+    private readonly logger: Logger,
   ) {}
 
   /** Makes `config` audible. After `'starting'`, the listener reports the outcome. */
@@ -56,9 +58,10 @@ export class PlaybackEngine {
     }
     const startingState: StartingState = { status: 'starting', config };
     this.setState(startingState);
-    this.startPlayer(startingState).catch(() =>
-      this.failStart(startingState, 'audioUnavailable'),
-    );
+    this.startPlayer(startingState).catch(error => {
+      this.logger.logError('playback.start', error);
+      this.failStart(startingState, 'audioUnavailable');
+    });
     return 'starting';
   }
 
@@ -170,8 +173,8 @@ export class PlaybackEngine {
     try {
       player.update(config);
       return true;
-    } catch {
-      // The replacement's start reports the error if it persists.
+    } catch (error) {
+      this.logger.logError('playback.update', error);
       return false;
     }
   }

@@ -1,10 +1,11 @@
+import type { EarGains } from '../../domain/hearing/earGains';
 import type { MusicStream } from '../../services/AudioOutput';
+import type { PlaybackSource } from '../PlaybackState';
 import type { OpenOutput } from './AudioDevice';
 import { AudioTimer } from './AudioTimer';
 import { MusicPlayer } from './MusicPlayer';
 import type { OutputConfig } from './OutputConfig';
 import { OutputEnvelope } from './OutputEnvelope';
-import type { SourcePlayer } from './SourcePlayer';
 import { SynthesisPlayer } from './SynthesisPlayer';
 
 const CHECKPOINT_INTERVAL_SEC = 60;
@@ -129,4 +130,12 @@ export class Player {
       this.listener.onCheckpoint();
     });
   }
+}
+
+/** Plays one kind of source at its steady level. */
+export interface SourcePlayer {
+  /** `source` must be of the kind that the player was created with. */
+  update(source: PlaybackSource, earGains: EarGains): void;
+  stop(timeSec: number): void;
+  disconnect(): void;
 }

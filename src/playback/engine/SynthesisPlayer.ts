@@ -1,12 +1,15 @@
 import type { EarGains } from '../../domain/hearing/earGains';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { SynthesizedSource } from '../PlaybackState';
+import { isLouderNoise } from '../sourceVolume';
 import type { OpenOutput } from './AudioDevice';
 import { Fader } from './Fader';
-import type { SourcePlayer } from './SourcePlayer';
+import type { SourcePlayer } from './Player';
 import { createVoice, type Voice } from './Voice';
 
 const CROSSFADE_SEC = 0.2;
+/** A crossfade to a louder sound takes as long as any other rise in volume. */
+const RISING_CROSSFADE_SEC = 1;
 
 interface Channel {
   voice: Voice;
@@ -26,7 +29,7 @@ export class SynthesisPlayer implements SourcePlayer {
   constructor(
     private readonly output: OpenOutput,
     private readonly destination: AudioNode,
-    source: SynthesizedSource,
+    private source: SynthesizedSource,
     earGains: EarGains,
   ) {
     this.current = this.startChannel(source, earGains, 1);
@@ -35,12 +38,17 @@ export class SynthesisPlayer implements SourcePlayer {
   update(source: SynthesizedSource, earGains: EarGains): void {
     this.pendingUpdate = null;
     if (this.current.voice.tryUpdate(source, earGains)) {
+      this.source = source;
       return;
     }
     if (this.outgoing) {
       this.pendingUpdate = () => this.update(source, earGains);
     } else {
-      this.crossfadeTo(this.startChannel(source, earGains, 0));
+      const durationSec = isLouderNoise(source, this.source)
+        ? RISING_CROSSFADE_SEC
+        : CROSSFADE_SEC;
+      this.crossfadeTo(this.startChannel(source, earGains, 0), durationSec);
+      this.source = source;
     }
   }
 
@@ -67,11 +75,11 @@ export class SynthesisPlayer implements SourcePlayer {
     return { voice, fader };
   }
 
-  private crossfadeTo(incoming: Channel): void {
+  private crossfadeTo(incoming: Channel, durationSec: number): void {
     this.outgoing = this.current;
     this.current = incoming;
-    const endTimeSec = this.outgoing.fader.rampTo(0, CROSSFADE_SEC);
-    incoming.fader.rampTo(1, CROSSFADE_SEC);
+    const endTimeSec = this.outgoing.fader.rampTo(0, durationSec);
+    incoming.fader.rampTo(1, durationSec);
     this.outgoing.voice.graph.stop(endTimeSec, () => {
       this.disconnectOutgoing();
       this.pendingUpdate?.();

@@ -4,7 +4,9 @@ import type { SoundGraphFactory } from '../../audio/SoundGraphFactory';
 import type { EarGains } from '../../domain/hearing/earGains';
 import type { Tone } from '../../domain/hearing/tone';
 import type { Sound } from '../../domain/schemas/sound';
+import { hasSameTimbre, listLayers } from '../../domain/sound/layers';
 import type { SynthesizedSource } from '../PlaybackState';
+import { getOutputSound } from '../sourceVolume';
 
 /** A graph, and the changes that it can follow without being rebuilt. */
 export interface Voice {
@@ -22,14 +24,16 @@ function createNoiseVoice(
   return {
     graph,
     tryUpdate(source, earGains) {
-      if (source.kind !== 'noise' || !shallow(earGains, initialEarGains)) {
+      if (
+        source.kind !== 'noise' ||
+        !shallow(earGains, initialEarGains) ||
+        !hasSameTimbre(source.sound, initialSound)
+      ) {
         return false;
       }
-      const { volume, ambienceVolume } = source.sound;
-      if (!shallow(source.sound, { ...initialSound, volume, ambienceVolume })) {
-        return false;
+      for (const { id, volume } of listLayers(getOutputSound(source))) {
+        graph.setLayerVolume(id, volume);
       }
-      graph.setVolumes({ volume, ambienceVolume });
       return true;
     },
   };
@@ -52,7 +56,7 @@ function createToneVoice(
       if (!shallow(source.tone, { ...initialTone, ...changes })) {
         return false;
       }
-      graph.setVolumes({ volume });
+      graph.setVolume(volume);
       graph.setFrequency?.(frequencyHz);
       return true;
     },
@@ -65,6 +69,6 @@ export function createVoice(
   earGains: EarGains,
 ): Voice {
   return source.kind === 'noise'
-    ? createNoiseVoice(graphFactory, source.sound, earGains)
+    ? createNoiseVoice(graphFactory, getOutputSound(source), earGains)
     : createToneVoice(graphFactory, source.tone, earGains);
 }

@@ -60,7 +60,7 @@ describe('createReport', () => {
     expect(createTestReport({}, language).html).toContain(expectedTag);
   });
 
-  it('says when no answer is a red flag', () => {
+  it('prints the no-flags text without a red flag', () => {
     expect(getReportText({})).toContain('These answers raised no red flags.');
   });
 

@@ -4,8 +4,12 @@ import type {
 } from '../../domain/schemas/calibration';
 import { toLocalDate } from '../../utils/localDate';
 import { type Html, html } from '../html';
-import { renderNote, renderParagraph, renderSection } from '../layout';
-import type { ReportContext } from '../ReportContext';
+import {
+  renderNote,
+  renderParagraph,
+  renderSection,
+  type ReportContext,
+} from '../layout';
 
 const OUT_OF_RANGE_SIGNS = { alwaysHeard: '≤', neverHeard: '>' };
 

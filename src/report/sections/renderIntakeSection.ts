@@ -7,9 +7,9 @@ import {
   renderParagraph,
   renderSection,
   renderValueTable,
+  type ReportContext,
   type ValueRow,
 } from '../layout';
-import type { ReportContext } from '../ReportContext';
 
 const FIELDS_BY_RED_FLAG: Record<RedFlag, keyof Intake> = {
   recentOnset: 'duration',

@@ -4,9 +4,13 @@ import type {
   Trend,
 } from '../../domain/insights/journalTrends';
 import { type Html, html } from '../html';
-import { renderNote, renderParagraph, renderSection } from '../layout';
+import {
+  renderNote,
+  renderParagraph,
+  renderSection,
+  type ReportContext,
+} from '../layout';
 import { renderRatingChart } from '../renderRatingChart';
-import type { ReportContext } from '../ReportContext';
 
 export function renderJournalSection(
   context: ReportContext,

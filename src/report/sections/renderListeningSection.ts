@@ -4,8 +4,7 @@ import {
 } from '../../domain/insights/listening';
 import type { Session } from '../../domain/schemas/session';
 import type { Html } from '../html';
-import { renderSection, renderValueTable } from '../layout';
-import type { ReportContext } from '../ReportContext';
+import { renderSection, renderValueTable, type ReportContext } from '../layout';
 
 export function renderListeningSection(
   { t, formatDuration, formatNumber }: ReportContext,

@@ -1,7 +1,6 @@
 import type { Profile } from '../../domain/schemas/profile';
 import type { Html } from '../html';
-import { renderSection, renderValueTable } from '../layout';
-import type { ReportContext } from '../ReportContext';
+import { renderSection, renderValueTable, type ReportContext } from '../layout';
 
 export function renderPitchSection(
   { t, formatFrequency }: ReportContext,

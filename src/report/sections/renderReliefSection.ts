@@ -5,9 +5,9 @@ import {
   renderParagraph,
   renderSection,
   renderValueTable,
+  type ReportContext,
   type ValueRow,
 } from '../layout';
-import type { ReportContext } from '../ReportContext';
 
 export function renderReliefSection(
   { t, formatNumber }: ReportContext,

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import { showToast } from '../../hooks/showToast';
-import { StorageWriteError } from '../../storage/StorageWriteError';
+import { useServices } from '../../hooks/useServices';
+import { StorageWriteError } from '../../storage/storageErrors';
 
 interface DeleteDataDialogProps extends OverlayControlProps, PropsWithChildren {
   deleteData(): Promise<void>;
@@ -18,6 +19,7 @@ export function DeleteDataDialog({
   children,
 }: DeleteDataDialogProps) {
   const { t } = useTranslation();
+  const { logger } = useServices();
 
   async function handleConfirm() {
     onDismiss();
@@ -25,6 +27,7 @@ export function DeleteDataDialog({
       await deleteData();
       showToast(t('data.delete.done'));
     } catch (error) {
+      logger.logError('data.delete', error);
       if (error instanceof StorageWriteError) {
         showToast(t('data.delete.failed'), 'error');
         return;

@@ -4,8 +4,9 @@ import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
+import { usePlayback } from '../../hooks/playback/usePlayback';
+import { useBoundAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useRuntime } from '../../hooks/useRuntime';
 import { deleteAllData } from '../../state/dataActions';
 import { DeleteDataDialog } from './DeleteDataDialog';
 import { useExportBackup } from './useExportBackup';
@@ -13,7 +14,8 @@ import { useResetNavigation } from './useResetNavigation';
 
 export function DeleteDataGroup() {
   const { t } = useTranslation();
-  const runtime = useRuntime();
+  const playback = usePlayback();
+  const runDeleteAllData = useBoundAction(deleteAllData);
   // Still true when only the offline grace period has ended, and billing continues.
   const isSubscribed = useAppData(data => data.entitlement.premium);
   const resetNavigation = useResetNavigation();
@@ -21,8 +23,8 @@ export function DeleteDataGroup() {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteData() {
-    runtime.playback.stop();
-    return deleteAllData(runtime);
+    playback.stop();
+    return runDeleteAllData();
   }
 
   return (

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { hasPremiumAccess } from '../../domain/entitlement';
+import { useAppDataReader } from '../../hooks/useAppData';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
 import { refreshEntitlement } from '../../state/entitlementActions';
 import { RestoreDialog } from './RestoreDialog';
 import { useRestoreBackup } from './useRestoreBackup';
@@ -13,21 +14,24 @@ import { useRestoreBackup } from './useRestoreBackup';
 export function RestoreBackupButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const runtime = useRuntime();
+  const { clock } = useServices();
+  const readAppData = useAppDataReader();
   const { isPremium, requirePremium } = usePremiumGate();
   const restoreFlow = useRestoreBackup();
-  const [isCheckingSubscription, setIsCheckingSubscription] = useState(false);
+  const { startAction: runRefreshEntitlement, isPending } = useAsyncAction(
+    refreshEntitlement,
+    {
+      operation: 'billing.checkEntitlement',
+      onSuccess: chooseFileIfSubscribed,
+    },
+  );
 
-  async function checkSubscriptionAndChooseFile() {
-    setIsCheckingSubscription(true);
-    await refreshEntitlement(runtime);
-    setIsCheckingSubscription(false);
+  async function chooseFileIfSubscribed() {
     if (!navigation.isFocused()) {
       return;
     }
     // `isPremium` and `requirePremium` date from before the refresh.
-    const { entitlement } = runtime.store.getState();
-    if (hasPremiumAccess(entitlement, runtime.services.clock.getNow())) {
+    if (hasPremiumAccess(readAppData().entitlement, clock.getNow())) {
       await restoreFlow.chooseFile();
     } else {
       requirePremium(restoreFlow.chooseFile);
@@ -39,10 +43,8 @@ export function RestoreBackupButton() {
       <Button
         variant="text"
         label={t('data.restore.action')}
-        isLoading={isCheckingSubscription}
-        onPress={
-          isPremium ? restoreFlow.chooseFile : checkSubscriptionAndChooseFile
-        }
+        isLoading={isPending}
+        onPress={isPremium ? restoreFlow.chooseFile : runRefreshEntitlement}
       />
       <RestoreDialog flow={restoreFlow} hasExistingData={false} />
     </>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAppDataReader } from '../../hooks/useAppData';
 
 /** Remounts every screen, so that none keeps state from data that was replaced. */
 export function useResetNavigation(): () => void {
   const navigation = useNavigation();
-  const { store } = useRuntime();
+  const readAppData = useAppDataReader();
   return () => {
-    const isOnboarded = store.getState().profile.intake !== null;
+    const isOnboarded = readAppData().profile.intake !== null;
     navigation.reset({
       index: 0,
       routes: [{ name: isOnboarded ? 'Tabs' : 'Welcome' }],

@@ -16,8 +16,13 @@ export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 /** The steps that `RestoreDialog` shows. `applyBackup` throws when its write fails. */
 export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
   const { i18n } = useTranslation();
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
+
+  function reportUnreadableFile(error: unknown): RestoreState {
+    logger.logError('backup.read', error);
+    return { status: 'unreadable', error };
+  }
 
   async function chooseFile() {
     if (state.status === 'picking') {
@@ -32,7 +37,7 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
         await readFile(file);
       }
     } catch (error) {
-      setState({ status: 'unreadable', error });
+      setState(reportUnreadableFile(error));
     }
   }
 
@@ -45,7 +50,7 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
         backup,
         hasWriteFailed: false,
       }),
-      (error): RestoreState => ({ status: 'unreadable', error }),
+      reportUnreadableFile,
     );
     // The user may have canceled during a slow download from cloud storage.
     setState(currentState =>
@@ -61,7 +66,8 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
       setState({ status: 'idle' });
       // The backup may have changed the language since this render.
       showToast(i18n.t('data.restore.done'));
-    } catch {
+    } catch (error) {
+      logger.logError('backup.restore', error);
       setState({ status: 'confirming', backup, hasWriteFailed: true });
     }
   }

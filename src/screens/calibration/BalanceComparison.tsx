@@ -46,6 +46,7 @@ export function BalanceComparison() {
       kind: 'noise',
       sound: DEFAULT_SOUND,
       presetId: null,
+      masterVolume: null,
       earGains,
     });
     setSelectedVersion(version);

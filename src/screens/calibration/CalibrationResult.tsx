@@ -17,14 +17,14 @@ import { ThresholdLegend } from './ThresholdLegend';
 export function CalibrationResult({ onRestart }: { onRestart(): void }) {
   const { t } = useTranslation();
   const calibrations = useAppData(data => data.calibrations);
-  const clearCalibration = useAction(resetCalibration);
+  const runResetCalibration = useAction(resetCalibration);
   const [isResetVisible, setIsResetVisible] = useState(false);
   const hasOutOfRangeResult = calibrations.some(({ thresholds }) =>
     thresholds.some(({ outOfRange }) => outOfRange),
   );
 
   function handleReset() {
-    if (clearCalibration().isSaved) {
+    if (runResetCalibration().isSaved) {
       onRestart();
     }
   }

@@ -13,12 +13,12 @@ type Phase =
 
 export function CalibrationScreen() {
   const isCalibrated = useAppData(data => data.calibrations.length > 0);
-  const saveResults = useAction(saveCalibration);
+  const runSaveCalibration = useAction(saveCalibration);
   const [phase, setPhase] = useState<Phase>(isCalibrated ? 'result' : 'intro');
   const showIntro = () => setPhase('intro');
 
   function handleComplete(results: CalibrationResults) {
-    if (saveResults(results).isSaved) {
+    if (runSaveCalibration(results).isSaved) {
       setPhase('result');
     }
   }

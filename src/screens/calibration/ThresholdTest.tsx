@@ -70,6 +70,7 @@ export function ThresholdTest({
 
   return (
     <Screen
+      stepKey={laterTrials.length}
       header={
         <StepHeader
           stepIndex={trial.results.length}

@@ -28,7 +28,7 @@ interface ExerciseFormProps {
 export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveRecord = useAction(saveExerciseRecord);
+  const runSaveExerciseRecord = useAction(saveExerciseRecord);
   const { answers, isDraftSaved, setAnswer, retrySave } =
     useExerciseDraft(exerciseId);
   const [stepIndex, setStepIndex] = useState(() => getResumeIndex(answers));
@@ -53,7 +53,7 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
     if (!canSave) {
       return;
     }
-    const result = saveRecord(exerciseId, answers);
+    const result = runSaveExerciseRecord(exerciseId, answers);
     if (result.isSaved) {
       onSaved(result.value);
     }
@@ -61,7 +61,7 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
 
   return (
     <Screen
-      scrollKey={stepIndex}
+      stepKey={stepIndex}
       header={
         questionIds.length > 1 ? (
           <StepHeader

@@ -11,7 +11,7 @@ import type { CbtRecord } from '../../domain/schemas/cbt';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
-import { EXERCISE_SUBJECTS } from './exerciseArtwork';
+import { EXERCISE_SUBJECTS } from './ExerciseRow';
 import { useRecordLabels } from './useRecordLabels';
 
 export function ExerciseRecordRow({ record }: { record: CbtRecord }) {

@@ -11,7 +11,7 @@ import { getAnsweredQuestions } from '../../domain/exercises/exercise';
 import type { CbtRecord } from '../../domain/schemas/cbt';
 import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAppDataReader } from '../../hooks/useAppData';
 import type { StackScreenProps } from '../../navigation/routes';
 import { deleteExerciseRecord } from '../../state/exerciseActions';
 import { AnswerCard } from './AnswerCard';
@@ -20,10 +20,10 @@ import { useRecordLabels } from './useRecordLabels';
 export function ExerciseRecordScreen({
   route,
 }: StackScreenProps<'ExerciseRecord'>) {
-  const { store } = useRuntime();
+  const readAppData = useAppDataReader();
   // Read once, so that a deleted record stays visible during the closing transition.
   const [record] = useState(() =>
-    store.getState().cbt.find(({ id }) => id === route.params.recordId),
+    readAppData().cbt.find(({ id }) => id === route.params.recordId),
   );
   return (
     <Screen header={<ScreenHeader />}>
@@ -35,14 +35,14 @@ export function ExerciseRecordScreen({
 function RecordDetails({ record }: { record: CbtRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deleteRecord = useAction(deleteExerciseRecord);
+  const runDeleteExerciseRecord = useAction(deleteExerciseRecord);
   const { name, date } = useRecordLabels(record);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const answeredQuestions = getAnsweredQuestions(record);
 
   function handleDelete() {
     setIsDialogVisible(false);
-    if (deleteRecord(record.id).isSaved) {
+    if (runDeleteExerciseRecord(record.id).isSaved) {
       showToast(t('exercises.records.deleted'));
       navigation.goBack();
     }

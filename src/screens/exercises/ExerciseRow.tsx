@@ -7,7 +7,7 @@ import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useLocale';
-import { EXERCISE_SUBJECTS } from './exerciseArtwork';
+import type { ArtworkSubject } from '../../theme/artwork';
 
 export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }) {
   const { t } = useTranslation();
@@ -42,3 +42,10 @@ export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }) {
     />
   );
 }
+
+export const EXERCISE_SUBJECTS: Record<ExerciseId, ArtworkSubject> = {
+  thoughtRecord: 'relief',
+  reframing: 'brown',
+  relaxedBreathing: 'notched',
+  attentionShift: 'narrowband',
+};

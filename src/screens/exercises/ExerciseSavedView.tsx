@@ -7,7 +7,7 @@ import { getConclusion } from '../../domain/exercises/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AnswerCard } from './AnswerCard';
-import { EXERCISE_SUBJECTS } from './exerciseArtwork';
+import { EXERCISE_SUBJECTS } from './ExerciseRow';
 
 interface ExerciseSavedViewProps {
   exerciseId: ExerciseId;

@@ -11,14 +11,14 @@ import { saveExerciseDraft } from '../../state/exerciseActions';
  */
 export function useExerciseDraft(exerciseId: ExerciseId) {
   const storedAnswers = useAppData(data => data.exerciseDrafts[exerciseId]);
-  const saveDraft = useAction(saveExerciseDraft);
+  const runSaveExerciseDraft = useAction(saveExerciseDraft);
   const [answers, setAnswers] = useState(() =>
     getQuestionIds(exerciseId).map((_, index) => storedAnswers?.[index] ?? ''),
   );
   const [isDraftSaved, setIsDraftSaved] = useState(true);
 
   function saveAnswers(nextAnswers: string[]) {
-    setIsDraftSaved(saveDraft(exerciseId, nextAnswers).isSaved);
+    setIsDraftSaved(runSaveExerciseDraft(exerciseId, nextAnswers).isSaved);
   }
 
   function setAnswer(questionIndex: number, text: string) {

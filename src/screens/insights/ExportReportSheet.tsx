@@ -9,8 +9,8 @@ import { AppText } from '../../components/text/AppText';
 import { LANGUAGE_CODES, LANGUAGES } from '../../domain/language';
 import { showToast } from '../../hooks/showToast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLanguage } from '../../hooks/useLocale';
-import { useRuntime } from '../../hooks/useRuntime';
 import { exportReport } from '../../state/reportActions';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -27,25 +27,29 @@ export function ExportReportSheet({
   onDismiss,
 }: OverlayControlProps) {
   const { t } = useTranslation();
-  const runtime = useRuntime();
   const [language, setLanguage] = useState(useLanguage());
   const [status, setStatus] = useState<ExportStatus>('idle');
   const isExporting = status === 'exporting';
   useAnnouncement(isExporting ? t('insights.export.creating') : null);
 
-  async function shareReport() {
-    setStatus('exporting');
-    try {
-      const outcome = await exportReport(runtime, language);
+  const { startAction: runExportReport } = useAsyncAction(exportReport, {
+    operation: 'report.export',
+    onSuccess(outcome) {
       setStatus('idle');
       if (outcome === 'shared') {
         onDismiss();
       }
-    } catch {
+    },
+    onError() {
       setStatus('failed');
       // A toast is also seen when the sheet was closed during the export.
       showToast(t('insights.export.failed'), 'error');
-    }
+    },
+  });
+
+  function shareReport() {
+    setStatus('exporting');
+    runExportReport(language);
   }
 
   return (

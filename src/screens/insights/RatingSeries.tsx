@@ -1,8 +1,8 @@
 import { Circle, G } from 'react-native-svg';
-// VictoryLine draws with this component, but would bundle victory-core twice.
-import { Curve } from 'victory-native/lib/components/victory-primitives/curve';
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
+import { MAX_RATING } from '../../domain/schemas/journal';
 
-const LINE_STYLE = { strokeWidth: 2.5, strokeLinecap: 'round' };
+const LINE_STYLE = { strokeWidth: 2.5, strokeLinecap: 'round' } as const;
 const DOT_RADIUS = 3.5;
 
 export interface ChartScale {
@@ -22,6 +22,8 @@ export function RatingSeries({
   color,
   scale,
 }: RatingSeriesProps) {
+  const lastDayIndex = dailyRatings.length - 1;
+
   function renderEndDot(rating: number | null, dayIndex: number) {
     const nextRating = dailyRatings[dayIndex + 1] ?? null;
     if (rating === null || nextRating !== null) {
@@ -40,14 +42,20 @@ export function RatingSeries({
 
   return (
     <G>
-      <Curve
+      <VictoryLine
+        standalone={false}
+        groupComponent={<G />}
         data={dailyRatings.map((rating, dayIndex) => ({
-          _x: dayIndex,
-          _y: rating,
+          x: dayIndex,
+          y: rating,
         }))}
-        scale={scale}
+        domain={{ x: [0, lastDayIndex], y: [0, MAX_RATING] }}
+        range={{
+          x: [scale.x(0), scale.x(lastDayIndex)],
+          y: [scale.y(0), scale.y(MAX_RATING)],
+        }}
         interpolation="monotoneX"
-        style={{ ...LINE_STYLE, stroke: color }}
+        style={{ data: { ...LINE_STYLE, stroke: color } }}
       />
       {dailyRatings.map(renderEndDot)}
     </G>

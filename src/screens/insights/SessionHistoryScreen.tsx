@@ -65,8 +65,6 @@ export function SessionHistoryScreen({
         keyExtractor={getItemKey}
         getItemType={item => item.type}
         renderItem={renderItem}
-        // The rows are not controls, so a keyboard scrolls the list itself.
-        tabIndex={0}
         contentContainerStyle={styles.content}
       />
     </Screen>

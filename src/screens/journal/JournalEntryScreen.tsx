@@ -30,8 +30,8 @@ export function JournalEntryScreen({
   const { date } = route.params;
   const dayLabel = useDayLabel(date);
   const form = useJournalForm(date);
-  const deleteEntry = useAction(deleteJournalEntry);
-  const discardDraft = useAction(discardJournalDraft);
+  const runDeleteJournalEntry = useAction(deleteJournalEntry);
+  const runDiscardJournalDraft = useAction(discardJournalDraft);
   const [status, setStatus] = useState<Status>('editing');
   const scrollViewRef = useRef<ScrollView>(null);
   const { handleViewportLayout, scrollHandlers } = useFormAutoScroll(y =>
@@ -56,7 +56,7 @@ export function JournalEntryScreen({
   }
 
   function handleDelete() {
-    if (deleteEntry(date).isSaved) {
+    if (runDeleteJournalEntry(date).isSaved) {
       showToast(t('journal.deleted'));
       setStatus('closing');
     }
@@ -64,7 +64,7 @@ export function JournalEntryScreen({
 
   function handleDiscard() {
     // Closes even if the write fails, so that full storage cannot block leaving.
-    discardDraft(date);
+    runDiscardJournalDraft(date);
     setStatus('closing');
   }
 

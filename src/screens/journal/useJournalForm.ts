@@ -19,20 +19,20 @@ export function useJournalForm(date: LocalDate) {
   const storedDraft = useAppData(data =>
     data.journalDrafts.find(draft => draft.date === date),
   );
-  const storeDraft = useAction(saveJournalDraft);
-  const storeEntry = useAction(saveJournalEntry);
+  const runSaveJournalDraft = useAction(saveJournalDraft);
+  const runSaveJournalEntry = useAction(saveJournalEntry);
   const [unstoredDraft, setUnstoredDraft] = useState<JournalDraft | null>(null);
   const changedDraft = unstoredDraft ?? storedDraft;
   const draft = changedDraft ?? createInitialDraft(journal, date);
 
   function updateDraft(changes: Partial<JournalDraft>): void {
     const nextDraft = { ...draft, ...changes };
-    setUnstoredDraft(storeDraft(nextDraft).isSaved ? null : nextDraft);
+    setUnstoredDraft(runSaveJournalDraft(nextDraft).isSaved ? null : nextDraft);
   }
 
   /** Returns whether the entry was saved. */
   function saveEntry(): boolean {
-    const result = storeEntry(draft);
+    const result = runSaveJournalEntry(draft);
     if (!result.isSaved) {
       return false;
     }

@@ -26,7 +26,7 @@ export function LanguageSheet({ isVisible, onDismiss }: OverlayControlProps) {
   const isFollowingSystem = useAppData(
     data => data.profile.locale === SYSTEM_LOCALE,
   );
-  const saveLocale = useAction(setLocale);
+  const runSetLocale = useAction(setLocale);
   const [restartLocale, setRestartLocale] = useState<string | null>(null);
   const deviceLanguage = localization.getDeviceLanguage();
 
@@ -43,7 +43,7 @@ export function LanguageSheet({ isVisible, onDismiss }: OverlayControlProps) {
     onDismiss();
     const { direction } = LANGUAGES[resolveLanguage(locale, deviceLanguage)];
     if (direction === localization.getLayoutDirection()) {
-      saveLocale(locale);
+      runSetLocale(locale);
     } else {
       setRestartLocale(locale);
     }

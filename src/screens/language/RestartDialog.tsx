@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import { LANGUAGES, resolveLanguage } from '../../domain/language';
+import { usePlayback } from '../../hooks/playback/usePlayback';
 import { useAction } from '../../hooks/useAction';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
 import { setLocale } from '../../state/settingsActions';
 
 interface RestartDialogProps extends OverlayControlProps {
@@ -17,8 +18,9 @@ export function RestartDialog({
   onDismiss,
 }: RestartDialogProps) {
   const { t } = useTranslation();
-  const { playback, services } = useRuntime();
-  const saveLocale = useAction(setLocale);
+  const playback = usePlayback();
+  const services = useServices();
+  const runSetLocale = useAction(setLocale);
   const language = resolveLanguage(
     locale,
     services.localization.getDeviceLanguage(),
@@ -27,7 +29,7 @@ export function RestartDialog({
 
   function restartApp() {
     onDismiss();
-    if (saveLocale(locale).isSaved) {
+    if (runSetLocale(locale).isSaved) {
       playback.stop();
       services.localization.restartWithDirection(direction);
     }

@@ -9,7 +9,7 @@ import { AppText } from '../../components/text/AppText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-import { DOCUMENT_ICONS } from './documentIcons';
+import { DOCUMENT_ICONS } from './LegalSettingsRow';
 
 export function LegalDocumentScreen({
   navigation,

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../components/icons/Icon';
 import { SettingsRow } from '../../components/rows/SettingsRow';
-import { DOCUMENT_ICONS, type DocumentId } from './documentIcons';
+import type { RootStackParamList } from '../../navigation/routes';
 
 export function LegalSettingsRow({ documentId }: { documentId: DocumentId }) {
   const { t } = useTranslation();
@@ -14,3 +15,11 @@ export function LegalSettingsRow({ documentId }: { documentId: DocumentId }) {
     />
   );
 }
+
+export type DocumentId = RootStackParamList['LegalDocument']['documentId'];
+
+export const DOCUMENT_ICONS: Record<DocumentId, IconName> = {
+  privacy: 'shield-checkmark-outline',
+  terms: 'reader-outline',
+  disclaimer: 'document-text-outline',
+};

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { FilterCard } from '../../components/playback/FilterCard';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
+import { useVolume } from '../../hooks/playback/useVolume';
+import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { updateSettings } from '../../state/settingsActions';
 import { spacing } from '../../theme/layout';
-import { useMusicPlayer } from './useMusicPlayer';
 
 export function MusicFilterCard({ centerHz }: { centerHz: number }) {
   const { t } = useTranslation();
   const settings = useAppData(data => data.settings);
-  const { previewSettings, saveSettings } = useMusicPlayer();
+  const runUpdateSettings = useAction(updateSettings);
+  const volumeProps = useVolume('music');
   return (
     <FilterCard
       spectrum={{
@@ -17,14 +20,11 @@ export function MusicFilterCard({ centerHz }: { centerHz: number }) {
         notchWidthOct: settings.musicNotchWidthOct,
       }}
       gap={spacing.sm}
-      onWidthCommit={musicNotchWidthOct => saveSettings({ musicNotchWidthOct })}
+      onWidthCommit={musicNotchWidthOct =>
+        runUpdateSettings({ musicNotchWidthOct })
+      }
     >
-      <VolumeSlider
-        label={t('common.volume')}
-        value={settings.musicVolume}
-        onChange={musicVolume => previewSettings({ musicVolume })}
-        onCommit={musicVolume => saveSettings({ musicVolume })}
-      />
+      <VolumeSlider {...volumeProps} label={t('common.volume')} />
     </FilterCard>
   );
 }

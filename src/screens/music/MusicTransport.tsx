@@ -16,18 +16,21 @@ import {
   usePlayback,
 } from '../../hooks/playback/usePlayback';
 import { useReasonText } from '../../hooks/playback/usePlaybackText';
+import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { playMusicFile } from '../../playback/musicPlayback';
+import { updateSettings } from '../../state/settingsActions';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 import { PositionSlider } from './PositionSlider';
-import { useMusicPlayer } from './useMusicPlayer';
 
 const PLAY_BUTTON_SIZE = 64;
 
 export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
   const { t } = useTranslation();
   const playback = usePlayback();
-  const { playFile, saveSettings } = useMusicPlayer();
+  const runPlayMusicFile = useAction(playMusicFile);
+  const runUpdateSettings = useAction(updateSettings);
   const shouldRepeat = useAppData(data => data.settings.shouldRepeatMusic);
   const isActive = useIsCurrentOrigin('music');
   const reasonText = useReasonText();
@@ -40,12 +43,12 @@ export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
       playback.seekMusic(0);
       playback.resume();
     } else {
-      playFile(musicFile, 0);
+      runPlayMusicFile(musicFile, 0);
     }
   }
 
   function startMusic() {
-    playFile(musicFile, startSec);
+    runPlayMusicFile(musicFile, startSec);
     setStartSec(0);
   }
 
@@ -87,7 +90,9 @@ export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
           role="switch"
           aria-label={t('music.repeat')}
           aria-checked={shouldRepeat}
-          onPress={() => saveSettings({ shouldRepeatMusic: !shouldRepeat })}
+          onPress={() =>
+            runUpdateSettings({ shouldRepeatMusic: !shouldRepeat })
+          }
         >
           <IconDisc
             name="repeat"

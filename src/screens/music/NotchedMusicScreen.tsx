@@ -7,46 +7,49 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DefaultPitchNotice } from '../../components/playback/DefaultPitchNotice';
 import { getProfileTuning } from '../../domain/sound/tuning';
-import { isCurrentOrigin } from '../../hooks/playback/usePlayback';
+import { isCurrentOrigin, usePlayback } from '../../hooks/playback/usePlayback';
+import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useLocale';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { StackScreenProps } from '../../navigation/routes';
+import { playMusicFile } from '../../playback/musicPlayback';
 import {
   importMusicFile,
   type MusicImportError,
+  type MusicImportResult,
 } from '../../state/musicActions';
 import { MusicFilterCard } from './MusicFilterCard';
 import { MusicTransport } from './MusicTransport';
-import { useMusicPlayer } from './useMusicPlayer';
 
 export function NotchedMusicScreen({
   navigation,
 }: StackScreenProps<'NotchedMusic'>) {
   const { t } = useTranslation();
   const { formatFrequency } = useFormatters();
-  const runtime = useRuntime();
+  const playback = usePlayback();
   const musicFile = useAppData(data => data.musicFile);
   const profile = useAppData(data => data.profile);
-  const { playFile } = useMusicPlayer();
-  const [isImporting, setIsImporting] = useState(false);
+  const runPlayMusicFile = useAction(playMusicFile);
+  const { startAction: runImportMusicFile, isPending: isImporting } =
+    useAsyncAction(importMusicFile, {
+      operation: 'music.import',
+      onSuccess: handleImportResult,
+    });
   const [error, setError] = useState<MusicImportError | null>(null);
   const { centerHz } = getProfileTuning(profile);
 
-  async function chooseFile() {
-    setIsImporting(true);
-    const result = await importMusicFile(runtime);
-    setIsImporting(false);
+  function handleImportResult(result: MusicImportResult) {
     setError(result.status === 'failed' ? result.error : null);
     if (result.status !== 'imported') {
       return;
     }
     // During a slow copy, the user may have left and started another sound.
     if (navigation.isFocused()) {
-      playFile(result.musicFile, 0);
-    } else if (isCurrentOrigin(runtime.playback, 'music')) {
+      runPlayMusicFile(result.musicFile, 0);
+    } else if (isCurrentOrigin(playback, 'music')) {
       // The import has deleted the file that is playing.
-      runtime.playback.stop();
+      playback.stop();
     }
   }
 
@@ -70,7 +73,7 @@ export function NotchedMusicScreen({
             icon="musical-notes"
             label={t(musicFile ? 'music.chooseAnother' : 'music.choose')}
             isLoading={isImporting}
-            onPress={chooseFile}
+            onPress={runImportMusicFile}
           />
         </>
       }

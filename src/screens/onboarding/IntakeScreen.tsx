@@ -22,7 +22,7 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
   const { t } = useTranslation();
   const previousIntake = useAppData(data => data.profile.intake);
   const draft = useAppData(data => data.intakeDraft);
-  const saveAnswers = useAction(saveIntakeAnswers);
+  const runSaveIntakeAnswers = useAction(saveIntakeAnswers);
   const finishIntake = useFinishIntake();
 
   const answers = { ...previousIntake, ...draft };
@@ -64,7 +64,7 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
   return (
     <Screen
       isFooterAlwaysFixed
-      scrollKey={field}
+      stepKey={field}
       header={
         <StepHeader
           stepIndex={stepIndex}
@@ -90,7 +90,7 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
         label={title}
         options={options}
         selectedValue={answers[field]}
-        onSelect={value => saveAnswers({ [field]: value })}
+        onSelect={value => runSaveIntakeAnswers({ [field]: value })}
       />
     </Screen>
   );

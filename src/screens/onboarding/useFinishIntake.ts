@@ -6,9 +6,9 @@ import { completeIntake } from '../../state/intakeActions';
 /** Returns a function that saves the intake and shows the plan, with Home behind it. */
 export function useFinishIntake(): (intake: Intake) => void {
   const navigation = useNavigation();
-  const saveIntake = useAction(completeIntake);
+  const runCompleteIntake = useAction(completeIntake);
   return intake => {
-    if (saveIntake(intake).isSaved) {
+    if (runCompleteIntake(intake).isSaved) {
       navigation.reset({
         routes: [{ name: 'Tabs' }, { name: 'Plan', params: { isNew: true } }],
       });

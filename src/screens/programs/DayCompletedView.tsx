@@ -7,7 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import type { ProgramId } from '../../domain/schemas/program';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getCompletionText } from './completionText';
-import { PROGRAM_SUBJECTS } from './programArtwork';
+import { PROGRAM_SUBJECTS } from './ProgramBanner';
 import { StreakBadge } from './StreakBadge';
 import { useProgram } from './useProgram';
 

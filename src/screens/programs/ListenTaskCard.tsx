@@ -12,12 +12,11 @@ import { createTaskSound } from '../../domain/programs/listenTask';
 import type { Sound } from '../../domain/schemas/sound';
 import { useTimerText } from '../../hooks/playback/usePlaybackText';
 import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
-import { useAction } from '../../hooks/useAction';
+import { useVolume } from '../../hooks/playback/useVolume';
 import { useAppData } from '../../hooks/useAppData';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
 import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
-import { updateSettings } from '../../state/settingsActions';
 import { useTaskPlayback } from './useTaskPlayback';
 
 export function ListenTaskCard({ task }: { task: ListenTask }) {
@@ -43,15 +42,9 @@ function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
   const { getAmbienceLabel, getTimerLabel } = useSoundLabels();
   const countdownText = useTimerText('player.timeLeft');
   const isLargeText = useIsLargeText();
-  const saveSettings = useAction(updateSettings);
-  const {
-    isActive,
-    isPlaying,
-    isPausedByUser,
-    volume,
-    togglePlayback,
-    previewVolume,
-  } = useTaskPlayback(sound, timerMin);
+  const volumeProps = useVolume('program');
+  const { isActive, isPlaying, isPausedByUser, togglePlayback } =
+    useTaskPlayback(sound, timerMin);
   const name = t(`sound.noiseName.${sound.noiseType}`);
 
   return (
@@ -74,12 +67,7 @@ function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
         />
       </Row>
       {isActive && !isPausedByUser && <PlaybackNotice origin="program" />}
-      <VolumeSlider
-        label={t('common.volume')}
-        value={volume}
-        onChange={previewVolume}
-        onCommit={programVolume => saveSettings({ programVolume })}
-      />
+      <VolumeSlider {...volumeProps} label={t('common.volume')} />
     </Card>
   );
 }

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../components/artwork/Artwork';
 import { BottomFade } from '../../components/artwork/BottomFade';
 import type { ProgramId } from '../../domain/schemas/program';
-import { artworkStyles } from '../../theme/artwork';
+import { artworkStyles, type ArtworkSubject } from '../../theme/artwork';
 import { radii, spacing } from '../../theme/layout';
-import { PROGRAM_SUBJECTS } from './programArtwork';
 import { StreakBadge } from './StreakBadge';
 
 const ARTWORK_HEIGHTS = { regular: 160, tall: 210 };
@@ -47,3 +46,9 @@ const styles = StyleSheet.create({
   banner: { padding: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
   artwork: { position: 'absolute', top: 0, start: 0, end: 0 },
 });
+
+export const PROGRAM_SUBJECTS: Record<ProgramId, ArtworkSubject> = {
+  sleepReset: 'sleep',
+  habituation: 'relief',
+  focus: 'focus',
+};

@@ -23,14 +23,14 @@ export function ProgramDayScreen({ route }: StackScreenProps<'ProgramDay'>) {
   const { haptics } = useServices();
   const { programId, dayNumber } = route.params;
   const { dayCount, getStatus } = useProgram(programId);
-  const completeDay = useAction(completeProgramDay);
+  const runCompleteProgramDay = useAction(completeProgramDay);
   const [isJustCompleted, setIsJustCompleted] = useState(false);
   const status = getStatus(dayNumber);
   const lesson = getLesson(route.params);
   const paragraphs = t(`lessons.${lesson.id}.text`).split(PARAGRAPH_SEPARATOR);
 
   function handleMarkDone() {
-    if (completeDay(route.params).isSaved) {
+    if (runCompleteProgramDay(route.params).isSaved) {
       haptics.playEffect('success');
       setIsJustCompleted(true);
     }

@@ -8,12 +8,12 @@ import { restartProgram } from '../../state/programActions';
 
 export function RestartProgramButton({ programId }: { programId: ProgramId }) {
   const { t } = useTranslation();
-  const saveRestart = useAction(restartProgram);
+  const runRestartProgram = useAction(restartProgram);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function handleConfirm() {
     setIsDialogVisible(false);
-    saveRestart(programId);
+    runRestartProgram(programId);
   }
 
   return (

@@ -5,7 +5,7 @@ import { Artwork } from '../../components/artwork/Artwork';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { PressableScale } from '../../components/controls/PressableScale';
-import { useBlockTouches } from '../../components/layout/TouchGuard';
+import { TouchDelay } from '../../components/layout/TouchDelay';
 import { PlayDisc } from '../../components/playback/PlayDisc';
 import { AppText } from '../../components/text/AppText';
 import type { NoiseType } from '../../domain/schemas/sound';
@@ -35,7 +35,6 @@ export function CandidateCard({
 }: CandidateProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const blockTouches = useBlockTouches();
   const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const name = t(`sound.noiseName.${noiseType}`);
@@ -49,7 +48,6 @@ export function CandidateCard({
   }
 
   function handleExclude() {
-    blockTouches();
     if (comparison.excludeSound(noiseType)) {
       showToast(t('relief.excludedToast', { name }));
     }
@@ -110,6 +108,7 @@ export function CandidateCard({
           {t('relief.worse')}
         </AppText>
       </PressableScale>
+      <TouchDelay key={comparison.roundNumber} />
       <CandidateSheet
         isVisible={isSheetVisible}
         title={t(`relief.change.${side}`)}

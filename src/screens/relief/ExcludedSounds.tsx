@@ -10,7 +10,7 @@ export function ExcludedSounds() {
   const excludedScores = useAppData(data => data.relief).filter(
     ({ isExcluded }) => isExcluded,
   );
-  const saveExclusion = useAction(setSoundExcluded);
+  const runSetSoundExcluded = useAction(setSoundExcluded);
   if (excludedScores.length === 0) {
     return null;
   }
@@ -23,7 +23,7 @@ export function ExcludedSounds() {
           label={t(`sound.noiseName.${soundKey}`)}
           value={t('relief.include')}
           trailing={null}
-          onPress={() => saveExclusion(soundKey, false)}
+          onPress={() => runSetSoundExcluded(soundKey, false)}
         />
       ))}
     </SettingsGroup>

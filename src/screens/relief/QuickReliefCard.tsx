@@ -8,20 +8,23 @@ import { PlayDisc } from '../../components/playback/PlayDisc';
 import { AppText } from '../../components/text/AppText';
 import { Badge } from '../../components/text/Badge';
 import { chooseQuickReliefSound } from '../../domain/relief/quickRelief';
-import { useIsPlaying } from '../../hooks/playback/usePlayback';
-import { useAppData } from '../../hooks/useAppData';
+import { useIsPlaying, usePlayback } from '../../hooks/playback/usePlayback';
+import { useAction } from '../../hooks/useAction';
+import { useAppData, useAppDataReader } from '../../hooks/useAppData';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
-import { useRuntime } from '../../hooks/useRuntime';
+import { playSound } from '../../playback/soundActions';
 import { radii, sizes, spacing } from '../../theme/layout';
 
 const CARD_HEIGHT = 176;
 /** Keeps the text below the horizon of the artwork. */
-const SKY_HEIGHT = 72;
+const TEXT_TOP_OFFSET = 72;
 
 export function QuickReliefCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { playback, store } = useRuntime();
+  const playback = usePlayback();
+  const runPlaySound = useAction(playSound);
+  const readAppData = useAppDataReader();
   const { isPremium, requirePremium } = usePremiumGate();
   const isPlaying = useIsPlaying('quickRelief');
   const soundDescription = useAppData(data => {
@@ -33,10 +36,10 @@ export function QuickReliefCard() {
   function startQuickRelief() {
     const state = playback.stateStore.getState();
     if (state.request?.origin !== 'quickRelief') {
-      const { sound, preset } = chooseQuickReliefSound(store.getState());
-      playback.play({
-        origin: 'quickRelief',
-        source: { kind: 'noise', sound, presetId: preset?.id ?? null },
+      const { sound, preset } = chooseQuickReliefSound(readAppData());
+      runPlaySound('quickRelief', {
+        sound,
+        presetId: preset?.id ?? null,
         timerMin: null,
       });
     } else if (state.status === 'paused' && state.reason === 'user') {
@@ -54,7 +57,7 @@ export function QuickReliefCard() {
       onPress={() => requirePremium(startQuickRelief)}
     >
       <Artwork subject="relief" composition="banner" />
-      <View style={styles.sky}>
+      <View style={styles.badgeArea}>
         {!isPremium && <Badge icon="lock-closed" label={t('common.premium')} />}
       </View>
       <Row>
@@ -82,6 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  sky: { minHeight: SKY_HEIGHT },
+  badgeArea: { minHeight: TEXT_TOP_OFFSET },
   text: { flex: 1, gap: spacing.xs },
 });

@@ -6,9 +6,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { AppText } from '../../components/text/AppText';
-import { useAction } from '../../hooks/useAction';
-import { useAppData } from '../../hooks/useAppData';
-import { updateSettings } from '../../state/settingsActions';
+import { useVolume } from '../../hooks/playback/useVolume';
 import { colors } from '../../theme/colors';
 import { CandidateCard } from './CandidateCard';
 import { ExcludedSounds } from './ExcludedSounds';
@@ -17,8 +15,7 @@ import { useReliefComparison } from './useReliefComparison';
 
 export function ReliefEngineScreen() {
   const { t } = useTranslation();
-  const volume = useAppData(data => data.settings.reliefVolume);
-  const saveSettings = useAction(updateSettings);
+  const volumeProps = useVolume('reliefEngine');
   const comparison = useReliefComparison();
   const { pair } = comparison;
 
@@ -49,12 +46,7 @@ export function ReliefEngineScreen() {
               comparison={comparison}
             />
           </Columns>
-          <VolumeSlider
-            label={t('common.volume')}
-            value={volume}
-            onChange={comparison.previewVolume}
-            onCommit={reliefVolume => saveSettings({ reliefVolume })}
-          />
+          <VolumeSlider {...volumeProps} label={t('common.volume')} />
           <ReliefRanking />
         </>
       ) : (

@@ -10,7 +10,7 @@ import { usePlayingValue } from '../../hooks/playback/usePlayback';
 import { useScreenSound } from '../../hooks/playback/useScreenSound';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import type { PlaybackSource } from '../../playback/PlaybackState';
+import { createOriginSource } from '../../playback/soundActions';
 import { recordReliefTrial, setSoundExcluded } from '../../state/reliefActions';
 
 export type ReliefComparison = ReturnType<typeof useReliefComparison>;
@@ -19,53 +19,49 @@ export type ReliefComparison = ReturnType<typeof useReliefComparison>;
 export function useReliefComparison() {
   const scores = useAppData(data => data.relief);
   const profile = useAppData(data => data.profile);
-  const savedVolume = useAppData(data => data.settings.reliefVolume);
-  const saveTrial = useAction(recordReliefTrial);
-  const saveExclusion = useAction(setSoundExcluded);
-  const { playSource, updateSource, stopSound } =
-    useScreenSound('reliefEngine');
+  const settings = useAppData(data => data.settings);
+  const runRecordReliefTrial = useAction(recordReliefTrial);
+  const runSetSoundExcluded = useAction(setSoundExcluded);
+  const { playSource, stopSound } = useScreenSound('reliefEngine');
   const playingType = usePlayingValue('reliefEngine', source =>
     source.kind === 'noise' ? source.sound.noiseType : null,
   );
   const [customPair, setCustomPair] = useState<ReliefPair | null>(null);
 
-  function createSource(noiseType: NoiseType, volume: number): PlaybackSource {
-    return {
-      kind: 'noise',
-      sound: { ...createTunedSound(noiseType, profile), volume },
-      presetId: null,
-    };
-  }
+  const [roundNumber, setRoundNumber] = useState(1);
 
   /** Null returns to the proposed pair. */
   function changePair(pair: ReliefPair | null) {
     stopSound();
     setCustomPair(pair);
+    setRoundNumber(roundNumber + 1);
   }
 
   return {
     pair: customPair ?? proposeReliefPair(scores),
     playingType,
+    roundNumber,
     changePair,
     toggleSound(noiseType: NoiseType) {
       if (noiseType === playingType) {
         stopSound();
       } else {
-        playSource(createSource(noiseType, savedVolume));
-      }
-    },
-    previewVolume(volume: number) {
-      if (playingType) {
-        updateSource(createSource(playingType, volume));
+        const sound = createTunedSound(noiseType, profile);
+        playSource(
+          createOriginSource(settings, 'reliefEngine', {
+            sound,
+            presetId: null,
+          }),
+        );
       }
     },
     finishTrial(trial: ReliefTrial): boolean {
       changePair(null);
-      return saveTrial(trial).isSaved;
+      return runRecordReliefTrial(trial).isSaved;
     },
     excludeSound(noiseType: NoiseType): boolean {
       changePair(null);
-      return saveExclusion(noiseType, true).isSaved;
+      return runSetSoundExcluded(noiseType, true).isSaved;
     },
   };
 }

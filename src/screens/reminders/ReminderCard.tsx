@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
+import type { IconName } from '../../components/icons/Icon';
 import { DateTimePickerSheet } from '../../components/overlays/DateTimePickerSheet';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
@@ -12,11 +13,10 @@ import {
 import type { Reminder, ReminderKind } from '../../domain/schemas/reminder';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useLocale';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { NotificationPermission } from '../../services/ReminderScheduler';
 import { saveReminder, syncReminder } from '../../state/reminderActions';
-import { REMINDER_ICONS } from './reminderIcons';
 
 interface ReminderCardProps {
   kind: ReminderKind;
@@ -26,26 +26,27 @@ interface ReminderCardProps {
 export function ReminderCard({ kind, requestPermission }: ReminderCardProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const runtime = useRuntime();
   const reminder = useAppData(data => getReminder(data.reminders, kind));
-  const storeReminder = useAction(saveReminder);
+  const runSaveReminder = useAction(saveReminder);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [hasScheduleFailed, setHasScheduleFailed] = useState(false);
   const label = t(`reminders.${kind}.label`);
   const time = parseReminderTime(reminder.time);
 
-  async function scheduleReminder() {
-    setHasScheduleFailed(false);
-    // Without permission, the screen shows its own notice.
-    if ((await requestPermission()) === 'granted') {
-      const isScheduled = await syncReminder(runtime, kind);
-      setHasScheduleFailed(!isScheduled);
-    }
-  }
+  const { startAction: scheduleReminder } = useAsyncAction(
+    async runtime => {
+      setHasScheduleFailed(false);
+      // Without permission, the screen shows its own notice.
+      if ((await requestPermission()) === 'granted') {
+        await syncReminder(runtime, kind);
+      }
+    },
+    { operation: 'reminders.sync', onError: () => setHasScheduleFailed(true) },
+  );
 
   function updateReminder(changes: Partial<Reminder>) {
     const updatedReminder = { ...reminder, ...changes };
-    if (storeReminder(updatedReminder).isSaved && updatedReminder.enabled) {
+    if (runSaveReminder(updatedReminder).isSaved && updatedReminder.enabled) {
       scheduleReminder();
     }
   }
@@ -87,3 +88,8 @@ export function ReminderCard({ kind, requestPermission }: ReminderCardProps) {
     </>
   );
 }
+
+export const REMINDER_ICONS: Record<ReminderKind, IconName> = {
+  bedtime: 'moon-outline',
+  streak: 'flame-outline',
+};

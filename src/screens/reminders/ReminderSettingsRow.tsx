@@ -6,7 +6,7 @@ import type { ReminderKind } from '../../domain/schemas/reminder';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
 import { useIsPremium } from '../../hooks/useSubscription';
-import { REMINDER_ICONS } from './reminderIcons';
+import { REMINDER_ICONS } from './ReminderCard';
 import { useNotificationPermission } from './useNotificationPermission';
 
 export function ReminderSettingsRow({ kind }: { kind: ReminderKind }) {

@@ -12,7 +12,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 
 export function RemindersScreen() {
   const { t } = useTranslation();
-  const { reminderScheduler } = useServices();
+  const { logger, reminderScheduler } = useServices();
   const { permission, isPermissionMissing, requestPermission } =
     useNotificationPermission();
   const hasEnabledReminder = useAppData(data =>
@@ -20,9 +20,10 @@ export function RemindersScreen() {
   );
 
   function openSystemSettings() {
-    reminderScheduler
-      .openSystemSettings()
-      .catch(() => showToast(t('common.error.title'), 'error'));
+    reminderScheduler.openSystemSettings().catch(error => {
+      logger.logError('reminders.openSettings', error);
+      showToast(t('common.error.title'), 'error');
+    });
   }
 
   // A restored backup can enable a reminder before the first prompt, and until

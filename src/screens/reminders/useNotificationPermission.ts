@@ -1,23 +1,25 @@
 import { useEffect, useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/useServices';
 import type { NotificationPermission } from '../../services/ReminderScheduler';
 import { syncReminders } from '../../state/reminderActions';
 
 /** Reads the permission whenever the screen becomes visible, as on return from system settings. */
 export function useNotificationPermission() {
-  const runtime = useRuntime();
-  const { reminderScheduler } = runtime.services;
+  const { logger, reminderScheduler } = useServices();
+  const runSyncReminders = useAction(syncReminders);
   const isScreenVisible = useIsScreenVisible();
   const [permission, setPermission] = useState<NotificationPermission>();
 
   useEffect(() => {
     if (isScreenVisible) {
-      reminderScheduler
-        .getPermission()
-        .then(setPermission, () => setPermission('undetermined'));
+      reminderScheduler.getPermission().then(setPermission, error => {
+        logger.logError('reminders.getPermission', error);
+        setPermission('undetermined');
+      });
     }
-  }, [isScreenVisible, reminderScheduler]);
+  }, [isScreenVisible, logger, reminderScheduler]);
 
   /** The system shows its prompt only if the user has not decided yet. */
   async function requestPermission(): Promise<NotificationPermission> {
@@ -25,11 +27,14 @@ export function useNotificationPermission() {
     setPermission(undefined);
     const response = await reminderScheduler
       .requestPermission()
-      .catch(() => 'denied' as const);
+      .catch(error => {
+        logger.logError('reminders.requestPermission', error);
+        return 'denied' as const;
+      });
     setPermission(response);
     // iOS may refuse reminders that were scheduled before the permission was granted.
     if (response !== permission) {
-      syncReminders(runtime);
+      runSyncReminders();
     }
     return response;
   }

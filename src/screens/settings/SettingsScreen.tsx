@@ -16,11 +16,11 @@ import { SoundSettingsGroup } from './SoundSettingsGroup';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const clearDraft = useAction(clearIntakeDraft);
+  const runClearIntakeDraft = useAction(clearIntakeDraft);
 
   function retakeIntake() {
     // The draft may hold the answers of an abandoned retake.
-    clearDraft();
+    runClearIntakeDraft();
     navigation.navigate('Intake');
   }
 

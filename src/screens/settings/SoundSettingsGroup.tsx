@@ -15,14 +15,14 @@ export function SoundSettingsGroup() {
   const { isVolumeCapEnabled, shouldMixWithOtherAudio } = useAppData(
     data => data.settings,
   );
-  const saveSettings = useAction(updateSettings);
+  const runUpdateSettings = useAction(updateSettings);
   const [isWarningVisible, setIsWarningVisible] = useState(false);
 
   function toggleVolumeCap() {
     if (isVolumeCapEnabled) {
       setIsWarningVisible(true);
     } else {
-      saveSettings({ isVolumeCapEnabled: true });
+      runUpdateSettings({ isVolumeCapEnabled: true });
     }
   }
 
@@ -44,7 +44,9 @@ export function SoundSettingsGroup() {
           description={t('settings.mixAudioDescription')}
           isChecked={shouldMixWithOtherAudio}
           onPress={() =>
-            saveSettings({ shouldMixWithOtherAudio: !shouldMixWithOtherAudio })
+            runUpdateSettings({
+              shouldMixWithOtherAudio: !shouldMixWithOtherAudio,
+            })
           }
         />
       </SettingsGroup>

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TouchDelay } from '../../components/layout/TouchDelay';
 import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { sleepColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -8,7 +9,7 @@ import { SleepButtons } from './SleepButtons';
 import { SleepHeader } from './SleepHeader';
 import { SleepRing } from './SleepRing';
 import { SleepTimerChoices } from './SleepTimerChoices';
-import { SleepVolumeSliders } from './SleepVolumeSliders';
+import { SleepVolumeSlider } from './SleepVolumeSlider';
 
 /** Stays open when the sound ends, so that a bright screen never appears by itself. */
 export function SleepModeScreen() {
@@ -32,10 +33,12 @@ export function SleepModeScreen() {
         <SleepHeader />
         <SleepRing isActive={isActive} />
         <SleepTimerChoices />
-        <SleepVolumeSliders />
+        <SleepVolumeSlider />
       </ScrollView>
       <View style={styles.footer}>
         <SleepButtons isActive={isActive} />
+        {/* Play and Done appear where Stop was. */}
+        {!isActive && <TouchDelay />}
       </View>
     </View>
   );

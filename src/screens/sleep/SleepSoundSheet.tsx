@@ -33,8 +33,8 @@ function SoundOptions() {
   const { t } = useTranslation();
   const presets = useAppData(data => data.presets);
   const selection = useAppData(data => data.settings.sleepSelection);
-  const selectNoiseType = useAction(selectSleepNoiseType);
-  const selectPreset = useAction(selectSleepPreset);
+  const runSelectSleepNoiseType = useAction(selectSleepNoiseType);
+  const runSelectSleepPreset = useAction(selectSleepPreset);
   const selectedPreset = findMatchingPreset(presets, selection);
   return (
     <View
@@ -49,7 +49,7 @@ function SoundOptions() {
           isSelected={
             !selectedPreset && noiseType === selection.sound.noiseType
           }
-          onPress={() => selectNoiseType(noiseType)}
+          onPress={() => runSelectSleepNoiseType(noiseType)}
         />
       ))}
       {presets.length > 0 && (
@@ -66,7 +66,7 @@ function SoundOptions() {
           key={preset.id}
           label={preset.name}
           isSelected={preset === selectedPreset}
-          onPress={() => selectPreset(preset)}
+          onPress={() => runSelectSleepPreset(preset)}
         />
       ))}
     </View>

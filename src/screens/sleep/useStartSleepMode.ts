@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { isCurrentOrigin } from '../../hooks/playback/usePlayback';
-import { useRuntime } from '../../hooks/useRuntime';
+import { isCurrentOrigin, usePlayback } from '../../hooks/playback/usePlayback';
+import { useAction } from '../../hooks/useAction';
 import { playSelection } from '../../playback/selectionPlayback';
 
 /**
@@ -10,10 +10,11 @@ import { playSelection } from '../../playback/selectionPlayback';
  */
 export function useStartSleepMode(): () => void {
   const navigation = useNavigation();
-  const runtime = useRuntime();
+  const playback = usePlayback();
+  const runPlaySelection = useAction(playSelection);
   return () => {
-    if (!isCurrentOrigin(runtime.playback, 'sleep')) {
-      playSelection(runtime, 'sleep');
+    if (!isCurrentOrigin(playback, 'sleep')) {
+      runPlaySelection('sleep');
     }
     navigation.navigate('SleepMode');
   };

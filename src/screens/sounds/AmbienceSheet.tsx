@@ -9,10 +9,20 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { AMBIENCE_TYPES, type AmbienceType } from '../../domain/schemas/sound';
-import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
-import { useAppData } from '../../hooks/useAppData';
+import type { LayerId } from '../../domain/sound/layers';
+import { useVolume } from '../../hooks/playback/useVolume';
 import { sizes } from '../../theme/layout';
 import { LayerSheetFooter } from './LayerSheetFooter';
+
+function AmbienceVolumeCard({ layerId }: { layerId: LayerId }) {
+  const { t } = useTranslation();
+  const volumeProps = useVolume('sounds', layerId);
+  return (
+    <Card>
+      <VolumeSlider {...volumeProps} label={t('sounds.ambienceVolume')} />
+    </Card>
+  );
+}
 
 interface AmbienceSheetProps extends OverlayControlProps {
   ambience: AmbienceType;
@@ -25,10 +35,6 @@ export function AmbienceSheet({
   ...overlayProps
 }: AmbienceSheetProps) {
   const { t } = useTranslation();
-  const { getVolumeHandlers } = useSelectionControls('sounds');
-  const volume = useAppData(
-    data => data.settings.editorSelection.sound.ambienceVolume,
-  );
 
   function createOption(value: AmbienceType): RadioOption<AmbienceType> {
     if (value === 'none') {
@@ -54,13 +60,7 @@ export function AmbienceSheet({
         selectedValue={ambience}
         onSelect={onSelect}
       />
-      <Card>
-        <VolumeSlider
-          {...getVolumeHandlers('ambienceVolume')}
-          label={t('sounds.ambienceVolume')}
-          value={volume}
-        />
-      </Card>
+      {ambience !== 'none' && <AmbienceVolumeCard layerId={ambience} />}
     </BottomSheet>
   );
 }

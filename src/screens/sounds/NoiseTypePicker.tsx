@@ -19,7 +19,7 @@ const COMPACT_WIDTH = 340;
 
 export function NoiseTypePicker() {
   const { t } = useTranslation();
-  const selectNoiseType = useAction(selectEditorNoiseType);
+  const runSelectEditorNoiseType = useAction(selectEditorNoiseType);
   const selectedType = useAppData(
     data => data.settings.editorSelection.sound.noiseType,
   );
@@ -42,7 +42,7 @@ export function NoiseTypePicker() {
             role="radio"
             aria-checked={isSelected}
             style={styles.tile}
-            onPress={() => selectNoiseType(noiseType)}
+            onPress={() => runSelectEditorNoiseType(noiseType)}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <Thumbnail

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { FilterCard } from '../../components/playback/FilterCard';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
+import { useVolume } from '../../hooks/playback/useVolume';
 import { useAppData } from '../../hooks/useAppData';
 import { spacing } from '../../theme/layout';
 
 export function SoundFilterCard() {
   const { t } = useTranslation();
-  const { changeSound, getVolumeHandlers } = useSelectionControls('sounds');
+  const { changeSound } = useSelectionControls('sounds');
+  const volumeProps = useVolume('sounds');
   const sound = useAppData(data => data.settings.editorSelection.sound);
   return (
     <FilterCard
@@ -15,11 +17,7 @@ export function SoundFilterCard() {
       gap={spacing.xs}
       onWidthCommit={notchWidthOct => changeSound({ notchWidthOct })}
     >
-      <VolumeSlider
-        {...getVolumeHandlers('volume')}
-        label={t('common.volume')}
-        value={sound.volume}
-      />
+      <VolumeSlider {...volumeProps} label={t('common.volume')} />
     </FilterCard>
   );
 }

@@ -7,10 +7,10 @@ import { AppText } from '../../components/text/AppText';
 import { PageTitle } from '../../components/text/PageTitle';
 import { showToast } from '../../hooks/showToast';
 import { useAppData } from '../../hooks/useAppData';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSubscriptionStatus } from '../../hooks/useSubscription';
 import type { StackScreenProps } from '../../navigation/routes';
-import { refreshEntitlement } from '../../state/entitlementActions';
+import { manageSubscription } from '../../state/entitlementActions';
 import { BillingResultDialog } from './BillingResultDialog';
 import { PremiumFeatureList } from './PremiumFeatureList';
 import { SubscriptionDetails } from './SubscriptionDetails';
@@ -20,22 +20,19 @@ export function SubscriptionScreen({
   navigation,
 }: StackScreenProps<'Subscription'>) {
   const { t } = useTranslation();
-  const runtime = useRuntime();
   const entitlement = useAppData(data => data.entitlement);
   const status = useSubscriptionStatus();
   const { activeRequest, dialogResult, dismissResult, startRestore } =
     useBillingRequest();
   const canSubscribe = status === 'free' || status === 'lapsed';
 
-  async function manageSubscription() {
-    try {
-      await runtime.services.billing.openSubscriptionManagement();
-      // On iOS this is a sheet inside the app, so no foreground event follows it.
-      await refreshEntitlement(runtime);
-    } catch {
-      showToast(t('paywall.notice.unreachable.title'), 'error');
-    }
-  }
+  const { startAction: runManageSubscription } = useAsyncAction(
+    manageSubscription,
+    {
+      operation: 'billing.manageSubscription',
+      onError: () => showToast(t('paywall.notice.unreachable.title'), 'error'),
+    },
+  );
 
   return (
     <HeroScreen
@@ -53,7 +50,7 @@ export function SubscriptionScreen({
             <Button
               variant="secondary"
               label={t('settings.subscription.manage')}
-              onPress={manageSubscription}
+              onPress={runManageSubscription}
             />
           )}
           <Button

@@ -3,11 +3,13 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
-import { hasPremiumAccess } from '../../domain/entitlement';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { showToast } from '../../hooks/showToast';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useIsPremium } from '../../hooks/useSubscription';
+import {
+  useIsPremium,
+  usePremiumAccessListener,
+} from '../../hooks/useSubscription';
 
 /**
  * Confirms and closes the Paywall when premium access begins, whether through a
@@ -15,21 +17,14 @@ import { useIsPremium } from '../../hooks/useSubscription';
  * not navigate, because that screen replaces it.
  */
 export function useFinishPaywall(): void {
-  const { store, services, i18n } = useRuntime();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isPaywallRoute = useRoute().name === 'Paywall';
   const isPremium = useIsPremium();
 
-  // A store listener, because a replaced Paywall never renders with `isPremium` set.
-  useEffect(() => {
-    const unsubscribe = store.subscribe(({ entitlement }) => {
-      if (hasPremiumAccess(entitlement, services.clock.getNow())) {
-        unsubscribe();
-        showToast(i18n.t('paywall.notice.subscribed.title'));
-      }
-    });
-    return unsubscribe;
-  }, [i18n, services, store]);
+  usePremiumAccessListener(() =>
+    showToast(t('paywall.notice.subscribed.title')),
+  );
 
   useFocusEffect(
     useCallback(() => {

@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
 import {
   loadProducts,
   type ProductsResult,
@@ -9,7 +10,7 @@ export type ProductsState = ProductsResult | { status: 'loading' };
 
 /** Loads the store's products on mount, and again when an offline phone reconnects. */
 export function useProducts() {
-  const runtime = useRuntime();
+  const { network } = useServices();
   const [productsState, setProductsState] = useState<ProductsState>({
     status: 'loading',
   });
@@ -19,22 +20,28 @@ export function useProducts() {
     [],
   );
 
+  const { startAction } = useAsyncAction(loadProducts, {
+    operation: 'billing.getProducts',
+    onSuccess: setProductsState,
+  });
+  const startLoading = useEffectEvent(startAction);
+
   useEffect(() => {
     if (status === 'loading') {
-      loadProducts(runtime).then(setProductsState);
+      startLoading();
     }
-  }, [runtime, status]);
+  }, [status]);
 
   useEffect(() => {
     if (status !== 'offline') {
       return;
     }
-    return runtime.services.network.addChangeListener(isConnected => {
+    return network.addChangeListener(isConnected => {
       if (isConnected) {
         reloadProducts();
       }
     });
-  }, [reloadProducts, runtime, status]);
+  }, [network, reloadProducts, status]);
 
   return { productsState, reloadProducts };
 }

@@ -12,8 +12,8 @@ import { retunePresets, savePitchMatch } from '../../state/matchActions';
 export function SaveMatchButton({ match }: { match: PitchMatch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveMatch = useAction(savePitchMatch);
-  const saveRetunedPresets = useAction(retunePresets);
+  const runSavePitchMatch = useAction(savePitchMatch);
+  const runRetunePresets = useAction(retunePresets);
   const [outdatedPresetCount, setOutdatedPresetCount] = useState(0);
 
   function openSounds() {
@@ -23,7 +23,7 @@ export function SaveMatchButton({ match }: { match: PitchMatch }) {
   }
 
   function handleSave() {
-    const result = saveMatch(match);
+    const result = runSavePitchMatch(match);
     if (!result.isSaved) {
       return;
     }
@@ -35,7 +35,7 @@ export function SaveMatchButton({ match }: { match: PitchMatch }) {
   }
 
   function handleRetune() {
-    if (saveRetunedPresets().isSaved) {
+    if (runRetunePresets().isSaved) {
       openSounds();
     }
   }

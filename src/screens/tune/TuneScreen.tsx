@@ -95,7 +95,7 @@ export function TuneScreen({ navigation, route }: TabScreenProps<'Tune'>) {
           label={t('tune.loudness')}
           value={tone.volume}
           onChange={volume => previewTone({ volume })}
-          onCommit={level => updateDraft({ level })}
+          onCommit={volume => updateDraft({ volume })}
         />
       </Card>
       <Button

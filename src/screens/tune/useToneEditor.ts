@@ -12,7 +12,7 @@ import { useScreenSound } from '../../hooks/playback/useScreenSound';
 import { useAppData } from '../../hooks/useAppData';
 import { useIsPremium } from '../../hooks/useSubscription';
 
-const DEFAULT_LEVEL = 0.2;
+const DEFAULT_VOLUME = 0.2;
 
 interface ToneDraft extends PitchMatch {
   toneType: ToneType;
@@ -24,7 +24,7 @@ function createDraft(profile: Profile, isPremium: boolean): ToneDraft {
   return {
     pitches,
     ear: isPremium && matchedEar ? matchedEar : 'both',
-    level: profile.matchedLevel ?? DEFAULT_LEVEL,
+    volume: profile.matchedLevel ?? DEFAULT_VOLUME,
     toneType: profile.intake?.character === 'hiss' ? 'narrowband' : 'pure',
   };
 }
@@ -33,11 +33,11 @@ function setDraftPitch(draft: ToneDraft, frequencyHz: number): ToneDraft {
   return { ...draft, pitches: { ...draft.pitches, [draft.ear]: frequencyHz } };
 }
 
-function createTone({ pitches, ear, level, toneType }: ToneDraft): Tone {
+function createTone({ pitches, ear, volume, toneType }: ToneDraft): Tone {
   return {
     toneType,
     frequencyHz: getPitchHz(pitches, ear),
-    volume: level,
+    volume,
     ear,
     isPulsed: false,
   };
@@ -75,7 +75,7 @@ export function useToneEditor(guidedTone: Tone | undefined) {
     if (guidedTone) {
       setDraft(current => ({
         ...setDraftPitch(current, guidedTone.frequencyHz),
-        level: guidedTone.volume,
+        volume: guidedTone.volume,
       }));
     }
   }, [guidedTone]);

@@ -5,7 +5,10 @@ import {
   setDiskFull,
 } from '../../../dev/testing/storageServices';
 import type { AppData } from '../../domain/schemas/appData';
-import { StorageWriteError } from '../../storage/StorageWriteError';
+import {
+  DataValidationError,
+  StorageWriteError,
+} from '../../storage/storageErrors';
 
 const data = createBackupAppData();
 
@@ -75,7 +78,7 @@ describe('commitChanges', () => {
     (_description, changes) => {
       const { services, store } = openStoreWithData();
 
-      expect(() => store.commitChanges(changes)).toThrow(StorageWriteError);
+      expect(() => store.commitChanges(changes)).toThrow(DataValidationError);
       expect(openReadyStore(services).getState()).toEqual(data);
     },
   );

@@ -4,7 +4,7 @@ import {
   readAllValues,
   setDiskFull,
 } from '../../../dev/testing/storageServices';
-import { StorageWriteError } from '../../storage/StorageWriteError';
+import { StorageWriteError } from '../../storage/storageErrors';
 import { deleteAllData } from '../dataActions';
 
 const data = createBackupAppData();

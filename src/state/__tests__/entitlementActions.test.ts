@@ -1,4 +1,8 @@
 import { createTestContext } from '../../../dev/testing/createTestContext';
+import {
+  allowLoggedErrors,
+  expectLoggedErrors,
+} from '../../../dev/testing/loggedErrors';
 import { setDiskFull } from '../../../dev/testing/storageServices';
 import {
   NO_STORE_ENTITLEMENT,
@@ -42,6 +46,7 @@ describe('refreshEntitlement', () => {
   it.each(['fail', 'timeout'] as const)(
     'resolves within 10 s on behavior %s',
     async behavior => {
+      expectLoggedErrors('billing.checkEntitlement');
       billing.behavior = behavior;
       const refresh = refreshEntitlement(context);
       await jest.advanceTimersByTimeAsync(10_000);
@@ -51,12 +56,14 @@ describe('refreshEntitlement', () => {
   );
 
   it('resolves when storage is full', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     setDiskFull(context.services, true);
 
     await expect(refreshEntitlement(context)).resolves.toBeUndefined();
   });
 
   it('caches a reply that arrives after the timeout', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     billing.getEntitlement = () => resolveAfter(15_000, PREMIUM_REPLY);
     refreshEntitlement(context);
     await jest.advanceTimersByTimeAsync(15_000);
@@ -89,6 +96,7 @@ describe('refreshEntitlement', () => {
 
 describe('loadProducts', () => {
   it('reports a failing store as unreachable', async () => {
+    expectLoggedErrors('billing.getProducts');
     billing.behavior = 'fail';
 
     expect(await loadProducts(context)).toEqual({ status: 'unreachable' });
@@ -112,6 +120,7 @@ describe('purchaseProduct', () => {
     ['refuse', 'refused'],
     ['fail', 'refused'],
   ] as const)('grants nothing on behavior %s', async (behavior, expected) => {
+    allowLoggedErrors('billing.purchase');
     billing.behavior = behavior;
 
     expect(await purchaseProduct(context, MONTHLY_ID)).toBe(expected);
@@ -130,6 +139,7 @@ describe('purchaseProduct', () => {
   it.each(['fail', 'timeout'] as const)(
     'grants a paid purchase whose confirmation has behavior %s',
     async behavior => {
+      expectLoggedErrors('billing.checkEntitlement');
       billing.behavior = behavior;
       billing.purchase = async () => 'purchased';
       const purchase = purchaseProduct(context, MONTHLY_ID);
@@ -150,6 +160,7 @@ describe('purchaseProduct', () => {
   });
 
   it('reports a paid purchase as unsaved when storage is full', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     setDiskFull(context.services, true);
 
     expect(await purchaseProduct(context, MONTHLY_ID)).toBe('unsaved');
@@ -177,6 +188,7 @@ describe('restorePurchases', () => {
   });
 
   it('reports a failing store as unreachable', async () => {
+    expectLoggedErrors('billing.restore');
     billing.behavior = 'fail';
 
     expect(await restorePurchases(context)).toBe('unreachable');

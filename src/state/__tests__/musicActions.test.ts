@@ -1,4 +1,5 @@
 import { createTestContext } from '../../../dev/testing/createTestContext';
+import { expectLoggedErrors } from '../../../dev/testing/loggedErrors';
 import { importMusicFile } from '../musicActions';
 
 async function createContextWithMusic() {
@@ -37,6 +38,7 @@ describe('importMusicFile', () => {
   });
 
   it('reports the import when the previous copy cannot be deleted', async () => {
+    expectLoggedErrors('music.deleteCopy');
     const context = await createContextWithMusic();
     context.services.files.deleteFile = () => Promise.reject(new Error('EIO'));
 
@@ -69,6 +71,7 @@ describe('importMusicFile', () => {
   });
 
   it('reports a copy to a full disk as saveFailed', async () => {
+    expectLoggedErrors('music.import');
     const context = await createContextWithMusic();
     context.services.files.isFull = true;
 

@@ -1,5 +1,9 @@
 import { createBackupAppData } from '../../../dev/testing/backups/backupFixtures';
 import {
+  allowLoggedErrors,
+  expectLoggedErrors,
+} from '../../../dev/testing/loggedErrors';
+import {
   createStorageServices,
   openReadyStore,
   readAllValues,
@@ -37,6 +41,7 @@ describe('openAppStore', () => {
   });
 
   it('reports a read that throws', () => {
+    expectLoggedErrors('storage.read');
     const services = createStorageServices(data);
     services.keyValueStores[0].getString = () => {
       throw new Error('EIO');
@@ -61,6 +66,8 @@ describe('openAppStore', () => {
 });
 
 describe.each([0, 1] as const)('with invalid data in instance %i', index => {
+  beforeEach(() => allowLoggedErrors('storage.parse'));
+
   function createServices() {
     const services = createStorageServices(data);
     services.keyValueStores[index].set('journal', '[{"id":');
@@ -82,6 +89,7 @@ describe.each([0, 1] as const)('with invalid data in instance %i', index => {
   });
 
   it('loads when the disk is too full for the repair', () => {
+    expectLoggedErrors('storage.write');
     const services = createServices();
     services.keyValueStores[index].isFull = true;
 
@@ -96,6 +104,8 @@ describe.each([
   ['no valid version', 'schemaVersion', 'null', 'corrupt'],
   ['a newer version', 'schemaVersion', '999', 'newerVersion'],
 ])('with %s in both instances', (_description, key, value, cause) => {
+  beforeEach(() => allowLoggedErrors('storage.parse'));
+
   it(`reports the cause ${cause}`, () => {
     expect(openAppStore(createDamagedServices(key, value))).toEqual({
       status: 'unreadable',

@@ -1,5 +1,6 @@
 import { flushMicrotasks } from '../../../dev/fakes/flushMicrotasks';
 import { createTestContext } from '../../../dev/testing/createTestContext';
+import { expectLoggedErrors } from '../../../dev/testing/loggedErrors';
 import { parseBackup, serializeBackup } from '../../domain/backup/backup';
 import type { Reminder } from '../../domain/schemas/reminder';
 import { activateLanguage } from '../../i18n/createI18n';
@@ -114,6 +115,7 @@ describe('startReminderSync', () => {
   });
 
   it('retries a failed sync on foreground', async () => {
+    expectLoggedErrors('reminders.sync');
     const { appLifecycle, reminderScheduler } = context.services;
     reminderScheduler.shouldFail = true;
     saveReminder(context, { ...BEDTIME_REMINDER, time: '23:00' });

@@ -3,6 +3,7 @@ import {
   createBackupAppData,
   MINIMAL_BACKUP,
 } from '../../../dev/testing/backups/backupFixtures';
+import { allowLoggedErrors } from '../../../dev/testing/loggedErrors';
 import {
   FAULT_KINDS,
   type FaultKind,
@@ -71,6 +72,8 @@ describe.each<Operation>([
     changes: initialData,
   },
 ])('$name', ({ methodName, oldData, changes, previousChanges = {} }) => {
+  beforeEach(() => allowLoggedErrors('storage.write', 'storage.read'));
+
   const expectedOldData = oldData ?? initialData;
 
   function prepareOperation(instances: Instances) {

@@ -1,4 +1,5 @@
 import { FakeKeyValueStore } from '../../../dev/fakes/FakeKeyValueStore';
+import { fakeLogger } from '../../../dev/fakes/fakeLogger';
 import { MirroredStorage } from '../MirroredStorage';
 
 const PAGE_SIZE = 16 * 1024;
@@ -31,7 +32,7 @@ describe('MirroredStorage', () => {
     'leaves no replaced text in the file of instance %i',
     index => {
       const instances = [new FileBackedStore(), new FileBackedStore()] as const;
-      const storage = new MirroredStorage(instances);
+      const storage = new MirroredStorage(instances, fakeLogger);
       storage.commitChanges({ journal: 'private note '.repeat(5000) });
 
       storage.replaceEntries({ journal: '' });
@@ -47,12 +48,16 @@ describe('MirroredStorage', () => {
         new FakeKeyValueStore(),
         new FakeKeyValueStore(),
       ] as const;
-      new MirroredStorage(instances).commitChanges({ journal: 'old' });
+      new MirroredStorage(instances, fakeLogger).commitChanges({
+        journal: 'old',
+      });
       instances[index].set('journal', 'new');
       instances[index].set('generation', '2');
 
       expect(
-        new MirroredStorage(instances).loadEntries(entries => entries),
+        new MirroredStorage(instances, fakeLogger).loadEntries(
+          entries => entries,
+        ),
       ).toEqual({ journal: 'new' });
     },
   );

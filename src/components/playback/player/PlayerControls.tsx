@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isSelectionOrigin } from '../../../domain/sound/soundSelection';
+import { isSelectionOrigin } from '../../../domain/sound/origins';
 import {
   usePlayback,
   usePlaybackState,
@@ -27,7 +27,7 @@ export function PlayerControls() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const playback = usePlayback();
-  const saveSelection = useAction(updateSelection);
+  const runUpdateSelection = useAction(updateSelection);
   const origin = usePlaybackState(({ request }) => request?.origin);
   const timerMin = usePlaybackState(({ request }) => request?.timerMin ?? null);
   const [isTimerVisible, setIsTimerVisible] = useState(false);
@@ -35,7 +35,7 @@ export function PlayerControls() {
   function selectTimer(nextTimerMin: number | null) {
     playback.setTimer(nextTimerMin);
     if (origin && isSelectionOrigin(origin)) {
-      saveSelection(origin, { timerMin: nextTimerMin });
+      runUpdateSelection(origin, { timerMin: nextTimerMin });
     }
   }
 

@@ -1,72 +1,64 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  usePlayback,
-  usePlaybackState,
-} from '../../../hooks/playback/usePlayback';
-import { useAction } from '../../../hooks/useAction';
-import { getNoiseSound } from '../../../playback/playbackSelectors';
-import {
-  getSourceVolume,
-  saveSourceVolume,
-  setSourceVolume,
-  type VolumeField,
-} from '../../../playback/sourceVolume';
+import { useShallow } from 'zustand/react/shallow';
+import { type LayerId, listLayers } from '../../../domain/sound/layers';
+import type { PlaybackOrigin } from '../../../domain/sound/origins';
+import { usePlaybackState } from '../../../hooks/playback/usePlayback';
+import { useVolume } from '../../../hooks/playback/useVolume';
+import type { PlaybackState } from '../../../playback/PlaybackState';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 import { Card } from '../../layout/Card';
 import { VolumeSlider } from '../VolumeSlider';
 
+/** One slider per layer where each has its own volume, and otherwise one for the whole sound. */
 export function PlayerMixer({ color }: { color: string }) {
   const { t } = useTranslation();
-  const ambience = usePlaybackState(
-    state => getNoiseSound(state)?.ambience ?? 'none',
-  );
-  return (
+  const origin = usePlaybackState(({ request }) => request?.origin);
+  const layerIds = usePlaybackState(useShallow(listAdjustableLayerIds));
+
+  function getLayerLabel(layerId: LayerId): string {
+    switch (layerId) {
+      case 'noise':
+        return t(layerIds.length > 1 ? 'player.noise' : 'common.volume');
+      case 'binaural':
+        return t('sound.binauralBeats');
+      default:
+        return t(`sound.ambienceName.${layerId}`);
+    }
+  }
+
+  return origin ? (
     <Card style={styles.card}>
-      <MixerSlider
-        field="volume"
-        label={t(ambience === 'none' ? 'common.volume' : 'player.noise')}
-        color={color}
-      />
-      {ambience !== 'none' && (
+      {layerIds.map(layerId => (
         <MixerSlider
-          field="ambienceVolume"
-          label={t(`sound.ambienceName.${ambience}`)}
+          key={layerId}
+          origin={origin}
+          layerId={layerId}
+          label={getLayerLabel(layerId)}
           color={color}
         />
-      )}
+      ))}
     </Card>
-  );
+  ) : null;
+}
+
+function listAdjustableLayerIds({ request }: PlaybackState): LayerId[] {
+  return request?.source.kind === 'noise' &&
+    request.source.masterVolume === null
+    ? listLayers(request.source.sound).map(({ id }) => id)
+    : ['noise'];
 }
 
 interface MixerSliderProps {
-  field: VolumeField;
+  origin: PlaybackOrigin;
+  layerId: LayerId;
   label: string;
   color: string;
 }
 
-function MixerSlider({ field, ...sliderProps }: MixerSliderProps) {
-  const playback = usePlayback();
-  const saveVolume = useAction(saveSourceVolume);
-  const value = usePlaybackState(state => getSourceVolume(state, field));
-
-  function handleCommit(volume: number) {
-    const { request } = playback.stateStore.getState();
-    if (request) {
-      setSourceVolume(playback, field, volume);
-      saveVolume(request, field, volume);
-    }
-  }
-
-  return (
-    <VolumeSlider
-      {...sliderProps}
-      value={value}
-      onChange={volume => setSourceVolume(playback, field, volume)}
-      onCommit={handleCommit}
-    />
-  );
+function MixerSlider({ origin, layerId, ...sliderProps }: MixerSliderProps) {
+  return <VolumeSlider {...sliderProps} {...useVolume(origin, layerId)} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,7 @@ describe('applyPitchMatch for 7000 Hz on the right, after 3000 Hz for both', () 
     const pitches = { both: 3000, left, right: 7000 };
 
     expect(
-      applyPitchMatch(profile, { pitches, ear: 'right', level: 0.2 })
+      applyPitchMatch(profile, { pitches, ear: 'right', volume: 0.2 })
         .matchedFreqHz,
     ).toBe(expectedHz);
   });

@@ -1,20 +1,38 @@
 import { DEFAULT_SOUND, type Sound } from '../../schemas/sound';
-import { limitSoundVolume } from '../soundVolume';
+import { getEffectiveVolume, scaleSound } from '../soundVolume';
 
-describe('limitSoundVolume to noise at 30%', () => {
-  it.each<[Partial<Sound>, number, number]>([
-    [{ volume: 0.2, ambience: 'none', ambienceVolume: 1 }, 0.2, 1],
-    [{ volume: 0.6, ambience: 'rain', ambienceVolume: 0.4 }, 0.3, 0.2],
-    [{ volume: 0.1, ambience: 'rain', ambienceVolume: 1 }, 0.05, 0.5],
-  ])(
-    'maps %j to volume %d and ambienceVolume %d',
-    (changes, volume, ambienceVolume) => {
-      expect(
-        limitSoundVolume({ ...DEFAULT_SOUND, ...changes }, DEFAULT_SOUND),
-      ).toMatchObject({
-        volume: expect.closeTo(volume),
-        ambienceVolume: expect.closeTo(ambienceVolume),
-      });
-    },
-  );
+const RAIN_MIX: Sound = {
+  ...DEFAULT_SOUND,
+  volume: 0.2,
+  ambience: 'rain',
+  ambienceVolume: 0.6,
+};
+
+describe('getEffectiveVolume', () => {
+  it.each<[Partial<Sound>, number]>([
+    [{ volume: 0.3 }, 0.3],
+    [{ volume: 0, ambience: 'rain', ambienceVolume: 0.5 }, 0.3],
+    [{ volume: 0.3, ambience: 'rain', ambienceVolume: 0.5 }, 0.357],
+  ])('maps %j to %d', (changes, expected) => {
+    expect(getEffectiveVolume({ ...DEFAULT_SOUND, ...changes })).toBeCloseTo(
+      expected,
+      3,
+    );
+  });
+});
+
+describe('scaleSound', () => {
+  it('reaches the requested loudness', () => {
+    expect(getEffectiveVolume(scaleSound(RAIN_MIX, 0.1))).toBeCloseTo(0.1);
+  });
+
+  it('keeps the balance between the layers', () => {
+    const { volume, ambienceVolume } = scaleSound(RAIN_MIX, 0.1);
+
+    expect(ambienceVolume / volume).toBeCloseTo(3);
+  });
+
+  it('makes a silent sound audible', () => {
+    expect(scaleSound({ ...DEFAULT_SOUND, volume: 0 }, 0.3).volume).toBe(0.3);
+  });
 });

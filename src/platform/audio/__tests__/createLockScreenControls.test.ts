@@ -1,6 +1,8 @@
 import type { PlatformOSType } from 'react-native';
 import { FakeLibraryEmitter } from '../../../../dev/audio/FakeLibraryEmitter';
+import { fakeLogger } from '../../../../dev/fakes/fakeLogger';
 import { flushMicrotasks } from '../../../../dev/fakes/flushMicrotasks';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { createLockScreenControls } from '../createLockScreenControls';
 
 const CONTENT = {
@@ -33,7 +35,12 @@ function createFixture(
     emitter,
     manager,
     notification,
-    controls: createLockScreenControls(manager, artworkUri, platformOs),
+    controls: createLockScreenControls(
+      manager,
+      artworkUri,
+      platformOs,
+      fakeLogger,
+    ),
   };
 }
 
@@ -107,6 +114,7 @@ describe('show', () => {
   });
 
   it('works again after a native error', async () => {
+    expectLoggedErrors('lockScreen.update');
     const { manager, notification, controls } = createFixture();
     manager.show.mockRejectedValueOnce(
       new Error('Notification not initialized'),

@@ -1,11 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
+import { fakeLogger } from '../../../../dev/fakes/fakeLogger';
+import { allowLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { createAndroidDateTimePicker } from '../createAndroidDateTimePicker';
 
 const SELECTED_TIME = new Date('2027-01-08T23:15:00.000Z');
 
 function renderDialog() {
-  const dialog = { open: jest.fn(), dismiss: jest.fn() };
-  const { Component } = createAndroidDateTimePicker(dialog);
+  const dialog = { open: jest.fn(), dismiss: jest.fn(async () => true) };
+  const { Component } = createAndroidDateTimePicker(dialog, fakeLogger);
   const props = {
     mode: 'time',
     value: new Date('2027-01-08T22:30:00.000Z'),
@@ -39,6 +41,7 @@ it('reports the selection to the latest callback', () => {
 });
 
 it.each(['onDismiss', 'onError'])('reports %s as a dismissal', callbackName => {
+  allowLoggedErrors('dateTimePicker.open');
   const { props, options } = renderDialog();
 
   options[callbackName]();

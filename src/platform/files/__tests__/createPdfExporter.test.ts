@@ -1,4 +1,6 @@
 import { FakeFileSystem } from '../../../../dev/fakes/FakeFileSystem';
+import { fakeLogger } from '../../../../dev/fakes/fakeLogger';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { createPdfExporter } from '../createPdfExporter';
 
 const PDF = {
@@ -21,7 +23,12 @@ function createFixture() {
       `/Caches/${directory}/${fileName}`,
     shareFile: jest.fn().mockResolvedValue('shared'),
   };
-  const exporter = createPdfExporter({ convertHtml, fileSystem, files });
+  const exporter = createPdfExporter({
+    convertHtml,
+    fileSystem,
+    files,
+    logger: fakeLogger,
+  });
   return { exporter, convertHtml, fileSystem, files };
 }
 
@@ -91,6 +98,7 @@ it('rejects a second export during a conversion', async () => {
 });
 
 it('exports again after a failed conversion', async () => {
+  expectLoggedErrors('report.discardConversion');
   const { exporter, convertHtml } = createFixture();
   convertHtml.mockRejectedValueOnce(new Error('WEBVIEW_ERROR'));
   await expect(exporter.sharePdf(PDF)).rejects.toThrow('WEBVIEW_ERROR');

@@ -9,6 +9,7 @@ import {
   TriggerType,
 } from '@notifee/react-native/dist/types/Trigger';
 import { FakeClock } from '../../../../dev/fakes/FakeClock';
+import { fakeLogger } from '../../../../dev/fakes/fakeLogger';
 import { setTimeZone } from '../../../../dev/testing/setTimeZone';
 import { createReminderScheduler } from '../createReminderScheduler';
 
@@ -41,6 +42,7 @@ function createFixture(initialNotification: object | null = null) {
     },
     clock,
     openSystemSettings: jest.fn(),
+    logger: fakeLogger,
   });
   return {
     scheduler,

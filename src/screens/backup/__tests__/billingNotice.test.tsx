@@ -10,7 +10,7 @@ describe('Delete all data', () => {
   it.each([
     ['an active', '2027-06-01T00:00:00Z'],
     ['an unconfirmed', '2028-02-01T00:00:00Z'],
-  ])('says that billing continues for %s subscription', async (_, dateTime) => {
+  ])('shows the billing notice for %s subscription', async (_, dateTime) => {
     const { services } = await renderApp({ scenario: 'newSubscriber' });
     await runAndRender(() => services.clock.setNow(dateTime));
     await openMoreItem('Settings');

@@ -20,6 +20,7 @@ import {
   queryPaywall,
   runAndRender,
 } from '../../../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 
@@ -54,6 +55,7 @@ describe('Back up to a file', () => {
   );
 
   it('reports a full disk', async () => {
+    expectLoggedErrors('backup.export');
     const { services } = await renderSettings();
     services.files.isFull = true;
 
@@ -123,6 +125,7 @@ describe('Restore a backup', () => {
   });
 
   it('names an invalid value', async () => {
+    expectLoggedErrors('backup.read');
     const { services } = await renderSettings();
 
     await chooseBackupFile(
@@ -136,6 +139,7 @@ describe('Restore a backup', () => {
   });
 
   it('reports a file that cannot be copied', async () => {
+    expectLoggedErrors('backup.read');
     const { services } = await renderSettings();
     services.files.isFull = true;
 
@@ -156,6 +160,7 @@ describe('Restore a backup', () => {
   });
 
   it('returns to the confirmation with an error when the disk is full', async () => {
+    expectLoggedErrors('backup.restore');
     const { services } = await renderSettings();
     await chooseBackupFile(services.files, createBackupText());
     setDiskFull(services, true);
@@ -229,7 +234,8 @@ describe('Delete all data', () => {
     expect(services.reminderScheduler.scheduledReminders.size).toBe(0);
   });
 
-  it('says so when nothing was deleted', async () => {
+  it('shows an error when the deletion fails', async () => {
+    expectLoggedErrors('data.delete');
     const { services } = await renderSettings();
     setDiskFull(services, true);
 

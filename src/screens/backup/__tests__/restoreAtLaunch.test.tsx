@@ -17,12 +17,14 @@ import {
   pressButton,
   queryPaywall,
 } from '../../../../dev/testing/interactions';
+import { allowLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import {
   openReadyStore,
   readAllValues,
 } from '../../../../dev/testing/storageServices';
 import { App } from '../../../App';
+import { AppLauncher } from '../../../AppLauncher';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 
 describe('RestoreBackupButton', () => {
@@ -46,6 +48,7 @@ describe('RestoreBackupButton', () => {
   it.each(['succeed', 'fail', 'timeout'] as const)(
     'opens the Paywall without a subscription when billing calls %s',
     async behavior => {
+      allowLoggedErrors('billing.checkEntitlement', 'billing.getProducts');
       const { services } = await renderApp({ scenario: 'firstLaunch' });
       services.billing.behavior = behavior;
 
@@ -132,7 +135,8 @@ describe('RecoveryScreen', () => {
       instance.set('schemaVersion', schemaVersion),
     );
     const initialValues = services.keyValueStores.map(readAllValues);
-    render(<App services={services} />);
+    allowLoggedErrors('storage.parse');
+    render(<App launcher={new AppLauncher(services)} />);
     await advanceTimers(0);
     return { services, initialValues };
   }
@@ -189,7 +193,7 @@ describe('RecoveryScreen', () => {
     expect(openReadyStore(services).getState().journal).toHaveLength(2);
   });
 
-  it('starts over at onboarding', async () => {
+  it('returns to onboarding after a deletion', async () => {
     await renderWithSchemaVersion('{');
 
     await pressButton('Start over');

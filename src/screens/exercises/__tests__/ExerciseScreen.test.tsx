@@ -81,7 +81,7 @@ describe('after a failed draft write', () => {
     return app;
   }
 
-  it('saves the typed text once there is space', async () => {
+  it('saves the typed text once the disk is no longer full', async () => {
     const { services, store } = await typeWithFullStorage();
     await continueToLastStep();
     await pressButton('Save');
@@ -149,7 +149,12 @@ describe('relaxed breathing', () => {
     await runAndRender(() =>
       playback.play({
         origin: 'quickRelief',
-        source: { kind: 'noise', sound: DEFAULT_SOUND, presetId: null },
+        source: {
+          kind: 'noise',
+          sound: DEFAULT_SOUND,
+          presetId: null,
+          masterVolume: null,
+        },
         timerMin: null,
       }),
     );

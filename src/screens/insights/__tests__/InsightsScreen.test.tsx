@@ -11,6 +11,7 @@ import {
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { AppData } from '../../../domain/schemas/appData';
 
@@ -160,6 +161,7 @@ describe('the PDF export', () => {
   });
 
   it('reports a failure', async () => {
+    expectLoggedErrors('report.export');
     const { services } = await openExportSheet();
     services.pdfExporter.shouldFail = true;
 
@@ -169,6 +171,7 @@ describe('the PDF export', () => {
   });
 
   it('shares the PDF on a retry', async () => {
+    expectLoggedErrors('report.export');
     const { services } = await openExportSheet();
     services.pdfExporter.shouldFail = true;
     await pressButton('Share PDF');

@@ -63,24 +63,30 @@ describe('a typed note', () => {
     expect(screen.getByText('Past entries')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['Keep editing', 'Tuesday, January 5'],
-    ['Discard changes', 'Journal'],
-  ])(
-    'that could not be stored asks before leaving, and %s shows %s',
-    async (answer, expectedHeading) => {
+  describe('that could not be stored', () => {
+    beforeEach(async () => {
       const { services } = await openPastDay();
       setDiskFull(services, true);
       await typeText('Note', NOTE);
-
       await pressButton('Back');
-      await pressButton(answer);
+    });
+
+    it('stays open on "Keep editing"', async () => {
+      await pressButton('Keep editing');
 
       expect(
-        screen.getByRole('heading', { name: expectedHeading }),
+        screen.getByRole('heading', { name: 'Tuesday, January 5' }),
       ).toBeOnTheScreen();
-    },
-  );
+    });
+
+    it('closes on "Discard changes"', async () => {
+      await pressButton('Discard changes');
+
+      expect(
+        screen.getByRole('heading', { name: 'Journal' }),
+      ).toBeOnTheScreen();
+    });
+  });
 });
 
 describe('at midnight', () => {

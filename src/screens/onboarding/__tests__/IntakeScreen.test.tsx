@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { answerIntake } from '../../../../dev/testing/answerIntake';
 import {
   openMoreItem,
+  pressAndroidBack,
   pressButton,
   selectRadio,
 } from '../../../../dev/testing/interactions';
@@ -93,4 +94,15 @@ describe('IntakeScreen', () => {
 
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   });
+});
+
+it('returns to the previous question on Android’s Back', async () => {
+  await renderApp({ scenario: 'firstLaunch' });
+  await pressButton('Get started');
+  await selectRadio('Over a year');
+  await pressButton('Continue');
+
+  await pressAndroidBack();
+
+  expect(screen.getByText('1 of 8')).toBeOnTheScreen();
 });

@@ -11,14 +11,16 @@ import {
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 import type {
+  NoiseSource,
   PlaybackRequest,
   PlaybackSource,
 } from '../../../playback/PlaybackState';
 
-const NOISE: PlaybackSource = {
+const NOISE: NoiseSource = {
   kind: 'noise',
   sound: { ...DEFAULT_SOUND, noiseType: 'brown', ambience: 'rain' },
   presetId: null,
+  masterVolume: null,
 };
 const MUSIC: PlaybackSource = {
   kind: 'music',
@@ -70,7 +72,7 @@ describe('the mini player', () => {
     expect(rerenderedTexts).toEqual([]);
   });
 
-  it('says that lost headphones paused the sound', async () => {
+  it('shows the pause reason after a headphone disconnection', async () => {
     const { services } = await renderMiniPlayer();
 
     await runAndRender(() => services.audioRoute.disconnectHeadphones());
@@ -91,18 +93,28 @@ describe('the mini player', () => {
 });
 
 describe('the player', () => {
+  it('saves the volume of one layer of a sound from Sounds', async () => {
+    const { store } = await renderPlayer();
+
+    await dragSlider('Noise', 0.55);
+
+    expect(store.getState().settings.editorSelection.sound.volume).toBe(0.55);
+  });
+
   it.each([
-    ['sounds', { editorSelection: { sound: { volume: 0.55 } } }],
-    ['quickRelief', { reliefVolume: 0.55 }],
-    ['program', { programVolume: 0.55 }],
+    ['quickRelief', 'reliefVolume'],
+    ['program', 'programVolume'],
   ] as const)(
-    'saves the volume of a sound from %s',
-    async (origin, expectedSettings) => {
-      const { store } = await renderPlayer({ origin });
+    'saves the volume of a sound from %s as %s',
+    async (origin, volumeKey) => {
+      const { store } = await renderPlayer({
+        origin,
+        source: { ...NOISE, masterVolume: 0.3 },
+      });
 
-      await dragSlider('Noise', 0.55);
+      await dragSlider('Volume', 0.55);
 
-      expect(store.getState().settings).toMatchObject(expectedSettings);
+      expect(store.getState().settings[volumeKey]).toBe(0.55);
     },
   );
 
@@ -149,7 +161,7 @@ describe('the player', () => {
     expect(screen.getByText('Plays until you stop it')).toBeOnTheScreen();
   });
 
-  it('says that a call paused the sound', async () => {
+  it('shows the pause reason during an interruption', async () => {
     const { services } = await renderPlayer();
 
     await runAndRender(() => services.audioSession.beginInterruption());

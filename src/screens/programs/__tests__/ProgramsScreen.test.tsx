@@ -7,6 +7,7 @@ import {
   pressButton,
   runAndRender,
 } from '../../../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 
@@ -116,7 +117,7 @@ describe('listen task', () => {
     await dragSlider('Volume', 0.15);
 
     expect(playback.stateStore.getState().request?.source).toMatchObject({
-      sound: { volume: 0.15 },
+      masterVolume: 0.15,
     });
   });
 
@@ -138,11 +139,12 @@ describe('listen task', () => {
     await pressButton('Play Pink noise');
 
     expect(playback.stateStore.getState().request?.source).toMatchObject({
-      sound: { volume: 0.15 },
+      masterVolume: 0.15,
     });
   });
 
   it('reports a sound that cannot start', async () => {
+    expectLoggedErrors('playback.start');
     const { services } = await openListenDay();
     services.audioOutput.isAvailable = false;
     await pressButton('Play Pink noise');

@@ -21,7 +21,8 @@ describe('ReliefEngineScreen', () => {
     await pressButton('Play B · Brown noise');
 
     expect(playback.stateStore.getState().request?.source).toMatchObject({
-      sound: { noiseType: 'brown', volume: 0.5 },
+      sound: { noiseType: 'brown' },
+      masterVolume: 0.5,
     });
   });
 
@@ -104,7 +105,7 @@ describe('Quick Relief', () => {
 
     expect(playback.stateStore.getState()).toMatchObject({
       status: 'playing',
-      request: { source: { sound: { volume: 0.1 } } },
+      request: { source: { masterVolume: 0.1 } },
     });
   });
 

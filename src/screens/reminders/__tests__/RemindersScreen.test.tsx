@@ -9,6 +9,7 @@ import {
   pressByRole,
   runAndRender,
 } from '../../../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 let services: FakeServices;
@@ -70,6 +71,7 @@ describe('a reminder', () => {
   });
 
   it('reports a scheduling failure', async () => {
+    expectLoggedErrors('reminders.sync');
     scheduler.shouldFail = true;
     await openReminders();
     await toggleBedtime();
@@ -80,6 +82,7 @@ describe('a reminder', () => {
   });
 
   it('can be scheduled again after a failure', async () => {
+    expectLoggedErrors('reminders.sync');
     scheduler.shouldFail = true;
     await openReminders();
     await toggleBedtime();

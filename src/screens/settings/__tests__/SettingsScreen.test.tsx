@@ -6,6 +6,7 @@ import {
   pressByRole,
   runAndRender,
 } from '../../../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { version } from '../../../../package.json';
 
@@ -57,7 +58,7 @@ describe('Settings', () => {
     },
   );
 
-  it('puts the volume cap back without a question', async () => {
+  it('enables the volume cap without a confirmation', async () => {
     const { store } = await openSettings();
     await pressByRole('switch', /Volume limit/);
     await pressButton('Allow higher volume');
@@ -138,6 +139,7 @@ describe('Subscription', () => {
   });
 
   it('reports a management sheet that fails to open', async () => {
+    expectLoggedErrors('billing.manageSubscription');
     const { services } = await openSubscription();
     services.billing.behavior = 'fail';
     await pressButton('Manage subscription');

@@ -9,6 +9,7 @@ import {
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
+import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 
 async function startSleepMode(scenario: ScenarioName = 'free') {
@@ -47,7 +48,8 @@ describe('Sleep Mode', () => {
       timerMin: null,
       source: {
         presetId: 'preset-0',
-        sound: { ambience: 'rain', volume: 0.2 },
+        sound: { ambience: 'rain' },
+        masterVolume: 0.2,
       },
     });
   });
@@ -111,7 +113,7 @@ describe('Sleep Mode', () => {
     expect(screen.getByText('The sound has ended')).toBeOnTheScreen();
   });
 
-  it('stays paused, and says why, when reopened after losing headphones', async () => {
+  it('stays paused when reopened after a headphone disconnection', async () => {
     const { services } = await startSleepMode();
     await pressButton('Close and keep playing');
     await runAndRender(() => services.audioRoute.disconnectHeadphones());
@@ -133,12 +135,14 @@ describe('Sleep Mode after a failed start', () => {
   }
 
   it('reports the failure', async () => {
+    expectLoggedErrors('playback.start');
     await startWithoutAudio();
 
     expect(screen.getByText('Sound couldn’t start')).toBeOnTheScreen();
   });
 
   it('plays on retry', async () => {
+    expectLoggedErrors('playback.start');
     const { playback, services } = await startWithoutAudio();
     services.audioOutput.isAvailable = true;
 

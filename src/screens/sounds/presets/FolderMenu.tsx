@@ -14,16 +14,16 @@ interface FolderMenuProps {
 export function FolderMenu({ folder, menu }: FolderMenuProps) {
   const { t } = useTranslation();
   const folders = useAppData(data => data.folders);
-  const saveName = useAction(renameFolder);
-  const removeFolder = useAction(deleteFolder);
+  const runRenameFolder = useAction(renameFolder);
+  const runDeleteFolder = useAction(deleteFolder);
   return (
     <ItemMenu
       item={folder}
       allItems={folders}
       menu={menu}
       deleteMessage={t('presets.folder.deleteMessage')}
-      onRename={saveName}
-      onDelete={removeFolder}
+      onRename={runRenameFolder}
+      onDelete={runDeleteFolder}
     />
   );
 }

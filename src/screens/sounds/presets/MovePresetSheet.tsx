@@ -20,7 +20,7 @@ interface MovePresetSheetProps {
 export function MovePresetSheet({ preset, menu }: MovePresetSheetProps) {
   const { t } = useTranslation();
   const folders = useAppData(data => data.folders);
-  const saveFolderId = useAction(movePreset);
+  const runMovePreset = useAction(movePreset);
   const folderOptions = folders.map(({ id, name }): RadioOption<string> => ({
     value: id,
     title: name,
@@ -29,7 +29,7 @@ export function MovePresetSheet({ preset, menu }: MovePresetSheetProps) {
 
   function moveToFolder(folderId: string | null) {
     menu.closeMenu();
-    saveFolderId(preset.id, folderId);
+    runMovePreset(preset.id, folderId);
   }
 
   return (

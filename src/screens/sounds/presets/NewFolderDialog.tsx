@@ -15,10 +15,10 @@ export function NewFolderDialog({
 }: NewFolderDialogProps) {
   const { t } = useTranslation();
   const folders = useAppData(data => data.folders);
-  const saveFolder = useAction(createFolder);
+  const runCreateFolder = useAction(createFolder);
 
   function handleSubmit(name: string) {
-    const result = saveFolder(name);
+    const result = runCreateFolder(name);
     if (result.isSaved) {
       onCreated?.(result.value);
     }

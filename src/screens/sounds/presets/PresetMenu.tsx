@@ -22,8 +22,8 @@ export function PresetMenu({ preset, menu }: PresetMenuProps) {
   const { isolateText } = useFormatters();
   const { isPremium, requirePremium } = usePremiumGate();
   const presets = useAppData(data => data.presets);
-  const saveName = useAction(renamePreset);
-  const removePreset = useAction(deletePreset);
+  const runRenamePreset = useAction(renamePreset);
+  const runDeletePreset = useAction(deletePreset);
   const updatePreset = useUpdatePreset();
 
   function handleMove() {
@@ -43,8 +43,8 @@ export function PresetMenu({ preset, menu }: PresetMenuProps) {
         allItems={presets}
         menu={menu}
         deleteMessage={t('presets.delete.message')}
-        onRename={saveName}
-        onDelete={removePreset}
+        onRename={runRenamePreset}
+        onDelete={runDeletePreset}
       >
         <SettingsRow
           icon="sync-outline"

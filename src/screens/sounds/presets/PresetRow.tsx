@@ -7,15 +7,17 @@ import { PlayDisc } from '../../../components/playback/PlayDisc';
 import { RowText } from '../../../components/rows/RowText';
 import type { Preset } from '../../../domain/schemas/preset';
 import { createPresetSelection } from '../../../domain/sound/presets';
-import { usePlaybackState } from '../../../hooks/playback/usePlayback';
+import {
+  usePlayback,
+  usePlaybackState,
+} from '../../../hooks/playback/usePlayback';
 import { useSoundLabels } from '../../../hooks/playback/useSoundLabels';
 import { useAction } from '../../../hooks/useAction';
 import { useIsLargeText } from '../../../hooks/useBreakpoints';
 import { useFormatters } from '../../../hooks/useLocale';
-import { useRuntime } from '../../../hooks/useRuntime';
 import { getSoundArtworkSubject } from '../../../playback/playbackSelectors';
 import { isPlayingOrStarting } from '../../../playback/PlaybackState';
-import { playSelection } from '../../../playback/selectionPlayback';
+import { playSound } from '../../../playback/soundActions';
 import { selectEditorPreset } from '../../../state/selectionActions';
 import { sizes, spacing } from '../../../theme/layout';
 import { OptionsButton } from './OptionsButton';
@@ -29,11 +31,12 @@ interface PresetRowProps {
 
 export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
   const { t } = useTranslation();
-  const runtime = useRuntime();
+  const playback = usePlayback();
+  const runPlaySound = useAction(playSound);
   const { joinDetails } = useFormatters();
   const { getLayerLabels, getTimerLabel } = useSoundLabels();
   const isLargeText = useIsLargeText();
-  const selectPreset = useAction(selectEditorPreset);
+  const runSelectEditorPreset = useAction(selectEditorPreset);
   const isActive = usePlaybackState(
     ({ request }) =>
       request?.origin === 'sounds' &&
@@ -52,13 +55,13 @@ export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
 
   function togglePlayback() {
     if (isPlaying) {
-      runtime.playback.pause();
+      playback.pause();
     } else if (isActive) {
-      runtime.playback.resume();
+      playback.resume();
     } else {
       // Playing comes first, so that a failed write cannot prevent it.
-      playSelection(runtime, 'sounds', createPresetSelection(preset));
-      selectPreset(preset);
+      runPlaySound('sounds', createPresetSelection(preset));
+      runSelectEditorPreset(preset);
     }
   }
 

@@ -20,7 +20,7 @@ export function SavePresetButton() {
   const noiseType = useAppData(
     data => data.settings.editorSelection.sound.noiseType,
   );
-  const savePreset = useAction(createPreset);
+  const runCreatePreset = useAction(createPreset);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const hasPremiumLayer = useAppData(data =>
     addsPremiumLayer(data.settings.editorSelection.sound),
@@ -34,7 +34,7 @@ export function SavePresetButton() {
   }
 
   function handleSubmit(name: string) {
-    const result = savePreset(name);
+    const result = runCreatePreset(name);
     if (result.isSaved && result.value === 'created') {
       showToast(t('presets.saved'));
     } else if (result.isSaved) {

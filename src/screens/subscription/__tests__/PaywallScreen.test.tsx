@@ -9,6 +9,10 @@ import {
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
+import {
+  allowLoggedErrors,
+  expectLoggedErrors,
+} from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 
@@ -68,6 +72,7 @@ describe('products', () => {
   });
 
   it('offers a retry after 10 s', async () => {
+    expectLoggedErrors('billing.checkEntitlement', 'billing.getProducts');
     services.billing.behavior = 'timeout';
     await openPaywall();
     await advanceTimers(10_000);
@@ -77,7 +82,7 @@ describe('products', () => {
     expect(screen.getByText('$29.99')).toBeOnTheScreen();
   });
 
-  it('says when the phone is offline', async () => {
+  it('shows the offline message without a connection', async () => {
     services.network.setIsConnected(false);
     await openPaywall();
 
@@ -117,6 +122,7 @@ describe('purchase', () => {
     ['pending', 'Payment is pending'],
     ['refuse', 'The purchase didn’t go through'],
   ] as const)('stays open on behavior %s', async (behavior, expectedTitle) => {
+    allowLoggedErrors('billing.purchase');
     services.billing.behavior = behavior;
     await openPaywall();
     await pressButton('Subscribe');
@@ -162,6 +168,7 @@ describe('purchase', () => {
   });
 
   it('does not report a paid purchase as failed when storage is full', async () => {
+    expectLoggedErrors('billing.checkEntitlement');
     await openPaywall();
     setDiskFull(services, true);
     await pressButton('Subscribe');

@@ -97,18 +97,26 @@ describe('a locked tab', () => {
 });
 
 describe('a premium control', () => {
-  it.each([
-    ['Subscribe', '2027-01-08T20:00:00.000Z'],
-    ['Close', null],
-  ])(
-    'after %s on the Paywall, leaves lastBackupAt at %s',
-    async (buttonName, expected) => {
-      const { store } = await renderApp({ scenario: 'free' });
-      await openRoute('Settings');
-      await pressButton(/Back up to a file/);
-      await pressButton(buttonName);
+  async function openPaywallFromBackupRow() {
+    const app = await renderApp({ scenario: 'free' });
+    await openRoute('Settings');
+    await pressButton(/Back up to a file/);
+    return app;
+  }
 
-      expect(store.getState().lastBackupAt).toBe(expected);
-    },
-  );
+  it('runs its action after a purchase', async () => {
+    const { store } = await openPaywallFromBackupRow();
+
+    await pressButton('Subscribe');
+
+    expect(store.getState().lastBackupAt).toBe('2027-01-08T20:00:00.000Z');
+  });
+
+  it('does not run its action when the Paywall is closed', async () => {
+    const { store } = await openPaywallFromBackupRow();
+
+    await pressButton('Close');
+
+    expect(store.getState().lastBackupAt).toBeNull();
+  });
 });

@@ -1,4 +1,0 @@
-import { setTimeZone } from './setTimeZone';
-
-setTimeZone('UTC');
-afterEach(() => setTimeZone('UTC'));

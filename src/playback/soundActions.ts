@@ -1,0 +1,74 @@
+import type { Settings } from '../domain/schemas/settings';
+import type { SoundSelection } from '../domain/schemas/sound';
+import { type LayerId, setLayerVolume } from '../domain/sound/layers';
+import {
+  getMasterVolume,
+  ORIGINS,
+  type PlaybackOrigin,
+} from '../domain/sound/origins';
+import { updateSelection } from '../state/selectionActions';
+import { updateSettings } from '../state/settingsActions';
+import type { NoiseSource } from './PlaybackState';
+import type { Runtime } from './Runtime';
+import { setSourceVolume } from './sourceVolume';
+
+export type SoundChoice = Pick<SoundSelection, 'sound' | 'presetId'>;
+
+/** Creates a source that plays at the stored level of `origin`. */
+export function createOriginSource(
+  settings: Settings,
+  origin: PlaybackOrigin,
+  { sound, presetId }: SoundChoice,
+): NoiseSource {
+  return {
+    kind: 'noise',
+    sound,
+    presetId,
+    masterVolume: getMasterVolume(settings, origin),
+  };
+}
+
+/** Starts a listening session at the stored level of `origin`. */
+export function playSound(
+  { store, playback }: Runtime,
+  origin: PlaybackOrigin,
+  selection: SoundSelection,
+): void {
+  playback.play({
+    origin,
+    source: createOriginSource(store.getState().settings, origin, selection),
+    timerMin: selection.timerMin,
+  });
+}
+
+/** Changes the level of the current sound, if it has `origin`, without writing to storage. */
+export function previewVolume(
+  { playback }: Runtime,
+  origin: PlaybackOrigin,
+  layerId: LayerId,
+  volume: number,
+): void {
+  const { request } = playback.stateStore.getState();
+  if (request?.origin === origin) {
+    playback.updateSource(setSourceVolume(request.source, layerId, volume));
+  }
+}
+
+/** Applies and stores a volume. `layerId` matters only where each layer has its own. */
+export function commitVolume(
+  runtime: Runtime,
+  origin: PlaybackOrigin,
+  layerId: LayerId,
+  volume: number,
+): void {
+  previewVolume(runtime, origin, layerId, volume);
+  const { volumeKey } = ORIGINS[origin];
+  if (volumeKey === 'editorSelection') {
+    const { sound } = runtime.store.getState().settings.editorSelection;
+    updateSelection(runtime, 'sounds', {
+      sound: setLayerVolume(sound, layerId, volume),
+    });
+  } else if (volumeKey !== null) {
+    updateSettings(runtime, { [volumeKey]: volume });
+  }
+}

@@ -1,2 +1,0 @@
-/** Removes the listener that the returning call added. */
-export type Unsubscribe = () => void;

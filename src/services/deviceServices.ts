@@ -1,0 +1,39 @@
+/** Removes the listener that the returning call added. */
+export type Unsubscribe = () => void;
+
+export interface AppLifecycle {
+  isInForeground(): boolean;
+  addChangeListener(listener: (isInForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Clock {
+  getNow(): Date;
+  /** Calls `listener` at the start of each minute while JavaScript timers run. */
+  addTickListener(listener: () => void): Unsubscribe;
+}
+
+export type HapticEffect = 'light' | 'medium' | 'success';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}
+
+/** Synchronous persistent storage. A write that fails throws. */
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  getAllKeys(): string[];
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  clearAll(): void;
+}
+
+export interface NetworkMonitor {
+  isConnected(): Promise<boolean>;
+  addChangeListener(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+/** Prevents the display from turning off between `acquire` and `release`. */
+export interface ScreenWakeLock {
+  acquire(): void;
+  release(): void;
+}
