@@ -146,7 +146,19 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { project: './tsconfig.dev.json' } },
     rules: {
-      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-floating-promises': [
+        'error',
+        {
+          // Without a backend, these finish synchronously and never reject.
+          allowForKnownSafeCalls: [
+            {
+              from: 'package',
+              package: 'i18next',
+              name: ['init', 'changeLanguage'],
+            },
+          ],
+        },
+      ],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 import type { PreviewTestOptions } from './e2e/support/test';
 
-const PORT = 3417;
+const PORT = Number(process.env.PREVIEW_PORT ?? 3417);
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {

@@ -10,7 +10,7 @@ import { motion } from '../src/theme/motion';
 async function savePreset() {
   await pressButton(/Save preset/);
   await pressButton('Save');
-  await advanceTimers(motion.overlayCloseMs);
+  await advanceTimers(motion.touchDelayMs);
 }
 
 async function renderWithThreePresets() {

@@ -8,14 +8,6 @@ const project = XcodeProject.open(
 );
 const target = project.rootObject.getMainAppTarget('ios');
 
-function getBuildSettings(configurationName: string) {
-  const { buildConfigurations = [] } =
-    target?.props.buildConfigurationList.props ?? {};
-  return buildConfigurations.find(
-    ({ props }) => props.name === configurationName,
-  )?.props.buildSettings;
-}
-
 it('compiles every source file', () => {
   const sourcePaths = readdirSync(resolveProjectPath('ios/Sotto'))
     .filter(fileName => /\.(swift|mm)$/.test(fileName))

@@ -16,6 +16,7 @@ import { fakeLogger } from './fakeLogger';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePdfExporter } from './FakePdfExporter';
 import { FakeScreenWakeLock } from './FakeScreenWakeLock';
+import { FakeSystemLinks } from './FakeSystemLinks';
 
 /** Renders a host element that keeps the picker's props, so a test can fire their events. */
 const fakeDateTimePicker: DateTimePicker = {
@@ -44,5 +45,6 @@ export function createFakeServices(deviceLanguage: LanguageCode = 'en') {
     random: createSeededRandom(1),
     reminderScheduler: new FakeScheduler(),
     screenWakeLock: new FakeScreenWakeLock(),
+    systemLinks: new FakeSystemLinks(),
   } satisfies Services;
 }

@@ -5,6 +5,7 @@ import { FakeAppLifecycle } from '../fakes/FakeAppLifecycle';
 import { FakeHaptics } from '../fakes/FakeHaptics';
 import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { FakeScreenWakeLock } from '../fakes/FakeScreenWakeLock';
+import { FakeSystemLinks } from '../fakes/FakeSystemLinks';
 import { FakeScheduler } from '../FakeScheduler';
 import { createBrowserAudioServices } from './audio/createBrowserAudioServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -52,5 +53,6 @@ export function createBrowserServices(
     random: Math.random,
     reminderScheduler,
     screenWakeLock: new FakeScreenWakeLock(),
+    systemLinks: new FakeSystemLinks(),
   };
 }

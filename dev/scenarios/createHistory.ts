@@ -112,6 +112,8 @@ function createJournalEntry(
     sleep: createRating(4, 7),
     stress: createRating(6, 4),
     mood: createRating(4, 7),
+    tags: [],
+    customTags: [],
     updatedAt: addSeconds(parseLocalDate(date), 20 * 3600).toISOString(),
   };
 }

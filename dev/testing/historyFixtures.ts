@@ -16,6 +16,8 @@ export function createTestDraft(
     sleep: 5,
     stress: 5,
     mood: 5,
+    tags: [],
+    customTags: [],
     note: '',
     ...fields,
   };

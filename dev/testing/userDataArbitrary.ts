@@ -1,15 +1,19 @@
 import fc from 'fast-check';
+import { TONE_TYPES } from '../../src/domain/hearing/tone';
 import type { UserData } from '../../src/domain/schemas/appData';
 import { EARS } from '../../src/domain/schemas/calibration';
 import { EXERCISE_IDS } from '../../src/domain/schemas/cbt';
 import { intakeSchema } from '../../src/domain/schemas/intake';
+import { JOURNAL_TAGS } from '../../src/domain/schemas/journal';
 import { planStepSchema } from '../../src/domain/schemas/plan';
 import { PROGRAM_IDS } from '../../src/domain/schemas/program';
 import { REMINDER_KINDS } from '../../src/domain/schemas/reminder';
 import {
+  AMBIENCE_IDS,
   AMBIENCE_TYPES,
   BINAURAL_TYPES,
   NOISE_TYPES,
+  NOTCH_BASES,
 } from '../../src/domain/schemas/sound';
 
 const SAMPLE_TEXTS = [
@@ -57,6 +61,8 @@ const fraction = fc.double({ min: 0, max: 1, noNaN: true });
 const frequencyHz = fc.double({ min: 250, max: 16_000, noNaN: true });
 const notchWidthOct = fc.double({ min: 0.5, max: 2, noNaN: true });
 const timerMin = fc.option(fc.integer({ min: 1, max: 1440 }));
+const toneGainDb = fc.integer({ min: -12, max: 12 });
+const ambienceId = fc.constantFrom(...AMBIENCE_IDS);
 const rating = fc.nat(10);
 const dateTime = fc
   .date({
@@ -73,9 +79,17 @@ const soundFields = {
   leftCenterHz: fc.option(frequencyHz),
   rightCenterHz: fc.option(frequencyHz),
   notchWidthOct,
+  notchBase: fc.constantFrom(...NOTCH_BASES),
+  bassDb: toneGainDb,
+  trebleDb: toneGainDb,
+  balance: fc.integer({ min: -10, max: 10 }).map(step => step / 10),
   volume: fraction,
   ambience: fc.constantFrom(...AMBIENCE_TYPES),
   ambienceVolume: fraction,
+  extraLayers: fc.array(
+    fc.record({ ambience: ambienceId, ambienceVolume: fraction }),
+    { maxLength: 2 },
+  ),
   binaural: fc.constantFrom(...BINAURAL_TYPES),
   binauralVolume: fraction,
 };
@@ -97,9 +111,12 @@ const profile = fc.record({
     hearingLoss: fc.boolean(),
     dizziness: fc.boolean(),
   }),
+  intakeCompletedAt: fc.option(dateTime),
   redFlagAcknowledged: fc.boolean(),
   matchedFreqHz: fc.option(frequencyHz),
   matchedLevel: fc.option(fraction),
+  matchedToneType: fc.constantFrom(null, ...TONE_TYPES),
+  matchedAt: fc.option(dateTime),
   leftMatchedFreqHz: fc.option(frequencyHz),
   rightMatchedFreqHz: fc.option(frequencyHz),
   locale: fc.constantFrom('system', 'en', 'ar', 'zh'),
@@ -115,15 +132,21 @@ const calibration = fc.record({
   updatedAt: dateTime,
 });
 const folder = fc.record({ id, name, createdAt: dateTime });
+const usageFields = {
+  presetId: fc.option(id),
+  noiseType: fc.option(soundFields.noiseType),
+  ambience: ambienceId,
+  durationSec: fc.nat(),
+};
 const session = fc.record({
   id,
   startedAt: dateTime,
   endedAt: dateTime,
   date,
   mode: fc.constantFrom('tune', 'sounds', 'sleep', 'quickRelief', 'music'),
-  presetId: fc.option(id),
-  noiseType: fc.option(soundFields.noiseType),
-  durationSec: fc.nat(),
+  utcOffsetMin: fc.integer({ min: -720, max: 840 }),
+  ...usageFields,
+  sounds: fc.array(fc.record(usageFields), { maxLength: 3 }),
 });
 const progress = fc.record({
   programId: fc.constantFrom(...PROGRAM_IDS),
@@ -150,6 +173,8 @@ const journalEntry = fc.record({
   sleep: rating,
   stress: rating,
   mood: rating,
+  tags: fc.subarray([...JOURNAL_TAGS]),
+  customTags: fc.uniqueArray(name, { maxLength: 3 }),
   note: generateText(0, 1000),
   updatedAt: dateTime,
 });
@@ -172,7 +197,22 @@ const planStep = fc.record({
   targetId: fc.option(id),
   order: fc.nat(9),
   done: fc.boolean(),
+  isSkipped: fc.boolean(),
 });
+const lessonAnswer = fc.record({
+  lessonId: id,
+  answer: generateText(0, 200),
+  updatedAt: dateTime,
+});
+
+const flareUpPlan = fc.record({
+  soundKey: fc.constantFrom(null, 'pink', 'preset:1'),
+  sentence: generateText(0, 100),
+  activity: generateText(0, 100),
+  person: generateText(0, 40),
+  updatedAt: dateTime,
+});
+
 const settings = fc.record({
   isVolumeCapEnabled: fc.boolean(),
   shouldMixWithOtherAudio: fc.boolean(),
@@ -184,7 +224,11 @@ const settings = fc.record({
   programVolume: fraction,
   musicVolume: fraction,
   musicNotchWidthOct: notchWidthOct,
-  shouldRepeatMusic: fc.boolean(),
+  musicRepeatMode: fc.constantFrom('off', 'all', 'one'),
+  isMusicShuffled: fc.boolean(),
+  musicTimerMin: timerMin,
+  helpVolume: fraction,
+  helplineRegion: fc.constantFrom(null, 'US', 'JP'),
 });
 
 export const userDataArbitrary: fc.Arbitrary<UserData> = generateRecords(
@@ -212,6 +256,9 @@ export const userDataArbitrary: fc.Arbitrary<UserData> = generateRecords(
     relief: generateRecords(reliefScore, 'soundKey'),
     reminders: generateRecords(reminder, 'kind'),
     plan: generateRecords(planStep, 'order', 1),
+    lessonAnswers: generateRecords(lessonAnswer, 'lessonId'),
+    flareUpPlan: fc.option(flareUpPlan),
+    journalTagNames: fc.uniqueArray(name, { maxLength: 3 }),
     settings,
   });
 });

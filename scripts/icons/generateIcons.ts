@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { exitWithError } from '../exitWithError';
 import {
   createBackgroundSvg,
   createIconSvg,
@@ -94,4 +95,4 @@ async function generateIcons() {
   await renderOpaqueIcon(ARTWORK_SIZE_PX).toFile(ARTWORK_PATH);
 }
 
-generateIcons();
+generateIcons().catch(exitWithError);

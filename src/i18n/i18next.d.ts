@@ -1,5 +1,5 @@
 import 'i18next';
-import type translation from './locales/en/translation.json';
+import type { translation } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,15 +2,15 @@ import type { LanguageCode } from '../domain/language';
 
 // A module is evaluated at its first `require`, so unused languages cost nothing at launch.
 const TRANSLATION_LOADERS: Record<LanguageCode, () => object> = {
-  en: () => require('./locales/en/translation.json'),
-  es: () => require('./locales/es/translation.json'),
-  fr: () => require('./locales/fr/translation.json'),
-  pa: () => require('./locales/pa/translation.json'),
-  ar: () => require('./locales/ar/translation.json'),
-  ur: () => require('./locales/ur/translation.json'),
-  zh: () => require('./locales/zh/translation.json'),
-  ja: () => require('./locales/ja/translation.json'),
-  vi: () => require('./locales/vi/translation.json'),
+  en: () => require('./locales/en').translation,
+  es: () => require('./locales/es').translation,
+  fr: () => require('./locales/fr').translation,
+  pa: () => require('./locales/pa').translation,
+  ar: () => require('./locales/ar').translation,
+  ur: () => require('./locales/ur').translation,
+  zh: () => require('./locales/zh').translation,
+  ja: () => require('./locales/ja').translation,
+  vi: () => require('./locales/vi').translation,
 };
 
 export function loadTranslation(language: LanguageCode): object {

@@ -50,6 +50,7 @@ const SLEEP_MODE_OPTIONS: NativeStackNavigationOptions = {
   navigationBarHidden: true,
 };
 
+/** Metro evaluates an import at its first use, so `getComponent` keeps unopened screens out of the launch. */
 export function RootNavigator() {
   const isOnboarded = useAppData(data => data.profile.intake !== null);
   return (
@@ -58,55 +59,85 @@ export function RootNavigator() {
       screenOptions={DEFAULT_OPTIONS}
       screenLayout={renderRoute}
     >
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="Intake" component={IntakeScreen} />
-      <Stack.Screen name="IntakeAdvice" component={IntakeAdviceScreen} />
-      <Stack.Screen name="Plan" component={PlanScreen} />
-      <Stack.Screen name="GuidedMatch" component={GuidedMatchScreen} />
+      <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+      <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+      <Stack.Screen name="Intake" getComponent={() => IntakeScreen} />
+      <Stack.Screen
+        name="IntakeAdvice"
+        getComponent={() => IntakeAdviceScreen}
+      />
+      <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Stack.Screen name="GuidedMatch" getComponent={() => GuidedMatchScreen} />
       <Stack.Screen
         name="Player"
-        component={PlayerScreen}
+        getComponent={() => PlayerScreen}
         options={SLIDE_UP_OPTIONS}
       />
       <Stack.Screen
         name="SleepMode"
-        component={SleepModeScreen}
+        getComponent={() => SleepModeScreen}
         options={SLEEP_MODE_OPTIONS}
       />
-      <Stack.Screen name="More" component={MoreScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-      <Stack.Screen name="DoctorAdvice" component={DoctorAdviceScreen} />
-      <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
-      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="More" getComponent={() => MoreScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen
+        name="Subscription"
+        getComponent={() => SubscriptionScreen}
+      />
+      <Stack.Screen
+        name="DoctorAdvice"
+        getComponent={() => DoctorAdviceScreen}
+      />
+      <Stack.Screen
+        name="LegalDocument"
+        getComponent={() => LegalDocumentScreen}
+      />
+      <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       <Stack.Screen
         name="Paywall"
-        component={PaywallScreen}
+        getComponent={() => PaywallScreen}
         options={SLIDE_UP_OPTIONS}
       />
       <Stack.Group screenLayout={renderPremiumRoute}>
         <Stack.Screen
           name="QuickRelief"
-          component={QuickReliefScreen}
+          getComponent={() => QuickReliefScreen}
           options={SLIDE_UP_OPTIONS}
         />
-        <Stack.Screen name="ReliefEngine" component={ReliefEngineScreen} />
-        <Stack.Screen name="NotchedMusic" component={NotchedMusicScreen} />
-        <Stack.Screen name="Calibration" component={CalibrationScreen} />
-        <Stack.Screen name="Program" component={ProgramScreen} />
-        <Stack.Screen name="ProgramDay" component={ProgramDayScreen} />
-        <Stack.Screen name="Exercises" component={ExercisesScreen} />
-        <Stack.Screen name="Exercise" component={ExerciseScreen} />
+        <Stack.Screen
+          name="ReliefEngine"
+          getComponent={() => ReliefEngineScreen}
+        />
+        <Stack.Screen
+          name="NotchedMusic"
+          getComponent={() => NotchedMusicScreen}
+        />
+        <Stack.Screen
+          name="Calibration"
+          getComponent={() => CalibrationScreen}
+        />
+        <Stack.Screen name="Program" getComponent={() => ProgramScreen} />
+        <Stack.Screen name="ProgramDay" getComponent={() => ProgramDayScreen} />
+        <Stack.Screen name="Exercises" getComponent={() => ExercisesScreen} />
+        <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
         <Stack.Screen
           name="ExerciseRecords"
-          component={ExerciseRecordsScreen}
+          getComponent={() => ExerciseRecordsScreen}
         />
-        <Stack.Screen name="ExerciseRecord" component={ExerciseRecordScreen} />
-        <Stack.Screen name="JournalEntry" component={JournalEntryScreen} />
-        <Stack.Screen name="Insights" component={InsightsScreen} />
-        <Stack.Screen name="SessionHistory" component={SessionHistoryScreen} />
-        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen
+          name="ExerciseRecord"
+          getComponent={() => ExerciseRecordScreen}
+        />
+        <Stack.Screen
+          name="JournalEntry"
+          getComponent={() => JournalEntryScreen}
+        />
+        <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+        <Stack.Screen
+          name="SessionHistory"
+          getComponent={() => SessionHistoryScreen}
+        />
+        <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

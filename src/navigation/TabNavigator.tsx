@@ -28,11 +28,11 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Tune" component={TuneScreen} />
-      <Tab.Screen name="Sounds" component={SoundsScreen} />
-      <Tab.Screen name="Programs" component={ProgramsTab} />
-      <Tab.Screen name="Journal" component={JournalTab} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Tune" getComponent={() => TuneScreen} />
+      <Tab.Screen name="Sounds" getComponent={() => SoundsScreen} />
+      <Tab.Screen name="Programs" getComponent={() => ProgramsTab} />
+      <Tab.Screen name="Journal" getComponent={() => JournalTab} />
     </Tab.Navigator>
   );
 }

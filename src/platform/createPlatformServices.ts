@@ -78,5 +78,14 @@ export function createPlatformServices(): Services {
       acquire: activateKeepAwake,
       release: deactivateKeepAwake,
     },
+    systemLinks: {
+      openUrl: url => Linking.openURL(url),
+      openBatterySettings: isAndroid
+        ? () =>
+            Linking.sendIntent(
+              'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+            )
+        : null,
+    },
   };
 }

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AppData } from '../domain/schemas/appData';
-import type { MusicFile } from '../domain/schemas/musicFile';
+import type { Song } from '../domain/schemas/song';
 import { getProfileTuning } from '../domain/sound/tuning';
 import type { Runtime } from './Runtime';
 
@@ -8,13 +8,13 @@ function getMusicOptions({ profile, settings }: AppData) {
   return {
     centerHz: getProfileTuning(profile).centerHz,
     notchWidthOct: settings.musicNotchWidthOct,
-    shouldRepeat: settings.shouldRepeatMusic,
+    shouldRepeat: settings.musicRepeatMode !== 'off',
   };
 }
 
 export function playMusicFile(
   { playback, services, store }: Runtime,
-  { title, fileName }: MusicFile,
+  { title, fileName }: Song,
   positionSec: number,
 ): void {
   const data = store.getState();

@@ -1,4 +1,5 @@
 import type { Sound } from '../domain/schemas/sound';
+import { findLoudestAmbience } from '../domain/sound/layers';
 import type { ArtworkSubject } from '../theme/artwork';
 import type { PlaybackState } from './PlaybackState';
 
@@ -6,11 +7,9 @@ export function getNoiseSound({ request }: PlaybackState): Sound | null {
   return request?.source.kind === 'noise' ? request.source.sound : null;
 }
 
-export function getSoundArtworkSubject({
-  ambience,
-  noiseType,
-}: Sound): ArtworkSubject {
-  return ambience === 'none' ? noiseType : ambience;
+/** A mix shows its loudest ambience. */
+export function getSoundArtworkSubject(sound: Sound): ArtworkSubject {
+  return findLoudestAmbience(sound) ?? sound.noiseType;
 }
 
 /** Returns null when the players have nothing to show: while stopped, and for tones. */
@@ -18,12 +17,8 @@ export function getArtworkSubject({
   request,
 }: PlaybackState): ArtworkSubject | null {
   switch (request?.source.kind) {
-    case 'noise': {
-      const { sound, presetId } = request.source;
-      return presetId === null
-        ? sound.noiseType
-        : getSoundArtworkSubject(sound);
-    }
+    case 'noise':
+      return getSoundArtworkSubject(request.source.sound);
     case 'music':
       return 'music';
     default:

@@ -6,6 +6,7 @@ import {
   type SelectionOrigin,
 } from '../domain/sound/origins';
 import { findMatchingPreset } from '../domain/sound/presets';
+import { findMatchingSoundscape } from '../domain/sound/soundscapes';
 import type { Runtime } from './Runtime';
 import { createOriginSource, playSound } from './soundActions';
 
@@ -15,10 +16,9 @@ function getPlayableSelection(
   origin: SelectionOrigin,
 ): SoundSelection {
   const selection = settings[SELECTION_KEYS[origin]];
-  return {
-    ...selection,
-    presetId: findMatchingPreset(presets, selection)?.id ?? null,
-  };
+  const isUnchanged =
+    findMatchingPreset(presets, selection) ?? findMatchingSoundscape(selection);
+  return isUnchanged ? selection : { ...selection, presetId: null };
 }
 
 /** Starts a listening session with the selection that is stored for `origin`. */

@@ -1,5 +1,5 @@
 import type { Settings } from '../domain/schemas/settings';
-import type { SoundSelection } from '../domain/schemas/sound';
+import type { SoundChoice, SoundSelection } from '../domain/schemas/sound';
 import { type LayerId, setLayerVolume } from '../domain/sound/layers';
 import {
   getMasterVolume,
@@ -11,8 +11,6 @@ import { updateSettings } from '../state/settingsActions';
 import type { NoiseSource } from './PlaybackState';
 import type { Runtime } from './Runtime';
 import { setSourceVolume } from './sourceVolume';
-
-export type SoundChoice = Pick<SoundSelection, 'sound' | 'presetId'>;
 
 /** Creates a source that plays at the stored level of `origin`. */
 export function createOriginSource(

@@ -10,6 +10,7 @@ import type {
   KeyValueStore,
   NetworkMonitor,
   ScreenWakeLock,
+  SystemLinks,
 } from './deviceServices';
 import type { FileService } from './FileService';
 import type { Localization } from './Localization';
@@ -35,6 +36,7 @@ export interface Services extends AudioServices {
   random: RandomSource;
   reminderScheduler: ReminderScheduler;
   screenWakeLock: ScreenWakeLock;
+  systemLinks: SystemLinks;
 }
 
 export interface AudioServices {

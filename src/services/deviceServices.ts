@@ -37,3 +37,11 @@ export interface ScreenWakeLock {
   acquire(): void;
   release(): void;
 }
+
+/** Opens other apps. Each call rejects when the phone has no app for it. */
+export interface SystemLinks {
+  /** Opens a web address, or the dialer for a `tel:` URL. */
+  openUrl(url: string): Promise<void>;
+  /** Null on iOS, which has no battery setting per app. */
+  openBatterySettings: (() => Promise<void>) | null;
+}

@@ -3,7 +3,7 @@ import {
   type MusicFileError,
   splitMusicFileName,
 } from '../domain/music/musicFile';
-import type { MusicFile } from '../domain/schemas/musicFile';
+import type { Song } from '../domain/schemas/song';
 import type { PickedFile } from '../services/FileService';
 import { createErrorHandler } from '../services/Logger';
 import { createId } from '../utils/random';
@@ -12,7 +12,7 @@ import type { StateContext } from './StateContext';
 export type MusicImportError = MusicFileError | 'saveFailed';
 
 export type MusicImportResult =
-  | { status: 'imported'; musicFile: MusicFile }
+  | { status: 'imported'; musicFile: Song }
   | { status: 'cancelled' }
   | { status: 'failed'; error: MusicImportError };
 
@@ -53,11 +53,12 @@ async function replaceMusicFile(
   // The decoder opens neither content URIs nor percent-encoded paths.
   const fileName = createId(clock.getNow(), random) + extension;
   const path = files.getPath('music', fileName);
-  const previousFileName = store.getState().musicFile?.fileName;
+  const previousFileName = store.getState().songs[0]?.fileName;
 
   try {
     await files.copyPickedFile(pickedFile, path);
-    const sizeError = findMusicSizeError(await files.getSizeBytes(path));
+    const sizeBytes = await files.getSizeBytes(path);
+    const sizeError = findMusicSizeError(sizeBytes);
     const durationSec = sizeError
       ? null
       : await audioOutput.readMusicDurationSec(path);
@@ -68,11 +69,12 @@ async function replaceMusicFile(
       title: title || i18n.t('music.untitled'),
       fileName,
       durationSec,
+      sizeBytes,
     };
-    store.commitChanges({ musicFile });
+    store.commitChanges({ songs: [musicFile] });
     return { status: 'imported', musicFile };
   } finally {
-    const isImported = store.getState().musicFile?.fileName === fileName;
+    const isImported = store.getState().songs[0]?.fileName === fileName;
     const unusedFileName = isImported ? previousFileName : fileName;
     if (unusedFileName) {
       await files

@@ -1,47 +1,25 @@
-export type WaveShape =
-  'hills' | 'valley' | 'peak' | 'ripples' | 'slope' | 'dunes' | 'crests';
+import type { NoiseType } from '../domain/schemas/sound';
 
-interface ArtworkStyle {
+export type WaveShape = 'valley' | 'peak' | 'ripples' | 'slope' | 'dunes';
+
+interface WaveStyle {
   gradientStartColor: string;
   gradientEndColor: string;
   circleColor: string;
   foregroundColor: string;
   waveShape: WaveShape;
-  particles: 'none' | 'stars' | 'streaks';
+  hasStars: boolean;
 }
 
-export const artworkStyles = {
-  relief: {
-    gradientStartColor: '#2B2170',
-    gradientEndColor: '#8E6FE8',
-    circleColor: '#FFD9C7',
-    foregroundColor: '#17123F',
-    waveShape: 'hills',
-    particles: 'stars',
-  },
-  sleep: {
-    gradientStartColor: '#070B26',
-    gradientEndColor: '#2A3A8C',
-    circleColor: '#E8ECFF',
-    foregroundColor: '#0F1540',
-    waveShape: 'hills',
-    particles: 'stars',
-  },
-  focus: {
-    gradientStartColor: '#12352B',
-    gradientEndColor: '#7CCB8F',
-    circleColor: '#F4FFD9',
-    foregroundColor: '#0A2019',
-    waveShape: 'slope',
-    particles: 'none',
-  },
+/** The abstract artwork of the plain noises. */
+export const waveStyles = {
   notched: {
     gradientStartColor: '#0B3340',
     gradientEndColor: '#4ECDC4',
     circleColor: '#E2FFF8',
     foregroundColor: '#07202A',
     waveShape: 'valley',
-    particles: 'stars',
+    hasStars: true,
   },
   narrowband: {
     gradientStartColor: '#1B2468',
@@ -49,7 +27,7 @@ export const artworkStyles = {
     circleColor: '#E0ECFF',
     foregroundColor: '#101542',
     waveShape: 'peak',
-    particles: 'stars',
+    hasStars: true,
   },
   white: {
     gradientStartColor: '#39425E',
@@ -57,7 +35,7 @@ export const artworkStyles = {
     circleColor: '#FFFFFF',
     foregroundColor: '#1E2438',
     waveShape: 'ripples',
-    particles: 'none',
+    hasStars: false,
   },
   pink: {
     gradientStartColor: '#4A1D52',
@@ -65,7 +43,7 @@ export const artworkStyles = {
     circleColor: '#FFE3D6',
     foregroundColor: '#2A1033',
     waveShape: 'slope',
-    particles: 'none',
+    hasStars: false,
   },
   brown: {
     gradientStartColor: '#35190F',
@@ -73,35 +51,43 @@ export const artworkStyles = {
     circleColor: '#FFE2B0',
     foregroundColor: '#1F0F0A',
     waveShape: 'dunes',
-    particles: 'none',
+    hasStars: false,
   },
-  rain: {
-    gradientStartColor: '#18233A',
-    gradientEndColor: '#5F7FA8',
-    circleColor: '#D5E2F5',
-    foregroundColor: '#0C1322',
-    waveShape: 'hills',
-    particles: 'streaks',
-  },
-  ocean: {
-    gradientStartColor: '#0A2A4A',
-    gradientEndColor: '#3FA7D6',
-    circleColor: '#E3F6FF',
-    foregroundColor: '#061829',
-    waveShape: 'crests',
-    particles: 'none',
-  },
-  music: {
-    gradientStartColor: '#251A5E',
-    gradientEndColor: '#7F8CF0',
-    circleColor: '#EEE8FF',
-    foregroundColor: '#120E38',
-    waveShape: 'ripples',
-    particles: 'stars',
-  },
-} satisfies Record<string, ArtworkStyle>;
+} satisfies Record<NoiseType, WaveStyle>;
 
-export type ArtworkSubject = keyof typeof artworkStyles;
+/** The color of the plain lower half of each illustration. */
+export const sceneColors = {
+  attentionShift: '#101542',
+  chimes: '#170F33',
+  crickets: '#06161F',
+  focus: '#071A16',
+  habituation: '#120D36',
+  help: '#0F0C2E',
+  muscleRelaxation: '#1E0F1E',
+  music: '#110D33',
+  ocean: '#06142C',
+  rain: '#0D1430',
+  reframing: '#131226',
+  relaxedBreathing: '#061F27',
+  sleepReset: '#080B24',
+  stream: '#071E21',
+  thoughtRecord: '#12163F',
+  wind: '#150E27',
+};
+
+export type SceneName = keyof typeof sceneColors;
+export type ArtworkSubject = NoiseType | SceneName;
+
+export function isSceneName(subject: ArtworkSubject): subject is SceneName {
+  return subject in sceneColors;
+}
+
+/** Returns the dark color at the bottom of the artwork, for scrims. */
+export function getArtworkBaseColor(subject: ArtworkSubject): string {
+  return isSceneName(subject)
+    ? sceneColors[subject]
+    : waveStyles[subject].foregroundColor;
+}
 
 /** Sotto's mark, a wave that decays to a flat line. Stroke it with round caps. */
 export const MARK_PATH =

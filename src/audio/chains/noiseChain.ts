@@ -1,5 +1,5 @@
 import type { Ear } from '../../domain/schemas/calibration';
-import type { Sound } from '../../domain/schemas/sound';
+import type { AmbienceId, Sound } from '../../domain/schemas/sound';
 import type { SoundLayer } from '../../domain/sound/layers';
 import { getEarCenterHz } from '../../domain/sound/tuning';
 import type { AudioNode } from '../../services/AudioNodeFactory';
@@ -13,7 +13,10 @@ import { addOcean } from '../layers/ocean';
 import { addRain } from '../layers/rain';
 import type { VolumeControl } from '../VolumeControl';
 
-const AMBIENCE_LAYERS = { rain: addRain, ocean: addOcean };
+const AMBIENCE_LAYERS: Partial<Record<AmbienceId, typeof addRain>> = {
+  rain: addRain,
+  ocean: addOcean,
+};
 const CLAMP_CURVE = [-1, 1];
 
 /** Notched noise stays white here, because its filter follows the ambience mix. */
@@ -57,7 +60,7 @@ export function addNoiseChain(
       case 'noise':
         return addMaskingNoise(builder, sound, filter);
       case 'ambience':
-        return AMBIENCE_LAYERS[layer.id](builder);
+        return (AMBIENCE_LAYERS[layer.id] ?? addRain)(builder);
       case 'binaural':
         return addBinauralTone(builder, layer.binaural, ear);
     }

@@ -85,7 +85,6 @@ const WAVE_HEIGHT_FUNCTIONS: Record<
   WaveShape,
   (x: number, layerIndex: number) => number
 > = {
-  hills: calculateHillHeight,
   valley: (x, layerIndex) =>
     0.25 * calculateHillHeight(x, layerIndex) +
     2 -
@@ -99,8 +98,6 @@ const WAVE_HEIGHT_FUNCTIONS: Record<
     0.6 * calculateHillHeight(x, layerIndex) + 2.2 * (0.55 - x),
   dunes: (x, layerIndex) =>
     1.4 * calculateSine(0.6 * x + 0.45 * layerIndex + 0.1),
-  crests: (x, layerIndex) =>
-    1 - 1.5 * Math.abs(calculateSine(1.75 * x + 0.25 * layerIndex)),
 };
 
 /** Returns the SVG path of one wave layer, filled down to the bottom edge. */
@@ -137,7 +134,7 @@ function hashToFraction(seed: number): number {
   return Math.abs(Math.sin(seed * seed + 1) * 10_000) % 1;
 }
 
-/** Returns the positions of stars or rain streaks above the horizon, each with a `weight` in [0, 1). */
+/** Returns the positions of stars above the horizon, each with a `weight` in [0, 1). */
 export function createParticles({
   width,
   horizonY,

@@ -4,13 +4,22 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import type { ToastAction } from '../../hooks/showToast';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
+import { Button } from '../controls/Button';
 import { Icon } from '../icons/Icon';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+function renderToast({
+  type,
+  text1,
+  isVisible,
+  props,
+  hide,
+}: ToastConfigParams<{ action?: ToastAction }>) {
+  const { action } = props;
   const isError = type === 'error';
   return (
     <Row aria-hidden={!isVisible} gap={spacing.sm} style={styles.toast}>
@@ -21,6 +30,17 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
       <AppText variant="label" style={styles.message}>
         {text1}
       </AppText>
+      {action && isVisible && (
+        <Button
+          variant="text"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
     </Row>
   );
 }
@@ -36,7 +56,7 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     maxWidth: '90%',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
@@ -44,5 +64,6 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
     backgroundColor: colors.surfaceElevated,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, pointerEvents: 'none' },
+  action: { marginVertical: -spacing.md, marginStart: spacing.xs },
 });

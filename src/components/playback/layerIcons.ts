@@ -1,7 +1,11 @@
 export const AMBIENCE_ICONS = {
   none: 'rainy-outline',
   rain: 'rainy-outline',
-  ocean: 'water-outline',
+  ocean: 'boat-outline',
+  stream: 'water-outline',
+  wind: 'leaf-outline',
+  crickets: 'moon-outline',
+  chimes: 'notifications-outline',
 } as const;
 
 export const BINAURAL_ICONS = {

@@ -15,6 +15,7 @@ export function findCollectionWithDuplicates(
     ['journal', hasDuplicates(data.journal, 'date')],
     ['relief', hasDuplicates(data.relief, 'soundKey')],
     ['reminders', hasDuplicates(data.reminders, 'kind')],
+    ['lessonAnswers', hasDuplicates(data.lessonAnswers, 'lessonId')],
     ['plan', hasDuplicates(data.plan, 'id')],
   ];
   return results.find(([, isDuplicated]) => isDuplicated)?.[0];

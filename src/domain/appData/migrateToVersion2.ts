@@ -72,7 +72,7 @@ function getReliefVolume(data: RawData, settings: RawData): unknown {
 }
 
 function migrateSettings(data: RawData, settings: RawData): RawData {
-  const { editorSelection, sleepSelection } = settings;
+  const { editorSelection, sleepSelection, shouldRepeatMusic } = settings;
   return {
     ...settings,
     editorSelection: migrateSelection(editorSelection),
@@ -80,16 +80,18 @@ function migrateSettings(data: RawData, settings: RawData): RawData {
     sleepVolume: getMasterVolume(
       isRecord(sleepSelection) && sleepSelection.sound,
     ),
+    musicRepeatMode: shouldRepeatMusic === true ? 'all' : 'off',
     reliefVolume: getReliefVolume(data, settings),
   };
 }
 
 /** Derives the fields whose schema default would change what the user had. */
 export function migrateToVersion2(data: RawData): RawData {
-  const { presets, settings = {} } = data;
+  const { musicFile, presets, settings = {} } = data;
   return {
     ...data,
     presets: Array.isArray(presets) ? presets.map(migrateSound) : presets,
+    songs: isRecord(musicFile) ? [{ ...musicFile, sizeBytes: null }] : [],
     settings: mapRecord(settings, record => migrateSettings(data, record)),
   };
 }

@@ -89,7 +89,9 @@ export function createRestoredData(
     ...userData,
     ...deviceDataSchema.parse({
       entitlement: currentData.entitlement,
-      musicFile: currentData.musicFile,
+      pendingPurchaseAt: currentData.pendingPurchaseAt,
+      songs: currentData.songs,
+      musicPosition: currentData.musicPosition,
       lastBackupAt: exportedAt,
     }),
   };

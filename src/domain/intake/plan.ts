@@ -34,6 +34,7 @@ export function createPlan({
     id: step.kind,
     order: index + 1,
     done: false,
+    isSkipped: false,
   }));
 }
 

@@ -65,6 +65,8 @@ export function createInitialDraft(
     sleep: DEFAULT_RATING,
     stress: DEFAULT_RATING,
     mood: DEFAULT_RATING,
+    tags: [],
+    customTags: [],
     note: '',
   };
 }

@@ -4,16 +4,20 @@ import { cbtRecordSchema, exerciseDraftsSchema } from './cbt';
 import { entitlementSchema } from './entitlement';
 import { intakeDraftSchema } from './intake';
 import { journalDraftSchema, journalEntrySchema } from './journal';
-import { musicFileSchema } from './musicFile';
 import { planStepSchema } from './plan';
 import { folderSchema, presetSchema } from './preset';
-import { dateTimeSchema } from './primitives';
+import { dateTimeSchema, nameSchema } from './primitives';
 import { profileSchema } from './profile';
-import { programProgressSchema } from './program';
+import {
+  flareUpPlanSchema,
+  lessonAnswerSchema,
+  programProgressSchema,
+} from './program';
 import { reliefScoreSchema } from './relief';
 import { reminderSchema } from './reminder';
 import { sessionSchema } from './session';
 import { settingsSchema } from './settings';
+import { musicPositionSchema, songSchema } from './song';
 
 /**
  * The data that a backup holds. The collections that grow with use are
@@ -34,6 +38,10 @@ export const userDataSchema = z.object({
   relief: z.array(reliefScoreSchema),
   reminders: z.array(reminderSchema),
   plan: z.array(planStepSchema).default([]),
+  lessonAnswers: z.array(lessonAnswerSchema).default([]),
+  flareUpPlan: flareUpPlanSchema.nullable().default(null),
+  /** The user's own tags that the journal form offers. */
+  journalTagNames: z.array(nameSchema).default([]),
   settings: settingsSchema.prefault({}),
 });
 export type UserData = z.infer<typeof userDataSchema>;
@@ -45,7 +53,13 @@ export const deviceDataSchema = z.object({
   intakeDraft: intakeDraftSchema.default({}),
   journalDrafts: z.array(journalDraftSchema).default([]),
   exerciseDrafts: exerciseDraftsSchema.default({}),
-  musicFile: musicFileSchema.nullable().default(null),
+  /** The playlist, in its order. */
+  songs: z.array(songSchema).default([]),
+  musicPosition: musicPositionSchema.nullable().default(null),
+  /** The last checkpoint of a playing sound. A value at launch means that the process was ended. */
+  lastPlayingAt: dateTimeSchema.nullable().default(null),
+  /** Set while the store waits for the payment of a purchase. */
+  pendingPurchaseAt: dateTimeSchema.nullable().default(null),
   lastBackupAt: dateTimeSchema.nullable().default(null),
 });
 

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { dateTimeSchema, idSchema, localDateSchema } from './primitives';
+import {
+  dateTimeSchema,
+  idSchema,
+  localDateSchema,
+  nameSchema,
+} from './primitives';
 
 export const JOURNAL_METRICS = [
   'loudness',
@@ -13,6 +18,15 @@ export type JournalMetric = (typeof JOURNAL_METRICS)[number];
 export const MAX_RATING = 10;
 export const MAX_NOTE_LENGTH = 1000;
 
+export const JOURNAL_TAGS = [
+  'loudPlace',
+  'caffeine',
+  'alcohol',
+  'unwell',
+  'exercise',
+  'jawOrNeck',
+] as const;
+
 const ratingSchema = z.int().min(0).max(MAX_RATING);
 
 /** The contents of the journal form for one date. */
@@ -23,6 +37,9 @@ export const journalDraftSchema = z.object({
   sleep: ratingSchema,
   stress: ratingSchema,
   mood: ratingSchema,
+  tags: z.array(z.enum(JOURNAL_TAGS)).default([]),
+  /** The names of the user's own tags. */
+  customTags: z.array(nameSchema).default([]),
   note: z.string().max(MAX_NOTE_LENGTH),
 });
 export type JournalDraft = z.infer<typeof journalDraftSchema>;

@@ -8,5 +8,6 @@ export const planStepSchema = z.object({
   targetId: z.string().nullable(),
   order: countSchema,
   done: z.boolean(),
+  isSkipped: z.boolean().default(false),
 });
 export type PlanStep = z.infer<typeof planStepSchema>;

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { countSchema, localDateSchema } from './primitives';
+import {
+  countSchema,
+  dateTimeSchema,
+  idSchema,
+  localDateSchema,
+} from './primitives';
+import { soundKeySchema } from './sound';
 
 export const PROGRAM_IDS = ['sleepReset', 'habituation', 'focus'] as const;
 export type ProgramId = (typeof PROGRAM_IDS)[number];
@@ -33,3 +39,19 @@ export const programProgressSchema = z
     },
   );
 export type ProgramProgress = z.infer<typeof programProgressSchema>;
+
+/** What the user wrote in one lesson. */
+export const lessonAnswerSchema = z.object({
+  lessonId: idSchema,
+  answer: z.string(),
+  updatedAt: dateTimeSchema,
+});
+
+/** What the user has decided to do in a flare-up. An unanswered part is null or empty. */
+export const flareUpPlanSchema = z.object({
+  soundKey: soundKeySchema.nullable(),
+  sentence: z.string(),
+  activity: z.string(),
+  person: z.string(),
+  updatedAt: dateTimeSchema,
+});

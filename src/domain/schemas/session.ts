@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { toLocalDate } from '../../utils/localDate';
 import {
@@ -6,9 +7,19 @@ import {
   idSchema,
   localDateSchema,
 } from './primitives';
-import { NOISE_TYPES } from './sound';
+import { AMBIENCE_IDS, NOISE_TYPES } from './sound';
 
-/** One listening session. */
+/** The audible time of one sound. */
+const soundUsageSchema = z.object({
+  presetId: idSchema.nullable(),
+  /** Null for tones and music. */
+  noiseType: z.enum(NOISE_TYPES).nullable(),
+  /** The loudest ambience of a mix. */
+  ambience: z.enum(AMBIENCE_IDS).optional(),
+  durationSec: countSchema,
+});
+
+/** One listening session. It names the sound that played longest, and `durationSec` is its total. */
 export const sessionSchema = z
   .object({
     id: idSchema,
@@ -17,12 +28,12 @@ export const sessionSchema = z
     endedAt: dateTimeSchema.nullable(),
     /** The local calendar date at `startedAt`. */
     date: localDateSchema.optional(),
+    /** Minutes east of UTC at `startedAt`. Format 1 did not record it. */
+    utcOffsetMin: z.int().min(-minutesInDay).max(minutesInDay).optional(),
     mode: z.enum(['tune', 'sounds', 'sleep', 'quickRelief', 'music']),
-    presetId: idSchema.nullable(),
-    /** Null for tones and music. */
-    noiseType: z.enum(NOISE_TYPES).nullable(),
-    /** Audible time only. */
-    durationSec: countSchema,
+    ...soundUsageSchema.shape,
+    /** Each sound's own time. Omitted when only one sound played. */
+    sounds: z.array(soundUsageSchema).optional(),
   })
   .transform(session => ({
     ...session,

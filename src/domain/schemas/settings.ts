@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { idSchema, volumeSchema } from './primitives';
-import { DEFAULT_SOUND, notchWidthSchema, soundSelectionSchema } from './sound';
+import {
+  DEFAULT_SOUND,
+  notchWidthSchema,
+  soundSelectionSchema,
+  timerMinSchema,
+} from './sound';
 
 export const settingsSchema = z.object({
   isVolumeCapEnabled: z.boolean().default(true),
@@ -26,6 +31,16 @@ export const settingsSchema = z.object({
   programVolume: volumeSchema.default(DEFAULT_SOUND.volume),
   musicVolume: volumeSchema.default(0.5),
   musicNotchWidthOct: notchWidthSchema.default(1),
-  shouldRepeatMusic: z.boolean().default(false),
+  musicRepeatMode: z.enum(['off', 'all', 'one']).default('off'),
+  isMusicShuffled: z.boolean().default(false),
+  musicTimerMin: timerMinSchema.default(null),
+  /** The volume of the soft sound in Help. */
+  helpVolume: volumeSchema.default(0.2),
+  /** The ISO 3166-1 alpha-2 code of the helplines to show. Null follows the phone's region. */
+  helplineRegion: z
+    .string()
+    .regex(/^[A-Z]{2}$/)
+    .nullable()
+    .default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;

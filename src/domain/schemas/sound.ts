@@ -11,7 +11,18 @@ export const NOISE_TYPES = [
 ] as const;
 export type NoiseType = (typeof NOISE_TYPES)[number];
 
-export const AMBIENCE_TYPES = ['none', 'rain', 'ocean'] as const;
+export const AMBIENCE_IDS = [
+  'rain',
+  'ocean',
+  'stream',
+  'wind',
+  'crickets',
+  'chimes',
+] as const;
+export type AmbienceId = (typeof AMBIENCE_IDS)[number];
+export const MAX_AMBIENCE_COUNT = 3;
+
+export const AMBIENCE_TYPES = ['none', ...AMBIENCE_IDS] as const;
 export type AmbienceType = (typeof AMBIENCE_TYPES)[number];
 
 export const BINAURAL_TYPES = ['none', 'focus', 'relax', 'deepSleep'] as const;
@@ -27,6 +38,20 @@ export const notchWidthSchema = z
   .min(MIN_NOTCH_WIDTH_OCT)
   .max(MAX_NOTCH_WIDTH_OCT);
 
+/** The noise that a notch is cut from. */
+export const NOTCH_BASES = ['white', 'pink', 'brown'] as const;
+export const MAX_TONE_GAIN_DB = 12;
+const toneGainDbSchema = z
+  .number()
+  .min(-MAX_TONE_GAIN_DB)
+  .max(MAX_TONE_GAIN_DB);
+
+const ambienceLayerSchema = z.object({
+  ambience: z.enum(AMBIENCE_IDS),
+  ambienceVolume: volumeSchema,
+});
+export type AmbienceLayer = z.infer<typeof ambienceLayerSchema>;
+
 export const TIMER_OPTIONS_MIN = [15, 30, 45, 60, 90];
 const MAX_TIMER_MIN = 24 * 60;
 
@@ -41,9 +66,19 @@ export const soundSchema = z.object({
   leftCenterHz: frequencyHzSchema.nullable().default(null),
   rightCenterHz: frequencyHzSchema.nullable().default(null),
   notchWidthOct: notchWidthSchema,
+  notchBase: z.enum(NOTCH_BASES).default('white'),
+  bassDb: toneGainDbSchema.default(0),
+  trebleDb: toneGainDbSchema.default(0),
+  /** From −1 (left ear only) to 1 (right ear only). */
+  balance: z.number().min(-1).max(1).default(0),
   volume: volumeSchema,
   ambience: z.enum(AMBIENCE_TYPES),
   ambienceVolume: volumeSchema,
+  /** The ambiences after the first. */
+  extraLayers: z
+    .array(ambienceLayerSchema)
+    .max(MAX_AMBIENCE_COUNT - 1)
+    .default([]),
   binaural: z.enum(BINAURAL_TYPES),
   binauralVolume: volumeSchema,
 });
@@ -55,9 +90,14 @@ export const DEFAULT_SOUND: Sound = {
   leftCenterHz: null,
   rightCenterHz: null,
   notchWidthOct: 1,
+  notchBase: 'white',
+  bassDb: 0,
+  trebleDb: 0,
+  balance: 0,
   volume: 0.3,
   ambience: 'none',
   ambienceVolume: 0.5,
+  extraLayers: [],
   binaural: 'none',
   binauralVolume: 0.3,
 };
@@ -69,3 +109,13 @@ export const soundSelectionSchema = z.object({
   timerMin: timerMinSchema,
 });
 export type SoundSelection = z.infer<typeof soundSelectionSchema>;
+
+/** Refers to a plain noise, or to a preset or soundscape by its `presetId`. */
+export const soundKeySchema = z.union([
+  z.enum(NOISE_TYPES),
+  z.templateLiteral(['preset:', idSchema]),
+]);
+export type SoundKey = z.infer<typeof soundKeySchema>;
+
+/** A sound, and the preset or soundscape that it came from. */
+export type SoundChoice = Pick<SoundSelection, 'sound' | 'presetId'>;

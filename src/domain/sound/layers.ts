@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import {
-  type AmbienceType,
+  type AmbienceId,
+  type AmbienceLayer,
   type BinauralType,
   type Sound,
   soundSchema,
@@ -11,7 +12,7 @@ export type LayerId = SoundLayer['id'];
 
 export type SoundLayer = { volume: number } & (
   | { kind: 'noise'; id: 'noise' }
-  | { kind: 'ambience'; id: Exclude<AmbienceType, 'none'> }
+  | { kind: 'ambience'; id: AmbienceId }
   | {
       kind: 'binaural';
       id: 'binaural';
@@ -19,11 +20,35 @@ export type SoundLayer = { volume: number } & (
     }
 );
 
+/** Lists each ambience that is on, once. */
+export function listAmbiences({
+  ambience,
+  ambienceVolume,
+  extraLayers,
+}: Sound): AmbienceLayer[] {
+  const layers =
+    ambience === 'none'
+      ? extraLayers
+      : [{ ambience, ambienceVolume }, ...extraLayers];
+  return layers.filter(
+    layer => layer === layers.find(other => other.ambience === layer.ambience),
+  );
+}
+
+/** Replaces the ambiences of `sound`. `layers` holds at most `MAX_AMBIENCE_COUNT`. */
+export function setAmbiences(
+  sound: Sound,
+  layers: readonly AmbienceLayer[],
+): Sound {
+  const [firstLayer, ...extraLayers] = layers;
+  return { ...sound, ambience: 'none', ...firstLayer, extraLayers };
+}
+
 /** Lists the layers that are on, including those at volume 0. Only this file maps layers to the fields of `Sound`. */
 export function listLayers(sound: Sound): SoundLayer[] {
-  const { volume, ambience, ambienceVolume, binaural, binauralVolume } = sound;
+  const { volume, binaural, binauralVolume } = sound;
   const layers: SoundLayer[] = [{ kind: 'noise', id: 'noise', volume }];
-  if (ambience !== 'none') {
+  for (const { ambience, ambienceVolume } of listAmbiences(sound)) {
     layers.push({ kind: 'ambience', id: ambience, volume: ambienceVolume });
   }
   if (binaural !== 'none') {
@@ -52,10 +77,15 @@ export function setLayerVolume(
       return { ...sound, volume };
     case 'binaural':
       return { ...sound, binauralVolume: volume };
-    case sound.ambience:
-      return { ...sound, ambienceVolume: volume };
     default:
-      return sound;
+      return setAmbiences(
+        sound,
+        listAmbiences(sound).map(layer =>
+          layer.ambience === layerId
+            ? { ...layer, ambienceVolume: volume }
+            : layer,
+        ),
+      );
   }
 }
 
@@ -79,6 +109,7 @@ const SPECTRUM_FIELDS = soundSchema
     volume: true,
     ambience: true,
     ambienceVolume: true,
+    extraLayers: true,
     binaural: true,
     binauralVolume: true,
   })
@@ -102,4 +133,12 @@ export function isSameSound(first: Sound, second: Sound): boolean {
       ({ id, volume }) => volume === getLayerVolume(second, id),
     )
   );
+}
+
+/** Returns null when no ambience is audible. The first one wins a tie. */
+export function findLoudestAmbience(sound: Sound): AmbienceId | null {
+  const [loudestLayer] = listAmbiences(sound)
+    .filter(({ ambienceVolume }) => ambienceVolume > 0)
+    .sort((first, second) => second.ambienceVolume - first.ambienceVolume);
+  return loudestLayer?.ambience ?? null;
 }

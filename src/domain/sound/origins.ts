@@ -52,6 +52,7 @@ export const ORIGINS = {
     sessionMode: 'quickRelief',
     volumeKey: 'reliefVolume',
   },
+  help: { ...THERAPY_OUTPUT, sessionMode: 'sounds', volumeKey: 'helpVolume' },
   music: { ...THERAPY_OUTPUT, sessionMode: 'music', volumeKey: 'musicVolume' },
 } as const satisfies Record<string, OriginConfig>;
 

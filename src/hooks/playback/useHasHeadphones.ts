@@ -1,14 +1,17 @@
 import { useEffect, useState } from 'react';
+import { createErrorHandler } from '../../services/Logger';
 import { useServices } from '../useServices';
 
 /** Follows the output route. Returns null until the system has answered. */
 export function useHasHeadphones(): boolean | null {
-  const { appLifecycle, audioRoute } = useServices();
+  const { appLifecycle, audioRoute, logger } = useServices();
   const [hasHeadphones, setHasHeadphones] = useState<boolean | null>(null);
 
   useEffect(() => {
-    async function readRoute() {
-      setHasHeadphones(await audioRoute.hasHeadphones());
+    function readRoute() {
+      audioRoute
+        .hasHeadphones()
+        .then(setHasHeadphones, createErrorHandler(logger, 'audioRoute.read'));
     }
     readRoute();
     const removeDeviceListener = audioRoute.addDeviceChangeListener(readRoute);
@@ -18,7 +21,7 @@ export function useHasHeadphones(): boolean | null {
       removeDeviceListener();
       removeLifecycleListener();
     };
-  }, [appLifecycle, audioRoute]);
+  }, [appLifecycle, audioRoute, logger]);
 
   return hasHeadphones;
 }

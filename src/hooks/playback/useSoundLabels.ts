@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Preset } from '../../domain/schemas/preset';
-import type { Sound, SoundSelection } from '../../domain/schemas/sound';
+import type { Sound, SoundChoice } from '../../domain/schemas/sound';
 import { findMatchingPreset } from '../../domain/sound/presets';
+import { findMatchingSoundscape } from '../../domain/sound/soundscapes';
 import { getEarCenterHz, isTunedNoiseType } from '../../domain/sound/tuning';
 import { useFormatters } from '../useLocale';
 
@@ -11,9 +12,13 @@ export function useSoundLabels() {
   const { formatFrequency } = useFormatters();
 
   function getSoundName(
-    selection: Pick<SoundSelection, 'sound' | 'presetId'>,
+    selection: SoundChoice,
     presets: readonly Preset[],
   ): string {
+    const soundscape = findMatchingSoundscape(selection);
+    if (soundscape) {
+      return t(`sound.soundscapeName.${soundscape.id}`);
+    }
     return (
       findMatchingPreset(presets, selection)?.name ??
       t(`sound.noiseName.${selection.sound.noiseType}`)

@@ -1,7 +1,7 @@
 import { getLesson } from '../../domain/programs/curriculum';
 import { getDayNumbers } from '../../domain/programs/program';
 import { PROGRAM_IDS } from '../../domain/schemas/program';
-import { lessons } from '../locales/en/translation.json';
+import { lessons } from '../locales/en/lessons.json';
 
 const LESSON_IDS = PROGRAM_IDS.flatMap(programId =>
   getDayNumbers(programId).map(

@@ -130,6 +130,7 @@ describe('a listening session', () => {
               targetId: null,
               order: 1,
               done: false,
+              isSkipped: false,
             },
           ],
         },

@@ -11,7 +11,6 @@ import type { CbtRecord } from '../../domain/schemas/cbt';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
-import { EXERCISE_SUBJECTS } from './ExerciseRow';
 import { useRecordLabels } from './useRecordLabels';
 
 export function ExerciseRecordRow({ record }: { record: CbtRecord }) {
@@ -28,10 +27,7 @@ export function ExerciseRecordRow({ record }: { record: CbtRecord }) {
     >
       <Row>
         {!isLargeText && isExerciseId(exerciseId) && (
-          <Thumbnail
-            subject={EXERCISE_SUBJECTS[exerciseId]}
-            size={sizes.touchTarget}
-          />
+          <Thumbnail subject={exerciseId} size={sizes.touchTarget} />
         )}
         <RowText title={name} subtitle={date} />
         <DisclosureIcon />

@@ -7,7 +7,6 @@ import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useLocale';
-import type { ArtworkSubject } from '../../theme/artwork';
 
 export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }) {
   const { t } = useTranslation();
@@ -36,16 +35,9 @@ export function ExerciseRow({ exerciseId }: { exerciseId: ExerciseId }) {
         t('units.minutes', { count: EXERCISES[exerciseId].durationMin }),
         getDescription(),
       ])}
-      leading={<Thumbnail subject={EXERCISE_SUBJECTS[exerciseId]} />}
+      leading={<Thumbnail subject={exerciseId} />}
       isActive={hasDraft}
       onPress={() => navigation.navigate('Exercise', { exerciseId })}
     />
   );
 }
-
-export const EXERCISE_SUBJECTS: Record<ExerciseId, ArtworkSubject> = {
-  thoughtRecord: 'relief',
-  reframing: 'brown',
-  relaxedBreathing: 'notched',
-  attentionShift: 'narrowband',
-};

@@ -7,7 +7,6 @@ import { getConclusion } from '../../domain/exercises/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AnswerCard } from './AnswerCard';
-import { EXERCISE_SUBJECTS } from './ExerciseRow';
 
 interface ExerciseSavedViewProps {
   exerciseId: ExerciseId;
@@ -28,7 +27,7 @@ export function ExerciseSavedView({
       footer={<Button label={t('common.close')} onPress={navigation.goBack} />}
     >
       <EmptyState
-        subject={EXERCISE_SUBJECTS[exerciseId]}
+        subject={exerciseId}
         title={title}
         message={t('exercises.saved.message')}
       >

@@ -10,7 +10,7 @@ import { Row } from '../../components/layout/Row';
 import { PlaybackToggle } from '../../components/playback/PlaybackToggle';
 import { PlayButton } from '../../components/playback/PlayButton';
 import { RowText } from '../../components/rows/RowText';
-import type { MusicFile } from '../../domain/schemas/musicFile';
+import type { Song } from '../../domain/schemas/song';
 import {
   useIsCurrentOrigin,
   usePlayback,
@@ -26,12 +26,14 @@ import { PositionSlider } from './PositionSlider';
 
 const PLAY_BUTTON_SIZE = 64;
 
-export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
+export function MusicTransport({ musicFile }: { musicFile: Song }) {
   const { t } = useTranslation();
   const playback = usePlayback();
   const runPlayMusicFile = useAction(playMusicFile);
   const runUpdateSettings = useAction(updateSettings);
-  const shouldRepeat = useAppData(data => data.settings.shouldRepeatMusic);
+  const shouldRepeat = useAppData(
+    data => data.settings.musicRepeatMode !== 'off',
+  );
   const isActive = useIsCurrentOrigin('music');
   const reasonText = useReasonText();
   // The position that the user chose while the music was stopped.
@@ -91,7 +93,7 @@ export function MusicTransport({ musicFile }: { musicFile: MusicFile }) {
           aria-label={t('music.repeat')}
           aria-checked={shouldRepeat}
           onPress={() =>
-            runUpdateSettings({ shouldRepeatMusic: !shouldRepeat })
+            runUpdateSettings({ musicRepeatMode: shouldRepeat ? 'off' : 'all' })
           }
         >
           <IconDisc

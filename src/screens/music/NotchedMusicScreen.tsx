@@ -28,7 +28,7 @@ export function NotchedMusicScreen({
   const { t } = useTranslation();
   const { formatFrequency } = useFormatters();
   const playback = usePlayback();
-  const musicFile = useAppData(data => data.musicFile);
+  const musicFile = useAppData(data => data.songs[0]);
   const profile = useAppData(data => data.profile);
   const runPlayMusicFile = useAction(playMusicFile);
   const { startAction: runImportMusicFile, isPending: isImporting } =

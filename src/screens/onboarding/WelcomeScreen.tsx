@@ -38,12 +38,12 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
 
   // On a short screen, the text would lie over the sun of the full-screen artwork.
   return isShortScreen ? (
-    <HeroScreen subject="relief" header={header} footer={footer}>
+    <HeroScreen subject="habituation" header={header} footer={footer}>
       <Introduction />
     </HeroScreen>
   ) : (
     <Screen
-      background={<Artwork subject="relief" composition="fullScreen" />}
+      background={<Artwork subject="habituation" composition="fullScreen" />}
       header={header}
       footer={footer}
     >

@@ -14,11 +14,11 @@ import { colors } from '../../theme/colors';
 import { useOpenPlanStep } from './useOpenPlanStep';
 
 const STEP_SUBJECTS = {
-  tune: 'narrowband',
-  sleep: 'sleep',
+  tune: 'chimes',
+  sleep: 'sleepReset',
   program: 'focus',
-  journal: 'pink',
-  cbt: 'relief',
+  journal: 'reframing',
+  cbt: 'thoughtRecord',
 } as const;
 
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {

@@ -7,7 +7,6 @@ import { Screen } from '../../components/layout/Screen';
 import type { ProgramId } from '../../domain/schemas/program';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getCompletionText } from './completionText';
-import { PROGRAM_SUBJECTS } from './ProgramBanner';
 import { StreakBadge } from './StreakBadge';
 import { useProgram } from './useProgram';
 
@@ -21,7 +20,7 @@ export function DayCompletedView({ programId }: { programId: ProgramId }) {
     <Screen
       footer={<Button label={t('common.close')} onPress={navigation.goBack} />}
     >
-      <EmptyState subject={PROGRAM_SUBJECTS[programId]} {...completionText}>
+      <EmptyState subject={programId} {...completionText}>
         <Row justify="center">
           <StreakBadge dayCount={currentStreak} />
         </Row>

@@ -7,7 +7,7 @@ export function LockedProgramsScreen() {
     <LockedTab
       title={t('tabs.Programs')}
       subtitle={t('programs.subtitle')}
-      subject="relief"
+      subject="habituation"
       headline={t('programs.locked.headline')}
       features={[
         { icon: 'map-outline', text: t('programs.locked.programs') },

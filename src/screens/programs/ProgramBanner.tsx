@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../components/artwork/Artwork';
 import { BottomFade } from '../../components/artwork/BottomFade';
 import type { ProgramId } from '../../domain/schemas/program';
-import { artworkStyles, type ArtworkSubject } from '../../theme/artwork';
+import { getArtworkBaseColor } from '../../theme/artwork';
 import { radii, spacing } from '../../theme/layout';
 import { StreakBadge } from './StreakBadge';
 
@@ -25,8 +25,8 @@ export function ProgramBanner({
   currentStreak = 0,
   children,
 }: ProgramBannerProps) {
-  const subject = PROGRAM_SUBJECTS[programId];
-  const { foregroundColor } = artworkStyles[subject];
+  const subject = programId;
+  const foregroundColor = getArtworkBaseColor(subject);
   const artworkHeight = ARTWORK_HEIGHTS[size];
   return (
     <View style={[styles.banner, { backgroundColor: foregroundColor }]}>
@@ -46,9 +46,3 @@ const styles = StyleSheet.create({
   banner: { padding: spacing.lg, borderRadius: radii.card, overflow: 'hidden' },
   artwork: { position: 'absolute', top: 0, start: 0, end: 0 },
 });
-
-export const PROGRAM_SUBJECTS: Record<ProgramId, ArtworkSubject> = {
-  sleepReset: 'sleep',
-  habituation: 'relief',
-  focus: 'focus',
-};

@@ -56,7 +56,7 @@ export function QuickReliefCard() {
       style={styles.card}
       onPress={() => requirePremium(startQuickRelief)}
     >
-      <Artwork subject="relief" composition="banner" />
+      <Artwork subject="habituation" composition="banner" />
       <View style={styles.badgeArea}>
         {!isPremium && <Badge icon="lock-closed" label={t('common.premium')} />}
       </View>

@@ -8,7 +8,7 @@ export function QuickReliefScreen({
 }: StackScreenProps<'QuickRelief'>) {
   const { t } = useTranslation();
   return (
-    <PlayerView title={t('relief.quick.title')} subject="relief">
+    <PlayerView title={t('relief.quick.title')} subject="habituation">
       <Button
         variant="secondary"
         icon="leaf-outline"

@@ -51,7 +51,7 @@ export function ReliefEngineScreen() {
         </>
       ) : (
         <EmptyState
-          subject="relief"
+          subject="habituation"
           title={t('relief.tooFewTitle')}
           message={t('relief.tooFewMessage')}
         />

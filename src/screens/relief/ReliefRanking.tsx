@@ -12,7 +12,7 @@ import type { ReliefScore } from '../../domain/schemas/relief';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
-import { artworkStyles } from '../../theme/artwork';
+import { waveStyles } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 
@@ -67,7 +67,7 @@ function RankingRow({ reliefScore }: { reliefScore: ReliefScore }) {
         </Row>
         <ProgressBar
           progress={score}
-          color={artworkStyles[soundKey].gradientEndColor}
+          color={waveStyles[soundKey].gradientEndColor}
         />
       </View>
     </Row>

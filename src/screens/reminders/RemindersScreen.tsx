@@ -34,7 +34,7 @@ export function RemindersScreen() {
       : { label: t('reminders.openSettings'), onPress: openSystemSettings };
 
   return (
-    <HeroScreen subject="sleep" header={<ScreenHeader />}>
+    <HeroScreen subject="sleepReset" header={<ScreenHeader />}>
       <PageTitle
         title={t('reminders.title')}
         subtitle={t('reminders.privacyNote')}

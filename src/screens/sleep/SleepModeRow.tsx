@@ -27,7 +27,7 @@ export function SleepModeRow() {
         getSoundName(selection, presets),
         isActive ? statusText : timerText,
       ])}
-      leading={<Thumbnail subject="sleep" />}
+      leading={<Thumbnail subject="sleepReset" />}
       trailing={isActive ? undefined : <PlayDisc isPlaying={false} />}
       isActive={isActive}
       onPress={startSleepMode}

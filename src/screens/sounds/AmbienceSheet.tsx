@@ -43,7 +43,6 @@ export function AmbienceSheet({
     return {
       value,
       title: t(`sound.ambienceName.${value}`),
-      subtitle: t(`sounds.ambienceDescription.${value}`),
       leading: <Thumbnail isRound subject={value} size={sizes.iconDisc} />,
     };
   }

@@ -40,7 +40,7 @@ export function PaywallScreen() {
 
   return (
     <HeroScreen
-      subject="relief"
+      subject="habituation"
       header={<ScreenHeader backIcon="close" />}
       footer={
         <PaywallFooter

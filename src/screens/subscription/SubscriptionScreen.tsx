@@ -36,7 +36,7 @@ export function SubscriptionScreen({
 
   return (
     <HeroScreen
-      subject="relief"
+      subject="habituation"
       header={<ScreenHeader />}
       footer={
         <>

@@ -65,8 +65,9 @@ describe('refreshEntitlement', () => {
   it('caches a reply that arrives after the timeout', async () => {
     expectLoggedErrors('billing.checkEntitlement');
     billing.getEntitlement = () => resolveAfter(15_000, PREMIUM_REPLY);
-    refreshEntitlement(context);
+    const refresh = refreshEntitlement(context);
     await jest.advanceTimersByTimeAsync(15_000);
+    await refresh;
 
     expect(getEntitlement().premium).toBe(true);
   });
@@ -75,9 +76,10 @@ describe('refreshEntitlement', () => {
     jest
       .spyOn(billing, 'getEntitlement')
       .mockReturnValueOnce(resolveAfter(5000, NO_STORE_ENTITLEMENT));
-    refreshEntitlement(context);
+    const refresh = refreshEntitlement(context);
     await purchaseProduct(context, MONTHLY_ID);
     await jest.advanceTimersByTimeAsync(5000);
+    await refresh;
 
     expect(getEntitlement().premium).toBe(true);
   });

@@ -16,10 +16,11 @@ describe('importMusicFile', () => {
   it('keeps the title and copies the file to an ASCII name with a lower-case extension', async () => {
     const { store } = await createContextWithMusic();
 
-    expect(store.getState().musicFile).toEqual({
+    expect(store.getState().songs[0]).toEqual({
       title: 'Canción 1',
       fileName: expect.stringMatching(/^[a-z\d-]+\.mp3$/),
       durationSec: 180,
+      sizeBytes: 10,
     });
   });
 

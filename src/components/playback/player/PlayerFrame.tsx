@@ -2,7 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../../../hooks/useBreakpoints';
-import { artworkStyles, type ArtworkSubject } from '../../../theme/artwork';
+import {
+  type ArtworkSubject,
+  getArtworkBaseColor,
+} from '../../../theme/artwork';
 import { spacing } from '../../../theme/layout';
 import { BottomFade } from '../../artwork/BottomFade';
 import { ScreenHeader } from '../../layout/ScreenHeader';
@@ -31,7 +34,7 @@ export function PlayerFrame({
 }: PlayerFrameProps) {
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
-  const { foregroundColor } = artworkStyles[subject];
+  const foregroundColor = getArtworkBaseColor(subject);
   const scrim = (
     <View style={[styles.scrim, { backgroundColor: foregroundColor }]} />
   );

@@ -13,7 +13,8 @@ import type {
   PlaybackRequest,
   PlaybackState,
 } from '../../../playback/PlaybackState';
-import { artworkStyles, type ArtworkSubject } from '../../../theme/artwork';
+import type { ArtworkSubject } from '../../../theme/artwork';
+import { colors } from '../../../theme/colors';
 import { Button } from '../../controls/Button';
 import { AppText } from '../../text/AppText';
 import { HeadphoneHint } from '../HeadphoneHint';
@@ -37,7 +38,7 @@ export function PlayerView({ title, subject, children }: PlayerViewProps) {
     state => getNoiseSound(state)?.binaural ?? 'none',
   );
   const shownSubject =
-    subject ?? sourceSubject ?? getArtworkSubject(stateBeforeStop) ?? 'relief';
+    subject ?? sourceSubject ?? getArtworkSubject(stateBeforeStop) ?? 'help';
 
   if (sourceSubject === null) {
     return (
@@ -59,7 +60,7 @@ export function PlayerView({ title, subject, children }: PlayerViewProps) {
       footer={<PlayerControls />}
     >
       <PlayerHeading />
-      <PlayerMixer color={artworkStyles[shownSubject].circleColor} />
+      <PlayerMixer color={colors.accent} />
       {binaural !== 'none' && <HeadphoneHint />}
       {children}
     </PlayerFrame>

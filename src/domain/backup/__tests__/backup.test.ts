@@ -43,6 +43,9 @@ describe('serializeBackup', () => {
       'relief',
       'reminders',
       'plan',
+      'lessonAnswers',
+      'flareUpPlan',
+      'journalTagNames',
       'settings',
     ]);
   });
@@ -52,9 +55,17 @@ describe('parseBackup', () => {
   it('reads every field of a version 1 backup', () => {
     const { exportedAt, userData } = parseBackup(text);
 
-    expect({ schemaVersion: 1, exportedAt, ...userData }).toMatchObject(
-      VERSION_1_BACKUP,
-    );
+    const settings = {
+      ...userData.settings,
+      shouldRepeatMusic: userData.settings.musicRepeatMode === 'all',
+    };
+
+    expect({
+      schemaVersion: 1,
+      exportedAt,
+      ...userData,
+      settings,
+    }).toMatchObject(VERSION_1_BACKUP);
   });
 
   it.each([
@@ -156,8 +167,8 @@ describe('countLostEntries', () => {
       { updatedAt: '2027-01-07T08:00:00.000Z' },
     ],
   ])('counts %s as %i', (_description, expectedCount, overrides) => {
-    const journal = VERSION_1_BACKUP.journal
-      .slice(0, 1)
+    const journal = parseBackup(text)
+      .userData.journal.slice(0, 1)
       .map(entry => ({ ...entry, ...overrides }));
 
     expect(countLostEntries(journal, parseBackup(text))).toBe(expectedCount);

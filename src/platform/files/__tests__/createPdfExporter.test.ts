@@ -92,9 +92,10 @@ it('deletes the file of a conversion that finishes after the timeout', async () 
 it('rejects a second export during a conversion', async () => {
   const { exporter, convertHtml } = createFixture();
   convertHtml.mockReturnValue(UNSETTLED_PROMISE);
-  exporter.sharePdf(PDF);
 
-  await expect(exporter.sharePdf(PDF)).rejects.toThrow('already in progress');
+  await expect(
+    Promise.race([exporter.sharePdf(PDF), exporter.sharePdf(PDF)]),
+  ).rejects.toThrow('already in progress');
 });
 
 it('exports again after a failed conversion', async () => {
