@@ -5,9 +5,11 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Tone } from '../domain/hearing/tone';
+import type { ArticleId } from '../domain/help/articles';
 import type { ExerciseId } from '../domain/schemas/cbt';
 import type { Intake } from '../domain/schemas/intake';
 import type { ProgramId } from '../domain/schemas/program';
+import type { PaletteName } from '../theme/colors';
 import type { LocalDate } from '../utils/localDate';
 
 export type TabParamList = {
@@ -32,7 +34,13 @@ export type RootStackParamList = {
   More: undefined;
   Settings: undefined;
   Subscription: undefined;
+  /** `palette` also applies to every route that is opened from Help. */
+  Help: { palette: PaletteName } | undefined;
+  HelpBreathing: undefined;
+  TalkToSomeone: undefined;
   DoctorAdvice: undefined;
+  Learn: undefined;
+  Article: { articleId: ArticleId };
   LegalDocument: { documentId: 'privacy' | 'terms' | 'disclaimer' };
   Licenses: undefined;
   Paywall: undefined;

@@ -48,15 +48,22 @@ export function isPremiumPlanStep({ kind }: PlanStep): boolean {
   return kind !== 'tune' && kind !== 'sleep';
 }
 
-/** Marks the steps of `kind` as done. Returns `plan` itself when none is pending. */
+/**
+ * Marks the step of `kind` as done. `targetId` names the program or exercise
+ * that the user did. Returns `plan` itself when no such step is pending.
+ */
 export function markPlanStepDone(
   plan: PlanStep[],
   kind: PlanStep['kind'],
+  targetId?: string,
 ): PlanStep[] {
-  if (!plan.some(step => step.kind === kind && !step.done)) {
-    return plan;
-  }
-  return plan.map(step =>
-    step.kind === kind ? { ...step, done: true } : step,
+  const pendingStep = plan.find(
+    step =>
+      step.kind === kind &&
+      (targetId === undefined || step.targetId === targetId) &&
+      !step.done,
   );
+  return pendingStep
+    ? plan.map(step => (step === pendingStep ? { ...step, done: true } : step))
+    : plan;
 }
