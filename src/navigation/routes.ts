@@ -37,6 +37,7 @@ export type RootStackParamList = {
   /** `palette` also applies to every route that is opened from Help. */
   Help: { palette: PaletteName } | undefined;
   HelpBreathing: undefined;
+  FlareUpPlan: { palette: PaletteName } | undefined;
   TalkToSomeone: undefined;
   DoctorAdvice: undefined;
   Learn: undefined;
