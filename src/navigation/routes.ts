@@ -54,7 +54,8 @@ export type RootStackParamList = {
   Program: { programId: ProgramId };
   ProgramDay: { programId: ProgramId; dayNumber: number };
   Exercises: undefined;
-  Exercise: { exerciseId: ExerciseId };
+  /** `shouldResumeDraft` skips the guided part and opens the questions. */
+  Exercise: { exerciseId: ExerciseId; shouldResumeDraft?: boolean };
   ExerciseRecords: undefined;
   ExerciseRecord: { recordId: string };
   JournalEntry: { date: LocalDate };
