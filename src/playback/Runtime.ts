@@ -7,6 +7,8 @@ import { createPlayback } from './createPlayback';
 import { startMusicSync } from './musicPlayback';
 import type { Playback } from './Playback';
 import { startSelectionSync } from './selectionPlayback';
+import { startExclusionSync } from './startExclusionSync';
+import { startVolumeSync } from './startVolumeSync';
 
 /** The objects that live as long as the process. Actions that control sound take it as their context. */
 export interface Runtime extends StateContext {
@@ -24,7 +26,10 @@ export function startRuntime(context: StateContext): Runtime {
     .clearDirectory('transfer')
     .catch(createErrorHandler(logger, 'files.clearTransfer'));
   const runtime = { ...context, playback: createPlayback(context) };
+  // An excluded sound must stop before the selection sync can crossfade to its fallback.
+  startExclusionSync(runtime);
   startSelectionSync(runtime);
+  startVolumeSync(runtime);
   startMusicSync(runtime);
   return runtime;
 }

@@ -1,10 +1,21 @@
 import type { Sound } from '../domain/schemas/sound';
 import { findLoudestAmbience } from '../domain/sound/layers';
+import type { PlaybackOrigin } from '../domain/sound/origins';
 import type { ArtworkSubject } from '../theme/artwork';
-import type { PlaybackState } from './PlaybackState';
+import type { NoiseSource, PlaybackState } from './PlaybackState';
 
 export function getNoiseSound({ request }: PlaybackState): Sound | null {
   return request?.source.kind === 'noise' ? request.source.sound : null;
+}
+
+/** Returns the current noise source if it has `origin`, be it playing, paused or failed. */
+export function getOriginNoiseSource(
+  { request }: PlaybackState,
+  origin: PlaybackOrigin,
+): NoiseSource | null {
+  return request?.origin === origin && request.source.kind === 'noise'
+    ? request.source
+    : null;
 }
 
 /** A mix shows its loudest ambience. */

@@ -1,5 +1,7 @@
+import { chooseSleepSound } from '../domain/relief/sleepSound';
 import type { AppData } from '../domain/schemas/appData';
-import type { SoundSelection } from '../domain/schemas/sound';
+import type { SoundChoice } from '../domain/schemas/sound';
+import { isSameSound } from '../domain/sound/layers';
 import {
   isSelectionOrigin,
   SELECTION_KEYS,
@@ -10,42 +12,50 @@ import { findMatchingSoundscape } from '../domain/sound/soundscapes';
 import type { Runtime } from './Runtime';
 import { createOriginSource, playSound } from './soundActions';
 
-/** Returns the stored selection, without its preset once it no longer sounds like it. */
-function getPlayableSelection(
-  { settings, presets }: AppData,
+/** Returns the selected sound, without its preset once it no longer sounds like it. */
+function getPlayableChoice(
+  data: AppData,
   origin: SelectionOrigin,
-): SoundSelection {
-  const selection = settings[SELECTION_KEYS[origin]];
+): SoundChoice | null {
+  const choice =
+    origin === 'sleep' ? chooseSleepSound(data) : data.settings.editorSelection;
+  if (!choice) {
+    return null;
+  }
   const isUnchanged =
-    findMatchingPreset(presets, selection) ?? findMatchingSoundscape(selection);
-  return isUnchanged ? selection : { ...selection, presetId: null };
+    findMatchingPreset(data.presets, choice) ?? findMatchingSoundscape(choice);
+  return isUnchanged ? choice : { ...choice, presetId: null };
 }
 
 /** Starts a listening session with the selection that is stored for `origin`. */
 export function playSelection(runtime: Runtime, origin: SelectionOrigin): void {
-  playSound(
-    runtime,
-    origin,
-    getPlayableSelection(runtime.store.getState(), origin),
-  );
+  const data = runtime.store.getState();
+  const choice = getPlayableChoice(data, origin);
+  const { timerMin } = data.settings[SELECTION_KEYS[origin]];
+  if (choice) {
+    playSound(runtime, origin, { ...choice, timerMin });
+  }
 }
 
-/** Applies each change of a stored selection, such as an edit or a new pitch, to its playing sound. */
+/** Applies each change of a selected sound, such as an edit or a new pitch, to its playback. */
 export function startSelectionSync({ store, playback }: Runtime): void {
   store.subscribe((data, previousData) => {
     const origin = playback.stateStore.getState().request?.origin;
     if (!origin || !isSelectionOrigin(origin)) {
       return;
     }
-    const key = SELECTION_KEYS[origin];
-    if (data.settings[key] !== previousData.settings[key]) {
-      playback.updateSource(
-        createOriginSource(
-          data.settings,
-          origin,
-          getPlayableSelection(data, origin),
-        ),
-      );
+    const choice = getPlayableChoice(data, origin);
+    const previousChoice = getPlayableChoice(previousData, origin);
+    if (choice === previousChoice) {
+      return;
+    }
+    if (!choice) {
+      playback.stop();
+    } else if (
+      choice.presetId !== previousChoice?.presetId ||
+      !isSameSound(choice.sound, previousChoice.sound)
+    ) {
+      playback.updateSource(createOriginSource(data.settings, origin, choice));
     }
   });
 }

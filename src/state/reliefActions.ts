@@ -1,11 +1,9 @@
 import {
   addReliefTrial,
-  getEligibleNoiseTypes,
   type ReliefTrial,
   setExclusion,
 } from '../domain/relief/relief';
-import type { NoiseType } from '../domain/schemas/sound';
-import { selectSleepNoiseType } from './selectionActions';
+import type { ReliefScore } from '../domain/schemas/relief';
 import type { StateContext } from './StateContext';
 
 export function recordReliefTrial(
@@ -21,19 +19,12 @@ export function recordReliefTrial(
   });
 }
 
-/** Also replaces an excluded sound in Sleep Mode, which starts without showing it first. */
 export function setSoundExcluded(
-  context: StateContext,
-  noiseType: NoiseType,
+  { store }: StateContext,
+  soundKey: ReliefScore['soundKey'],
   isExcluded: boolean,
 ): void {
-  const { store } = context;
-  const relief = setExclusion(store.getState().relief, noiseType, isExcluded);
-  store.commitChanges({ relief });
-
-  const sleepType = store.getState().settings.sleepSelection.sound.noiseType;
-  const [replacementType] = getEligibleNoiseTypes(relief);
-  if (isExcluded && noiseType === sleepType && replacementType) {
-    selectSleepNoiseType(context, replacementType);
-  }
+  store.commitChanges({
+    relief: setExclusion(store.getState().relief, soundKey, isExcluded),
+  });
 }

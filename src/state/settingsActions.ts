@@ -1,4 +1,5 @@
 import type { Settings } from '../domain/schemas/settings';
+import { capStoredVolumes } from '../domain/sound/origins';
 import type { StateContext } from './StateContext';
 
 export function updateSettings(
@@ -6,6 +7,18 @@ export function updateSettings(
   changes: Partial<Settings>,
 ): void {
   store.applySettings({ ...store.getState().settings, ...changes });
+}
+
+/** Also lowers the stored volumes when it lifts the cap, because a slider would then show more than plays. */
+export function setVolumeCapEnabled(
+  context: StateContext,
+  isVolumeCapEnabled: boolean,
+): void {
+  const { settings } = context.store.getState();
+  updateSettings(context, {
+    ...capStoredVolumes({ ...settings, isVolumeCapEnabled: true }),
+    isVolumeCapEnabled,
+  });
 }
 
 export function setLocale({ store }: StateContext, locale: string): void {

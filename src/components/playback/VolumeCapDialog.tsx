@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { VOLUME_CAP } from '../../domain/sound/volume';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useLocale';
-import { updateSettings } from '../../state/settingsActions';
+import { setVolumeCapEnabled } from '../../state/settingsActions';
 import type { PaletteName } from '../../theme/colors';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import type { OverlayControlProps } from '../overlays/Overlay';
@@ -15,10 +15,10 @@ interface VolumeCapDialogProps extends OverlayControlProps {
 export function VolumeCapDialog(dialogProps: VolumeCapDialogProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const runUpdateSettings = useAction(updateSettings);
+  const runSetVolumeCapEnabled = useAction(setVolumeCapEnabled);
 
   function liftCap() {
-    runUpdateSettings({ isVolumeCapEnabled: false });
+    runSetVolumeCapEnabled(false);
     dialogProps.onDismiss();
   }
 

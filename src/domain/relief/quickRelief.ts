@@ -1,49 +1,35 @@
 import type { AppData } from '../schemas/appData';
-import type { Preset } from '../schemas/preset';
-import { DEFAULT_SOUND, type Sound } from '../schemas/sound';
-import { getPresetSound } from '../sound/presets';
-import { createTunedSound } from '../sound/tuning';
-import { getEligibleNoiseTypes, rankReliefScores } from './relief';
+import type { SoundChoice } from '../schemas/sound';
+import { createPresetChoice } from '../sound/soundCatalog';
+import { findFallbackNoise, isSoundExcluded } from './exclusions';
+import { listRankedSounds, type ReliefData } from './scoredSounds';
 
-interface QuickReliefChoice {
-  sound: Sound;
-  /** Set when `sound` comes from a preset. */
-  preset: Preset | null;
+interface QuickReliefSound {
+  choice: SoundChoice;
   /** The sound ranks first and has won a comparison. */
-  isPreferred: boolean;
+  isTopChoice: boolean;
 }
 
-/** Chooses the top-ranked sound, else the last preset, else pink noise. It skips excluded sounds. */
-export function chooseQuickReliefSound({
-  presets,
-  profile,
-  relief,
-  settings,
-}: Pick<
-  AppData,
-  'presets' | 'profile' | 'relief' | 'settings'
->): QuickReliefChoice {
-  const [topScore] = rankReliefScores(relief);
-  const eligibleTypes = getEligibleNoiseTypes(relief);
-  const eligiblePresets = presets.filter(({ noiseType }) =>
-    eligibleTypes.includes(noiseType),
+/**
+ * Chooses the top-ranked sound, else the last preset, else a plain noise.
+ * Returns null when all of those are excluded.
+ */
+export function chooseQuickReliefSound(
+  data: ReliefData & Pick<AppData, 'settings'>,
+): QuickReliefSound | null {
+  const [topSound] = listRankedSounds(data);
+  if (topSound) {
+    return { choice: topSound.choice, isTopChoice: topSound.wins > 0 };
+  }
+  const eligiblePresets = data.presets.filter(
+    preset =>
+      !isSoundExcluded(data.relief, { sound: preset, presetId: preset.id }),
   );
   const lastPreset =
-    eligiblePresets.find(({ id }) => id === settings.lastPresetId) ??
+    eligiblePresets.find(({ id }) => id === data.settings.lastPresetId) ??
     eligiblePresets.at(-1);
-
-  if (!topScore && lastPreset) {
-    return {
-      sound: getPresetSound(lastPreset),
-      preset: lastPreset,
-      isPreferred: false,
-    };
-  }
-  const noiseType =
-    topScore?.soundKey ?? eligibleTypes[0] ?? DEFAULT_SOUND.noiseType;
-  return {
-    sound: createTunedSound(noiseType, profile),
-    preset: null,
-    isPreferred: topScore !== undefined && topScore.wins > 0,
-  };
+  const choice = lastPreset
+    ? createPresetChoice(lastPreset)
+    : findFallbackNoise(data);
+  return choice && { choice, isTopChoice: false };
 }

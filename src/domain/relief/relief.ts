@@ -48,9 +48,9 @@ function getLastUseMs({ lastUsedAt }: ReliefScore): number {
 }
 
 /** Ranks the tried sounds that are not excluded, best first. The most recent use breaks ties. */
-export function rankReliefScores(
-  scores: readonly ReliefScore[],
-): ReliefScore[] {
+export function rankReliefScores<Score extends ReliefScore>(
+  scores: readonly Score[],
+): Score[] {
   return scores
     .filter(({ trials, isExcluded }) => trials > 0 && !isExcluded)
     .sort(

@@ -1,5 +1,7 @@
 import type { Session } from '../schemas/session';
 import type { Settings } from '../schemas/settings';
+import { mapLayerVolumes } from './layers';
+import { getMaxVolume } from './volume';
 
 interface OriginConfig {
   sessionMode: Session['mode'];
@@ -78,4 +80,23 @@ export function getMasterVolume(
   return volumeKey === null || volumeKey === 'editorSelection'
     ? null
     : settings[volumeKey];
+}
+
+/** Lowers the stored volume of every origin to the cap, if `settings` enables it. */
+export function capStoredVolumes(settings: Settings): Settings {
+  const maxVolume = getMaxVolume(settings);
+  const cappedSettings = { ...settings };
+  for (const { volumeKey } of Object.values(ORIGINS)) {
+    if (volumeKey === 'editorSelection') {
+      cappedSettings.editorSelection = {
+        ...settings.editorSelection,
+        sound: mapLayerVolumes(settings.editorSelection.sound, ({ volume }) =>
+          Math.min(volume, maxVolume),
+        ),
+      };
+    } else if (volumeKey !== null) {
+      cappedSettings[volumeKey] = Math.min(settings[volumeKey], maxVolume);
+    }
+  }
+  return cappedSettings;
 }

@@ -7,7 +7,10 @@ import { VOLUME_CAP } from '../../domain/sound/volume';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
-import { updateSettings } from '../../state/settingsActions';
+import {
+  setVolumeCapEnabled,
+  updateSettings,
+} from '../../state/settingsActions';
 
 export function SoundSettingsGroup() {
   const { t } = useTranslation();
@@ -16,13 +19,14 @@ export function SoundSettingsGroup() {
     data => data.settings,
   );
   const runUpdateSettings = useAction(updateSettings);
+  const runSetVolumeCapEnabled = useAction(setVolumeCapEnabled);
   const [isWarningVisible, setIsWarningVisible] = useState(false);
 
   function toggleVolumeCap() {
     if (isVolumeCapEnabled) {
       setIsWarningVisible(true);
     } else {
-      runUpdateSettings({ isVolumeCapEnabled: true });
+      runSetVolumeCapEnabled(true);
     }
   }
 

@@ -14,7 +14,9 @@ describe('chooseQuickReliefSound', () => {
       NOW,
     );
 
-    expect(chooseQuickReliefSound({ ...DATA, relief }).sound).toMatchObject({
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief })?.choice.sound,
+    ).toMatchObject({
       noiseType: 'notched',
       centerHz: 6000,
     });
@@ -24,21 +26,25 @@ describe('chooseQuickReliefSound', () => {
     const settings = { ...DATA.settings, lastPresetId: 'preset-1' };
 
     expect(
-      chooseQuickReliefSound({ ...DATA, relief: [], settings }).preset?.name,
-    ).toBe('Deep ocean');
+      chooseQuickReliefSound({ ...DATA, relief: [], settings })?.choice
+        .presetId,
+    ).toBe('preset-1');
   });
 
   it('chooses pink noise at 30% when there is no ranking and no preset', () => {
     expect(
-      chooseQuickReliefSound({ ...DATA, relief: [], presets: [] }).sound,
+      chooseQuickReliefSound({ ...DATA, relief: [], presets: [] })?.choice
+        .sound,
     ).toMatchObject({ noiseType: 'pink', volume: 0.3 });
   });
 
-  it('does not call a sound without a win preferred', () => {
+  it('does not call a sound without a win the top choice', () => {
     const scores = addReliefTrial([], { winner: 'pink', loser: 'brown' }, NOW);
     const relief = setExclusion(scores, 'pink', true);
 
-    expect(chooseQuickReliefSound({ ...DATA, relief }).isPreferred).toBe(false);
+    expect(chooseQuickReliefSound({ ...DATA, relief })?.isTopChoice).toBe(
+      false,
+    );
   });
 
   it('does not fall back to an excluded sound', () => {
@@ -48,7 +54,8 @@ describe('chooseQuickReliefSound', () => {
     );
 
     expect(
-      chooseQuickReliefSound({ ...DATA, relief, presets }).sound.noiseType,
+      chooseQuickReliefSound({ ...DATA, relief, presets })?.choice.sound
+        .noiseType,
     ).toBe('brown');
   });
 });
