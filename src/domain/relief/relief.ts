@@ -1,5 +1,5 @@
 import type { ReliefScore } from '../schemas/relief';
-import type { NoiseType } from '../schemas/sound';
+import type { NoiseType, SoundKey } from '../schemas/sound';
 
 /** Untried sounds are proposed in this order, the ones that need no pitch match first. */
 const PROPOSAL_ORDER: NoiseType[] = [
@@ -10,6 +10,8 @@ const PROPOSAL_ORDER: NoiseType[] = [
   'narrowband',
 ];
 const MIN_RELIABLE_TRIAL_COUNT = 3;
+/** One in this many comparisons gives a lower-ranked sound another trial. */
+const EXPLORATION_INTERVAL = 3;
 
 export type ReliefPair = readonly [NoiseType, NoiseType];
 
@@ -71,6 +73,33 @@ export function getEligibleNoiseTypes(
   return PROPOSAL_ORDER.filter(
     noiseType => !getReliefScore(scores, noiseType).isExcluded,
   );
+}
+
+/**
+ * Orders the sounds so that the first two are the next comparison: the untried
+ * noises, then the ranking. Once all are tried, the least-tried sound below the
+ * top two takes the second position at every `EXPLORATION_INTERVAL`.
+ */
+export function orderReliefCandidates(
+  scores: readonly ReliefScore[],
+): SoundKey[] {
+  const untriedTypes = getEligibleNoiseTypes(scores).filter(
+    noiseType => getReliefScore(scores, noiseType).trials === 0,
+  );
+  const ranking = rankReliefScores(scores);
+  const rankedKeys = ranking.map(({ soundKey }) => soundKey);
+  const voteCount = ranking.reduce((sum, { wins }) => sum + wins, 0);
+  const [leastTriedScore] = ranking
+    .slice(2)
+    .sort((first, second) => first.trials - second.trials);
+  if (
+    leastTriedScore &&
+    untriedTypes.length === 0 &&
+    voteCount % EXPLORATION_INTERVAL === EXPLORATION_INTERVAL - 1
+  ) {
+    rankedKeys.splice(1, 0, leastTriedScore.soundKey);
+  }
+  return [...new Set([...untriedTypes, ...rankedKeys])];
 }
 
 /** Proposes untried sounds first, then the top two. Returns null with fewer than two eligible sounds. */
