@@ -1,11 +1,23 @@
 import type { Settings } from '../domain/schemas/settings';
 import type { SoundChoice, SoundSelection } from '../domain/schemas/sound';
-import { type LayerId, setLayerVolume } from '../domain/sound/layers';
 import {
+  type LayerId,
+  mapLayerVolumes,
+  setLayerVolume,
+} from '../domain/sound/layers';
+import {
+  getHighestVolume,
   getMasterVolume,
+  isSelectionOrigin,
   ORIGINS,
   type PlaybackOrigin,
 } from '../domain/sound/origins';
+import {
+  getMaxVolume,
+  getSteppedVolume,
+  snapVolume,
+  type VolumeStep,
+} from '../domain/sound/volume';
 import { updateSelection } from '../state/selectionActions';
 import { updateSettings } from '../state/settingsActions';
 import type { NoiseSource } from './PlaybackState';
@@ -68,5 +80,48 @@ export function commitVolume(
     });
   } else if (volumeKey !== null) {
     updateSettings(runtime, { [volumeKey]: volume });
+  }
+}
+
+/** Changes all layers of `origin` by one step, and returns its new highest volume. */
+export function stepVolume(
+  runtime: Runtime,
+  origin: PlaybackOrigin,
+  step: VolumeStep,
+): number {
+  const { settings } = runtime.store.getState();
+  const highestVolume = getHighestVolume(settings, origin);
+  const newVolume = getSteppedVolume(
+    highestVolume,
+    step,
+    getMaxVolume(settings),
+  );
+  if (origin === 'sounds' && highestVolume > 0) {
+    const ratio = newVolume / highestVolume;
+    updateSelection(runtime, origin, {
+      sound: mapLayerVolumes(settings.editorSelection.sound, ({ volume }) =>
+        snapVolume(Math.min(volume, highestVolume) * ratio),
+      ),
+    });
+  } else {
+    commitVolume(runtime, origin, 'noise', newVolume);
+  }
+  return newVolume;
+}
+
+/** Restarts the countdown if `origin` is current, and stores the timer if `origin` keeps one. */
+export function changeTimer(
+  runtime: Runtime,
+  origin: PlaybackOrigin,
+  timerMin: number | null,
+): void {
+  const { playback } = runtime;
+  if (playback.stateStore.getState().request?.origin === origin) {
+    playback.setTimer(timerMin);
+  }
+  if (isSelectionOrigin(origin)) {
+    updateSelection(runtime, origin, { timerMin });
+  } else if (origin === 'music') {
+    updateSettings(runtime, { musicTimerMin: timerMin });
   }
 }

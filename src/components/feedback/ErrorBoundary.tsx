@@ -1,14 +1,43 @@
-import { Component, type PropsWithChildren } from 'react';
+import { Component, type PropsWithChildren, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  usePlayback,
+  usePlaybackState,
+} from '../../hooks/playback/usePlayback';
+import { RuntimeContext } from '../../hooks/useRuntime';
 import type { Logger } from '../../services/Logger';
 import { Button } from '../controls/Button';
 import { Screen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 
+/** Sound outlives the screens, so it needs a control here. */
+function StopButton() {
+  const { t } = useTranslation();
+  const playback = usePlayback();
+  const isStopped = usePlaybackState(({ status }) => status === 'stopped');
+  return isStopped ? null : (
+    <Button
+      variant="secondary"
+      icon="stop"
+      label={t('player.stopSound')}
+      onPress={playback.stop}
+    />
+  );
+}
+
 function ErrorScreen({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
+  const hasRuntime = useContext(RuntimeContext) !== null;
   return (
-    <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
+    <Screen
+      isFooterAlwaysFixed
+      footer={
+        <>
+          {hasRuntime && <StopButton />}
+          <Button label={t('common.retry')} onPress={onRetry} />
+        </>
+      }
+    >
       <EmptyState
         subject="rain"
         title={t('common.error.title')}

@@ -15,6 +15,7 @@ interface TimerSheetProps extends OverlayControlProps {
   timerMin: number | null;
   /** Whether `timerMin` belongs to the current sound. */
   isActive: boolean;
+  /** Not called for the selected option, which must not restart the countdown. */
   onSelect(timerMin: number | null): void;
 }
 
@@ -27,6 +28,13 @@ export function TimerSheet({
   const { t } = useTranslation();
   const { getTimerLabel } = useSoundLabels();
   const isLargeText = useIsLargeText();
+
+  function selectTimer(newTimerMin: number | null) {
+    if (newTimerMin !== timerMin) {
+      onSelect(newTimerMin);
+    }
+  }
+
   return (
     <BottomSheet {...overlayProps} title={t('player.timer.title')}>
       <View style={styles.ring}>
@@ -47,7 +55,7 @@ export function TimerSheet({
             aria-checked={value === timerMin}
             isActive={value === timerMin}
             style={[styles.option, isLargeText && styles.wideOption]}
-            onPress={() => onSelect(value)}
+            onPress={() => selectTimer(value)}
           >
             <AppText variant="label" weight="bold" align="center">
               {getTimerLabel(value) ?? t('common.off')}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getMaxVolume } from '../../domain/sound/volume';
+import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAppData } from '../../hooks/useAppData';
-import { useFormatters } from '../../hooks/useLocale';
 import { LabeledSlider } from '../controls/LabeledSlider';
 import { Slider, type SliderProps } from '../controls/Slider';
 import { VolumeCapDialog } from './VolumeCapDialog';
@@ -25,7 +25,7 @@ export function VolumeSlider({
   onCommit,
   ...sliderProps
 }: VolumeSliderProps) {
-  const { formatPercent } = useFormatters();
+  const formatVolume = useVolumeFormatter();
   const maxVolume = useAppData(data => getMaxVolume(data.settings));
   const [isWarningVisible, setIsWarningVisible] = useState(false);
   const SliderComponent = isLabelHidden ? Slider : LabeledSlider;
@@ -49,7 +49,7 @@ export function VolumeSlider({
         accessibilityStep={ACCESSIBILITY_STEP}
         // One extra step distinguishes reaching the cap from pushing past it.
         upperLimit={Math.min(maxVolume + VOLUME_STEP, 1)}
-        formatValue={volume => formatPercent(capVolume(volume))}
+        formatValue={volume => formatVolume(capVolume(volume))}
         onChange={volume => onChange?.(capVolume(volume))}
         onCommit={handleCommit}
       />

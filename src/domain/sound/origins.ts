@@ -1,6 +1,6 @@
 import type { Session } from '../schemas/session';
 import type { Settings } from '../schemas/settings';
-import { mapLayerVolumes } from './layers';
+import { listLayers, mapLayerVolumes } from './layers';
 import { getMaxVolume } from './volume';
 
 interface OriginConfig {
@@ -80,6 +80,20 @@ export function getMasterVolume(
   return volumeKey === null || volumeKey === 'editorSelection'
     ? null
     : settings[volumeKey];
+}
+
+/** Returns the highest volume that a slider of `origin` shows. */
+export function getHighestVolume(
+  settings: Settings,
+  origin: PlaybackOrigin,
+): number {
+  const layerVolumes = listLayers(settings.editorSelection.sound).map(
+    ({ volume }) => volume,
+  );
+  return Math.min(
+    getMasterVolume(settings, origin) ?? Math.max(...layerVolumes),
+    getMaxVolume(settings),
+  );
 }
 
 /** Lowers the stored volume of every origin to the cap, if `settings` enables it. */

@@ -1,3 +1,4 @@
+import { clamp } from '../../utils/math';
 import type { Settings } from '../schemas/settings';
 
 /** Volumes are slider values in [0, 1], where 1 is the phone's system volume. */
@@ -13,4 +14,28 @@ export function convertVolumeToGain(volume: number): number {
 
 export function convertGainToVolume(gain: number): number {
   return Math.sqrt(gain);
+}
+
+/** −80 dB: the first position of a slider above silence. */
+export const MIN_STEP_VOLUME = 0.01;
+
+export const VOLUME_STEPS_DB = { quieter: -1, louder: 1 };
+export type VolumeStep = keyof typeof VOLUME_STEPS_DB;
+
+/** Removes the rounding error that would keep opposite steps from returning to a whole percent. */
+export function snapVolume(volume: number): number {
+  const roundedVolume = Number(volume.toFixed(2));
+  return Math.abs(volume - roundedVolume) < 1e-9 ? roundedVolume : volume;
+}
+
+/** Returns the volume after one step. A step never reaches silence or exceeds `maxVolume`. */
+export function getSteppedVolume(
+  volume: number,
+  step: VolumeStep,
+  maxVolume: number,
+): number {
+  const gain = convertVolumeToGain(volume) * 10 ** (VOLUME_STEPS_DB[step] / 20);
+  const minVolume =
+    step === 'quieter' ? Math.min(volume, MIN_STEP_VOLUME) : MIN_STEP_VOLUME;
+  return clamp(snapVolume(convertGainToVolume(gain)), minVolume, maxVolume);
 }

@@ -1,10 +1,8 @@
 import type { Sound } from '../../domain/schemas/sound';
 import type { SelectionOrigin } from '../../domain/sound/origins';
 import { playSelection } from '../../playback/selectionPlayback';
-import {
-  updateSelectedSound,
-  updateSelection,
-} from '../../state/selectionActions';
+import { changeTimer } from '../../playback/soundActions';
+import { updateSelectedSound } from '../../state/selectionActions';
 import { useAction } from '../useAction';
 import { useRuntime } from '../useRuntime';
 import { isCurrentOrigin } from './usePlayback';
@@ -13,7 +11,7 @@ import { isCurrentOrigin } from './usePlayback';
 export function useSelectionControls(origin: SelectionOrigin) {
   const runtime = useRuntime();
   const { playback } = runtime;
-  const runUpdateSelection = useAction(updateSelection);
+  const runChangeTimer = useAction(changeTimer);
   const runUpdateSelectedSound = useAction(updateSelectedSound);
 
   /** Continues the selection's listening session if there is one. */
@@ -30,12 +28,9 @@ export function useSelectionControls(origin: SelectionOrigin) {
     runUpdateSelectedSound(origin, changes);
   }
 
-  function changeTimer(timerMin: number | null) {
-    if (isCurrentOrigin(playback, origin)) {
-      playback.setTimer(timerMin);
-    }
-    runUpdateSelection(origin, { timerMin });
-  }
-
-  return { startPlayback, changeSound, changeTimer };
+  return {
+    startPlayback,
+    changeSound,
+    changeTimer: (timerMin: number | null) => runChangeTimer(origin, timerMin),
+  };
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TouchDelay } from '../../components/layout/TouchDelay';
+import { VolumeControl } from '../../components/playback/VolumeControl';
 import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { sleepColors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -9,7 +10,6 @@ import { SleepButtons } from './SleepButtons';
 import { SleepHeader } from './SleepHeader';
 import { SleepRing } from './SleepRing';
 import { SleepTimerChoices } from './SleepTimerChoices';
-import { SleepVolumeSlider } from './SleepVolumeSlider';
 
 /** Stays open when the sound ends, so that a bright screen never appears by itself. */
 export function SleepModeScreen() {
@@ -33,7 +33,7 @@ export function SleepModeScreen() {
         <SleepHeader />
         <SleepRing isActive={isActive} />
         <SleepTimerChoices />
-        <SleepVolumeSlider />
+        <VolumeControl origin="sleep" palette="sleep" />
       </ScrollView>
       <View style={styles.footer}>
         <SleepButtons isActive={isActive} />

@@ -19,6 +19,14 @@ export function SleepTimerChoices() {
   const selectedTimerMin = useAppData(
     data => data.settings.sleepSelection.timerMin,
   );
+
+  /** The selected option must not restart the countdown. */
+  function selectTimer(timerMin: number | null) {
+    if (timerMin !== selectedTimerMin) {
+      changeTimer(timerMin);
+    }
+  }
+
   return (
     <Row
       role="radiogroup"
@@ -35,7 +43,7 @@ export function SleepTimerChoices() {
             aria-label={getTimerLabel(timerMin) ?? t('sleep.allNight')}
             aria-checked={isSelected}
             style={[styles.choice, isSelected && styles.selected]}
-            onPress={() => changeTimer(timerMin)}
+            onPress={() => selectTimer(timerMin)}
           >
             <AppText
               variant="label"
