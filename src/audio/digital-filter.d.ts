@@ -14,15 +14,18 @@ declare module 'digital-filter/iir/biquad.js' {
     sampleRate: number,
   ) => FilterSection;
 
-  export const lowpass: BiquadDesigner;
-  export const highpass: BiquadDesigner;
-  export const bandpass: BiquadDesigner;
-  export function highshelf(
+  type ShelfDesigner = (
     frequencyHz: number,
     q: number,
     sampleRate: number,
     gainDb: number,
-  ): FilterSection;
+  ) => FilterSection;
+
+  export const lowpass: BiquadDesigner;
+  export const highpass: BiquadDesigner;
+  export const bandpass: BiquadDesigner;
+  export const lowshelf: ShelfDesigner;
+  export const highshelf: ShelfDesigner;
 }
 
 declare module 'digital-filter/iir/elliptic.js' {

@@ -38,6 +38,21 @@ describe('calculateResponseCurve', () => {
     },
   );
 
+  it.each([
+    [{ notchBase: 'pink' }, [0, -10, -22]],
+    [{ bassDb: 12 }, [0, -12, -12]],
+    [{ trebleDb: -6 }, [0, 0, -6]],
+  ] as const)('shapes notched noise with %j', (shape, expectedDb) => {
+    const curveDb = calculateResponseCurve(
+      { noiseType: 'notched', ...TUNING, ...shape },
+      [100, 1000, 16_000],
+    );
+
+    expect(curveDb).toEqual(
+      expectedDb.map(levelDb => expect.closeTo(levelDb, 0)),
+    );
+  });
+
   it('returns −120 dB where the filter has no output', () => {
     expect(
       calculateResponseCurve({ noiseType: 'brown', ...TUNING }, [0, 100]),

@@ -5,7 +5,7 @@ import { getEarCenterHz } from '../../domain/sound/tuning';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import type { Filter } from '../filters/Filter';
 import { calculateNoiseLoudnessGain } from '../filters/loudness';
-import { designNoiseFilter } from '../filters/noiseFilter';
+import { designNoiseFilters } from '../filters/noiseFilter';
 import type { GraphBuilder } from '../GraphBuilder';
 import { addBinauralTone } from '../layers/binaural';
 import { addFilteredNoise, addWhiteNoise } from '../layers/noise';
@@ -50,10 +50,11 @@ export function addNoiseChain(
   layers: readonly ControlledLayer[],
   ear: Ear,
 ): AudioNode {
-  const filter = designNoiseFilter(
+  const { source, notch } = designNoiseFilters(
     { ...sound, centerHz: getEarCenterHz(sound, ear) },
     builder.sampleRate,
   );
+  const filter = [...source, ...notch];
 
   function addSignal(layer: SoundLayer): AudioNode {
     switch (layer.kind) {
