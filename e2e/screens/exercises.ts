@@ -51,10 +51,10 @@ export const exercisesFlows: ScreenFlow[] = [
       await captureState('running');
       await app.pressButton(t('common.pause'));
       await captureState('paused');
-      await app.pressButton(t('exercises.breathing.finish'));
+      await app.pressButton(t('exercises.pacer.finish'));
       await page
         .getByRole('textbox')
-        .fill(t('exercises.question.afterBreathing.example'));
+        .fill(t('exercises.question.afterRelaxing.example'));
       await captureState('save-failed');
       await app.pressButton(t('common.close'));
       await captureState('leave');

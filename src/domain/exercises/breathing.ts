@@ -1,41 +1,29 @@
-/** Six breaths a minute, with a longer exhale and no breath hold. */
-const PHASE_DURATIONS_SEC = { inhale: 4, exhale: 6 };
-const BREATH_DURATION_SEC =
-  PHASE_DURATIONS_SEC.inhale + PHASE_DURATIONS_SEC.exhale;
+import { createRange } from '../../utils/math';
+import type { PacerStep } from './pacer';
 
-const CUE_IDS = [
-  'comfort',
-  'shoulders',
-  'stomach',
-  'tinnitus',
-  'wandering',
-  'ending',
-] as const;
+/** Six breaths a minute, with a longer exhale and no breath hold. */
+const BREATH_STEPS: PacerStep[] = [
+  { phase: 'inhale', durationSec: 4 },
+  { phase: 'exhale', durationSec: 6 },
+];
 const BREATHS_PER_CUE = 3;
 
-export const BREATH_COUNT = CUE_IDS.length * BREATHS_PER_CUE;
-export const BREATHING_DURATION_SEC = BREATH_COUNT * BREATH_DURATION_SEC;
+/** The cues of each duration in minutes. */
+const CUE_IDS = {
+  1: ['comfort', 'shoulders'],
+  3: ['comfort', 'shoulders', 'stomach', 'tinnitus', 'wandering', 'ending'],
+} as const;
 
-export interface BreathingState {
-  /** Starts at 1. */
-  breathNumber: number;
-  phase: keyof typeof PHASE_DURATIONS_SEC;
-  phaseRemainingSec: number;
-  cueId: (typeof CUE_IDS)[number];
+export type BreathingDurationMin = keyof typeof CUE_IDS;
+
+export function getBreathCount(durationMin: BreathingDurationMin): number {
+  return CUE_IDS[durationMin].length * BREATHS_PER_CUE;
 }
 
-/** `elapsedSec` must be in [0, `BREATHING_DURATION_SEC`). */
-export function getBreathingState(elapsedSec: number): BreathingState {
-  const breathIndex = Math.floor(elapsedSec / BREATH_DURATION_SEC);
-  const offsetSec = elapsedSec % BREATH_DURATION_SEC;
-  const isInhaling = offsetSec < PHASE_DURATIONS_SEC.inhale;
-  const phaseEndSec = isInhaling
-    ? PHASE_DURATIONS_SEC.inhale
-    : BREATH_DURATION_SEC;
-  return {
-    breathNumber: breathIndex + 1,
-    phase: isInhaling ? 'inhale' : 'exhale',
-    phaseRemainingSec: phaseEndSec - offsetSec,
-    cueId: CUE_IDS[Math.floor(breathIndex / BREATHS_PER_CUE)] ?? 'ending',
-  };
+export function createBreathingSteps(durationMin: BreathingDurationMin) {
+  return CUE_IDS[durationMin]
+    .flatMap(cueId => createRange(BREATHS_PER_CUE).map(() => cueId))
+    .flatMap((cueId, index) =>
+      BREATH_STEPS.map(step => ({ ...step, cueId, breathNumber: index + 1 })),
+    );
 }

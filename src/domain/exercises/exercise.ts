@@ -19,7 +19,7 @@ export const EXERCISES = {
       'fairerThought',
     ],
   },
-  relaxedBreathing: { durationMin: 3, questionIds: ['afterBreathing'] },
+  relaxedBreathing: { durationMin: 3, questionIds: ['afterRelaxing'] },
   attentionShift: {
     durationMin: 4,
     questionIds: ['plainSound', 'touch', 'sight', 'switching', 'nextActivity'],

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Notice } from '../../components/feedback/Notice';
+import { UnsavedAnswersGuard } from '../../components/feedback/UnsavedAnswersGuard';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { StepHeader } from '../../components/layout/StepHeader';
@@ -14,11 +14,14 @@ import {
 } from '../../domain/exercises/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAction } from '../../hooks/useAction';
-import { saveExerciseRecord } from '../../state/exerciseActions';
+import { useAppData } from '../../hooks/useAppData';
+import { useAutosave } from '../../hooks/useAutosave';
+import {
+  saveExerciseDraft,
+  saveExerciseRecord,
+} from '../../state/exerciseActions';
 import { AnswerCard } from './AnswerCard';
 import { QuestionStep } from './QuestionStep';
-import { UnsavedAnswersDialog } from './UnsavedAnswersDialog';
-import { useExerciseDraft } from './useExerciseDraft';
 
 interface ExerciseFormProps {
   exerciseId: ExerciseId;
@@ -29,16 +32,27 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runSaveExerciseRecord = useAction(saveExerciseRecord);
-  const { answers, isDraftSaved, setAnswer, retrySave } =
-    useExerciseDraft(exerciseId);
+  const runSaveExerciseDraft = useAction(saveExerciseDraft);
+  const storedAnswers = useAppData(data => data.exerciseDrafts[exerciseId]);
+  const questionIds = getQuestionIds(exerciseId);
+  const draft = useAutosave(
+    questionIds.map((_, index) => storedAnswers?.[index] ?? ''),
+    nextAnswers => runSaveExerciseDraft(exerciseId, nextAnswers),
+  );
+  const answers = draft.value;
   const [stepIndex, setStepIndex] = useState(() => getResumeIndex(answers));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const questionIds = getQuestionIds(exerciseId);
   const questionId = questionIds[stepIndex];
   const isLastStep = stepIndex === questionIds.length - 1;
   const canSave = canSaveAnswers(exerciseId, answers);
   const referencedAnswer =
     stepIndex > 0 ? getReferencedAnswer(exerciseId, answers) : null;
+
+  function handleChangeAnswer(text: string) {
+    draft.setValue(
+      answers.map((answer, index) => (index === stepIndex ? text : answer)),
+    );
+  }
 
   function handleBack() {
     if (stepIndex > 0) {
@@ -88,19 +102,12 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
           errorMessage={
             isSubmitted && !canSave ? t('exercises.answerRequired') : null
           }
-          onChangeAnswer={text => setAnswer(stepIndex, text)}
+          onChangeAnswer={handleChangeAnswer}
         >
-          {!isDraftSaved && (
-            <Notice
-              variant="error"
-              message={t('exercises.draftFailed')}
-              action={{ label: t('common.retry'), onPress: retrySave }}
-            />
-          )}
+          <UnsavedAnswersGuard autosave={draft} />
           {referencedAnswer && <AnswerCard {...referencedAnswer} />}
         </QuestionStep>
       )}
-      <UnsavedAnswersDialog isEnabled={!isDraftSaved} />
     </Screen>
   );
 }

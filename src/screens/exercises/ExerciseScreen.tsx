@@ -14,7 +14,12 @@ export function ExerciseScreen({ route }: StackScreenProps<'Exercise'>) {
   const [savedRecord, setSavedRecord] = useState<CbtRecord | null>(null);
 
   if (isPacerVisible) {
-    return <BreathingPacer onFinish={() => setIsPacerVisible(false)} />;
+    return (
+      <BreathingPacer
+        durationMin={3}
+        onFinish={() => setIsPacerVisible(false)}
+      />
+    );
   }
   if (savedRecord) {
     return <ExerciseSavedView exerciseId={exerciseId} record={savedRecord} />;

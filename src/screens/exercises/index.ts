@@ -1,3 +1,4 @@
+export { BreathingPacer } from './BreathingPacer';
 export { ExerciseList } from './ExerciseList';
 export { ExerciseRecordScreen } from './ExerciseRecordScreen';
 export { ExerciseRecordsScreen } from './ExerciseRecordsScreen';

@@ -1,6 +1,13 @@
-import { getBreathingState } from '../breathing';
+import { createBreathingSteps } from '../breathing';
+import { getCurrentStep, getTotalDurationSec } from '../pacer';
 
-describe('getBreathingState', () => {
+describe('createBreathingSteps', () => {
+  it.each([1, 3] as const)('fills %i min', durationMin => {
+    expect(getTotalDurationSec(createBreathingSteps(durationMin))).toBe(
+      durationMin * 60,
+    );
+  });
+
   it.each([
     [0, 1, 'inhale', 4, 'comfort'],
     [3, 1, 'inhale', 1, 'comfort'],
@@ -9,13 +16,10 @@ describe('getBreathingState', () => {
     [179, 18, 'exhale', 1, 'ending'],
   ])(
     'at %i s is breath %i, %s, with %i s left',
-    (elapsedSec, breathNumber, phase, phaseRemainingSec, cueId) => {
-      expect(getBreathingState(elapsedSec)).toEqual({
-        breathNumber,
-        phase,
-        phaseRemainingSec,
-        cueId,
-      });
+    (elapsedSec, breathNumber, phase, stepRemainingSec, cueId) => {
+      expect(getCurrentStep(createBreathingSteps(3), elapsedSec)).toMatchObject(
+        { step: { breathNumber, phase, cueId }, stepRemainingSec },
+      );
     },
   );
 });

@@ -16,31 +16,41 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
-import type { BreathingState } from '../../domain/exercises/breathing';
-import { breathingColors } from '../../theme/breathingColors';
+import type { PacerPhase } from '../../domain/exercises/pacer';
 import { radii } from '../../theme/layout';
+import type { PacerColors } from '../../theme/pacerColors';
 
 const MAX_DIAMETER = 330;
-/** The scales after an exhale and after an inhale. */
+/** The expansion at the end of each phase. */
+const TARGET_EXPANSIONS: Record<PacerPhase, number> = {
+  inhale: 1,
+  exhale: 0,
+  prepare: 1,
+  tense: 0,
+  release: 1,
+  rest: 1,
+};
+/** The scales at an expansion of 0 and of 1. */
 const RING_SCALE_RANGE = [0.7, 1];
 const CIRCLE_SCALE_RANGE = [0.8, 1];
 
-interface BreathingCircleProps
-  extends
-    PropsWithChildren,
-    Pick<BreathingState, 'phase' | 'phaseRemainingSec'> {
+interface PacerCircleProps extends PropsWithChildren {
+  phase: PacerPhase;
+  phaseRemainingSec: number;
+  colors: PacerColors;
   isRunning: boolean;
   isCompact: boolean;
 }
 
-/** Grows and shrinks with the breath behind `children`. It stays still under reduced motion. */
-export function BreathingCircle({
+/** Grows and shrinks with the phases behind `children`. It stays still under reduced motion. */
+export function PacerCircle({
   phase,
   phaseRemainingSec,
+  colors,
   isRunning,
   isCompact,
   children,
-}: BreathingCircleProps) {
+}: PacerCircleProps) {
   const isMotionReduced = useReducedMotion();
   const expansion = useSharedValue(isMotionReduced ? 1 : 0);
   const ringStyle = useAnimatedStyle(() => ({
@@ -60,7 +70,7 @@ export function BreathingCircle({
       return;
     }
     expansion.set(
-      withTiming(phase === 'inhale' ? 1 : 0, {
+      withTiming(TARGET_EXPANSIONS[phase], {
         duration: getRemainingMs(),
         easing: Easing.inOut(Easing.sin),
       }),
@@ -70,26 +80,38 @@ export function BreathingCircle({
 
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <Animated.View style={[styles.outerRing, ringStyle]}>
-        <View style={styles.innerRing} />
+      <Animated.View
+        style={[
+          styles.outerRing,
+          { backgroundColor: colors.outerRing },
+          ringStyle,
+        ]}
+      >
+        <View
+          style={[styles.innerRing, { backgroundColor: colors.innerRing }]}
+        />
       </Animated.View>
       <Animated.View aria-hidden style={[styles.circle, circleStyle]}>
-        <GradientCircle />
+        <GradientCircle colors={colors} />
       </Animated.View>
       <View style={styles.label}>{children}</View>
     </View>
   );
 }
 
-const GradientCircle = memo(function CircleImage() {
+const GradientCircle = memo(function CircleImage({
+  colors,
+}: {
+  colors: PacerColors;
+}) {
   const gradientId = useId();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 100 100">
       <Defs>
         <RadialGradient id={gradientId} cx="36%" cy="28%" r="80%">
-          <Stop offset={0} stopColor={breathingColors.circleHighlight} />
-          <Stop offset={0.65} stopColor={breathingColors.circle} />
-          <Stop offset={1} stopColor={breathingColors.circleEdge} />
+          <Stop offset={0} stopColor={colors.circleHighlight} />
+          <Stop offset={0.65} stopColor={colors.circle} />
+          <Stop offset={1} stopColor={colors.circleEdge} />
         </RadialGradient>
       </Defs>
       <Circle cx={50} cy={50} r={50} fill={`url(#${gradientId})`} />
@@ -111,13 +133,11 @@ const styles = StyleSheet.create({
   outerRing: {
     ...StyleSheet.absoluteFill,
     borderRadius: radii.pill,
-    backgroundColor: breathingColors.outerRing,
   },
   innerRing: {
     position: 'absolute',
     inset: '8%',
     borderRadius: radii.pill,
-    backgroundColor: breathingColors.innerRing,
   },
   circle: { position: 'absolute', inset: '16%' },
   label: { alignItems: 'center', width: '54%' },

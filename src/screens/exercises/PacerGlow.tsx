@@ -1,17 +1,20 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { breathingColors } from '../../theme/breathingColors';
-import { colors } from '../../theme/colors';
+import type { PacerColors } from '../../theme/pacerColors';
 
-export const BreathingGlow = memo(function GlowImage() {
+export const PacerGlow = memo(function GlowImage({
+  colors,
+}: {
+  colors: PacerColors;
+}) {
   const gradientId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient id={gradientId} cx="50%" cy="45%" r="60%">
-            <Stop offset={0} stopColor={breathingColors.glow} />
+            <Stop offset={0} stopColor={colors.glow} />
             <Stop offset={1} stopColor={colors.background} />
           </RadialGradient>
         </Defs>
