@@ -2,7 +2,12 @@ import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
 import { SELECTION_KEYS, type SelectionOrigin } from '../domain/sound/origins';
 import { createPresetSelection, getPresetSound } from '../domain/sound/presets';
+import {
+  createSoundscapeSound,
+  type Soundscape,
+} from '../domain/sound/soundscapes';
 import { createTunedSound, getProfileTuning } from '../domain/sound/tuning';
+import { getMaxVolume } from '../domain/sound/volume';
 import { updateSettings } from './settingsActions';
 import type { StateContext } from './StateContext';
 
@@ -40,6 +45,22 @@ export function selectEditorNoiseType(
 ): void {
   const tuning = getProfileTuning(context.store.getState().profile);
   updateSelectedSound(context, 'sounds', { ...tuning, noiseType });
+}
+
+/** Switches to `soundscape`, keeping the loudness, the balance and the timer. */
+export function selectEditorSoundscape(
+  context: StateContext,
+  soundscape: Soundscape,
+): void {
+  const { settings } = context.store.getState();
+  updateSelection(context, 'sounds', {
+    sound: createSoundscapeSound(
+      soundscape,
+      settings.editorSelection.sound,
+      getMaxVolume(settings),
+    ),
+    presetId: soundscape.presetId,
+  });
 }
 
 export function selectEditorPreset(

@@ -5,7 +5,8 @@ import {
   soundSchema,
   type SoundSelection,
 } from '../schemas/sound';
-import { getLayerKey, hasSameTimbre, isSameSound, listLayers } from './layers';
+import { isSameMix } from './audibleLayers';
+import { getLayerKey, isSameSound, listLayers } from './layers';
 
 export const FREE_PRESET_LIMIT = 3;
 
@@ -44,13 +45,13 @@ export function createPresetSelection(preset: Preset): SoundSelection {
   };
 }
 
-/** Returns the preset `presetId` while `sound` differs from it in its volumes at most. */
+/** Returns the preset `presetId` while `sound` is the same mix, at any volume. */
 export function findMatchingPreset(
   presets: readonly Preset[],
   { sound, presetId }: Pick<SoundSelection, 'sound' | 'presetId'>,
 ): Preset | undefined {
   return presets.find(
-    preset => preset.id === presetId && hasSameTimbre(preset, sound),
+    preset => preset.id === presetId && isSameMix(preset, sound),
   );
 }
 

@@ -43,3 +43,14 @@ export function limitAmbienceVolume(sound: Sound): number {
       )
     : sound.ambienceVolume;
 }
+
+/** The effective volume at which a layer or a soundscape starts when everything else is at volume 0. */
+export const RESTART_VOLUME = 0.2;
+
+/** Scales all layers down together until none exceeds `maxVolume`. */
+export function scaleWithinLimit(sound: Sound, maxVolume: number): Sound {
+  const peakVolume = Math.max(...listLayers(sound).map(({ volume }) => volume));
+  return peakVolume > maxVolume
+    ? mapLayerVolumes(sound, ({ volume }) => (volume / peakVolume) * maxVolume)
+    : sound;
+}

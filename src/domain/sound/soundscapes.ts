@@ -5,7 +5,14 @@ import {
   type Sound,
   type SoundChoice,
 } from '../schemas/sound';
-import { hasSameTimbre, setAmbiences } from './layers';
+import { isSameMix } from './audibleLayers';
+import { setAmbiences } from './layers';
+import {
+  getEffectiveVolume,
+  RESTART_VOLUME,
+  scaleSound,
+  scaleWithinLimit,
+} from './soundVolume';
 
 function createMix(
   noiseType: NoiseType,
@@ -22,58 +29,71 @@ function createMix(
 }
 
 const SOUNDSCAPE_DEFINITIONS = [
-  ['cabinRain', createMix('brown', 0.2, [['rain', 0.48]])],
-  [
-    'summerNight',
-    createMix('pink', 0, [
+  {
+    id: 'cabinRain',
+    scene: 'rain',
+    sound: createMix('brown', 0.2, [['rain', 0.48]]),
+  },
+  {
+    id: 'summerNight',
+    scene: 'crickets',
+    sound: createMix('pink', 0, [
       ['crickets', 0.45],
       ['wind', 0.38],
     ]),
-  ],
-  [
-    'forestStream',
-    createMix('pink', 0, [
+  },
+  {
+    id: 'forestStream',
+    scene: 'stream',
+    sound: createMix('pink', 0, [
       ['stream', 0.48],
       ['wind', 0.3],
     ]),
-  ],
-  [
-    'lighthouse',
-    createMix('brown', 0.15, [
-      ['ocean', 0.48],
-      ['wind', 0.3],
-    ]),
-  ],
-  [
-    'blossomGarden',
-    createMix('pink', 0, [
+  },
+  {
+    id: 'blossomGarden',
+    scene: 'chimes',
+    sound: createMix('pink', 0, [
       ['chimes', 0.41],
       ['stream', 0.4],
       ['wind', 0.3],
     ]),
-  ],
-  ['hilltop', createMix('pink', 0.18, [['wind', 0.48]])],
-  [
-    'rainyShore',
-    createMix('pink', 0, [
+  },
+  {
+    id: 'hilltop',
+    scene: 'wind',
+    sound: createMix('pink', 0.18, [['wind', 0.48]]),
+  },
+  {
+    id: 'lighthouse',
+    scene: 'ocean',
+    sound: createMix('brown', 0.15, [
+      ['ocean', 0.48],
+      ['wind', 0.3],
+    ]),
+  },
+  {
+    id: 'rainyShore',
+    scene: 'ocean',
+    sound: createMix('pink', 0, [
       ['ocean', 0.43],
       ['rain', 0.41],
     ]),
-  ],
-  [
-    'riverAtDusk',
-    createMix('brown', 0.16, [
+  },
+  {
+    id: 'riverAtDusk',
+    scene: 'stream',
+    sound: createMix('brown', 0.16, [
       ['stream', 0.45],
       ['crickets', 0.35],
     ]),
-  ],
+  },
 ] as const;
 
 /** The ready-made mixes. Each is referred to like a preset, by its `presetId`. */
-export const SOUNDSCAPES = SOUNDSCAPE_DEFINITIONS.map(([id, sound]) => ({
-  id,
-  sound,
-  presetId: `soundscape.${id}`,
+export const SOUNDSCAPES = SOUNDSCAPE_DEFINITIONS.map(definition => ({
+  ...definition,
+  presetId: `soundscape.${definition.id}`,
 }));
 export type Soundscape = (typeof SOUNDSCAPES)[number];
 
@@ -83,13 +103,31 @@ export function findSoundscape(
   return SOUNDSCAPES.find(soundscape => soundscape.presetId === presetId);
 }
 
-/** Returns the soundscape `presetId` while `sound` differs from it in its volumes at most. */
+/** Returns the soundscape `presetId` while `sound` is the same mix, at any volume, balance and pitch. */
 export function findMatchingSoundscape({
   sound,
   presetId,
 }: SoundChoice): Soundscape | undefined {
   const soundscape = findSoundscape(presetId);
-  return soundscape && hasSameTimbre(soundscape.sound, sound)
+  return soundscape &&
+    isSameMix(copyHearingFields(soundscape.sound, sound), sound)
     ? soundscape
     : undefined;
+}
+
+/** Returns `soundscape` as loud as `currentSound`, or softer if a layer would exceed `maxVolume`. */
+export function createSoundscapeSound(
+  soundscape: Soundscape,
+  currentSound: Sound,
+  maxVolume: number,
+): Sound {
+  const sound = copyHearingFields(soundscape.sound, currentSound);
+  const effectiveVolume = getEffectiveVolume(currentSound) || RESTART_VOLUME;
+  return scaleWithinLimit(scaleSound(sound, effectiveVolume), maxVolume);
+}
+
+/** The pitch and the balance describe the user's ears, not a soundscape. */
+function copyHearingFields(target: Sound, source: Sound): Sound {
+  const { centerHz, leftCenterHz, rightCenterHz, balance } = source;
+  return { ...target, centerHz, leftCenterHz, rightCenterHz, balance };
 }

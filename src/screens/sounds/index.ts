@@ -1,1 +1,2 @@
+export { SoundscapeShelf } from './soundscapes/SoundscapeShelf';
 export { SoundsScreen } from './SoundsScreen';
