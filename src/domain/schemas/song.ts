@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { countSchema } from './primitives';
 
+const songFailureSchema = z.enum(['unplayable', 'truncated']);
+export type SongFailure = z.infer<typeof songFailureSchema>;
+
 /** The app's copy of a music file that the user picked. */
 export const songSchema = z.object({
   title: z.string(),
@@ -9,6 +12,10 @@ export const songSchema = z.object({
   durationSec: z.number().positive(),
   /** Null for a file from format 1, until it has been measured. */
   sizeBytes: countSchema.nullable(),
+  /** How the last attempt to play the song failed. Absent for a song that plays. */
+  failure: songFailureSchema.optional(),
+  /** Shuffled songs play in ascending order of this value. Absent until the first shuffle. */
+  shuffleKey: z.number().optional(),
 });
 export type Song = z.infer<typeof songSchema>;
 
