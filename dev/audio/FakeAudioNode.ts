@@ -16,6 +16,7 @@ export class FakeAudioNode implements AudioNode {
   readonly pan: FakeAudioParam;
   readonly frequency: FakeAudioParam;
   readonly Q: FakeAudioParam;
+  readonly playbackRate: FakeAudioParam;
   type = '';
   curve: Float32Array | null = null;
   buffer: AudioBuffer | null = null;
@@ -32,6 +33,7 @@ export class FakeAudioNode implements AudioNode {
     this.pan = new FakeAudioParam(callLog, 0);
     this.frequency = new FakeAudioParam(callLog, 440);
     this.Q = new FakeAudioParam(callLog, 1);
+    this.playbackRate = new FakeAudioParam(callLog, 1);
   }
 
   connect(target: AudioNode | AudioParam) {

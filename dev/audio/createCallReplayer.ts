@@ -7,7 +7,14 @@ import { FakeAudioBuffer } from './FakeAudioBuffer';
 import type { FakeAudioContext } from './FakeAudioContext';
 import { FakeAudioNode } from './FakeAudioNode';
 
-const PARAM_NAMES = ['gain', 'offset', 'pan', 'frequency', 'Q'] as const;
+const PARAM_NAMES = [
+  'gain',
+  'offset',
+  'pan',
+  'frequency',
+  'Q',
+  'playbackRate',
+] as const;
 /** Graphs assign these once, before the node plays, so their final values are replayed. */
 const PROPERTY_NAMES = ['type', 'curve', 'buffer', 'loop'] as const;
 

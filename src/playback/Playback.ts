@@ -30,4 +30,6 @@ export interface Playback {
   getMusicPositionSec(): number;
   /** `play` starts at position 0, so seek after it to start elsewhere. */
   seekMusic(positionSec: number): void;
+  /** Stores the running session as of now, for a screen that is about to show it. */
+  saveSessionCheckpoint(): void;
 }

@@ -115,6 +115,8 @@ export class PlaybackController implements Playback {
   seekMusic = (positionSec: number): void =>
     this.engine.seekMusic(Math.max(positionSec, 0));
 
+  saveSessionCheckpoint = (): void => this.recorder.saveCheckpoint();
+
   /** Pauses, or replaces the reason of an interruption so that its end resumes nothing. */
   pauseWithReason(reason: PauseReason): void {
     const state = this.stateStore.getState();

@@ -1,13 +1,12 @@
 import type { EarGains } from '../domain/hearing/earGains';
 import type { Tone } from '../domain/hearing/tone';
+import type { MusicNotch } from '../domain/music/musicNotch';
 import type { Sound } from '../domain/schemas/sound';
 import type { PlaybackOrigin } from '../domain/sound/origins';
 
-export interface Music {
+export interface Music extends MusicNotch {
   title: string;
   path: string;
-  centerHz: number;
-  notchWidthOct: number;
   volume: number;
   shouldRepeat: boolean;
 }
@@ -33,6 +32,8 @@ export interface PlaybackRequest {
   source: PlaybackSource;
   /** Null plays until stopped. */
   timerMin: number | null;
+  /** The lesson whose task this is. Several lessons play the same sound. */
+  lessonId?: string;
 }
 
 /**
