@@ -1,3 +1,4 @@
+import { getFileName } from '../../src/platform/files/fileOperations';
 import type {
   AppDirectory,
   FileService,
@@ -20,32 +21,42 @@ interface SharedFile {
 }
 
 export class FakeFileService implements FileService {
-  /** What the picker returns. Null means that the user cancels it. */
+  /** What `pickFile` returns. Null means that the user cancels. */
   nextPickedFile: ExternalFile | null = null;
+  /** What `pickFiles` returns. An empty array means that the user cancels. */
+  nextPickedFiles: ExternalFile[] = [];
   shareOutcome: ShareOutcome = 'shared';
   /** Makes writes and copies reject, as on a full disk. */
   isFull = false;
-  /** Every file that reached the share sheet, oldest first. */
+  /** Every file that was shared or saved, oldest first. */
   readonly sharedFiles: SharedFile[] = [];
   readonly textsByPath = new Map<string, string>();
-  private readonly pickedTextsByUri = new Map<string, string>();
+  /** The picked files that have not been released. */
+  readonly pickedTextsByUri = new Map<string, string>();
+  private pickedFileCount = 0;
 
   getPath(directory: AppDirectory, fileName: string) {
     return `/${directory}/${fileName}`;
   }
 
   async pickFile(): Promise<PickedFile | null> {
-    if (this.nextPickedFile === null) {
-      return null;
-    }
-    const { name, text, sizeBytes = text.length } = this.nextPickedFile;
-    const uri = `content://picker/${this.pickedTextsByUri.size}`;
-    this.pickedTextsByUri.set(uri, text);
-    return { uri, name, sizeBytes };
+    return this.nextPickedFile && this.addPickedFile(this.nextPickedFile);
+  }
+
+  async pickFiles() {
+    return this.nextPickedFiles.map(file => this.addPickedFile(file));
   }
 
   async copyPickedFile(file: PickedFile, path: string) {
     await this.writeText(path, getText(this.pickedTextsByUri, file.uri));
+  }
+
+  async releasePickedFile(file: PickedFile) {
+    this.pickedTextsByUri.delete(file.uri);
+  }
+
+  async listFileNames(directory: AppDirectory) {
+    return this.listPaths(directory).map(getFileName);
   }
 
   async getSizeBytes(path: string) {
@@ -68,16 +79,37 @@ export class FakeFileService implements FileService {
   }
 
   async clearDirectory(directory: AppDirectory) {
-    [...this.textsByPath.keys()]
-      .filter(path => path.startsWith(this.getPath(directory, '')))
-      .forEach(path => this.textsByPath.delete(path));
+    this.listPaths(directory).forEach(path => this.textsByPath.delete(path));
+  }
+
+  deleteTemporaryFiles() {
+    return this.clearDirectory('transfer');
   }
 
   async shareFile(path: string, mimeType: string) {
-    const name = path.slice(path.lastIndexOf('/') + 1);
     const text = getText(this.textsByPath, path);
-    this.sharedFiles.push({ path, name, mimeType, text });
+    this.sharedFiles.push({ path, name: getFileName(path), mimeType, text });
     return this.shareOutcome;
+  }
+
+  saveFile(path: string, mimeType: string) {
+    return this.shareFile(path, mimeType);
+  }
+
+  private addPickedFile({
+    name,
+    text,
+    sizeBytes = text.length,
+  }: ExternalFile): PickedFile {
+    const uri = `content://picker/${this.pickedFileCount++}`;
+    this.pickedTextsByUri.set(uri, text);
+    return { uri, name, sizeBytes };
+  }
+
+  private listPaths(directory: AppDirectory): string[] {
+    return [...this.textsByPath.keys()].filter(path =>
+      path.startsWith(this.getPath(directory, '')),
+    );
   }
 }
 

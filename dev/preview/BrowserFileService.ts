@@ -2,6 +2,7 @@ import type {
   AppDirectory,
   FileService,
   PickedFile,
+  PickerFileType,
   ShareOutcome,
 } from '../../src/services/FileService';
 
@@ -11,31 +12,28 @@ export class BrowserFileService implements FileService {
     return `/${directory}/${fileName}`;
   }
 
-  pickFile(fileType: 'audio' | 'any') {
-    return new Promise<PickedFile | null>(resolve => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = fileType === 'audio' ? 'audio/*' : '';
-      input.oncancel = () => resolve(null);
-      input.onchange = () => {
-        const file = input.files?.[0];
-        resolve(
-          file
-            ? {
-                uri: URL.createObjectURL(file),
-                name: file.name,
-                sizeBytes: file.size,
-              }
-            : null,
-        );
-      };
-      input.click();
-    });
+  async pickFile(fileType: PickerFileType) {
+    const [file] = await openFileChooser(fileType, { multiple: false });
+    return file ?? null;
+  }
+
+  pickFiles(fileType: PickerFileType) {
+    return openFileChooser(fileType, { multiple: true });
   }
 
   async copyPickedFile(file: PickedFile, path: string) {
     const cache = await openCache(path);
     await cache.put(path, await fetch(file.uri));
+  }
+
+  async releasePickedFile(file: PickedFile) {
+    URL.revokeObjectURL(file.uri);
+  }
+
+  async listFileNames(directory: AppDirectory) {
+    const cache = await caches.open(directory);
+    const requests = await cache.keys();
+    return requests.map(({ url }) => splitPath(new URL(url).pathname).fileName);
   }
 
   async getSizeBytes(path: string) {
@@ -60,6 +58,14 @@ export class BrowserFileService implements FileService {
     await caches.delete(directory);
   }
 
+  deleteTemporaryFiles() {
+    return this.clearDirectory('transfer');
+  }
+
+  saveFile(path: string) {
+    return this.shareFile(path);
+  }
+
   /** Downloads the file. */
   async shareFile(path: string): Promise<ShareOutcome> {
     const link = document.createElement('a');
@@ -72,6 +78,28 @@ export class BrowserFileService implements FileService {
   async getFileUrl(path: string) {
     return URL.createObjectURL(await readBlob(path));
   }
+}
+
+function openFileChooser(
+  fileType: PickerFileType,
+  { multiple }: { multiple: boolean },
+): Promise<PickedFile[]> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.multiple = multiple;
+    input.accept = fileType === 'audio' ? 'audio/*' : '';
+    input.oncancel = () => resolve([]);
+    input.onchange = () =>
+      resolve(
+        Array.from(input.files ?? [], file => ({
+          uri: URL.createObjectURL(file),
+          name: file.name,
+          sizeBytes: file.size,
+        })),
+      );
+    input.click();
+  });
 }
 
 function splitPath(path: string) {

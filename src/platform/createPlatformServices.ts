@@ -37,7 +37,12 @@ import { systemClock } from './systemClock';
 export function createPlatformServices(): Services {
   const isAndroid = Platform.OS === 'android';
   const logger = createSystemLogger(console);
-  const files = createFileService({ fileSystem, documentPicker, share });
+  const files = createFileService({
+    fileSystem,
+    documentPicker,
+    share,
+    isAndroid,
+  });
 
   return {
     ...createPlatformAudioServices(logger),

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ArtworkSubject } from '../../theme/artwork';
+import { useSubscriptionStatus } from '../../hooks/useSubscription';
+import { type ArtworkSubject, getArtworkBaseColor } from '../../theme/artwork';
 import { radii, spacing } from '../../theme/layout';
 import { Artwork } from '../artwork/Artwork';
+import { BottomFade } from '../artwork/BottomFade';
 import { Button } from '../controls/Button';
 import { Card } from '../layout/Card';
 import { Screen } from '../layout/Screen';
@@ -11,29 +14,33 @@ import { IconList, type IconListItem } from '../rows/IconList';
 import { AppText } from '../text/AppText';
 import { Badge } from '../text/Badge';
 import { PageTitle } from '../text/PageTitle';
+import { Notice } from './Notice';
 
-const BANNER_HEIGHT = 210;
-/** Keeps the headline below the horizon of the artwork. */
-const TEXT_TOP_OFFSET = 96;
+const SCENE_HEIGHT = 136;
 
 interface LockedTabProps {
   title: string;
   subtitle: string;
   subject: ArtworkSubject;
   headline: string;
+  /** A sample of the unlocked tab, shown above `features`. */
+  preview?: ReactNode;
   features: readonly IconListItem[];
 }
 
-/** What a premium tab shows to a free user. */
+/** What a premium tab shows to a free user or a former subscriber. */
 export function LockedTab({
   title,
   subtitle,
   subject,
   headline,
+  preview,
   features,
 }: LockedTabProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const status = useSubscriptionStatus();
+  const backgroundColor = getArtworkBaseColor(subject);
   return (
     <Screen
       isFooterAlwaysFixed
@@ -45,13 +52,24 @@ export function LockedTab({
       }
     >
       <PageTitle title={title} subtitle={subtitle} />
-      <View style={styles.banner}>
-        <Artwork subject={subject} composition="banner" />
-        <Badge icon="lock-closed" label={t('common.premium')} />
-        <AppText role="heading" variant="section">
+      {status !== 'free' && (
+        <Notice
+          icon="archive-outline"
+          title={t(`settings.subscription.status.${status}.title`)}
+          message={t('paywall.entriesKept')}
+        />
+      )}
+      <View style={[styles.banner, { backgroundColor }]}>
+        <View style={styles.scene}>
+          <Artwork subject={subject} composition="banner" />
+          <BottomFade color={backgroundColor} startOffset={0.6} />
+          <Badge icon="lock-closed" label={t('common.premium')} />
+        </View>
+        <AppText role="heading" variant="section" style={styles.headline}>
           {headline}
         </AppText>
       </View>
+      {preview}
       <Card>
         <IconList items={features} />
       </Card>
@@ -60,12 +78,7 @@ export function LockedTab({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    justifyContent: 'space-between',
-    gap: TEXT_TOP_OFFSET,
-    minHeight: BANNER_HEIGHT,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    overflow: 'hidden',
-  },
+  banner: { borderRadius: radii.card, overflow: 'hidden' },
+  scene: { minHeight: SCENE_HEIGHT, padding: spacing.lg },
+  headline: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

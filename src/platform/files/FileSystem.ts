@@ -4,10 +4,20 @@ export type FileSystem = Pick<
   typeof ReactNativeFs,
   | 'CachesDirectoryPath'
   | 'DocumentDirectoryPath'
+  | 'TemporaryDirectoryPath'
   | 'exists'
   | 'mkdir'
   | 'moveFile'
-  | 'readFile'
+  | 'readdir'
   | 'unlink'
-  | 'writeFile'
-> & { stat(path: string): Promise<{ size: number }> };
+> & {
+  readFile(path: string, encoding: FileEncoding): Promise<string>;
+  stat(path: string): Promise<{ size: number }>;
+  writeFile(
+    path: string,
+    content: string,
+    encoding: FileEncoding,
+  ): Promise<void>;
+};
+
+export type FileEncoding = 'base64' | 'utf8';

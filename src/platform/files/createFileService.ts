@@ -1,94 +1,82 @@
-import type * as DocumentPicker from '@react-native-documents/picker';
-import type Share from 'react-native-share';
+import pLimit from 'p-limit';
 import type { AppDirectory, FileService } from '../../services/FileService';
+import { decodeBase64, encodeBase64 } from './base64';
+import {
+  createFileDialogs,
+  type DialogDependencies,
+} from './createFileDialogs';
 import {
   deleteIfExists,
-  getParentPath,
+  listEntryNames,
   prepareDestination,
 } from './fileOperations';
 import type { FileSystem } from './FileSystem';
-import { convertFileUrlToPath, convertPathToFileUrl } from './fileUrls';
+import { convertFileUrlToPath } from './fileUrls';
+import { deleteLibraryFiles, deleteLocalCopies } from './temporaryFiles';
 
 /** On Android, `keepLocalCopy` fails with this `copyError` for a file of 0 bytes. */
 const EMPTY_FILE_ERROR = 'No data was copied to the destination file';
 
-interface FileLibraries {
+interface FileDependencies extends DialogDependencies {
   fileSystem: FileSystem;
-  documentPicker: Pick<
-    typeof DocumentPicker,
-    'isErrorWithCode' | 'keepLocalCopy' | 'pick'
-  > & {
-    errorCodes: { OPERATION_CANCELED: string };
-    types: { allFiles: string; audio: string };
-  };
-  share: Pick<typeof Share, 'open'>;
 }
 
-export function createFileService({
-  fileSystem,
-  documentPicker,
-  share,
-}: FileLibraries): FileService {
+export function createFileService(dependencies: FileDependencies): FileService {
+  const { fileSystem, documentPicker } = dependencies;
   const directoryPaths: Record<AppDirectory, string> = {
     music: `${fileSystem.DocumentDirectoryPath}/music`,
     // Android shares files from the cache directory only.
     transfer: `${fileSystem.CachesDirectoryPath}/transfer`,
   };
-
-  function getErrorCode(error: unknown): string {
-    return documentPicker.isErrorWithCode(error) ? error.code : 'unknown';
-  }
+  // Copies and cleanups run in sequence, so that no cleanup deletes a copy in progress.
+  const enqueueTask = pLimit(1);
 
   async function writeText(path: string, text: string): Promise<void> {
     await prepareDestination(fileSystem, path);
-    await fileSystem.writeFile(path, text, 'utf8');
+    await fileSystem.writeFile(path, encodeBase64(text), 'base64');
+  }
+
+  async function copyDocument(uri: string, path: string): Promise<void> {
+    const [copy] = await documentPicker.keepLocalCopy({
+      files: [{ uri, fileName: 'picked-file' }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'success') {
+      await prepareDestination(fileSystem, path);
+      await fileSystem.moveFile(convertFileUrlToPath(copy.localUri), path);
+    } else if (copy.copyError === EMPTY_FILE_ERROR) {
+      await writeText(path, '');
+    } else {
+      throw new Error('keepLocalCopy returned status "error"');
+    }
   }
 
   return {
+    ...createFileDialogs(dependencies),
+
     getPath: (directory, fileName) =>
       `${directoryPaths[directory]}/${fileName}`,
 
-    async pickFile(fileType) {
-      const { audio, allFiles } = documentPicker.types;
-      try {
-        const [{ uri, name, size }] = await documentPicker.pick({
-          type: fileType === 'audio' ? audio : allFiles,
-        });
-        return { uri, name, sizeBytes: size };
-      } catch (error) {
-        const code = getErrorCode(error);
-        if (code === documentPicker.errorCodes.OPERATION_CANCELED) {
-          return null;
-        }
-        // The picker's messages can name the user's file, so they are left out.
-        throw new Error(`pick failed with code ${code}`);
+    copyPickedFile: ({ uri }, path) =>
+      enqueueTask(() =>
+        copyDocument(uri, path).finally(() => deleteLocalCopies(fileSystem)),
+      ),
+
+    async releasePickedFile({ uri }) {
+      const path = convertFileUrlToPath(uri);
+      // Any other `uri` is the user's own file.
+      if (path.startsWith(fileSystem.TemporaryDirectoryPath)) {
+        await deleteIfExists(fileSystem, path);
       }
     },
 
-    async copyPickedFile({ uri }, path) {
-      const [copy] = await documentPicker.keepLocalCopy({
-        files: [{ uri, fileName: 'picked-file' }],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') {
-        if (copy.copyError === EMPTY_FILE_ERROR) {
-          return writeText(path, '');
-        }
-        throw new Error('keepLocalCopy returned status "error"');
-      }
-      const copyPath = convertFileUrlToPath(copy.localUri);
-      try {
-        await prepareDestination(fileSystem, path);
-        await fileSystem.moveFile(copyPath, path);
-      } finally {
-        // keepLocalCopy creates a new directory on each call.
-        await fileSystem.unlink(getParentPath(copyPath));
-      }
-    },
+    listFileNames: directory =>
+      listEntryNames(fileSystem, directoryPaths[directory]),
 
     getSizeBytes: async path => (await fileSystem.stat(path)).size,
 
-    readText: path => fileSystem.readFile(path, 'utf8'),
+    readText: async path =>
+      decodeBase64(await fileSystem.readFile(path, 'base64')),
 
     writeText,
 
@@ -97,13 +85,10 @@ export function createFileService({
     clearDirectory: directory =>
       deleteIfExists(fileSystem, directoryPaths[directory]),
 
-    async shareFile(path, mimeType) {
-      const { success } = await share.open({
-        url: convertPathToFileUrl(path),
-        type: mimeType,
-        failOnCancel: false,
-      });
-      return success ? 'shared' : 'cancelled';
-    },
+    deleteTemporaryFiles: () =>
+      enqueueTask(async () => {
+        await deleteIfExists(fileSystem, directoryPaths.transfer);
+        await deleteLibraryFiles(fileSystem);
+      }),
   };
 }

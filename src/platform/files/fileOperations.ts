@@ -4,6 +4,18 @@ export function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Returns an empty array when the directory is missing. */
+export async function listEntryNames(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<string[]> {
+  return (await fileSystem.exists(path)) ? fileSystem.readdir(path) : [];
+}
+
 /**
  * Creates the directory if it is missing, and excludes it from iOS backups.
  * On Android, the manifest excludes all of the app's files.
