@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StatusBar } from 'react-native';
 import type { AppLauncher } from './AppLauncher';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { AppProviders } from './components/layout/AppProviders';
@@ -17,7 +16,6 @@ export function App({ launcher }: { launcher: AppLauncher }) {
       i18n={launch.i18n}
       runtime={launch.status === 'ready' ? launch.runtime : null}
     >
-      <StatusBar barStyle="light-content" />
       <ErrorBoundary logger={services.logger}>
         {launch.status === 'ready' ? (
           <AppNavigation />

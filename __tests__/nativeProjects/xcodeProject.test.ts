@@ -42,3 +42,10 @@ it('registers the icon font and every bundled font', () => {
     ...fontPaths.sort(),
   ]);
 });
+
+it('lets the native stack’s view controllers set the status bar', () => {
+  expect(readPlist('ios/Sotto/Info.plist')).toHaveProperty(
+    'UIViewControllerBasedStatusBarAppearance',
+    true,
+  );
+});

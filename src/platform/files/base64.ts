@@ -2,6 +2,10 @@
 // a JavaScript polyfill, which is several times slower than these built-ins.
 // Hermes has no TextDecoder.
 
+// Hermes implements these two, but React Native's types omit them.
+declare function atob(base64: string): string;
+declare function btoa(binaryText: string): string;
+
 export function encodeBase64(text: string): string {
   return btoa(unescape(encodeURIComponent(text)));
 }
