@@ -1,5 +1,9 @@
-import type { Session } from '../domain/schemas/session';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Session, SoundUsage } from '../domain/schemas/session';
+import { findLoudestAmbience, getLayerVolume } from '../domain/sound/layers';
 import { ORIGINS } from '../domain/sound/origins';
+import { findMatchingPreset } from '../domain/sound/presets';
+import { findMatchingSoundscape } from '../domain/sound/soundscapes';
 import {
   closeUnfinishedSession,
   finishSession,
@@ -12,29 +16,20 @@ import { calculateSum } from '../utils/math';
 import { createId } from '../utils/random';
 import type { PlaybackRequest, PlaybackSource } from './PlaybackState';
 
-/** The audible time of one sound within a session. */
-type SoundUsage = Pick<Session, 'noiseType' | 'presetId' | 'durationSec'>;
+/** A longer pause ends the session. */
+const MAX_PAUSE_MS = 30 * millisecondsInMinute;
 
 interface Recording {
-  header: Omit<Session, keyof SoundUsage>;
+  header: Omit<Session, keyof SoundUsage | 'sounds'>;
   usages: SoundUsage[];
   currentUsage: SoundUsage;
   /** The value of `getAudibleSec()` up to which `usages` is complete. */
   countedUntilSec: number;
-}
-
-function createUsage(source: PlaybackSource): SoundUsage {
-  return source.kind === 'noise'
-    ? {
-        noiseType: source.sound.noiseType,
-        presetId: source.presetId,
-        durationSec: 0,
-      }
-    : { noiseType: null, presetId: null, durationSec: 0 };
+  pausedAt: Date | null;
 }
 
 /**
- * Records listening sessions, each attributed to the sound that played longest in it.
+ * Records listening sessions, with the audible time of each sound in them.
  * A failed write never stops the sound; the next write catches up.
  */
 export class SessionRecorder {
@@ -51,23 +46,7 @@ export class SessionRecorder {
 
   /** Finishes the current session, if any, and starts one for `request`. */
   start({ origin, source }: PlaybackRequest): void {
-    this.finish();
-    const { clock, random } = this.context.services;
-    const now = clock.getNow();
-    const usage = createUsage(source);
-    this.recording = {
-      header: {
-        id: createId(now, random),
-        startedAt: now.toISOString(),
-        endedAt: null,
-        date: toLocalDate(now),
-        mode: ORIGINS[origin].sessionMode,
-      },
-      usages: [usage],
-      currentUsage: usage,
-      countedUntilSec: this.getAudibleSec(),
-    };
-    this.saveCheckpoint();
+    this.startRecording(ORIGINS[origin].sessionMode, this.createUsage(source));
   }
 
   setSource(source: PlaybackSource): void {
@@ -76,15 +55,42 @@ export class SessionRecorder {
       return;
     }
     this.countAudibleTime(recording);
-    const newUsage = createUsage(source);
+    const newUsage = this.createUsage(source);
     const existingUsage = recording.usages.find(
-      ({ noiseType, presetId }) =>
-        noiseType === newUsage.noiseType && presetId === newUsage.presetId,
+      ({ noiseType, presetId, ambience }) =>
+        noiseType === newUsage.noiseType &&
+        presetId === newUsage.presetId &&
+        ambience === newUsage.ambience,
     );
     if (!existingUsage) {
       recording.usages.push(newUsage);
     }
     recording.currentUsage = existingUsage ?? newUsage;
+  }
+
+  /** A repeated call keeps the time of the first one. */
+  pause(): void {
+    if (this.recording) {
+      this.recording.pausedAt ??= this.context.services.clock.getNow();
+      this.saveCheckpoint();
+    }
+  }
+
+  /** Starts a new session after a long pause. No timer ends the old one, since timers stop on a locked phone. */
+  resume(): void {
+    const { recording } = this;
+    if (!recording?.pausedAt) {
+      return;
+    }
+    const now = this.context.services.clock.getNow();
+    if (now.getTime() - recording.pausedAt.getTime() > MAX_PAUSE_MS) {
+      this.startRecording(recording.header.mode, {
+        ...recording.currentUsage,
+        durationSec: 0,
+      });
+    } else {
+      recording.pausedAt = null;
+    }
   }
 
   saveCheckpoint(): void {
@@ -99,12 +105,52 @@ export class SessionRecorder {
   finish(): void {
     if (this.recording) {
       const session = this.buildSession(this.recording);
-      const now = this.context.services.clock.getNow();
+      const endedAt =
+        this.recording.pausedAt ?? this.context.services.clock.getNow();
       this.recording = null;
       attemptWrite(this.context.services.logger, () =>
-        finishSession(this.context, session, now),
+        finishSession(this.context, session, endedAt),
       );
     }
+  }
+
+  private startRecording(mode: Session['mode'], usage: SoundUsage): void {
+    this.finish();
+    const { clock, random } = this.context.services;
+    const now = clock.getNow();
+    this.recording = {
+      header: {
+        id: createId(now, random),
+        startedAt: now.toISOString(),
+        endedAt: null,
+        date: toLocalDate(now),
+        // Negation would give -0 in UTC.
+        utcOffsetMin: 0 - now.getTimezoneOffset(),
+        mode,
+      },
+      usages: [usage],
+      currentUsage: usage,
+      countedUntilSec: this.getAudibleSec(),
+      pausedAt: null,
+    };
+    this.saveCheckpoint();
+  }
+
+  /** Credits only what is heard: neither a silent noise, nor a preset that was edited into another sound. */
+  private createUsage(source: PlaybackSource): SoundUsage {
+    if (source.kind !== 'noise') {
+      return { noiseType: null, presetId: null, durationSec: 0 };
+    }
+    const { sound, presetId } = source;
+    const { presets } = this.context.store.getState();
+    const matchingMix =
+      findMatchingSoundscape(source) ?? findMatchingPreset(presets, source);
+    return {
+      noiseType: getLayerVolume(sound, 'noise') > 0 ? sound.noiseType : null,
+      presetId: matchingMix ? presetId : null,
+      ambience: findLoudestAmbience(sound) ?? undefined,
+      durationSec: 0,
+    };
   }
 
   private countAudibleTime(recording: Recording): void {
@@ -121,6 +167,14 @@ export class SessionRecorder {
       usage.durationSec > longest.durationSec ? usage : longest,
     );
     const totalSec = calculateSum(usages.map(usage => usage.durationSec));
-    return { ...header, ...longestUsage, durationSec: Math.round(totalSec) };
+    const sounds = usages
+      .map(usage => ({ ...usage, durationSec: Math.round(usage.durationSec) }))
+      .filter(({ durationSec }) => durationSec > 0);
+    return {
+      ...header,
+      ...longestUsage,
+      durationSec: Math.round(totalSec),
+      sounds: sounds.length > 1 ? sounds : undefined,
+    };
   }
 }

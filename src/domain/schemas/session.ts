@@ -12,12 +12,13 @@ import { AMBIENCE_IDS, NOISE_TYPES } from './sound';
 /** The audible time of one sound. */
 const soundUsageSchema = z.object({
   presetId: idSchema.nullable(),
-  /** Null for tones and music. */
+  /** Null for tones, music and a mix whose noise is silent. */
   noiseType: z.enum(NOISE_TYPES).nullable(),
   /** The loudest ambience of a mix. */
   ambience: z.enum(AMBIENCE_IDS).optional(),
   durationSec: countSchema,
 });
+export type SoundUsage = z.infer<typeof soundUsageSchema>;
 
 /** One listening session. It names the sound that played longest, and `durationSec` is its total. */
 export const sessionSchema = z
