@@ -45,7 +45,7 @@ export function saveExerciseRecord(
   store.commitChanges({
     cbt: insertSortedRecord(cbt, record, 'createdAt'),
     exerciseDrafts: omitDraft(exerciseDrafts, exerciseId),
-    plan: markPlanStepDone(plan, 'cbt'),
+    plan: markPlanStepDone(plan, 'cbt', exerciseId),
   });
   return record;
 }

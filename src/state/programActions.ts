@@ -1,4 +1,8 @@
-import { markPlanStepDone, PLAN_PROGRAM_ID } from '../domain/intake/plan';
+import { markPlanStepDone } from '../domain/intake/plan';
+import {
+  type FlareUpPlanFields,
+  isFlareUpPlanEmpty,
+} from '../domain/programs/flareUpPlan';
 import {
   addCompletedDay,
   getProgramProgress,
@@ -32,8 +36,7 @@ export function completeProgramDay(
   }
   store.commitChanges({
     programs: upsertProgress(programs, progress),
-    plan:
-      programId === PLAN_PROGRAM_ID ? markPlanStepDone(plan, 'program') : plan,
+    plan: markPlanStepDone(plan, 'program', programId),
   });
 }
 
@@ -50,5 +53,22 @@ export function restartProgram(
       startedAt: today,
       completedDays: [],
     }),
+  });
+}
+
+/** Removes the plan when every part is empty. */
+export function saveFlareUpPlan(
+  { store, services }: StateContext,
+  { soundKey, sentence, activity, person }: FlareUpPlanFields,
+): void {
+  const flareUpPlan = {
+    soundKey,
+    sentence: sentence.trim(),
+    activity: activity.trim(),
+    person: person.trim(),
+    updatedAt: services.clock.getNow().toISOString(),
+  };
+  store.commitChanges({
+    flareUpPlan: isFlareUpPlanEmpty(flareUpPlan) ? null : flareUpPlan,
   });
 }

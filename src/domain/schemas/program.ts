@@ -46,6 +46,7 @@ export const lessonAnswerSchema = z.object({
   answer: z.string(),
   updatedAt: dateTimeSchema,
 });
+export type LessonAnswer = z.infer<typeof lessonAnswerSchema>;
 
 /** What the user has decided to do in a flare-up. An unanswered part is null or empty. */
 export const flareUpPlanSchema = z.object({
@@ -55,3 +56,4 @@ export const flareUpPlanSchema = z.object({
   person: z.string(),
   updatedAt: dateTimeSchema,
 });
+export type FlareUpPlan = z.infer<typeof flareUpPlanSchema>;

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import { TextField } from '../../components/controls/TextField';
+import { UnsavedAnswersGuard } from '../../components/feedback/UnsavedAnswersGuard';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { AppText } from '../../components/text/AppText';
+import {
+  EMPTY_FLARE_UP_PLAN,
+  MAX_PLAN_TEXT_LENGTH,
+  PLAN_TEXT_FIELDS,
+} from '../../domain/programs/flareUpPlan';
+import { useAction } from '../../hooks/useAction';
+import { useAppData } from '../../hooks/useAppData';
+import { useAutosave } from '../../hooks/useAutosave';
+import { saveFlareUpPlan } from '../../state/programActions';
+import { colors } from '../../theme/colors';
+
+/** Not a premium route, so the plan stays editable after a lapse. */
+export function FlareUpPlanScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const storedPlan = useAppData(data => data.flareUpPlan);
+  const runSaveFlareUpPlan = useAction(saveFlareUpPlan);
+  const plan = useAutosave(
+    storedPlan ?? EMPTY_FLARE_UP_PLAN,
+    runSaveFlareUpPlan,
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('flareUpPlan.title')} />}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
+      <AppText color={colors.textBody}>{t('flareUpPlan.intro')}</AppText>
+      <UnsavedAnswersGuard autosave={plan} />
+      {PLAN_TEXT_FIELDS.map(field => (
+        <TextField
+          key={field}
+          multiline
+          isCompact
+          label={t(`flareUpPlan.${field}.label`)}
+          placeholder={t(`flareUpPlan.${field}.placeholder`)}
+          maxLength={MAX_PLAN_TEXT_LENGTH}
+          value={plan.value[field]}
+          onChangeText={text => plan.setValue({ ...plan.value, [field]: text })}
+        />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { FlareUpPlanCard } from './FlareUpPlanCard';
+export { FlareUpPlanScreen } from './FlareUpPlanScreen';
