@@ -1,11 +1,17 @@
 import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 
-/** The list renders only the rows near the viewport. */
-async function scrollToListEnd({ page, t }: AppDriver) {
-  await page
-    .getByRole('button', { name: t('presets.folder.create') })
-    .scrollIntoViewIfNeeded();
+const SCROLL_STEP_PX = 200;
+
+/** Centers the button `name` of the Sounds tab, whose list renders only the rows near the viewport. */
+export async function scrollToButton({ page }: AppDriver, name: string) {
+  const button = page.getByRole('button', { name }).first();
+  await page.mouse.move(5, 120);
+  while (!(await button.isVisible())) {
+    await page.mouse.wheel(0, SCROLL_STEP_PX);
+  }
+  await button.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  return button;
 }
 
 export const soundsFlows: ScreenFlow[] = [
@@ -26,32 +32,53 @@ export const soundsFlows: ScreenFlow[] = [
         .getByRole('textbox')
         .fill('Reading in the garden on a quiet Sunday');
       await app.pressButton(t('common.save'));
-      await scrollToListEnd(app);
+      await scrollToButton(app, t('presets.folder.create'));
       await captureState('saved');
     },
   },
   {
-    name: 'sounds-premium',
-    options: { scenario: 'premium' },
+    name: 'sounds-mixer',
+    options: { scenario: 'premium', output: 'speaker' },
     async visitStates(app, captureState) {
       const { t } = app;
       await app.openTab('Sounds');
-      await captureState('notched');
+      await app.pressButton(t('sounds.ambience'));
+      await captureState('ambience-empty');
+      await app.pressByRole('checkbox', t('sound.ambienceName.stream'));
+      await app.pressByRole('checkbox', t('sound.ambienceName.chimes'));
+      await app.pressButton(t('common.play'));
+      await captureState('ambience');
+      await app.pressButton(t('common.done'));
+      await app.pressButton(t('shape.label'));
+      await app.selectRadio(t('sound.noiseShortName.pink'));
+      await app.setSlider(t('shape.trebleDb.label'), 0.25);
+      await app.setSlider(t('shape.balance.label'), 0.4);
+      await captureState('shape');
+      await app.pressButton(t('common.done'));
+      await captureState('playing');
       await app.pressButton(t('sounds.binaural'));
       await app.selectRadio(t('sound.binauralName.relax'));
       await captureState('binaural');
       await app.pressButton(t('common.done'));
-      await app.pressButton(t('sounds.ambience'));
-      await app.selectRadio(t('sound.ambienceName.rain'));
-      await app.pressButton(t('common.play'));
-      await captureState('ambience');
-      await app.pressButton(t('common.done'));
+      await captureState('no-headphones');
+    },
+  },
+  {
+    name: 'sounds-presets',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      const playPreset = t('common.playNamed', { name: 'Night rain' });
+      const presetOptions = t('presets.options', { name: 'Night rain' });
+      await app.openTab('Sounds');
+      await scrollToButton(app, playPreset);
+      await app.pressButton(playPreset);
       await captureState('playing');
-      await scrollToListEnd(app);
-      await app.pressButton(t('common.playNamed', { name: 'Night rain' }));
-      await captureState('presets');
-      await app.pressButton(t('presets.options', { name: 'Night rain' }));
-      await captureState('preset-options');
+      await app.selectRadio(t('sound.noiseShortName.brown'));
+      await scrollToButton(app, presetOptions);
+      await captureState('edited');
+      await app.pressButton(presetOptions);
+      await captureState('options');
       await app.pressButton(t('presets.folder.move'));
       await captureState('move');
       await app.pressButton(t('common.done'));
@@ -61,12 +88,31 @@ export const soundsFlows: ScreenFlow[] = [
     },
   },
   {
+    name: 'sounds-soundscapes',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      const name = t('sound.soundscapeName.summerNight');
+      await app.pressButton(t('soundscapes.seeAll'));
+      await app.pressButton(t('common.playNamed', { name }));
+      await captureState('sheet');
+      await app.pressButton(t('common.done'));
+      await app.openTab('Sounds');
+      await captureState('editor');
+    },
+  },
+  {
     name: 'sounds-lapsed',
     options: { scenario: 'lapsed' },
     async visitStates(app, captureState) {
+      const { t } = app;
+      const playPreset = t('common.playNamed', { name: 'Night rain' });
       await app.openTab('Sounds');
-      await scrollToListEnd(app);
+      await scrollToButton(app, playPreset);
       await captureState('presets');
+      await app.pressButton(playPreset);
+      await app.pressButton(t('sounds.ambience'));
+      await captureState('ambience');
     },
   },
 ];

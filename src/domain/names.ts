@@ -1,4 +1,4 @@
-import { nameSchema } from './schemas/primitives';
+import { MAX_NAME_LENGTH, nameSchema } from './schemas/primitives';
 
 export type NameError = 'empty' | 'tooLong' | 'duplicate';
 
@@ -33,4 +33,14 @@ export function createUniqueName(
     name = `${baseName} ${suffix}`;
   }
   return name;
+}
+
+/** Returns the first of `baseNames` that is still short enough after it is made unique. */
+export function suggestName(
+  baseNames: readonly string[],
+  usedNames: readonly string[],
+): string | undefined {
+  return baseNames
+    .map(baseName => createUniqueName(baseName, usedNames))
+    .find(name => name.length <= MAX_NAME_LENGTH);
 }

@@ -1,7 +1,7 @@
 import { hasPremiumAccess } from '../domain/entitlement';
 import type { Preset } from '../domain/schemas/preset';
-import type { SoundSelection } from '../domain/schemas/sound';
-import { canCreatePreset } from '../domain/sound/presets';
+import type { Sound, SoundSelection } from '../domain/schemas/sound';
+import { canCreatePreset, getPresetSound } from '../domain/sound/presets';
 import { createId } from '../utils/random';
 import type { StateContext } from './StateContext';
 
@@ -15,12 +15,23 @@ function applyPresetChanges(
   );
 }
 
-function detachPreset(
+/** Gives `selection` the new `sound` of a preset, if it uses that preset. */
+function followPreset(
   selection: SoundSelection,
   presetId: string,
+  sound: Sound,
+): SoundSelection {
+  return selection.presetId === presetId ? { ...selection, sound } : selection;
+}
+
+/** Makes `selection` refer to `newPresetId`, if it uses the preset `presetId`. Its sound stays. */
+function replacePresetId(
+  selection: SoundSelection,
+  presetId: string,
+  newPresetId: string | null,
 ): SoundSelection {
   return selection.presetId === presetId
-    ? { ...selection, presetId: null }
+    ? { ...selection, presetId: newPresetId }
     : selection;
 }
 
@@ -65,11 +76,31 @@ export function updatePreset({ store }: StateContext, presetId: string): void {
     settings: {
       ...settings,
       editorSelection: { sound, presetId, timerMin },
-      sleepSelection:
-        sleepSelection.presetId === presetId
-          ? { ...sleepSelection, sound }
-          : sleepSelection,
+      sleepSelection: followPreset(sleepSelection, presetId, sound),
       lastPresetId: presetId,
+    },
+  });
+}
+
+/** Undoes `updatePreset`, given the preset and the Sounds tab's `presetId` from before it. The tab keeps its sound. */
+export function undoPresetUpdate(
+  { store }: StateContext,
+  previousPreset: Preset,
+  previousEditorPresetId: string | null,
+): void {
+  const { presets, settings } = store.getState();
+  const { id, timerMin } = previousPreset;
+  const sound = getPresetSound(previousPreset);
+  store.commitChanges({
+    presets: applyPresetChanges(presets, id, { ...sound, timerMin }),
+    settings: {
+      ...settings,
+      editorSelection: replacePresetId(
+        settings.editorSelection,
+        id,
+        previousEditorPresetId,
+      ),
+      sleepSelection: followPreset(settings.sleepSelection, id, sound),
     },
   });
 }
@@ -96,7 +127,10 @@ export function movePreset(
   });
 }
 
-/** Selections keep the deleted preset's sound. `lastPresetId` falls back to the newest preset. */
+/**
+ * Selections keep the deleted preset's sound. Sleep Mode keeps its id too, so that
+ * an exclusion still applies. `lastPresetId` falls back to the newest preset.
+ */
 export function deletePreset({ store }: StateContext, presetId: string): void {
   const { settings, presets } = store.getState();
   const remainingPresets = presets.filter(({ id }) => id !== presetId);
@@ -105,8 +139,11 @@ export function deletePreset({ store }: StateContext, presetId: string): void {
     presets: remainingPresets,
     settings: {
       ...settings,
-      editorSelection: detachPreset(settings.editorSelection, presetId),
-      sleepSelection: detachPreset(settings.sleepSelection, presetId),
+      editorSelection: replacePresetId(
+        settings.editorSelection,
+        presetId,
+        null,
+      ),
       lastPresetId:
         settings.lastPresetId === presetId
           ? newestPresetId

@@ -1,7 +1,8 @@
 import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
+import { setNoiseType } from '../domain/sound/mixer';
 import { SELECTION_KEYS, type SelectionOrigin } from '../domain/sound/origins';
-import { createPresetSelection, getPresetSound } from '../domain/sound/presets';
+import { createEditorSelection, getPresetSound } from '../domain/sound/presets';
 import {
   createSoundscapeSound,
   type Soundscape,
@@ -38,13 +39,23 @@ export function updateSelectedSound(
   });
 }
 
-/** Switches to `noiseType` at the user's current pitch, keeping the volume and the layers. */
+/** Replaces the sound of the Sounds tab with the result of `transformSound`. */
+export function editSound(
+  context: StateContext,
+  transformSound: (sound: Sound) => Sound,
+): void {
+  updateSelection(context, 'sounds', {
+    sound: transformSound(getSelection(context, 'sounds').sound),
+  });
+}
+
+/** Switches to an audible `noiseType` at the user's current pitch, keeping the other layers. */
 export function selectEditorNoiseType(
   context: StateContext,
   noiseType: NoiseType,
 ): void {
   const tuning = getProfileTuning(context.store.getState().profile);
-  updateSelectedSound(context, 'sounds', { ...tuning, noiseType });
+  editSound(context, sound => setNoiseType({ ...sound, ...tuning }, noiseType));
 }
 
 /** Switches to `soundscape`, keeping the loudness, the balance and the timer. */
@@ -68,7 +79,10 @@ export function selectEditorPreset(
   preset: Preset,
 ): void {
   updateSettings(context, {
-    editorSelection: createPresetSelection(preset),
+    editorSelection: createEditorSelection(
+      preset,
+      context.store.getState().settings,
+    ),
     lastPresetId: preset.id,
   });
 }

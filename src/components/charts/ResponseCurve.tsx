@@ -1,8 +1,8 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { NoiseSpectrum } from '../../audio/filters/noiseFilter';
-import { convertFrequencyToPosition } from '../../domain/hearing/frequency';
 import { getPitchSource } from '../../domain/hearing/pitchSource';
 import { isTunedNoiseType } from '../../domain/sound/tuning';
 import { useAppData } from '../../hooks/useAppData';
@@ -12,7 +12,12 @@ import { spacing } from '../../theme/layout';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 import { FrequencyAxisLabels } from './FrequencyAxisLabels';
-import { CURVE_HEIGHT, CURVE_WIDTH } from './responseCurvePath';
+import {
+  CURVE_HEIGHT,
+  CURVE_WIDTH,
+  type FrequencyAxis,
+  PITCH_AXIS,
+} from './responseCurvePath';
 import { ResponseCurveTrace } from './ResponseCurveTrace';
 
 const TRACE_COLORS = {
@@ -21,9 +26,15 @@ const TRACE_COLORS = {
   right: { color: colors.success, markerColor: colors.success },
 };
 
+/** Keeps the label on one line, so that the plot has one height for every sound. */
+const MAX_LABEL_SCALE = 1.4;
+
+const MemoizedAxisLabels = memo(FrequencyAxisLabels);
+
 interface ResponseCurveProps extends NoiseSpectrum {
   leftCenterHz?: number | null;
   rightCenterHz?: number | null;
+  axis?: FrequencyAxis;
   height?: number;
 }
 
@@ -34,6 +45,10 @@ export function ResponseCurve({
   centerHz,
   leftCenterHz,
   rightCenterHz,
+  notchBase = 'white',
+  bassDb = 0,
+  trebleDb = 0,
+  axis = PITCH_AXIS,
   height = CURVE_HEIGHT,
 }: ResponseCurveProps) {
   const { t } = useTranslation();
@@ -42,6 +57,10 @@ export function ResponseCurve({
   const rightHz = rightCenterHz ?? centerHz;
   const pitchSource = useAppData(data => getPitchSource(leftHz, data.profile));
   const isTuned = isTunedNoiseType(noiseType);
+  const isShaped =
+    bassDb !== 0 ||
+    trebleDb !== 0 ||
+    (noiseType === 'notched' && notchBase !== 'white');
   const isPerEar = isTuned && leftHz !== rightHz;
   const traces = isPerEar
     ? ([
@@ -50,8 +69,7 @@ export function ResponseCurve({
       ] as const)
     : [{ name: pitchSource, centerHz: leftHz, ...TRACE_COLORS.both }];
   // Dividing the free space in this ratio keeps the label over its marker and inside the plot.
-  const labelPosition =
-    isTuned && !isPerEar ? convertFrequencyToPosition(leftHz) : 0.5;
+  const labelPosition = isTuned && !isPerEar ? axis.getPosition(leftHz) : 0.5;
 
   return (
     <View style={styles.container}>
@@ -63,6 +81,9 @@ export function ResponseCurve({
               key={trace.name}
               variant="caption"
               weight="semiBold"
+              maxScale={MAX_LABEL_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               color={isTuned ? trace.markerColor : colors.textSecondary}
               style={styles.label}
             >
@@ -76,7 +97,11 @@ export function ResponseCurve({
         </Row>
         <View style={{ flexGrow: 1 - labelPosition }} />
       </Row>
-      <View accessible role="img" aria-label={t(`sound.curve.${noiseType}`)}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(`sound.curve.${isShaped ? 'shaped' : noiseType}`)}
+      >
         <Svg
           width="100%"
           height={height}
@@ -86,15 +111,19 @@ export function ResponseCurve({
           {traces.map(({ name, ...traceProps }) => (
             <ResponseCurveTrace
               key={name}
+              axis={axis}
               height={height}
               noiseType={noiseType}
               notchWidthOct={notchWidthOct}
+              notchBase={notchBase}
+              bassDb={bassDb}
+              trebleDb={trebleDb}
               {...traceProps}
             />
           ))}
         </Svg>
       </View>
-      <FrequencyAxisLabels />
+      <MemoizedAxisLabels frequenciesHz={axis.labelFrequenciesHz} />
     </View>
   );
 }

@@ -1,11 +1,16 @@
 import { memo, useId } from 'react';
 import { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import type { NoiseSpectrum } from '../../audio/filters/noiseFilter';
-import { convertFrequencyToPosition } from '../../domain/hearing/frequency';
 import { isTunedNoiseType } from '../../domain/sound/tuning';
-import { createResponseCurvePath, CURVE_WIDTH } from './responseCurvePath';
+import {
+  createResponseCurvePath,
+  CURVE_WIDTH,
+  type FrequencyAxis,
+  PITCH_AXIS,
+} from './responseCurvePath';
 
 interface ResponseCurveTraceProps extends NoiseSpectrum {
+  axis?: FrequencyAxis;
   height: number;
   color: string;
   markerColor: string;
@@ -13,14 +18,15 @@ interface ResponseCurveTraceProps extends NoiseSpectrum {
 
 /** The SVG elements of one filter response, with a marker at the pitch of a tuned type. */
 export const ResponseCurveTrace = memo(function Trace({
+  axis = PITCH_AXIS,
   height,
   color,
   markerColor,
   ...spectrum
 }: ResponseCurveTraceProps) {
   const gradientId = useId();
-  const path = createResponseCurvePath(spectrum, height);
-  const markerX = convertFrequencyToPosition(spectrum.centerHz) * CURVE_WIDTH;
+  const path = createResponseCurvePath(spectrum, height, axis);
+  const markerX = axis.getPosition(spectrum.centerHz) * CURVE_WIDTH;
   return (
     <>
       <Defs>

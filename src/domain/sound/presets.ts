@@ -1,4 +1,6 @@
+import type { AppData } from '../schemas/appData';
 import type { Folder, Preset } from '../schemas/preset';
+import type { Settings } from '../schemas/settings';
 import {
   DEFAULT_SOUND,
   type Sound,
@@ -6,7 +8,13 @@ import {
   type SoundSelection,
 } from '../schemas/sound';
 import { isSameMix } from './audibleLayers';
-import { getLayerKey, isSameSound, listLayers } from './layers';
+import {
+  getLayerKey,
+  isSameSound,
+  listLayers,
+  mapLayerVolumes,
+} from './layers';
+import { getMaxVolume } from './volume';
 
 export const FREE_PRESET_LIMIT = 3;
 
@@ -37,9 +45,15 @@ export function getPresetSound(preset: Preset): Sound {
   return soundSchema.parse(preset);
 }
 
-export function createPresetSelection(preset: Preset): SoundSelection {
+/** Returns what the Sounds tab shows for `preset`, whose volumes can exceed the cap. */
+export function createEditorSelection(
+  preset: Preset,
+  settings: Settings,
+): SoundSelection {
   return {
-    sound: getPresetSound(preset),
+    sound: mapLayerVolumes(getPresetSound(preset), ({ volume }) =>
+      Math.min(volume, getMaxVolume(settings)),
+    ),
     presetId: preset.id,
     timerMin: preset.timerMin,
   };
@@ -55,15 +69,17 @@ export function findMatchingPreset(
   );
 }
 
-/** Returns the preset that the selection came from, if the selection has unsaved changes. */
-export function findEditedPreset(
-  presets: readonly Preset[],
-  { sound, presetId, timerMin }: SoundSelection,
-): Preset | undefined {
+/** Returns the preset that the Sounds tab shows, if it has unsaved changes. */
+export function findEditedPreset({
+  presets,
+  settings,
+}: Pick<AppData, 'presets' | 'settings'>): Preset | undefined {
+  const { sound, presetId, timerMin } = settings.editorSelection;
   return presets.find(
     preset =>
       preset.id === presetId &&
-      (preset.timerMin !== timerMin || !isSameSound(preset, sound)),
+      (preset.timerMin !== timerMin ||
+        !isSameSound(createEditorSelection(preset, settings).sound, sound)),
   );
 }
 

@@ -3,7 +3,7 @@ import { listLayers, mapLayerVolumes, type SoundLayer } from './layers';
 import { convertGainToVolume, convertVolumeToGain } from './volume';
 
 /** Each layer kind is as loud as noise when its volume is this many times the noise's. */
-const EQUAL_LOUDNESS_RATIOS: Record<SoundLayer['kind'], number> = {
+export const EQUAL_LOUDNESS_RATIOS: Record<SoundLayer['kind'], number> = {
   noise: 1,
   ambience: DEFAULT_SOUND.ambienceVolume / DEFAULT_SOUND.volume,
   binaural: 1.5,
@@ -32,16 +32,6 @@ export function scaleSound(sound: Sound, effectiveVolume: number): Sound {
     audibleSound,
     ({ volume }) => (volume / currentVolume) * effectiveVolume,
   );
-}
-
-/** Returns an ambience volume that is no louder than `sound` is now. */
-export function limitAmbienceVolume(sound: Sound): number {
-  return sound.ambience === 'none'
-    ? Math.min(
-        sound.ambienceVolume,
-        getEffectiveVolume(sound) * EQUAL_LOUDNESS_RATIOS.ambience,
-      )
-    : sound.ambienceVolume;
 }
 
 /** The effective volume at which a layer or a soundscape starts when everything else is at volume 0. */

@@ -1,38 +1,35 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { PressableScale } from '../../components/controls/PressableScale';
 import { AppText } from '../../components/text/AppText';
 import { NOISE_TYPES } from '../../domain/schemas/sound';
+import { hasAudibleLayer } from '../../domain/sound/audibleLayers';
 import { useAction } from '../../hooks/useAction';
-import { useAppData } from '../../hooks/useAppData';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { selectEditorNoiseType } from '../../state/selectionActions';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
+import { useEditorSound } from './useEditorSound';
 
 const THUMBNAIL_SIZE = 56;
 const COMPACT_THUMBNAIL_SIZE = 40;
-/** Below this width, five full-size tiles do not fit in one row. */
-const COMPACT_WIDTH = 340;
+/** Below this window width, five full-size tiles do not fit in one row. */
+const COMPACT_WIDTH = 372;
 
 export function NoiseTypePicker() {
   const { t } = useTranslation();
   const runSelectEditorNoiseType = useAction(selectEditorNoiseType);
-  const selectedType = useAppData(
-    data => data.settings.editorSelection.sound.noiseType,
+  const selectedType = useEditorSound(sound =>
+    hasAudibleLayer(sound, 'noise') ? sound.noiseType : null,
   );
   const isLargeText = useIsLargeText();
-  const [isCompact, setIsCompact] = useState(false);
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   return (
     <View
       role="radiogroup"
       aria-label={t('sounds.noiseType')}
       style={[styles.group, isLargeText && styles.largeTextGroup]}
-      onLayout={event =>
-        setIsCompact(event.nativeEvent.layout.width < COMPACT_WIDTH)
-      }
     >
       {NOISE_TYPES.map(noiseType => {
         const isSelected = noiseType === selectedType;

@@ -1,9 +1,10 @@
 import type { Preset } from '../../schemas/preset';
-import { DEFAULT_SOUND } from '../../schemas/sound';
+import { settingsSchema } from '../../schemas/settings';
+import { DEFAULT_SOUND, type SoundSelection } from '../../schemas/sound';
 import {
   canCreatePreset,
+  createEditorSelection,
   createPresetListItems,
-  createPresetSelection,
   findEditedPreset,
   findMatchingPreset,
 } from '../presets';
@@ -17,7 +18,20 @@ const preset: Preset = {
   timerMin: 30,
   createdAt,
 };
-const selection = createPresetSelection(preset);
+const settings = settingsSchema.parse({});
+const selection = createEditorSelection(preset, settings);
+
+function createData(savedPreset: Preset, editorSelection: SoundSelection) {
+  return { presets: [savedPreset], settings: { ...settings, editorSelection } };
+}
+
+describe('createEditorSelection', () => {
+  it('lowers a volume above the cap', () => {
+    expect(
+      createEditorSelection({ ...preset, volume: 1 }, settings).sound.volume,
+    ).toBe(0.8);
+  });
+});
 
 describe('canCreatePreset', () => {
   it.each([
@@ -51,16 +65,25 @@ describe('findMatchingPreset', () => {
 
 describe('findEditedPreset', () => {
   it('finds nothing for an unchanged selection', () => {
-    expect(findEditedPreset([preset], selection)).toBeUndefined();
+    expect(findEditedPreset(createData(preset, selection))).toBeUndefined();
+  });
+
+  it('does not count the volume cap as an edit', () => {
+    const loudPreset = { ...preset, volume: 1 };
+    const cappedSelection = createEditorSelection(loudPreset, settings);
+
+    expect(
+      findEditedPreset(createData(loudPreset, cappedSelection)),
+    ).toBeUndefined();
   });
 
   it.each([
     ['volume', { sound: { ...selection.sound, volume: 0.6 } }],
     ['timer', { timerMin: null }],
   ])('counts a changed %s as an edit', (_name, changes) => {
-    expect(findEditedPreset([preset], { ...selection, ...changes })).toBe(
-      preset,
-    );
+    expect(
+      findEditedPreset(createData(preset, { ...selection, ...changes })),
+    ).toBe(preset);
   });
 });
 

@@ -10,7 +10,7 @@ import { deletePreset, renamePreset } from '../../../state/presetActions';
 import { ItemMenu } from './ItemMenu';
 import { MovePresetSheet } from './MovePresetSheet';
 import type { Menu } from './useMenu';
-import { useUpdatePreset } from './useUpdatePreset';
+import { usePresetChanges } from './usePresetChanges';
 
 interface PresetMenuProps {
   preset: Preset;
@@ -24,7 +24,7 @@ export function PresetMenu({ preset, menu }: PresetMenuProps) {
   const presets = useAppData(data => data.presets);
   const runRenamePreset = useAction(renamePreset);
   const runDeletePreset = useAction(deletePreset);
-  const updatePreset = useUpdatePreset();
+  const { saveChanges } = usePresetChanges(preset);
 
   function handleMove() {
     menu.closeMenu();
@@ -33,7 +33,7 @@ export function PresetMenu({ preset, menu }: PresetMenuProps) {
 
   function handleUpdate() {
     menu.closeMenu();
-    updatePreset(preset.id);
+    saveChanges();
   }
 
   return (

@@ -1,80 +1,75 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../../components/artwork/Thumbnail';
 import { PressableScale } from '../../../components/controls/PressableScale';
 import { Card } from '../../../components/layout/Card';
 import { PlayDisc } from '../../../components/playback/PlayDisc';
-import { RowText } from '../../../components/rows/RowText';
+import { AppText } from '../../../components/text/AppText';
 import type { Preset } from '../../../domain/schemas/preset';
-import { createPresetSelection } from '../../../domain/sound/presets';
+import { findEditedPreset } from '../../../domain/sound/presets';
 import {
   usePlayback,
   usePlaybackState,
 } from '../../../hooks/playback/usePlayback';
 import { useSoundLabels } from '../../../hooks/playback/useSoundLabels';
 import { useAction } from '../../../hooks/useAction';
+import { useAppData } from '../../../hooks/useAppData';
 import { useIsLargeText } from '../../../hooks/useBreakpoints';
 import { useFormatters } from '../../../hooks/useLocale';
 import { getSoundArtworkSubject } from '../../../playback/playbackSelectors';
 import { isPlayingOrStarting } from '../../../playback/PlaybackState';
-import { playSound } from '../../../playback/soundActions';
-import { selectEditorPreset } from '../../../state/selectionActions';
+import { playPreset } from '../../../playback/editorPlayback';
+import { colors } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/layout';
+import { IndexedStack } from '../IndexedStack';
 import { OptionsButton } from './OptionsButton';
 
 const PLAY_DISC_SIZE = 36;
 
 interface PresetRowProps {
   preset: Preset;
-  onOpenOptions(): void;
+  onOpenOptions(preset: Preset): void;
 }
 
-export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
+export const PresetRow = memo(function PresetCard({
+  preset,
+  onOpenOptions,
+}: PresetRowProps) {
   const { t } = useTranslation();
   const playback = usePlayback();
-  const runPlaySound = useAction(playSound);
+  const runPlayPreset = useAction(playPreset);
   const { joinDetails } = useFormatters();
-  const { getLayerLabels, getTimerLabel } = useSoundLabels();
+  const { getTimerLabel, listLayerNames } = useSoundLabels();
   const isLargeText = useIsLargeText();
-  const runSelectEditorPreset = useAction(selectEditorPreset);
+  const isSelected = useAppData(
+    data => data.settings.editorSelection.presetId === preset.id,
+  );
+  const isEdited = useAppData(
+    data => isSelected && findEditedPreset(data) === preset,
+  );
   const isActive = usePlaybackState(
-    ({ request }) =>
-      request?.origin === 'sounds' &&
-      request.source.kind === 'noise' &&
-      request.source.presetId === preset.id,
+    ({ request }) => isSelected && request?.origin === 'sounds',
   );
   const isPlaying = usePlaybackState(
     state => isActive && isPlayingOrStarting(state),
   );
   const { name } = preset;
   const details = joinDetails([
-    t(`sound.noiseShortName.${preset.noiseType}`),
-    ...getLayerLabels(preset),
+    ...listLayerNames(preset),
     getTimerLabel(preset.timerMin),
   ]);
-
-  function togglePlayback() {
-    if (isPlaying) {
-      playback.pause();
-    } else if (isActive) {
-      playback.resume();
-    } else {
-      // Playing comes first, so that a failed write cannot prevent it.
-      runPlaySound('sounds', createPresetSelection(preset));
-      runSelectEditorPreset(preset);
-    }
-  }
 
   return (
     <Card isActive={isActive} style={styles.card}>
       <PressableScale
         role="button"
         aria-label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
-          name,
+          name: isEdited ? t('sound.editedName', { name }) : name,
         })}
-        accessibilityHint={details}
+        accessibilityHint={isEdited ? undefined : details}
         style={styles.summary}
-        onPress={togglePlayback}
+        onPress={isPlaying ? playback.pause : () => runPlayPreset(preset)}
       >
         {!isLargeText && (
           <Thumbnail
@@ -82,13 +77,35 @@ export function PresetRow({ preset, onOpenOptions }: PresetRowProps) {
             size={sizes.button}
           />
         )}
-        <RowText title={name} subtitle={details} />
+        <View style={styles.text}>
+          <AppText variant="heading">{name}</AppText>
+          <IndexedStack
+            visibleKey={isEdited ? 'edited' : 'saved'}
+            views={{
+              saved: (
+                <AppText variant="caption" color={colors.textSecondary}>
+                  {details}
+                </AppText>
+              ),
+              edited: isEdited && (
+                <AppText
+                  variant="caption"
+                  weight="semiBold"
+                  numberOfLines={1}
+                  color={colors.warning}
+                >
+                  {t('presets.edited')}
+                </AppText>
+              ),
+            }}
+          />
+        </View>
         <PlayDisc isPlaying={isPlaying} size={PLAY_DISC_SIZE} />
       </PressableScale>
-      <OptionsButton name={name} onPress={onOpenOptions} />
+      <OptionsButton name={name} onPress={() => onOpenOptions(preset)} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
@@ -106,4 +123,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.md,
     paddingVertical: spacing.md,
   },
+  text: { flex: 1, gap: spacing.xxs },
 });

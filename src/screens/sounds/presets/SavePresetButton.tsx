@@ -1,27 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { createUniqueName } from '../../../domain/names';
+import { suggestName } from '../../../domain/names';
 import {
   addsPremiumLayer,
   canCreatePreset,
 } from '../../../domain/sound/presets';
+import { useSoundLabels } from '../../../hooks/playback/useSoundLabels';
 import { showToast } from '../../../hooks/showToast';
 import { useAction } from '../../../hooks/useAction';
-import { useAppData } from '../../../hooks/useAppData';
+import { useAppData, useAppDataReader } from '../../../hooks/useAppData';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { createPreset } from '../../../state/presetActions';
+import { iconSizes, spacing } from '../../../theme/layout';
 import { NameDialog } from './NameDialog';
 
 export function SavePresetButton() {
   const { t } = useTranslation();
   const { isPremium, requirePremium } = usePremiumGate();
   const presets = useAppData(data => data.presets);
-  const noiseType = useAppData(
-    data => data.settings.editorSelection.sound.noiseType,
-  );
+  const readAppData = useAppDataReader();
+  const { listMixDescriptions } = useSoundLabels();
   const runCreatePreset = useAction(createPreset);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const [suggestedName, setSuggestedName] = useState<string>();
   const hasPremiumLayer = useAppData(data =>
     addsPremiumLayer(data.settings.editorSelection.sound),
   );
@@ -30,6 +33,9 @@ export function SavePresetButton() {
     (hasPremiumLayer && !isPremium);
 
   function openDialog() {
+    const { sound } = readAppData().settings.editorSelection;
+    const usedNames = presets.map(({ name }) => name);
+    setSuggestedName(suggestName(listMixDescriptions(sound), usedNames));
     setIsDialogVisible(true);
   }
 
@@ -51,15 +57,13 @@ export function SavePresetButton() {
         icon="add"
         label={t('presets.save')}
         isLocked={isLocked}
+        style={!isPremium && !isLocked && styles.lockSpace}
         onPress={isLocked ? () => requirePremium(openDialog) : openDialog}
       />
       <NameDialog
         isVisible={isDialogVisible}
         title={t('presets.save')}
-        initialName={createUniqueName(
-          t(`sound.noiseName.${noiseType}`),
-          presets.map(preset => preset.name),
-        )}
+        initialName={suggestedName}
         siblings={presets}
         onSubmit={handleSubmit}
         onDismiss={() => setIsDialogVisible(false)}
@@ -67,3 +71,8 @@ export function SavePresetButton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Playing a preset can add the lock, which must not wrap the section header.
+  lockSpace: { marginStart: spacing.sm + iconSizes.sm },
+});

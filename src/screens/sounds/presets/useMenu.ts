@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { OverlayControlProps } from '../../../components/overlays/Overlay';
 
 type MenuStep =
@@ -19,10 +19,11 @@ export function useMenu<Target>(): Menu<Target> {
   const [target, setTarget] = useState<Target | null>(null);
   const [visibleStep, setVisibleStep] = useState<MenuStep | null>(null);
 
-  function openMenu(nextTarget: Target) {
+  // Stable, so that opening a menu does not re-render the memoized rows.
+  const openMenu = useCallback((nextTarget: Target) => {
     setTarget(nextTarget);
     setVisibleStep('options');
-  }
+  }, []);
 
   function closeMenu() {
     setVisibleStep(null);

@@ -1,26 +1,28 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/icons/Icon';
-import { LockIcon } from '../../components/icons/LockIcon';
-import { PressableCard } from '../../components/layout/Card';
-import { AppText } from '../../components/text/AppText';
+import { Icon, type IconName } from '../icons/Icon';
+import { PressableCard } from '../layout/Card';
+import { AppText } from '../text/AppText';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
+import { radii, spacing } from '../../theme/layout';
 
 interface OptionTileProps {
   icon: IconName;
   label: string;
-  /** Null while the option is off. */
+  /** Null while the option is off. It takes one line, so that the tile keeps its height. */
   value: string | null;
-  isLocked?: boolean;
+  /** Shown in the top end corner, such as a lock. */
+  badge?: ReactNode;
   onPress(): void;
 }
 
+/** Shows the value of an option, and opens its sheet. */
 export function OptionTile({
   icon,
   label,
   value,
-  isLocked = false,
+  badge,
   onPress,
 }: OptionTileProps) {
   const { t } = useTranslation();
@@ -30,17 +32,18 @@ export function OptionTile({
         name={icon}
         color={value === null ? colors.textSecondary : colors.accent}
       />
-      <AppText variant="label" align="center">
+      <AppText
+        variant="label"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value ?? t('common.off')}
       </AppText>
       <AppText variant="caption" align="center" color={colors.textSecondary}>
         {label}
       </AppText>
-      {isLocked && (
-        <View style={styles.lock}>
-          <LockIcon />
-        </View>
-      )}
+      {badge ? <View style={styles.badge}>{badge}</View> : null}
     </PressableCard>
   );
 }
@@ -50,8 +53,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 0,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm + spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
   },
-  lock: { position: 'absolute', top: spacing.sm, end: spacing.sm },
+  badge: { position: 'absolute', top: spacing.sm, end: spacing.sm },
 });
