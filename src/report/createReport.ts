@@ -66,7 +66,7 @@ function renderBody(
     renderJournalSection(context, journalSummary),
     renderColumns(
       renderListeningSection(context, getSessionsInRange(data.sessions, range)),
-      renderReliefSection(context, data.relief),
+      renderReliefSection(context, data),
     ),
     html`<footer>${context.t('report.disclaimer')}</footer>`,
   ];

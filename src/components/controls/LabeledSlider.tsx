@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme/colors';
+import { colors, overlayPalettes } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AxisLabels } from '../charts/AxisLabels';
 import { Row } from '../layout/Row';
@@ -36,7 +36,11 @@ export function LabeledSlider({
   return (
     <View>
       <Row aria-hidden gap={0} justify="space-between" style={styles.labels}>
-        <AppText variant="label" style={styles.label}>
+        <AppText
+          variant="label"
+          color={overlayPalettes[sliderProps.palette ?? 'default'].titleColor}
+          style={styles.label}
+        >
           {label}
         </AppText>
         <AppText variant="label" color={color}>

@@ -177,7 +177,7 @@ describe('createReport', () => {
     });
 
     expect(text).toContain(
-      '1. Pink noise Preferred in 2 of 3 2. Brown noise Preferred in 0 of 3 White noise Made it worse',
+      '1. Pink noise Preferred in 2 of 3 2. Brown noise Preferred in 0 of 3 Made it worse · White noise',
     );
   });
 

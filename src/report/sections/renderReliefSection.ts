@@ -1,6 +1,11 @@
-import { rankReliefScores } from '../../domain/relief/relief';
-import type { ReliefScore } from '../../domain/schemas/relief';
-import type { Html } from '../html';
+import {
+  listExcludedSounds,
+  listRankedSounds,
+} from '../../domain/relief/scoredSounds';
+import type { UserData } from '../../domain/schemas/appData';
+import type { SoundChoice } from '../../domain/schemas/sound';
+import { getPresetName } from '../../i18n/getPresetName';
+import { type Html, html } from '../html';
 import {
   renderParagraph,
   renderSection,
@@ -9,27 +14,38 @@ import {
   type ValueRow,
 } from '../layout';
 
+const MAX_RANK_COUNT = 4;
+
 export function renderReliefSection(
-  { t, formatNumber }: ReportContext,
-  scores: readonly ReliefScore[],
+  { t, formatNumber, isolateText, joinDetails }: ReportContext,
+  data: UserData,
 ): Html {
-  const rankedRows = rankReliefScores(scores).map(
-    ({ soundKey, wins, trials }, index): ValueRow => [
-      `${formatNumber(index + 1)}. ${t(`sound.noiseName.${soundKey}`)}`,
+  function getSoundName({ sound, presetId }: SoundChoice): string {
+    return (
+      getPresetName(t, data.presets, presetId) ??
+      t(`sound.noiseName.${sound.noiseType}`)
+    );
+  }
+
+  const rankedRows = listRankedSounds(data)
+    .slice(0, MAX_RANK_COUNT)
+    .map(({ choice, wins, trials }, index): ValueRow => [
+      `${formatNumber(index + 1)}. ${isolateText(getSoundName(choice))}`,
       t('report.relief.result', { winCount: wins, trialCount: trials }),
-    ],
-  );
-  const excludedRows = scores
-    .filter(({ isExcluded }) => isExcluded)
-    .map(({ soundKey }): ValueRow => [
-      t(`sound.noiseName.${soundKey}`),
-      t('report.relief.worse'),
     ]);
-  const rows = [...rankedRows, ...excludedRows];
-  return renderSection(
-    t('report.relief.title'),
-    rows.length > 0
-      ? renderValueTable(rows)
-      : renderParagraph(t('report.noData')),
+  const excludedNames = listExcludedSounds(data).map(({ choice }) =>
+    getSoundName(choice),
   );
+  const title = t('report.relief.title');
+  if (rankedRows.length + excludedNames.length === 0) {
+    return renderSection(title, renderParagraph(t('report.noData')));
+  }
+  return renderSection(title, [
+    renderValueTable(rankedRows),
+    excludedNames.length > 0
+      ? html`<p>
+          <b>${t('report.relief.worse')}</b> · ${joinDetails(excludedNames)}
+        </p>`
+      : null,
+  ]);
 }
