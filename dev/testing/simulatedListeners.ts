@@ -52,7 +52,7 @@ export function chooseCloserTone(
 }
 
 /** Uses the Box-Muller transform. */
-function sampleStandardNormal(random: RandomSource): number {
+export function sampleStandardNormal(random: RandomSource): number {
   return (
     Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random())
   );

@@ -6,6 +6,8 @@ export const breakpoints = {
   maxShortHeight: 700,
   /** Below this height, a hint above a text field pushes the field behind the keyboard. */
   minHeightForHintAboveField: 760,
-  /** In lines of body text, whose height depends on the script. */
-  minLineCountForFixedFooter: 19,
+  /** A header and a footer stay fixed only while they leave this fraction of the window for the content. */
+  minScrollHeightRatio: 0.4,
+  /** Up to this fraction of their frame they stay fixed anyway, as above a keyboard. */
+  maxFixedHeightRatio: 0.37,
 };

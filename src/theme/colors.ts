@@ -10,7 +10,7 @@ export const colors = {
   outline: 'rgba(255, 255, 255, 0.1)',
   track: 'rgba(255, 255, 255, 0.16)',
   /** Behind text and controls that lie over artwork. */
-  scrim: 'rgba(8, 9, 18, 0.45)',
+  scrim: 'rgba(8, 9, 18, 0.6)',
   backdrop: 'rgba(0, 0, 0, 0.64)',
   transparent: 'transparent',
 
@@ -54,7 +54,7 @@ export const sleepColors = {
   textSecondary: '#937652',
 };
 
-/** The colors of sheets and dialogs. */
+/** The colors of sheets, dialogs and toasts. */
 export const overlayPalettes = {
   default: {
     backgroundColor: colors.surfaceElevated,

@@ -27,6 +27,8 @@ export const sizes = {
   touchTarget: 48,
   button: 56,
   thumbnail: 64,
+  /** The gradient over the bottom edge of scrolling content. */
+  scrollFade: 24,
   border: 1,
 };
 

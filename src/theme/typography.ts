@@ -65,7 +65,7 @@ export function getTextStyle(
   variant: TextVariant,
   weight: FontWeight = TEXT_VARIANTS[variant].weight,
   scale = 1,
-): TextStyle & { lineHeight: number } {
+): TextStyle & { fontSize: number; lineHeight: number } {
   // `display` holds only numbers and the app's name.
   const typeface = variant === 'display' ? LATIN : TYPEFACES[language];
   const {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
 import type { ArtworkSubject } from '../../theme/artwork';
 import { radii, sizes } from '../../theme/layout';
 import { Artwork } from './Artwork';
@@ -14,6 +15,10 @@ export function Thumbnail({
   size = sizes.thumbnail,
   isRound = false,
 }: ThumbnailProps) {
+  // The sleep palette shows no artwork.
+  if (usePalette() === 'sleep') {
+    return null;
+  }
   return (
     <View
       style={[

@@ -1,4 +1,11 @@
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { breakpoints } from '../../theme/breakpoints';
 import { colors, sleepColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { Spinner } from '../feedback/Spinner';
@@ -17,6 +24,9 @@ const VARIANT_COLORS = {
     color: sleepColors.textPrimary,
   },
 };
+
+/** Keeps two stacked buttons and some content in view on the smallest phones. */
+const SMALL_WINDOW_MAX_SCALE = 1.5;
 
 interface ButtonProps {
   label: string;
@@ -43,6 +53,9 @@ export function Button({
   const { backgroundColor, color } = VARIANT_COLORS[variant];
   const contentColor = isDisabled ? colors.textDisabled : color;
   const isTextButton = variant === 'text';
+  const isSleepPalette = usePalette() === 'sleep';
+  const isSmallWindow =
+    useWindowDimensions().height <= breakpoints.maxShortHeight;
 
   return (
     <PressableScale
@@ -52,6 +65,7 @@ export function Button({
         styles.button,
         { backgroundColor },
         isDisabled && styles.disabled,
+        isSleepPalette && !isTextButton && styles.sleep,
         isTextButton && styles.textButton,
         style,
       ]}
@@ -63,6 +77,7 @@ export function Button({
         weight={isTextButton ? 'semiBold' : 'bold'}
         color={contentColor}
         align="center"
+        maxScale={isSmallWindow ? SMALL_WINDOW_MAX_SCALE : undefined}
         style={styles.label}
       >
         {label}
@@ -84,6 +99,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   disabled: { backgroundColor: colors.control },
+  sleep: {
+    borderWidth: sizes.border,
+    borderColor: sleepColors.outline,
+    backgroundColor: sleepColors.surface,
+  },
   textButton: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

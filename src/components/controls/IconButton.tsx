@@ -1,8 +1,12 @@
+import { createContext, useContext } from 'react';
 import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
 import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
 import { PressableScale } from './PressableScale';
+
+/** The default fill of icon buttons. A container over artwork provides a dark one. */
+export const IconButtonFillContext = createContext(colors.control);
 
 interface IconButtonProps {
   icon: IconName;
@@ -22,13 +26,14 @@ export function IconButton({
   backgroundColor,
   onPress,
 }: IconButtonProps) {
+  const defaultFill = useContext(IconButtonFillContext);
   return (
     <PressableScale role="button" aria-label={label} onPress={onPress}>
       <IconDisc
         name={icon}
         size={size}
         color={color}
-        backgroundColor={backgroundColor}
+        backgroundColor={backgroundColor ?? defaultFill}
       />
     </PressableScale>
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePaletteColor } from '../../hooks/usePalette';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { Button } from '../controls/Button';
@@ -46,9 +47,10 @@ export function Notice({
   action,
 }: NoticeProps) {
   const { icon: defaultIcon, color, backgroundColor } = VARIANTS[variant];
+  const noticeColor = usePaletteColor(backgroundColor, 'surface');
   useAnnouncement(variant === 'info' ? null : (title ?? message));
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
+    <View style={[styles.notice, { backgroundColor: noticeColor }]}>
       <Icon name={icon ?? defaultIcon} color={color} />
       <View style={styles.content}>
         {title ? (

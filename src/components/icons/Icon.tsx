@@ -4,6 +4,7 @@ import {
 } from '@react-native-vector-icons/ionicons/static';
 import { StyleSheet } from 'react-native';
 import { useIsRtl } from '../../hooks/useLocale';
+import { usePaletteColor } from '../../hooks/usePalette';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/layout';
 
@@ -28,12 +29,13 @@ export function Icon({
   color = colors.accent,
 }: IconProps) {
   const isMirrored = useIsRtl() && DIRECTIONAL_ICONS.includes(name);
+  const iconColor = usePaletteColor(color, 'textPrimary');
   return (
     <Ionicons
       aria-hidden
       name={name}
       size={size}
-      color={color}
+      color={iconColor}
       style={isMirrored && styles.mirrored}
     />
   );

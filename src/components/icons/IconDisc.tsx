@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { usePaletteColor } from '../../hooks/usePalette';
 import { colors } from '../../theme/colors';
 import { radii, sizes } from '../../theme/layout';
 import { Icon, type IconName } from './Icon';
@@ -18,8 +19,14 @@ export function IconDisc({
   color,
   backgroundColor = colors.control,
 }: IconDiscProps) {
+  const discColor = usePaletteColor(backgroundColor, 'surface');
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: discColor },
+      ]}
+    >
       <Icon
         name={name}
         size={Math.round(size * ICON_SIZE_RATIO)}

@@ -32,8 +32,7 @@ export function AppProviders({
           <I18nextProvider i18n={i18n}>
             {/* PaperProvider also provides the safe-area insets. */}
             <PaperProvider theme={paperTheme}>
-              {children}
-              <ToastHost />
+              <ToastHost>{children}</ToastHost>
             </PaperProvider>
           </I18nextProvider>
         </RuntimeContext>

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors } from '../../theme/colors';
+import { usePalette } from '../../hooks/usePalette';
+import { colors, sleepColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { PressableScale } from '../controls/PressableScale';
 
@@ -8,10 +9,18 @@ interface CardProps extends ViewProps {
   isActive?: boolean;
 }
 
+/** Returns the colors that override all others in the sleep palette. */
+function useSleepStyle(isActive = false) {
+  return (
+    usePalette() === 'sleep' && [styles.sleep, isActive && styles.sleepActive]
+  );
+}
+
 export function Card({ isActive, style, ...viewProps }: CardProps) {
+  const sleepStyle = useSleepStyle(isActive);
   return (
     <View
-      style={[styles.card, isActive && styles.active, style]}
+      style={[styles.card, isActive && styles.active, style, sleepStyle]}
       {...viewProps}
     />
   );
@@ -26,9 +35,10 @@ export function PressableCard({
   style,
   ...pressableProps
 }: PressableCardProps) {
+  const sleepStyle = useSleepStyle(isActive);
   return (
     <PressableScale
-      style={[styles.card, isActive && styles.active, style]}
+      style={[styles.card, isActive && styles.active, style, sleepStyle]}
       {...pressableProps}
     />
   );
@@ -44,4 +54,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   active: { borderColor: colors.accent, backgroundColor: colors.primaryTint },
+  sleep: {
+    borderColor: sleepColors.outline,
+    backgroundColor: sleepColors.surface,
+  },
+  sleepActive: { borderColor: sleepColors.textPrimary },
 });

@@ -1,30 +1,27 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactNode, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Fragment, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTextStyle } from '../../hooks/useTextStyle';
-import { breakpoints } from '../../theme/breakpoints';
+import { usePalette, usePaletteColor } from '../../hooks/usePalette';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { useToastPalette } from '../overlays/ToastHost';
+import { ScrollFade } from './ScrollFade';
+import { ScrollFrame, type ScrollFrameProps } from './ScrollFrame';
 import { TouchDelay } from './TouchDelay';
 
-interface ScreenProps extends PropsWithChildren {
-  /** Stays above the content. */
-  header?: ReactNode;
-  /** The main actions. They scroll with the content when the window fits few lines of text. */
-  footer?: ReactNode;
-  /** Keeps a one-row footer in view even with large text. */
+export interface ScreenProps extends Pick<
+  ScrollFrameProps,
+  'children' | 'header' | 'footer' | 'onScroll'
+> {
+  /** @deprecated The footer stays fixed whenever there is room for it. */
   isFooterAlwaysFixed?: boolean;
   /** Fills the screen behind everything else. */
   background?: ReactNode;
   /** Set it to false when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
+  /** Set it to false when the content extends under the status bar. */
+  hasTopInset?: boolean;
   /** Identifies the current step. A new step scrolls to the top and starts the touch delay. */
   stepKey?: string | number;
 }
@@ -33,50 +30,56 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({
   header,
   footer,
-  isFooterAlwaysFixed = false,
   background,
   isScrollable = true,
+  hasTopInset = true,
   stepKey,
+  onScroll,
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const lineCount = useWindowDimensions().height / useTextStyle().lineHeight;
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const isFooterFixed =
-    isFooterAlwaysFixed ||
-    !isScrollable ||
-    lineCount >= breakpoints.minLineCountForFixedFooter;
-  // With nothing fixed below it, the content scrolls under the home indicator.
-  const scrollInset =
-    isScrollable && !(footer && isFooterFixed) ? bottomInset : 0;
-  const paddingBottom = bottomInset - scrollInset;
+  const paddingTop = hasTopInset ? insets.top : 0;
+  const backgroundColor = usePaletteColor(colors.background, 'background');
+  const fadeColor =
+    (footer || isAboveTabBar) && !background ? backgroundColor : undefined;
+  // With nothing below it, the content scrolls under the home indicator.
+  const paddingBottom = spacing.lg + (footer ? 0 : bottomInset);
+  const paddedFooter = footer ? (
+    <View style={[styles.footer, { paddingBottom: spacing.md + bottomInset }]}>
+      {footer}
+    </View>
+  ) : null;
+  useToastPalette(usePalette());
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+    <View style={[styles.screen, { backgroundColor, paddingTop }]}>
       {background}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
         {isScrollable ? (
-          <ScrollView
-            key={stepKey}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: spacing.md + scrollInset },
-            ]}
+          <ScrollFrame
+            header={header}
+            footer={paddedFooter}
+            stepKey={stepKey}
+            fadeColor={fadeColor}
+            contentStyle={[styles.content, { paddingBottom }]}
+            onScroll={onScroll}
           >
-            {children}
-            {footer && !isFooterFixed ? (
-              <View style={styles.inlineFooter}>{footer}</View>
-            ) : null}
-          </ScrollView>
+            <Fragment key={stepKey}>{children}</Fragment>
+          </ScrollFrame>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <>
+            {header}
+            <View
+              style={[styles.fill, !footer && { marginBottom: bottomInset }]}
+            >
+              {children}
+              <ScrollFade color={backgroundColor} />
+            </View>
+            {paddedFooter}
+          </>
         )}
-        {footer && isFooterFixed ? (
-          <View style={styles.fixedFooter}>{footer}</View>
-        ) : null}
       </KeyboardAvoidingView>
       <TouchDelay key={stepKey} />
     </View>
@@ -84,7 +87,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  screen: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
@@ -92,11 +95,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
   },
-  inlineFooter: { gap: spacing.sm, marginTop: 'auto' },
-  fixedFooter: {
+  footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.xs,
   },
 });

@@ -5,6 +5,9 @@ import { AppText } from '../text/AppText';
 import { BackButton, type BackButtonProps } from './BackButton';
 import { Row } from './Row';
 
+/** The title shares its row with up to two buttons. */
+export const MAX_HEADER_TEXT_SCALE = 1.4;
+
 interface ScreenHeaderProps extends BackButtonProps {
   title?: string;
   /** Takes the place of the title. */
@@ -24,7 +27,12 @@ export function ScreenHeader({
       <BackButton {...backButtonProps} />
       <View style={styles.center}>
         {title ? (
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxScale={MAX_HEADER_TEXT_SCALE}
+          >
             {title}
           </AppText>
         ) : (

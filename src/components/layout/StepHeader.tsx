@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -8,17 +8,24 @@ import { radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/math';
 import { AppText } from '../text/AppText';
 import { Row } from './Row';
-import { ScreenHeader } from './ScreenHeader';
+import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from './ScreenHeader';
 
 interface StepHeaderProps {
   stepIndex: number;
   stepCount: number;
   /** Also handles Android's Back. */
   onBack(): void;
+  /** A button after the step count. */
+  trailing?: ReactNode;
 }
 
 /** The header of a screen with steps. */
-export function StepHeader({ stepIndex, stepCount, onBack }: StepHeaderProps) {
+export function StepHeader({
+  stepIndex,
+  stepCount,
+  trailing,
+  onBack,
+}: StepHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFirstStep = stepIndex === 0;
@@ -47,9 +54,16 @@ export function StepHeader({ stepIndex, stepCount, onBack }: StepHeaderProps) {
         </Row>
       }
       trailing={
-        <AppText variant="caption" color={colors.textSecondary}>
-          {t('common.stepProgress', { stepNumber: stepIndex + 1, stepCount })}
-        </AppText>
+        <Row gap={spacing.sm}>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            maxScale={MAX_HEADER_TEXT_SCALE}
+          >
+            {t('common.stepProgress', { stepNumber: stepIndex + 1, stepCount })}
+          </AppText>
+          {trailing}
+        </Row>
       }
     />
   );

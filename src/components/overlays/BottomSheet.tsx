@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -9,27 +9,45 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { usePalette } from '../../hooks/usePalette';
 import { overlayPalettes, type PaletteName } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { Button } from '../controls/Button';
+import { ScrollFade } from '../layout/ScrollFade';
+import { ScrollFrame } from '../layout/ScrollFrame';
 import { AppText } from '../text/AppText';
-import { Overlay, type OverlayControlProps } from './Overlay';
+import {
+  MAX_OVERLAY_TITLE_SCALE,
+  Overlay,
+  type OverlayControlProps,
+} from './Overlay';
 
 const DISMISS_DRAG_DISTANCE = 80;
+const LIST_SHEET_HEIGHT = 680;
 
-interface BottomSheetProps extends OverlayControlProps, PropsWithChildren {
+export interface BottomSheetProps
+  extends OverlayControlProps, PropsWithChildren {
   title: string;
+  subtitle?: string;
   palette?: PaletteName;
   /** Replaces the Done button. */
   footer?: ReactNode;
+  /** Set it to false when `children` is a list that scrolls by itself. The sheet then has a fixed height. */
+  isScrollable?: boolean;
 }
 
-export function BottomSheet({ isVisible, ...contentProps }: BottomSheetProps) {
+export function BottomSheet({
+  isVisible,
+  palette,
+  ...contentProps
+}: BottomSheetProps) {
+  const screenPalette = usePalette();
   return (
     <Overlay
       isVisible={isVisible}
       label={contentProps.title}
       placement="bottom"
+      palette={palette ?? screenPalette}
       onDismiss={contentProps.onDismiss}
     >
       <SheetContent {...contentProps} />
@@ -39,14 +57,17 @@ export function BottomSheet({ isVisible, ...contentProps }: BottomSheetProps) {
 
 function SheetContent({
   title,
-  palette = 'default',
+  subtitle,
+  isScrollable = true,
   footer,
   onDismiss,
   children,
-}: Omit<BottomSheetProps, 'isVisible'>) {
+}: Omit<BottomSheetProps, 'isVisible' | 'palette'>) {
+  const palette = usePalette();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { backgroundColor, borderColor, titleColor } = overlayPalettes[palette];
+  const { backgroundColor, borderColor, titleColor, messageColor } =
+    overlayPalettes[palette];
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragDistance.get() }],
@@ -61,44 +82,68 @@ function SheetContent({
     },
   });
 
+  const header = (
+    <GestureDetector gesture={dragGesture}>
+      <View style={styles.header}>
+        <View style={[styles.handle, { backgroundColor: borderColor }]} />
+        <AppText
+          role="heading"
+          variant="section"
+          align="center"
+          color={titleColor}
+          maxScale={MAX_OVERLAY_TITLE_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="label"
+            weight="regular"
+            align="center"
+            color={messageColor}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </GestureDetector>
+  );
+  const paddedFooter = (
+    <View style={styles.footer}>
+      {footer ?? <Button label={t('common.done')} onPress={onDismiss} />}
+    </View>
+  );
+
   return (
     <Animated.View
       style={[
         styles.sheet,
-        { backgroundColor, paddingBottom: insets.bottom + spacing.md },
+        !isScrollable && styles.listSheet,
+        { backgroundColor, paddingBottom: insets.bottom },
         dragStyle,
       ]}
     >
-      <GestureDetector gesture={dragGesture}>
-        <View style={styles.header}>
-          <View style={[styles.handle, { backgroundColor: borderColor }]} />
-          <AppText
-            role="heading"
-            variant="section"
-            align="center"
-            color={titleColor}
-          >
-            {title}
-          </AppText>
-        </View>
-      </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        showsVerticalScrollIndicator={palette !== 'sleep'}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      <View style={styles.footer}>
-        {footer ?? (
-          <Button
-            label={t('common.done')}
-            variant={palette === 'sleep' ? 'sleep' : 'primary'}
-            onPress={onDismiss}
-          />
-        )}
-      </View>
+      {isScrollable ? (
+        <ScrollFrame
+          isContentSized
+          header={header}
+          footer={paddedFooter}
+          fadeColor={backgroundColor}
+          arrowColor={messageColor}
+          contentStyle={styles.content}
+        >
+          {children}
+        </ScrollFrame>
+      ) : (
+        <>
+          {header}
+          <View style={styles.list}>
+            {children}
+            <ScrollFade color={backgroundColor} />
+          </View>
+          {paddedFooter}
+        </>
+      )}
     </Animated.View>
   );
 }
@@ -109,8 +154,10 @@ const styles = StyleSheet.create({
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
   },
+  listSheet: { height: LIST_SHEET_HEIGHT },
+  list: { flex: 1 },
   header: {
-    gap: spacing.md,
+    gap: spacing.xxs,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
@@ -118,12 +165,17 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 4,
+    marginBottom: spacing.sm + spacing.xxs,
     borderRadius: radii.pill,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
   },
 });

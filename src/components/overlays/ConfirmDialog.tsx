@@ -17,10 +17,10 @@ export function ConfirmDialog({
       title={title}
       message={message}
       palette={buttonProps.palette}
+      footer={<DialogButtons {...buttonProps} />}
       onDismiss={buttonProps.onDismiss}
     >
       {children}
-      <DialogButtons {...buttonProps} />
     </Dialog>
   );
 }

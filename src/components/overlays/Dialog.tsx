@@ -1,26 +1,37 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../../hooks/usePalette';
 import { overlayPalettes, type PaletteName } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
+import { ScrollFrame } from '../layout/ScrollFrame';
 import { AppText } from '../text/AppText';
-import { Overlay, type OverlayControlProps } from './Overlay';
+import {
+  MAX_OVERLAY_TITLE_SCALE,
+  Overlay,
+  type OverlayControlProps,
+} from './Overlay';
 
 export interface DialogProps extends OverlayControlProps, PropsWithChildren {
   title: string;
   message?: string;
   palette?: PaletteName;
+  /** The buttons, which stay in view while the rest scrolls. */
+  footer?: ReactNode;
 }
 
-/** A centered panel. `children` holds its fields and buttons, and mounts anew each time it opens. */
+/** A centered panel. `children` mounts anew each time it opens. */
 export function Dialog({
   isVisible,
   title,
   message,
-  palette = 'default',
+  palette: requestedPalette,
+  footer,
   onDismiss,
   children,
 }: DialogProps) {
+  const screenPalette = usePalette();
+  const palette = requestedPalette ?? screenPalette;
   const insets = useSafeAreaInsets();
   const { backgroundColor, borderColor, titleColor, messageColor } =
     overlayPalettes[palette];
@@ -29,6 +40,7 @@ export function Dialog({
       isVisible={isVisible}
       label={title}
       placement="center"
+      palette={palette}
       onDismiss={onDismiss}
     >
       <View
@@ -41,17 +53,19 @@ export function Dialog({
           },
         ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          showsVerticalScrollIndicator={palette !== 'sleep'}
-          contentContainerStyle={styles.content}
+        <ScrollFrame
+          isContentSized
+          footer={footer ? <View style={styles.footer}>{footer}</View> : null}
+          fadeColor={backgroundColor}
+          arrowColor={messageColor}
+          contentStyle={styles.content}
         >
           <AppText
             role="heading"
             variant="section"
             align="center"
             color={titleColor}
+            maxScale={MAX_OVERLAY_TITLE_SCALE}
           >
             {title}
           </AppText>
@@ -61,7 +75,7 @@ export function Dialog({
             </AppText>
           ) : null}
           {children}
-        </ScrollView>
+        </ScrollFrame>
       </View>
     </Overlay>
   );
@@ -76,4 +90,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xl },
+  footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });

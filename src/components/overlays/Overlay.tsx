@@ -23,11 +23,15 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
-import { colors } from '../../theme/colors';
+import { PaletteContext } from '../../hooks/usePalette';
+import { colors, type PaletteName } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { motion } from '../../theme/motion';
 import { TouchDelay } from '../layout/TouchDelay';
 import { RegisterOverlayContext } from './OverlayHost';
+
+/** Keeps an enlarged title from taking the space of the content. */
+export const MAX_OVERLAY_TITLE_SCALE = 1.4;
 
 export interface OverlayControlProps {
   isVisible: boolean;
@@ -39,6 +43,8 @@ interface OverlayProps extends OverlayControlProps, PropsWithChildren {
   /** Read by screen readers. */
   label: string;
   placement: 'bottom' | 'center';
+  /** Provided again, because a portal does not inherit context. */
+  palette: PaletteName;
 }
 
 /** Skips every render while closing, so the animation shows the last visible content. */
@@ -82,7 +88,9 @@ export function Overlay({ children, ...layerProps }: OverlayProps) {
   return isMounted ? (
     <Portal>
       <OverlayLayer {...layerProps}>
-        <OverlayContent isVisible={isVisible}>{children}</OverlayContent>
+        <PaletteContext value={layerProps.palette}>
+          <OverlayContent isVisible={isVisible}>{children}</OverlayContent>
+        </PaletteContext>
       </OverlayLayer>
     </Portal>
   ) : null;

@@ -1,56 +1,109 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, {
-  type ToastConfig,
-  type ToastConfigParams,
-} from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../hooks/showToast';
-import { colors } from '../../theme/colors';
+import { colors, overlayPalettes, type PaletteName } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { Button } from '../controls/Button';
 import { Icon } from '../icons/Icon';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 
-function renderToast({
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+/** A toast covers the screen, so its text stays smaller than the content's. */
+const MAX_TEXT_SCALE = 1.4;
+
+const SleepScreenCountContext = createContext<
+  (update: (count: number) => number) => void
+>(() => {});
+
+/** Makes toasts amber for as long as a caller with the sleep palette is mounted. */
+export function useToastPalette(palette: PaletteName): void {
+  const setSleepScreenCount = useContext(SleepScreenCountContext);
+  useEffect(() => {
+    if (palette !== 'sleep') {
+      return;
+    }
+    setSleepScreenCount(count => count + 1);
+    return () => setSleepScreenCount(count => count - 1);
+  }, [palette, setSleepScreenCount]);
+}
+
+function ToastPill({
   type,
   text1,
   isVisible,
-  props,
+  props: { action },
   hide,
-}: ToastConfigParams<{ action?: ToastAction }>) {
-  const { action } = props;
+  palette,
+}: ToastParams & { palette: PaletteName }) {
+  const { backgroundColor, borderColor, titleColor } = overlayPalettes[palette];
   const isError = type === 'error';
+  const statusColor = isError ? colors.error : colors.success;
+
+  function handleActionPress() {
+    hide();
+    action?.onPress();
+  }
+
   return (
-    <Row aria-hidden={!isVisible} gap={spacing.sm} style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? colors.error : colors.success}
-      />
-      <AppText variant="label" style={styles.message}>
-        {text1}
-      </AppText>
+    <Row
+      aria-hidden={!isVisible}
+      gap={spacing.sm}
+      style={[styles.toast, { backgroundColor, borderColor }]}
+    >
+      <Row gap={spacing.sm} style={styles.message}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={palette === 'sleep' ? titleColor : statusColor}
+        />
+        <AppText
+          variant="label"
+          color={titleColor}
+          maxScale={MAX_TEXT_SCALE}
+          style={styles.message}
+        >
+          {text1}
+        </AppText>
+      </Row>
       {action && isVisible && (
         <Button
-          variant="text"
+          variant={palette === 'sleep' ? 'sleep' : 'text'}
           label={action.label}
           style={styles.action}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
+          onPress={handleActionPress}
         />
       )}
     </Row>
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { success: renderToast, error: renderToast };
-
-/** Displays the messages of `showToast`. */
-export function ToastHost() {
+/** Displays the messages of `showToast` above `children`. */
+export function ToastHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  const [sleepScreenCount, setSleepScreenCount] = useState(0);
+  const palette = sleepScreenCount > 0 ? 'sleep' : 'default';
+  const renderToast = (params: ToastParams) => (
+    <ToastPill {...params} palette={palette} />
+  );
+
+  return (
+    <SleepScreenCountContext value={setSleepScreenCount}>
+      {children}
+      <Toast
+        config={{ success: renderToast, error: renderToast }}
+        topOffset={insets.top + spacing.sm}
+      />
+    </SleepScreenCountContext>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -61,9 +114,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
     borderWidth: sizes.border,
-    borderColor: colors.track,
-    backgroundColor: colors.surfaceElevated,
   },
   message: { flexShrink: 1, pointerEvents: 'none' },
-  action: { marginVertical: -spacing.md, marginStart: spacing.xs },
+  action: { marginVertical: -spacing.sm, marginStart: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { usePaletteColor } from '../../hooks/usePalette';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { Card } from '../layout/Card';
@@ -12,6 +13,7 @@ interface SettingsGroupProps extends PropsWithChildren {
 
 /** A card of rows with a divider between them. */
 export function SettingsGroup({ title, children }: SettingsGroupProps) {
+  const dividerColor = usePaletteColor(colors.outline, 'outline');
   return (
     <View style={styles.group}>
       {title ? (
@@ -27,7 +29,13 @@ export function SettingsGroup({ title, children }: SettingsGroupProps) {
       <Card style={styles.card}>
         {Children.map(Children.toArray(children), (row, index) => (
           <Fragment>
-            {index > 0 && <Divider bold horizontalInset />}
+            {index > 0 && (
+              <Divider
+                bold
+                horizontalInset
+                style={{ backgroundColor: dividerColor }}
+              />
+            )}
             {row}
           </Fragment>
         ))}
