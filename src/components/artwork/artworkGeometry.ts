@@ -1,7 +1,7 @@
 import type { WaveShape } from '../../theme/artwork';
 import { createRange } from '../../utils/math';
 
-const WAVE_SEGMENT_COUNT = 56;
+const MAX_SEGMENT_WIDTH = 5;
 
 /** Coordinates in the units of `width` and `height`. */
 interface Composition {
@@ -23,7 +23,7 @@ export const COMPOSITIONS = {
     horizonY: 56,
     layerSpacing: 11,
     waveAmplitude: 5,
-    particleCount: 12,
+    particleCount: 0,
   },
   banner: {
     width: 350,
@@ -108,14 +108,15 @@ export function createWavePath(
 ): string {
   const { width, height, horizonY, layerSpacing, waveAmplitude } = composition;
   const baselineY = horizonY + layerIndex * layerSpacing;
-  const segmentWidth = width / WAVE_SEGMENT_COUNT;
+  const segmentCount = Math.ceil(width / MAX_SEGMENT_WIDTH);
+  const segmentWidth = width / segmentCount;
   const getY = (index: number) =>
     baselineY -
     waveAmplitude *
-      WAVE_HEIGHT_FUNCTIONS[shape](index / WAVE_SEGMENT_COUNT, layerIndex);
+      WAVE_HEIGHT_FUNCTIONS[shape](index / segmentCount, layerIndex);
 
   // Each sample is the control point of a curve that ends midway to the next sample.
-  const curves = createRange(WAVE_SEGMENT_COUNT + 1).map(index => {
+  const curves = createRange(segmentCount + 1).map(index => {
     const controlY = getY(index);
     const endY = (controlY + getY(index + 1)) / 2;
     const coordinates = [

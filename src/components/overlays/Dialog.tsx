@@ -58,7 +58,10 @@ export function Dialog({
           footer={footer ? <View style={styles.footer}>{footer}</View> : null}
           fadeColor={backgroundColor}
           arrowColor={messageColor}
-          contentStyle={styles.content}
+          contentStyle={[
+            styles.content,
+            footer ? styles.contentAboveFooter : null,
+          ]}
         >
           <AppText
             role="heading"
@@ -90,5 +93,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xl },
+  contentAboveFooter: { paddingBottom: spacing.md },
   footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 });
