@@ -3,7 +3,7 @@ import {
   type ReliefTrial,
   setExclusion,
 } from '../domain/relief/relief';
-import type { ReliefScore } from '../domain/schemas/relief';
+import type { SoundKey } from '../domain/schemas/sound';
 import type { StateContext } from './StateContext';
 
 export function recordReliefTrial(
@@ -21,7 +21,7 @@ export function recordReliefTrial(
 
 export function setSoundExcluded(
   { store }: StateContext,
-  soundKey: ReliefScore['soundKey'],
+  soundKey: SoundKey,
   isExcluded: boolean,
 ): void {
   store.commitChanges({

@@ -30,7 +30,7 @@ function ErrorScreen({ onRetry }: { onRetry(): void }) {
   const hasRuntime = useContext(RuntimeContext) !== null;
   return (
     <Screen
-      isFooterAlwaysFixed
+      
       footer={
         <>
           {hasRuntime && <StopButton />}

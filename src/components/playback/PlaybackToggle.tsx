@@ -23,21 +23,12 @@ function getCommand(state: PlaybackState): keyof typeof COMMAND_ICONS {
   return state.status === 'failed' ? 'retry' : 'play';
 }
 
-interface PlaybackToggleProps {
-  size?: number;
-  /** Keeps the disc white while playing, where the primary color would clash. */
-  isOverArtwork?: boolean;
-}
-
 /** Pauses, resumes or retries the current sound. */
-export function PlaybackToggle({
-  size,
-  isOverArtwork = false,
-}: PlaybackToggleProps) {
+export function PlaybackToggle({ size }: { size?: number }) {
   const { t } = useTranslation();
   const playback = usePlayback();
   const command = usePlaybackState(getCommand);
-  const isPrimary = command === 'pause' && !isOverArtwork;
+  const isPrimary = command === 'pause';
   return (
     <IconButton
       icon={COMMAND_ICONS[command]}

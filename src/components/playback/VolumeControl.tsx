@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { PlaybackOrigin } from '../../domain/sound/origins';
 import { useVolume } from '../../hooks/playback/useVolume';
-import { colors, type PaletteName, sleepColors } from '../../theme/colors';
+import { usePalette } from '../../hooks/usePalette';
+import { colors, sleepColors } from '../../theme/colors';
 import { VolumeSlider } from './VolumeSlider';
 import { VolumeStepper } from './VolumeStepper';
 
-interface VolumeControlProps {
-  origin: PlaybackOrigin;
-  palette?: PaletteName;
-}
-
 /** The slider and the step buttons of an origin that has one volume. */
-export function VolumeControl({ origin, palette }: VolumeControlProps) {
+export function VolumeControl({ origin }: { origin: PlaybackOrigin }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const volumeProps = useVolume(origin);
   return (
     <VolumeStepper origin={origin} palette={palette}>

@@ -13,8 +13,9 @@ import {
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { usePalette } from '../../hooks/usePalette';
 import { stepVolume } from '../../playback/soundActions';
-import { colors, type PaletteName, sleepColors } from '../../theme/colors';
+import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
 import { PressableScale } from '../controls/PressableScale';
 import { IconDisc } from '../icons/IconDisc';
@@ -22,26 +23,18 @@ import { Row } from '../layout/Row';
 import { VolumeCapDialog } from './VolumeCapDialog';
 
 const STEP_ICONS = { quieter: 'remove', louder: 'add' } as const;
-const BUTTON_COLORS = {
-  default: { color: colors.textPrimary, backgroundColor: colors.control },
-  sleep: {
-    color: sleepColors.textPrimary,
-    backgroundColor: sleepColors.surface,
-  },
-};
 
 interface VolumeStepperProps extends PropsWithChildren {
   origin: PlaybackOrigin;
-  palette?: PaletteName;
 }
 
 /** Puts `children` between two buttons that change all layers of `origin` by 1 dB. */
 export function VolumeStepper({
   origin,
-  palette = 'default',
   children,
 }: VolumeStepperProps) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const formatVolume = useVolumeFormatter();
   const volume = useAppData(data => getHighestVolume(data.settings, origin));
   const maxVolume = useAppData(data => getMaxVolume(data.settings));
@@ -69,7 +62,7 @@ export function VolumeStepper({
         onPress={() => handlePress(step)}
       >
         <IconDisc
-          {...BUTTON_COLORS[palette]}
+          color={colors.textPrimary}
           name={STEP_ICONS[step]}
           size={sizes.touchTarget}
         />

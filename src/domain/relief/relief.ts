@@ -1,3 +1,4 @@
+import { calculateSum } from '../../utils/math';
 import type { ReliefScore } from '../schemas/relief';
 import type { NoiseType, SoundKey } from '../schemas/sound';
 
@@ -13,15 +14,13 @@ const MIN_RELIABLE_TRIAL_COUNT = 3;
 /** One in this many comparisons gives a lower-ranked sound another trial. */
 const EXPLORATION_INTERVAL = 3;
 
-export type ReliefPair = readonly [NoiseType, NoiseType];
-
 function calculateReliefScore(winCount: number, trialCount: number): number {
   return (winCount + 1) / (trialCount + 2);
 }
 
 function getReliefScore(
   scores: readonly ReliefScore[],
-  soundKey: NoiseType,
+  soundKey: SoundKey,
 ): ReliefScore {
   const untriedScore = {
     soundKey,
@@ -88,7 +87,7 @@ export function orderReliefCandidates(
   );
   const ranking = rankReliefScores(scores);
   const rankedKeys = ranking.map(({ soundKey }) => soundKey);
-  const voteCount = ranking.reduce((sum, { wins }) => sum + wins, 0);
+  const voteCount = calculateSum(ranking.map(({ wins }) => wins));
   const [leastTriedScore] = ranking
     .slice(2)
     .sort((first, second) => first.trials - second.trials);
@@ -102,23 +101,9 @@ export function orderReliefCandidates(
   return [...new Set([...untriedTypes, ...rankedKeys])];
 }
 
-/** Proposes untried sounds first, then the top two. Returns null with fewer than two eligible sounds. */
-export function proposeReliefPair(
-  scores: readonly ReliefScore[],
-): ReliefPair | null {
-  const untriedTypes = getEligibleNoiseTypes(scores).filter(
-    noiseType => getReliefScore(scores, noiseType).trials === 0,
-  );
-  const [first, second] = [
-    ...untriedTypes,
-    ...rankReliefScores(scores).map(({ soundKey }) => soundKey),
-  ];
-  return first && second ? [first, second] : null;
-}
-
 function addResult(
   scores: readonly ReliefScore[],
-  soundKey: NoiseType,
+  soundKey: SoundKey,
   result: 'win' | 'loss',
   now: Date,
 ): ReliefScore[] {
@@ -135,8 +120,8 @@ function addResult(
 }
 
 export interface ReliefTrial {
-  winner: NoiseType;
-  loser: NoiseType;
+  winner: SoundKey;
+  loser: SoundKey;
 }
 
 export function addReliefTrial(
@@ -150,7 +135,7 @@ export function addReliefTrial(
 
 export function setExclusion(
   scores: readonly ReliefScore[],
-  soundKey: NoiseType,
+  soundKey: SoundKey,
   isExcluded: boolean,
 ): ReliefScore[] {
   return replaceReliefScore(scores, {

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { countSchema, dateTimeSchema } from './primitives';
-import { NOISE_TYPES } from './sound';
+import { soundKeySchema } from './sound';
 
 export const reliefScoreSchema = z
   .object({
-    soundKey: z.enum(NOISE_TYPES),
+    /** May refer to a deleted preset. */
+    soundKey: soundKeySchema,
     wins: countSchema,
     trials: countSchema,
     score: z.number().min(0).max(1),

@@ -1,4 +1,4 @@
-import { clamp } from '../../utils/math';
+import { clamp, convertDbToGain } from '../../utils/math';
 import type { Settings } from '../schemas/settings';
 
 /** Volumes are slider values in [0, 1], where 1 is the phone's system volume. */
@@ -19,7 +19,7 @@ export function convertGainToVolume(gain: number): number {
 /** −80 dB: the first position of a slider above silence. */
 export const MIN_STEP_VOLUME = 0.01;
 
-export const VOLUME_STEPS_DB = { quieter: -1, louder: 1 };
+const VOLUME_STEPS_DB = { quieter: -1, louder: 1 };
 export type VolumeStep = keyof typeof VOLUME_STEPS_DB;
 
 /** Removes the rounding error that would keep opposite steps from returning to a whole percent. */
@@ -34,7 +34,7 @@ export function getSteppedVolume(
   step: VolumeStep,
   maxVolume: number,
 ): number {
-  const gain = convertVolumeToGain(volume) * 10 ** (VOLUME_STEPS_DB[step] / 20);
+  const gain = convertVolumeToGain(volume) * convertDbToGain(VOLUME_STEPS_DB[step]);
   const minVolume =
     step === 'quieter' ? Math.min(volume, MIN_STEP_VOLUME) : MIN_STEP_VOLUME;
   return clamp(snapVolume(convertGainToVolume(gain)), minVolume, maxVolume);

@@ -1,85 +1,74 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Artwork } from '../../components/artwork/Artwork';
+import { SceneCard } from '../../components/artwork/SceneCard';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { PressableScale } from '../../components/controls/PressableScale';
-import { TouchDelay } from '../../components/layout/TouchDelay';
 import { PlayDisc } from '../../components/playback/PlayDisc';
+import { SoundPickerSheet } from '../../components/playback/soundPicker/SoundPickerSheet';
 import { AppText } from '../../components/text/AppText';
-import type { NoiseType } from '../../domain/schemas/sound';
-import { showToast } from '../../hooks/showToast';
-import { useIsLargeText } from '../../hooks/useBreakpoints';
+import type { SoundChoice } from '../../domain/schemas/sound';
+import { getSoundKey } from '../../domain/sound/soundCatalog';
+import { useSoundName } from '../../hooks/playback/useSoundName';
 import { useFormatters } from '../../hooks/useLocale';
+import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
 import { colors } from '../../theme/colors';
-import { radii, sizes, spacing } from '../../theme/layout';
-import { CandidateSheet } from './CandidateSheet';
+import { sizes, spacing } from '../../theme/layout';
 import type { ReliefComparison } from './useReliefComparison';
 
 const CARD_HEIGHT = 196;
+const PLAY_DISC_OFFSET = 72;
 
 interface CandidateProps {
   side: 'a' | 'b';
-  noiseType: NoiseType;
-  otherType: NoiseType;
+  choice: SoundChoice;
+  otherChoice: SoundChoice;
   comparison: ReliefComparison;
 }
 
 /** One side of the comparison: listen to it, choose it, swap it or exclude it. */
 export function CandidateCard({
   side,
-  noiseType,
-  otherType,
+  choice,
+  otherChoice,
   comparison,
 }: CandidateProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const name = t(`sound.noiseName.${noiseType}`);
+  const name = useSoundName(choice);
   const title = t(`relief.candidate.${side}`, { name });
-  const isPlaying = comparison.playingType === noiseType;
+  const isPlaying = comparison.playingKey === getSoundKey(choice);
 
-  function handleChoose() {
-    if (comparison.finishTrial({ winner: noiseType, loser: otherType })) {
-      showToast(t('relief.chosenToast', { name }));
-    }
-  }
-
-  function handleExclude() {
-    if (comparison.excludeSound(noiseType)) {
-      showToast(t('relief.excludedToast', { name }));
-    }
-  }
-
-  function handleSwap(newType: NoiseType) {
+  /** Selecting the sound of the other side exchanges the sides. */
+  function handleSelect(newChoice: SoundChoice) {
+    const opponent =
+      getSoundKey(newChoice) === getSoundKey(otherChoice)
+        ? choice
+        : otherChoice;
     setIsSheetVisible(false);
     comparison.changePair(
-      side === 'a' ? [newType, otherType] : [otherType, newType],
+      side === 'a' ? [newChoice, opponent] : [opponent, newChoice],
     );
   }
 
   return (
     <View style={styles.column}>
-      <PressableScale
-        role="button"
+      <SceneCard
+        variant="tile"
+        subject={getSoundArtworkSubject(choice.sound)}
+        title={title}
         aria-label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
           name: title,
         })}
+        isActive={isPlaying}
         style={styles.card}
-        onPress={() => comparison.toggleSound(noiseType)}
-      >
-        <Artwork
-          subject={noiseType}
-          composition={isLargeText ? 'banner' : 'portrait'}
-        />
-        {isPlaying && <View style={styles.activeOutline} />}
-        <PlayDisc isPlaying={isPlaying} />
-        <AppText variant="label" align="center">
-          {title}
-        </AppText>
-      </PressableScale>
+        onPress={() => comparison.toggleSound(choice)}
+      />
+      <View style={styles.playDisc}>
+        <PlayDisc isPlaying={isPlaying} size={sizes.button} />
+      </View>
       <View style={styles.swapButton}>
         <IconButton
           icon="swap-horizontal"
@@ -91,13 +80,13 @@ export function CandidateCard({
       <Button
         variant="secondary"
         label={t(`relief.helpsMore.${side}`)}
-        onPress={handleChoose}
+        onPress={() => comparison.recordWin(choice, otherChoice)}
       />
       <PressableScale
         role="button"
         aria-label={joinDetails([name, t('relief.worse')])}
         style={styles.excludeButton}
-        onPress={handleExclude}
+        onPress={() => comparison.excludeSound(choice)}
       >
         <AppText
           variant="caption"
@@ -108,13 +97,11 @@ export function CandidateCard({
           {t('relief.worse')}
         </AppText>
       </PressableScale>
-      <TouchDelay key={comparison.roundNumber} />
-      <CandidateSheet
+      <SoundPickerSheet
         isVisible={isSheetVisible}
         title={t(`relief.change.${side}`)}
-        noiseType={noiseType}
-        otherType={otherType}
-        onSelect={handleSwap}
+        selectedKey={getSoundKey(choice)}
+        onSelect={handleSelect}
         onDismiss={() => setIsSheetVisible(false)}
       />
     </View>
@@ -125,22 +112,16 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1 },
   card: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
     minHeight: CARD_HEIGHT,
     marginBottom: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingBottom: spacing.md,
-    borderRadius: radii.card,
-    overflow: 'hidden',
+    paddingTop: PLAY_DISC_OFFSET + sizes.button + spacing.sm,
   },
-  activeOutline: {
-    ...StyleSheet.absoluteFill,
-    borderRadius: radii.card,
-    borderWidth: 2 * sizes.border,
-    borderColor: colors.accent,
+  playDisc: {
+    position: 'absolute',
+    top: PLAY_DISC_OFFSET,
+    alignSelf: 'center',
+    pointerEvents: 'none',
   },
-  swapButton: { position: 'absolute', top: spacing.xs, start: spacing.xs },
+  swapButton: { position: 'absolute', top: spacing.sm, start: spacing.sm },
   excludeButton: { justifyContent: 'center', minHeight: sizes.touchTarget },
 });

@@ -1,26 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
+import { listExcludedSounds } from '../../domain/relief/scoredSounds';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAction } from '../../hooks/useAction';
-import { useAppData } from '../../hooks/useAppData';
 import { setSoundExcluded } from '../../state/reliefActions';
+import { useReliefData } from './useReliefData';
 
 export function ExcludedSounds() {
   const { t } = useTranslation();
-  const excludedScores = useAppData(data => data.relief).filter(
-    ({ isExcluded }) => isExcluded,
-  );
+  const { getSoundName } = useSoundLabels();
+  const data = useReliefData();
+  const excludedSounds = listExcludedSounds(data);
   const runSetSoundExcluded = useAction(setSoundExcluded);
-  if (excludedScores.length === 0) {
+  if (excludedSounds.length === 0) {
     return null;
   }
   return (
     <SettingsGroup title={t('relief.excluded')}>
-      {excludedScores.map(({ soundKey }) => (
+      {excludedSounds.map(({ soundKey, choice }) => (
         <SettingsRow
           key={soundKey}
           icon="arrow-undo-outline"
-          label={t(`sound.noiseName.${soundKey}`)}
+          label={getSoundName(choice, data.presets)}
           value={t('relief.include')}
           trailing={null}
           onPress={() => runSetSoundExcluded(soundKey, false)}

@@ -31,7 +31,7 @@ export function QuickReliefCard() {
   function describeNextSound(data: AppData) {
     const nextSound = chooseQuickReliefSound(data);
     if (!nextSound) {
-      return { subject: null, subtitle: t('relief.quick.noSound') };
+      return { subject: null, subtitle: t('relief.noSound') };
     }
     const name = getSoundName(nextSound.choice, data.presets);
     return {

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Columns } from '../../components/layout/Columns';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { TouchDelay } from '../../components/layout/TouchDelay';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { AppText } from '../../components/text/AppText';
@@ -32,26 +35,28 @@ export function ReliefEngineScreen() {
             {t('relief.question')}
           </AppText>
           <PlaybackNotice origin="reliefEngine" />
-          <Columns>
+          <View><Columns>
             <CandidateCard
               side="a"
-              noiseType={pair[0]}
-              otherType={pair[1]}
+              choice={pair[0]}
+              otherChoice={pair[1]}
               comparison={comparison}
             />
             <CandidateCard
               side="b"
-              noiseType={pair[1]}
-              otherType={pair[0]}
+              choice={pair[1]}
+              otherChoice={pair[0]}
               comparison={comparison}
             />
           </Columns>
+<Button variant="secondary" label={t('relief.same')} onPress={comparison.skipPair} />
+<TouchDelay key={comparison.roundNumber} /></View>
           <VolumeSlider {...volumeProps} label={t('common.volume')} />
           <ReliefRanking />
         </>
       ) : (
         <EmptyState
-          subject="habituation"
+          subject="ocean"
           title={t('relief.tooFewTitle')}
           message={t('relief.tooFewMessage')}
         />

@@ -7,32 +7,36 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { SectionHeader } from '../../components/text/SectionHeader';
-import { isEarlyRank, rankReliefScores } from '../../domain/relief/relief';
-import type { ReliefScore } from '../../domain/schemas/relief';
+import { isEarlyRank } from '../../domain/relief/relief';
+import { listRankedSounds, type ScoredSound } from '../../domain/relief/scoredSounds';
+import { useSoundName } from '../../hooks/playback/useSoundName';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
-import { waveStyles } from '../../theme/artwork';
+import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
+import { useReliefData } from './useReliefData';
 
 export function ReliefRanking() {
   const { t } = useTranslation();
-  const ranking = rankReliefScores(useAppData(data => data.relief));
-  const [topScore] = ranking;
+  const { getSoundName } = useSoundLabels();
+  const data = useReliefData();
+  const ranking = listRankedSounds(data);
+  const [topSound] = ranking;
   useAnnouncement(
-    topScore
-      ? t('relief.leader', { name: t(`sound.noiseName.${topScore.soundKey}`) })
+    topSound
+      ? t('relief.leader', { name: getSoundName(topSound.choice, data.presets) })
       : null,
   );
 
   return (
     <View>
       <SectionHeader title={t('relief.ranking')} />
-      {topScore ? (
+      {topSound ? (
         <Card role="list">
-          {ranking.map(score => (
-            <RankingRow key={score.soundKey} reliefScore={score} />
+          {ranking.map(scoredSound => (
+            <RankingRow key={scoredSound.soundKey} scoredSound={scoredSound} />
           ))}
         </Card>
       ) : (
@@ -42,17 +46,18 @@ export function ReliefRanking() {
   );
 }
 
-function RankingRow({ reliefScore }: { reliefScore: ReliefScore }) {
+function RankingRow({ scoredSound }: { scoredSound: ScoredSound }) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const { soundKey, wins, trials, score } = reliefScore;
+  const { choice, wins, trials, score } = scoredSound;
+  const name = useSoundName(choice);
   return (
     <Row accessible role="listitem">
-      <Thumbnail subject={soundKey} size={sizes.iconDisc} />
+      <Thumbnail subject={getSoundArtworkSubject(choice.sound)} size={sizes.iconDisc} />
       <View style={styles.details}>
         <Row gap={0} justify="space-between" style={styles.labels}>
           <AppText variant="label" style={styles.label}>
-            {t(`sound.noiseName.${soundKey}`)}
+            {name}
           </AppText>
           <AppText
             variant="caption"
@@ -60,14 +65,14 @@ function RankingRow({ reliefScore }: { reliefScore: ReliefScore }) {
             style={styles.label}
           >
             {joinDetails([
-              isEarlyRank(reliefScore) ? t('relief.early') : null,
+              isEarlyRank(scoredSound) ? t('relief.early') : null,
               t('relief.chosen', { winCount: wins, trialCount: trials }),
             ])}
           </AppText>
         </Row>
         <ProgressBar
           progress={score}
-          color={waveStyles[soundKey].gradientEndColor}
+          color={colors.accent}
         />
       </View>
     </Row>

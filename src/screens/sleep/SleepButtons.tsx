@@ -8,7 +8,12 @@ import {
 } from '../../hooks/playback/usePlayback';
 import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 
-export function SleepButtons({ isActive }: { isActive: boolean }) {
+interface SleepButtonsProps {
+  isActive: boolean;
+  hasSound: boolean;
+}
+
+export function SleepButtons({ isActive, hasSound }: SleepButtonsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const playback = usePlayback();
@@ -18,14 +23,8 @@ export function SleepButtons({ isActive }: { isActive: boolean }) {
   if (!isActive) {
     return (
       <Columns>
+        {hasSound && <Button icon="play" label={t('common.play')} onPress={startPlayback} />}
         <Button
-          variant="sleep"
-          icon="play"
-          label={t('common.play')}
-          onPress={startPlayback}
-        />
-        <Button
-          variant="sleep"
           label={t('common.done')}
           onPress={navigation.goBack}
         />
@@ -36,7 +35,6 @@ export function SleepButtons({ isActive }: { isActive: boolean }) {
     <Columns>
       {status === 'paused' && (
         <Button
-          variant="sleep"
           icon="play"
           label={t('common.play')}
           onPress={playback.resume}
@@ -44,14 +42,12 @@ export function SleepButtons({ isActive }: { isActive: boolean }) {
       )}
       {status === 'failed' && (
         <Button
-          variant="sleep"
           icon="refresh"
           label={t('common.retry')}
           onPress={playback.resume}
         />
       )}
       <Button
-        variant="sleep"
         icon="stop"
         label={t('common.stop')}
         onPress={playback.stop}

@@ -1,96 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
-import { PressableScale } from '../../components/controls/PressableScale';
 import { Icon } from '../../components/icons/Icon';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { useIsPlaying } from '../../hooks/playback/usePlayback';
-import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
-import { useAppData } from '../../hooks/useAppData';
-import { sleepColors } from '../../theme/colors';
-import { iconSizes, radii, sizes, spacing } from '../../theme/layout';
-import { SleepSoundSheet } from './SleepSoundSheet';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { sizes, spacing } from '../../theme/layout';
 
 export function SleepHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getSoundName } = useSoundLabels();
   const isPlaying = useIsPlaying('sleep');
-  const name = useAppData(data =>
-    getSoundName(data.settings.sleepSelection, data.presets),
+  const isLargeText = useIsLargeText();
+  const title = (
+    <AppText role="heading" variant="heading" align="center">
+      {t('sleep.title')}
+    </AppText>
   );
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      <Row gap={0} style={styles.titleRow}>
-        <IconButton
-          icon="chevron-down"
-          label={t(isPlaying ? 'sleep.leave' : 'common.close')}
-          color={sleepColors.textPrimary}
-          backgroundColor={sleepColors.surface}
-          onPress={navigation.goBack}
-        />
-        <View style={styles.title}>
-          <Icon
-            name="moon"
-            size={iconSizes.lg}
-            color={sleepColors.textPrimary}
+      <Row gap={spacing.sm}>
+        <View style={[styles.side, styles.start]}>
+          <IconButton
+            icon="chevron-down"
+            label={t(isPlaying ? 'sleep.leave' : 'common.close')}
+            onPress={navigation.goBack}
           />
-          <AppText
-            role="heading"
-            variant="heading"
-            align="center"
-            color={sleepColors.textPrimary}
-          >
-            {t('sleep.title')}
-          </AppText>
+        </View>
+        {!isLargeText && (
+          <View style={styles.title}>
+            <Icon name="moon" />
+            {title}
+          </View>
+        )}
+        <View style={[styles.side, styles.end]}>
+          <Button
+            label={t('help.title')}
+            style={styles.helpButton}
+            onPress={() => navigation.navigate('Help', { palette: 'sleep' })}
+          />
         </View>
       </Row>
-      <PressableScale
-        role="button"
-        aria-label={t('sleep.changeSound', { name })}
-        style={styles.soundButton}
-        onPress={() => setIsSheetVisible(true)}
-      >
-        <AppText
-          align="center"
-          color={sleepColors.textPrimary}
-          style={styles.soundName}
-        >
-          {name}
-        </AppText>
-        <Icon
-          name="chevron-expand"
-          size={iconSizes.sm}
-          color={sleepColors.textSecondary}
-        />
-      </PressableScale>
-      <SleepSoundSheet
-        isVisible={isSheetVisible}
-        onDismiss={() => setIsSheetVisible(false)}
-      />
+      {isLargeText && title}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { alignItems: 'flex-start', paddingEnd: sizes.touchTarget },
-  title: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  soundButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    gap: spacing.sm,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.gutter,
-    borderRadius: radii.button,
-    borderWidth: sizes.border,
-    borderColor: sleepColors.outline,
-  },
-  soundName: { flexShrink: 1 },
+  // Equal sides keep the title centered.
+  side: { flex: 1, minWidth: 2 * sizes.touchTarget },
+  start: { alignItems: 'flex-start' },
+  end: { alignItems: 'flex-end' },
+  title: { flexShrink: 1, alignItems: 'center' },
+  helpButton: { minHeight: sizes.touchTarget, paddingVertical: 0 },
 });

@@ -1,60 +1,37 @@
-import { useIsFocused } from '@react-navigation/native';
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../components/layout/Screen';
 import { TouchDelay } from '../../components/layout/TouchDelay';
 import { VolumeControl } from '../../components/playback/VolumeControl';
+import { chooseSleepSound } from '../../domain/relief/sleepSound';
 import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
-import { sleepColors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
+import { useAppData } from '../../hooks/useAppData';
+import { PaletteContext } from '../../hooks/usePalette';
 import { SleepButtons } from './SleepButtons';
 import { SleepHeader } from './SleepHeader';
 import { SleepRing } from './SleepRing';
+import { SleepSoundButton } from './SleepSoundButton';
 import { SleepTimerChoices } from './SleepTimerChoices';
 
 /** Stays open when the sound ends, so that a bright screen never appears by itself. */
 export function SleepModeScreen() {
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isActive = useIsCurrentOrigin('sleep');
+  const hasSound = useAppData(data => chooseSleepSound(data) !== null);
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
-      ]}
-    >
-      {/* The status bar and the scroll indicator cannot be tinted amber. */}
-      {isFocused && <StatusBar hidden animated />}
-      <ScrollView
-        alwaysBounceVertical={false}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+    <PaletteContext value="sleep">
+      <Screen
+        footer={
+          <>
+            <SleepButtons isActive={isActive} hasSound={hasSound} />
+            {/* Play and Done appear where Stop was. */}
+            {!isActive && <TouchDelay />}
+          </>
+        }
       >
         <SleepHeader />
-        <SleepRing isActive={isActive} />
+        <SleepSoundButton />
+        <SleepRing isActive={isActive} hasSound={hasSound} />
         <SleepTimerChoices />
-        <VolumeControl origin="sleep" palette="sleep" />
-      </ScrollView>
-      <View style={styles.footer}>
-        <SleepButtons isActive={isActive} />
-        {/* Play and Done appear where Stop was. */}
-        {!isActive && <TouchDelay />}
-      </View>
-    </View>
+        <VolumeControl origin="sleep" />
+      </Screen>
+    </PaletteContext>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: sleepColors.background },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-  },
-  footer: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
-});

@@ -18,8 +18,13 @@ const MIN_SIZE = 132;
 /** The window height that the header and the controls take. */
 const RESERVED_HEIGHT = 470;
 
+interface SleepRingProps {
+  isActive: boolean;
+  hasSound: boolean;
+}
+
 /** The countdown. It is the only component that re-renders each second. */
-export function SleepRing({ isActive }: { isActive: boolean }) {
+export function SleepRing({ isActive, hasSound }: SleepRingProps) {
   const { t } = useTranslation();
   const remainingSec = useRemainingSec(1);
   const reasonText = useReasonText();
@@ -33,16 +38,16 @@ export function SleepRing({ isActive }: { isActive: boolean }) {
   const hasCountdown = isActive && remainingSec !== null && timerMin !== null;
   const activeText =
     reasonText ?? t(hasCountdown ? 'sleep.fadesOut' : 'player.untilStopped');
+  const inactiveText = t(hasSound ? 'player.ended' : 'relief.noSound');
 
   const caption = (
     <AppText
       variant="label"
       weight="regular"
       align="center"
-      color={sleepColors.textSecondary}
       style={styles.caption}
     >
-      {isActive ? activeText : t('player.ended')}
+      {isActive ? activeText : inactiveText}
     </AppText>
   );
 
@@ -60,14 +65,12 @@ export function SleepRing({ isActive }: { isActive: boolean }) {
           <CountdownText
             variant={size === FULL_SIZE ? 'display' : 'title'}
             weight="regular"
-            color={sleepColors.textPrimary}
             remainingSec={remainingSec}
           />
         ) : (
           <Icon
             name={isActive ? 'infinite-outline' : 'cloudy-night-outline'}
             size={iconSizes.xl}
-            color={sleepColors.textPrimary}
           />
         )}
         {isCaptionInside && caption}

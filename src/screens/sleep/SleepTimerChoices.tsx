@@ -48,9 +48,7 @@ export function SleepTimerChoices() {
             <AppText
               variant="label"
               align="center"
-              color={
-                isSelected ? sleepColors.textPrimary : sleepColors.textSecondary
-              }
+              
             >
               {timerMin === null ? t('sleep.allNight') : formatNumber(timerMin)}
             </AppText>

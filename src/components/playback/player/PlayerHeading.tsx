@@ -1,26 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlaybackState } from '../../../hooks/playback/usePlayback';
-import { useSourceName } from '../../../hooks/playback/usePlaybackText';
+import {
+  useReasonText,
+  useSourceName,
+  useTimerText,
+} from '../../../hooks/playback/usePlaybackText';
 import { useSoundLabels } from '../../../hooks/playback/useSoundLabels';
 import { useFormatters } from '../../../hooks/useLocale';
 import type { PlaybackState } from '../../../playback/PlaybackState';
+import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 import { AppText } from '../../text/AppText';
 
 export function PlayerHeading() {
   const { t } = useTranslation();
   const { formatFrequency, joinDetails } = useFormatters();
-  const { getLayerLabels, getPitchLabel } = useSoundLabels();
+  const { getLayerLabels, getMixName, getPitchLabel } = useSoundLabels();
   const name = useSourceName();
+  const reasonText = useReasonText();
+  const timerText = useTimerText('player.fadesOutIn');
 
   function listDetails({ request }: PlaybackState): (string | null)[] {
     const source = request?.source;
     switch (source?.kind) {
       case 'noise': {
-        const noiseName = t(`sound.noiseName.${source.sound.noiseType}`);
+        const mixName = getMixName(source.sound);
         return [
-          noiseName === name ? null : noiseName,
+          mixName === name ? null : mixName,
           getPitchLabel(source.sound),
           ...getLayerLabels(source.sound),
         ];
@@ -43,10 +50,18 @@ export function PlayerHeading() {
           {details}
         </AppText>
       )}
+      <AppText
+        variant="label"
+        weight="regular"
+        align="center"
+        color={reasonText ? colors.warning : colors.textBody}
+      >
+        {reasonText ?? timerText}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs, marginBottom: spacing.sm },
+  heading: { gap: spacing.xxs, marginBottom: spacing.xs },
 });
