@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
+import { createRequest } from '../../dev/audio/playbackFixtures';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { advanceTimers, pressButton } from '../../dev/testing/interactions';
+import { advanceTimers, pressButton, runAndRender } from '../../dev/testing/interactions';
 import { expectLoggedErrors } from '../../dev/testing/loggedErrors';
 import { renderApp } from '../../dev/testing/renderApp';
 import { App } from '../App';
@@ -28,7 +29,7 @@ describe('App', () => {
 });
 
 describe('after an error in the React tree', () => {
-  beforeEach(async () => {
+  function renderFailingApp() {
     expectLoggedErrors('render');
     // React logs every error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -38,19 +39,33 @@ describe('after an error in the React tree', () => {
       .mockImplementationOnce(() => {
         throw new Error('Simulated failure');
       });
-    await renderApp({ services });
-  });
+    return renderApp({ services });
+  }
+
   afterEach(() => jest.mocked(console.error).mockRestore());
 
-  it('shows the error screen', () => {
+  it('shows the error screen', async () => {
+    await renderFailingApp();
+
     expect(
       screen.getByRole('heading', { name: 'Something went wrong' }),
     ).toBeOnTheScreen();
   });
 
   it('returns to Home on retry', async () => {
+    await renderFailingApp();
+
     await pressButton('Try again');
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
+  it('stops the sound from the error screen', async () => {
+    const { playback } = await renderFailingApp();
+    await runAndRender(() => playback.play(createRequest()));
+
+    await pressButton('Stop the sound');
+
+    expect(playback.stateStore.getState().status).toBe('stopped');
   });
 });

@@ -1,6 +1,7 @@
-import type { Sound } from '../domain/schemas/sound';
+import type { Sound, SoundChoice } from '../domain/schemas/sound';
 import { findLoudestAmbience } from '../domain/sound/layers';
 import type { PlaybackOrigin } from '../domain/sound/origins';
+import { findMatchingSoundscape } from '../domain/sound/soundscapes';
 import type { ArtworkSubject } from '../theme/artwork';
 import type { NoiseSource, PlaybackState } from './PlaybackState';
 
@@ -23,13 +24,18 @@ export function getSoundArtworkSubject(sound: Sound): ArtworkSubject {
   return findLoudestAmbience(sound) ?? sound.noiseType;
 }
 
+/** A soundscape has a scene of its own. */
+export function getChoiceArtworkSubject(choice: SoundChoice): ArtworkSubject {
+  return findMatchingSoundscape(choice)?.scene ?? getSoundArtworkSubject(choice.sound);
+}
+
 /** Returns null when the players have nothing to show: while stopped, and for tones. */
 export function getArtworkSubject({
   request,
 }: PlaybackState): ArtworkSubject | null {
   switch (request?.source.kind) {
     case 'noise':
-      return getSoundArtworkSubject(request.source.sound);
+      return getChoiceArtworkSubject(request.source);
     case 'music':
       return 'music';
     default:

@@ -3,23 +3,20 @@ import { getMaxVolume } from '../../domain/sound/volume';
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAppData } from '../../hooks/useAppData';
 import { LabeledSlider } from '../controls/LabeledSlider';
-import { Slider, type SliderProps } from '../controls/Slider';
+import type { SliderProps } from '../controls/Slider';
 import { VolumeCapDialog } from './VolumeCapDialog';
 
 const VOLUME_STEP = 0.01;
 const ACCESSIBILITY_STEP = 0.05;
 
-interface VolumeSliderProps extends Pick<
+type VolumeSliderProps = Pick<
   SliderProps,
   'label' | 'value' | 'color' | 'palette' | 'onChange' | 'onCommit'
-> {
-  isLabelHidden?: boolean;
-}
+>;
 
 /** A slider that stops at the volume cap, and offers to lift the cap when pushed past it. */
 export function VolumeSlider({
   value,
-  isLabelHidden = false,
   palette,
   onChange,
   onCommit,
@@ -28,7 +25,6 @@ export function VolumeSlider({
   const formatVolume = useVolumeFormatter();
   const maxVolume = useAppData(data => getMaxVolume(data.settings));
   const [isWarningVisible, setIsWarningVisible] = useState(false);
-  const SliderComponent = isLabelHidden ? Slider : LabeledSlider;
 
   function capVolume(volume: number): number {
     return Math.min(volume, maxVolume);
@@ -41,7 +37,7 @@ export function VolumeSlider({
 
   return (
     <>
-      <SliderComponent
+      <LabeledSlider
         {...sliderProps}
         palette={palette}
         value={capVolume(value)}

@@ -12,7 +12,7 @@ import type { SoundChoice } from '../../domain/schemas/sound';
 import { getSoundKey } from '../../domain/sound/soundCatalog';
 import { useSoundName } from '../../hooks/playback/useSoundName';
 import { useFormatters } from '../../hooks/useLocale';
-import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
+import { getChoiceArtworkSubject } from '../../playback/playbackSelectors';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 import type { ReliefComparison } from './useReliefComparison';
@@ -57,7 +57,7 @@ export function CandidateCard({
     <View style={styles.column}>
       <SceneCard
         variant="tile"
-        subject={getSoundArtworkSubject(choice.sound)}
+        subject={getChoiceArtworkSubject(choice)}
         title={title}
         aria-label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
           name: title,

@@ -14,7 +14,7 @@ import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
 import {
   getArtworkSubject,
-  getSoundArtworkSubject,
+  getChoiceArtworkSubject,
 } from '../../playback/playbackSelectors';
 import { sizes } from '../../theme/layout';
 import { getQuickReliefScene } from './getQuickReliefScene';
@@ -35,7 +35,7 @@ export function QuickReliefCard() {
     }
     const name = getSoundName(nextSound.choice, data.presets);
     return {
-      subject: getSoundArtworkSubject(nextSound.choice.sound),
+      subject: getChoiceArtworkSubject(nextSound.choice),
       subtitle: nextSound.isTopChoice
         ? t('relief.quick.topChoice', { name })
         : name,

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { PlayerView } from '../../components/playback/player/PlayerView';
 import type { StackScreenProps } from '../../navigation/routes';
+import { getQuickReliefScene } from './getQuickReliefScene';
 
 export function QuickReliefScreen({
   navigation,
 }: StackScreenProps<'QuickRelief'>) {
   const { t } = useTranslation();
   return (
-    <PlayerView title={t('relief.quick.title')} subject="habituation">
+    <PlayerView title={t('relief.quick.title')} getSubject={getQuickReliefScene}>
       <Button
         variant="secondary"
         icon="leaf-outline"

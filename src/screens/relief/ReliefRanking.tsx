@@ -13,7 +13,7 @@ import { useSoundName } from '../../hooks/playback/useSoundName';
 import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useLocale';
-import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
+import { getChoiceArtworkSubject } from '../../playback/playbackSelectors';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 import { useReliefData } from './useReliefData';
@@ -53,7 +53,7 @@ function RankingRow({ scoredSound }: { scoredSound: ScoredSound }) {
   const name = useSoundName(choice);
   return (
     <Row accessible role="listitem">
-      <Thumbnail subject={getSoundArtworkSubject(choice.sound)} size={sizes.iconDisc} />
+      <Thumbnail subject={getChoiceArtworkSubject(choice)} size={sizes.iconDisc} />
       <View style={styles.details}>
         <Row gap={0} justify="space-between" style={styles.labels}>
           <AppText variant="label" style={styles.label}>

@@ -1,19 +1,25 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLargeText } from '../../../hooks/useBreakpoints';
 import {
   type ArtworkSubject,
   getArtworkBaseColor,
 } from '../../../theme/artwork';
+import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
 import { BottomFade } from '../../artwork/BottomFade';
+import { IconButtonFillContext } from '../../controls/IconButton';
 import { ScreenHeader } from '../../layout/ScreenHeader';
+import { ScrollFrame } from '../../layout/ScrollFrame';
 import { AnimatedArtwork } from './AnimatedArtwork';
 
+/** The fraction of the artwork's height that holds its picture. The rest is plain. */
+const PICTURE_HEIGHT_RATIO = 0.46;
+/** The fraction of the window that the picture keeps, however long the content is. */
+const MIN_PICTURE_HEIGHT_RATIO = 0.33;
 /** Keeps white text at 4.5:1 over the brightest part of any artwork. */
 const SCRIM_OPACITY = 0.64;
-const MAX_FADE_HEIGHT = 132;
+const SCRIM_FADE_HEIGHT = 64;
 
 interface PlayerFrameProps extends PropsWithChildren {
   title: string;
@@ -22,10 +28,7 @@ interface PlayerFrameProps extends PropsWithChildren {
   footer: ReactNode;
 }
 
-/**
- * A screen over full-bleed artwork. Its scrim grows and scrolls with the content,
- * and covers everything when large text extends the header over the bright part.
- */
+/** A screen over full-bleed artwork. Long content moves the picture up instead of covering it. */
 export function PlayerFrame({
   title,
   subject,
@@ -33,59 +36,75 @@ export function PlayerFrame({
   children,
 }: PlayerFrameProps) {
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
-  const foregroundColor = getArtworkBaseColor(subject);
-  const scrim = (
-    <View style={[styles.scrim, { backgroundColor: foregroundColor }]} />
-  );
+  const { height } = useWindowDimensions();
+  const backgroundColor = getArtworkBaseColor(subject);
+  const pictureSize = {
+    minHeight: height * MIN_PICTURE_HEIGHT_RATIO,
+    maxHeight: height * PICTURE_HEIGHT_RATIO,
+  };
+  const artworkBounds = { height, bottom: pictureSize.maxHeight - height };
+  const paddingBottom = insets.bottom + spacing.md;
+
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <AnimatedArtwork subject={subject} />
-      {isLargeText && scrim}
-      <ScreenHeader title={title} backIcon="chevron-down" />
-      <ScrollView
-        bounces={false}
-        overScrollMode="never"
-        contentContainerStyle={styles.scrollContent}
+    <View style={[styles.screen, { backgroundColor }]}>
+      <ScrollFrame
+        fadeColor={backgroundColor}
+        contentStyle={styles.scrollContent}
+        footer={<View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
       >
-        <View style={styles.scrimFade}>
-          {!isLargeText && (
-            <BottomFade color={foregroundColor} startOffset={0} />
-          )}
+        <View style={[styles.picture, pictureSize]}>
+          <View style={[styles.artwork, artworkBounds]}>
+            <AnimatedArtwork subject={subject} />
+          </View>
+          <View style={{ paddingTop: insets.top }}>
+            <Scrim color={backgroundColor} isFlipped />
+            <IconButtonFillContext value={colors.scrim}>
+              <ScreenHeader title={title} backIcon="chevron-down" />
+            </IconButtonFillContext>
+          </View>
         </View>
         <View style={styles.content}>
-          {!isLargeText && scrim}
+          <Scrim color={backgroundColor} />
           {children}
         </View>
-      </ScrollView>
-      <View
-        style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
-      >
-        {!isLargeText && scrim}
-        {footer}
+      </ScrollFrame>
+    </View>
+  );
+}
+
+/** Covers its parent, and fades out above it, or below it if `isFlipped`. */
+function Scrim({ color, isFlipped }: { color: string; isFlipped?: boolean }) {
+  return (
+    <View
+      style={[
+        styles.scrim,
+        isFlipped && styles.flipped,
+        { backgroundColor: color },
+      ]}
+    >
+      <View style={styles.scrimFade}>
+        <BottomFade color={color} startOffset={0} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
-  scrollContent: { flexGrow: 1, justifyContent: 'flex-end' },
-  scrimFade: {
+  screen: { flex: 1 },
+  scrollContent: {
     flexGrow: 1,
-    minHeight: spacing.xxl,
-    maxHeight: MAX_FADE_HEIGHT,
-    opacity: SCRIM_OPACITY,
+    justifyContent: 'space-between',
+    overflow: 'hidden',
   },
+  picture: { flexGrow: 1 },
+  artwork: { position: 'absolute', start: 0, end: 0 },
   scrim: { ...StyleSheet.absoluteFill, opacity: SCRIM_OPACITY },
+  flipped: { opacity: SCRIM_OPACITY / 2, transform: [{ scaleY: -1 }] },
+  scrimFade: { height: SCRIM_FADE_HEIGHT, marginTop: -SCRIM_FADE_HEIGHT },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.lg,
   },
-  footer: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-  },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   usePlayback,
@@ -14,7 +14,6 @@ import type {
   PlaybackState,
 } from '../../../playback/PlaybackState';
 import type { ArtworkSubject } from '../../../theme/artwork';
-import { colors } from '../../../theme/colors';
 import { Button } from '../../controls/Button';
 import { AppText } from '../../text/AppText';
 import { HeadphoneHint } from '../HeadphoneHint';
@@ -25,22 +24,26 @@ import { PlayerMixer } from './PlayerMixer';
 
 interface PlayerViewProps extends PropsWithChildren {
   title: string;
-  /** Replaces the artwork of the current sound. */
-  subject?: ArtworkSubject;
+  /** Maps the artwork of the current sound to the one that is shown. */
+  getSubject?(soundSubject: ArtworkSubject): ArtworkSubject;
+  /** Appears between the name and the mixer. */
+  card?: ReactNode;
 }
 
 /** A whole screen that controls the current sound. `children` appear under the mixer. */
-export function PlayerView({ title, subject, children }: PlayerViewProps) {
+export function PlayerView({ title, getSubject, card, children }: PlayerViewProps) {
   const { t } = useTranslation();
   const stateBeforeStop = useStateBeforeStop();
   const sourceSubject = usePlaybackState(getArtworkSubject);
   const binaural = usePlaybackState(
     state => getNoiseSound(state)?.binaural ?? 'none',
   );
-  const shownSubject =
-    subject ?? sourceSubject ?? getArtworkSubject(stateBeforeStop) ?? 'help';
+  const origin = usePlaybackState(({ request }) => request?.origin);
+  const soundSubject =
+    sourceSubject ?? getArtworkSubject(stateBeforeStop) ?? 'help';
+  const shownSubject = getSubject?.(soundSubject) ?? soundSubject;
 
-  if (sourceSubject === null) {
+  if (!origin || sourceSubject === null) {
     return (
       <PlayerFrame
         title={title}
@@ -57,10 +60,11 @@ export function PlayerView({ title, subject, children }: PlayerViewProps) {
     <PlayerFrame
       title={title}
       subject={shownSubject}
-      footer={<PlayerControls />}
+      footer={<PlayerControls origin={origin} />}
     >
       <PlayerHeading />
-      <PlayerMixer color={colors.accent} />
+      {card}
+<PlayerMixer origin={origin} />
       {binaural !== 'none' && <HeadphoneHint />}
       {children}
     </PlayerFrame>

@@ -7,7 +7,7 @@ import { useSoundName } from '../../../hooks/playback/useSoundName';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useAppData';
 import { useIsLargeText } from '../../../hooks/useBreakpoints';
-import { getSoundArtworkSubject } from '../../../playback/playbackSelectors';
+import { getChoiceArtworkSubject } from '../../../playback/playbackSelectors';
 import { setSoundExcluded } from '../../../state/reliefActions';
 import { colors } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/layout';
@@ -85,7 +85,7 @@ function SoundSummary({ choice, details }: SoundSummaryProps) {
     <>
       {!isLargeText && (
         <Thumbnail
-          subject={getSoundArtworkSubject(choice.sound)}
+          subject={getChoiceArtworkSubject(choice)}
           size={sizes.touchTarget}
         />
       )}

@@ -1,5 +1,7 @@
 import { FAKE_NOW } from '../../../../dev/fakes/FakeClock';
 import { createScenarioData } from '../../../../dev/scenarios/createScenarioData';
+import { createExclusions } from '../../../../dev/testing/createExclusions';
+import { NOISE_TYPES } from '../../schemas/sound';
 import { chooseQuickReliefSound } from '../quickRelief';
 import { addReliefTrial, setExclusion } from '../relief';
 
@@ -20,6 +22,31 @@ describe('chooseQuickReliefSound', () => {
       noiseType: 'notched',
       centerHz: 6000,
     });
+  });
+
+  it('chooses a top-ranked soundscape with its layers', () => {
+    const relief = addReliefTrial([], { winner: 'preset:soundscape.cabinRain', loser: 'pink' }, NOW);
+
+    expect(chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.ambience).toBe('rain');
+  });
+
+  it('skips a top-ranked preset that has been deleted', () => {
+    const relief = addReliefTrial([], { winner: 'preset:deleted', loser: 'white' }, NOW);
+
+    expect(chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.noiseType).toBe('white');
+  });
+
+  it('skips a top-ranked preset whose noise is excluded', () => {
+    const scores = addReliefTrial([], { winner: 'preset:preset-0', loser: 'white' }, NOW);
+    const relief = setExclusion(scores, 'pink', true);
+
+    expect(chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.noiseType).toBe('white');
+  });
+
+  it('chooses nothing when every noise is excluded', () => {
+    const relief = createExclusions(...NOISE_TYPES);
+
+    expect(chooseQuickReliefSound({ ...DATA, relief })).toBeNull();
   });
 
   it('chooses the last preset when there is no ranking', () => {

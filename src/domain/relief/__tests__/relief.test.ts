@@ -3,16 +3,16 @@ import {
   simulateReliefTrials,
 } from '../../../../dev/testing/simulatedListeners';
 import type { ReliefScore } from '../../schemas/relief';
-import type { NoiseType } from '../../schemas/sound';
+import type { SoundKey } from '../../schemas/sound';
 import {
   addReliefTrial,
-  proposeReliefPair,
+  orderReliefCandidates,
   rankReliefScores,
   setExclusion,
 } from '../relief';
 
 /** Records each `[winner, loser]` trial one millisecond after the previous one. */
-function createScores(...trials: [NoiseType, NoiseType][]): ReliefScore[] {
+function createScores(...trials: [SoundKey, SoundKey][]): ReliefScore[] {
   return trials.reduce<ReliefScore[]>(
     (scores, [winner, loser], index) =>
       addReliefTrial(scores, { winner, loser }, new Date(index)),
@@ -20,7 +20,7 @@ function createScores(...trials: [NoiseType, NoiseType][]): ReliefScore[] {
   );
 }
 
-function getRankedKeys(scores: ReliefScore[]): NoiseType[] {
+function getRankedKeys(scores: ReliefScore[]): SoundKey[] {
   return rankReliefScores(scores).map(({ soundKey }) => soundKey);
 }
 
@@ -55,9 +55,13 @@ describe('rankReliefScores', () => {
   });
 });
 
-describe('proposeReliefPair', () => {
+describe('orderReliefCandidates', () => {
+  function getFirstPair(scores: ReliefScore[]): SoundKey[] {
+    return orderReliefCandidates(scores).slice(0, 2);
+  }
+
   it('proposes untried sounds first', () => {
-    expect(proposeReliefPair(createScores(['pink', 'brown']))).toEqual([
+    expect(getFirstPair(createScores(['pink', 'brown']))).toEqual([
       'white',
       'notched',
     ]);
@@ -70,11 +74,23 @@ describe('proposeReliefPair', () => {
       ['white', 'narrowband'],
     );
 
-    expect(proposeReliefPair(scores)).toEqual(['white', 'pink']);
+    expect(getFirstPair(scores)).toEqual(['white', 'pink']);
+  });
+
+  it('gives the least-tried sound another trial at every third comparison', () => {
+    const scores = createScores(
+      ['pink', 'brown'],
+      ['white', 'notched'],
+      ['white', 'narrowband'],
+      ['white', 'narrowband'],
+      ['pink', 'notched'],
+    );
+
+    expect(getFirstPair(scores)).toEqual(['white', 'brown']);
   });
 
   it('skips an excluded sound', () => {
-    expect(proposeReliefPair(setExclusion([], 'pink', true))).toEqual([
+    expect(getFirstPair(setExclusion([], 'pink', true))).toEqual([
       'brown',
       'white',
     ]);

@@ -161,6 +161,16 @@ describe('the player', () => {
     expect(screen.getByText('Plays until you stop it')).toBeOnTheScreen();
   });
 
+  it('keeps the countdown when the selected timer is pressed', async () => {
+    const { services } = await renderPlayer();
+    await advancePlayback(services, 60.5);
+    await pressButton('Timer');
+
+    await selectRadio('15 min');
+
+    expect(screen.getByText('14:00')).toBeOnTheScreen();
+  });
+
   it('shows the pause reason during an interruption', async () => {
     const { services } = await renderPlayer();
 
