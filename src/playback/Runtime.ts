@@ -23,8 +23,8 @@ export function startRuntime(context: StateContext): Runtime {
   startReminderSync(context);
   // An exported file stays until the next launch, so that the receiving app can read it.
   files
-    .clearDirectory('transfer')
-    .catch(createErrorHandler(logger, 'files.clearTransfer'));
+    .deleteTemporaryFiles()
+    .catch(createErrorHandler(logger, 'files.deleteTemporary'));
   const runtime = { ...context, playback: createPlayback(context) };
   // An excluded sound must stop before the selection sync can crossfade to its fallback.
   startExclusionSync(runtime);

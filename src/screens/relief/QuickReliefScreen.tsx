@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { PlayerView } from '../../components/playback/player/PlayerView';
 import type { StackScreenProps } from '../../navigation/routes';
+import { FlareUpPlanCard } from '../flareUpPlan';
 import { getQuickReliefScene } from './getQuickReliefScene';
 
 export function QuickReliefScreen({
@@ -9,7 +10,7 @@ export function QuickReliefScreen({
 }: StackScreenProps<'QuickRelief'>) {
   const { t } = useTranslation();
   return (
-    <PlayerView title={t('relief.quick.title')} getSubject={getQuickReliefScene}>
+    <PlayerView title={t('relief.quick.title')} getSubject={getQuickReliefScene} card={<FlareUpPlanCard origin="quickRelief" />}>
       <Button
         variant="secondary"
         icon="leaf-outline"

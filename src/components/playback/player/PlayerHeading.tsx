@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listNotchCentersHz } from '../../../domain/music/musicNotch';
 import { usePlaybackState } from '../../../hooks/playback/usePlayback';
 import {
   useReasonText,
@@ -33,7 +34,7 @@ export function PlayerHeading() {
         ];
       }
       case 'music':
-        return [t('player.music'), formatFrequency(source.music.centerHz)];
+        return [t('player.music'), ...listNotchCentersHz(source.music).map(formatFrequency)];
       default:
         return [];
     }
