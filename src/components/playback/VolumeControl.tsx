@@ -12,7 +12,7 @@ export function VolumeControl({ origin }: { origin: PlaybackOrigin }) {
   const palette = usePalette();
   const volumeProps = useVolume(origin);
   return (
-    <VolumeStepper origin={origin} palette={palette}>
+    <VolumeStepper origin={origin}>
       <VolumeSlider
         {...volumeProps}
         label={t('common.volume')}

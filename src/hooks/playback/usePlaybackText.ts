@@ -1,5 +1,6 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
+import { findEditedPreset } from '../../domain/sound/presets';
 import { getNoiseSound } from '../../playback/playbackSelectors';
 import { useAppData } from '../useAppData';
 import { useFormatters } from '../useLocale';
@@ -10,12 +11,14 @@ import { useSoundLabels } from './useSoundLabels';
 // Each hook selects a string, so a volume change does not re-render its caller.
 
 export function useSourceName(): string {
+  const { t } = useTranslation();
   const presets = useAppData(data => data.presets);
+  const editedPreset = useAppData(findEditedPreset);
   const { getSoundName } = useSoundLabels();
   return usePlaybackState(({ request }) => {
     switch (request?.source.kind) {
       case 'noise':
-        return getSoundName(request.source, presets);
+        return request.origin === 'sounds' && request.source.presetId === editedPreset?.id ? t('sound.editedName', { name: editedPreset.name }) : getSoundName(request.source, presets);
       case 'music':
         return request.source.music.title;
       default:
