@@ -1,7 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { createRequest } from '../../dev/audio/playbackFixtures';
 import { createTestServices } from '../../dev/testing/createTestServices';
-import { advanceTimers, pressButton, runAndRender } from '../../dev/testing/interactions';
+import {
+  advanceTimers,
+  pressButton,
+  runAndRender,
+} from '../../dev/testing/interactions';
 import { expectLoggedErrors } from '../../dev/testing/loggedErrors';
 import { renderApp } from '../../dev/testing/renderApp';
 import { App } from '../App';

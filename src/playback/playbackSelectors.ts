@@ -26,7 +26,10 @@ export function getSoundArtworkSubject(sound: Sound): ArtworkSubject {
 
 /** A soundscape has a scene of its own. */
 export function getChoiceArtworkSubject(choice: SoundChoice): ArtworkSubject {
-  return findMatchingSoundscape(choice)?.scene ?? getSoundArtworkSubject(choice.sound);
+  return (
+    findMatchingSoundscape(choice)?.scene ??
+    getSoundArtworkSubject(choice.sound)
+  );
 }
 
 /** Returns null when the players have nothing to show: while stopped, and for tones. */

@@ -30,7 +30,6 @@ function ErrorScreen({ onRetry }: { onRetry(): void }) {
   const hasRuntime = useContext(RuntimeContext) !== null;
   return (
     <Screen
-      
       footer={
         <>
           {hasRuntime && <StopButton />}

@@ -29,10 +29,7 @@ interface VolumeStepperProps extends PropsWithChildren {
 }
 
 /** Puts `children` between two buttons that change all layers of `origin` by 1 dB. */
-export function VolumeStepper({
-  origin,
-  children,
-}: VolumeStepperProps) {
+export function VolumeStepper({ origin, children }: VolumeStepperProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const formatVolume = useVolumeFormatter();

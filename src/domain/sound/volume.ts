@@ -34,7 +34,8 @@ export function getSteppedVolume(
   step: VolumeStep,
   maxVolume: number,
 ): number {
-  const gain = convertVolumeToGain(volume) * convertDbToGain(VOLUME_STEPS_DB[step]);
+  const gain =
+    convertVolumeToGain(volume) * convertDbToGain(VOLUME_STEPS_DB[step]);
   const minVolume =
     step === 'quieter' ? Math.min(volume, MIN_STEP_VOLUME) : MIN_STEP_VOLUME;
   return clamp(snapVolume(convertGainToVolume(gain)), minVolume, maxVolume);

@@ -18,7 +18,10 @@ export function useSourceName(): string {
   return usePlaybackState(({ request }) => {
     switch (request?.source.kind) {
       case 'noise':
-        return request.origin === 'sounds' && request.source.presetId === editedPreset?.id ? t('sound.editedName', { name: editedPreset.name }) : getSoundName(request.source, presets);
+        return request.origin === 'sounds' &&
+          request.source.presetId === editedPreset?.id
+          ? t('sound.editedName', { name: editedPreset.name })
+          : getSoundName(request.source, presets);
       case 'music':
         return request.source.music.title;
       default:

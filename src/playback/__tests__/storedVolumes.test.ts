@@ -1,6 +1,12 @@
 import { SETTLE_SEC } from '../../../dev/audio/playbackFixtures';
-import { createTestRuntime, type TestRuntime } from '../../../dev/testing/createTestRuntime';
-import { getHighestVolume, type SelectionOrigin } from '../../domain/sound/origins';
+import {
+  createTestRuntime,
+  type TestRuntime,
+} from '../../../dev/testing/createTestRuntime';
+import {
+  getHighestVolume,
+  type SelectionOrigin,
+} from '../../domain/sound/origins';
 import { updateSelectedSound } from '../../state/selectionActions';
 import { setVolumeCapEnabled } from '../../state/settingsActions';
 import { startQuickRelief } from '../quickReliefPlayback';
@@ -91,7 +97,9 @@ describe.each(['sounds', 'sleep'] as const)('the volume of %s', origin => {
   });
 
   it('never steps down to silence', () => {
-    expect(stepVolume(playAtVolume(origin, 0.01), origin, 'quieter')).toBe(0.01);
+    expect(stepVolume(playAtVolume(origin, 0.01), origin, 'quieter')).toBe(
+      0.01,
+    );
   });
 
   it('steps up from silence', () => {
@@ -101,12 +109,18 @@ describe.each(['sounds', 'sleep'] as const)('the volume of %s', origin => {
 
 it('steps every layer of a mix by the same 1 dB', () => {
   const runtime = playAtVolume('sounds', 0.3);
-  updateSelectedSound(runtime, 'sounds', { ambience: 'rain', ambienceVolume: 0.6 });
+  updateSelectedSound(runtime, 'sounds', {
+    ambience: 'rain',
+    ambienceVolume: 0.6,
+  });
 
   stepVolume(runtime, 'sounds', 'quieter');
 
   expect(runtime.playback.stateStore.getState().request?.source).toMatchObject({
-    sound: { volume: expect.closeTo(0.2832, 4), ambienceVolume: expect.closeTo(0.5664, 4) },
+    sound: {
+      volume: expect.closeTo(0.2832, 4),
+      ambienceVolume: expect.closeTo(0.5664, 4),
+    },
   });
 });
 
@@ -116,5 +130,7 @@ it('applies the Relief Engine’s slider to Quick Relief, which shows the same v
 
   commitVolume(runtime, 'reliefEngine', 'noise', 0.1);
 
-  expect(runtime.playback.stateStore.getState().request?.source).toMatchObject({ masterVolume: 0.1 });
+  expect(runtime.playback.stateStore.getState().request?.source).toMatchObject({
+    masterVolume: 0.1,
+  });
 });

@@ -10,7 +10,11 @@ export function QuickReliefScreen({
 }: StackScreenProps<'QuickRelief'>) {
   const { t } = useTranslation();
   return (
-    <PlayerView title={t('relief.quick.title')} getSubject={getQuickReliefScene} card={<FlareUpPlanCard origin="quickRelief" />}>
+    <PlayerView
+      title={t('relief.quick.title')}
+      getSubject={getQuickReliefScene}
+      card={<FlareUpPlanCard origin="quickRelief" />}
+    >
       <Button
         variant="secondary"
         icon="leaf-outline"

@@ -35,22 +35,28 @@ export function ReliefEngineScreen() {
             {t('relief.question')}
           </AppText>
           <PlaybackNotice origin="reliefEngine" />
-          <View><Columns>
-            <CandidateCard
-              side="a"
-              choice={pair[0]}
-              otherChoice={pair[1]}
-              comparison={comparison}
+          <View>
+            <Columns>
+              <CandidateCard
+                side="a"
+                choice={pair[0]}
+                otherChoice={pair[1]}
+                comparison={comparison}
+              />
+              <CandidateCard
+                side="b"
+                choice={pair[1]}
+                otherChoice={pair[0]}
+                comparison={comparison}
+              />
+            </Columns>
+            <Button
+              variant="secondary"
+              label={t('relief.same')}
+              onPress={comparison.skipPair}
             />
-            <CandidateCard
-              side="b"
-              choice={pair[1]}
-              otherChoice={pair[0]}
-              comparison={comparison}
-            />
-          </Columns>
-<Button variant="secondary" label={t('relief.same')} onPress={comparison.skipPair} />
-<TouchDelay key={comparison.roundNumber} /></View>
+            <TouchDelay key={comparison.roundNumber} />
+          </View>
           <VolumeSlider {...volumeProps} label={t('common.volume')} />
           <ReliefRanking />
         </>

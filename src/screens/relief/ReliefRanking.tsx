@@ -8,7 +8,10 @@ import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { SectionHeader } from '../../components/text/SectionHeader';
 import { isEarlyRank } from '../../domain/relief/relief';
-import { listRankedSounds, type ScoredSound } from '../../domain/relief/scoredSounds';
+import {
+  listRankedSounds,
+  type ScoredSound,
+} from '../../domain/relief/scoredSounds';
 import { useSoundName } from '../../hooks/playback/useSoundName';
 import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -26,7 +29,9 @@ export function ReliefRanking() {
   const [topSound] = ranking;
   useAnnouncement(
     topSound
-      ? t('relief.leader', { name: getSoundName(topSound.choice, data.presets) })
+      ? t('relief.leader', {
+          name: getSoundName(topSound.choice, data.presets),
+        })
       : null,
   );
 
@@ -53,7 +58,10 @@ function RankingRow({ scoredSound }: { scoredSound: ScoredSound }) {
   const name = useSoundName(choice);
   return (
     <Row accessible role="listitem">
-      <Thumbnail subject={getChoiceArtworkSubject(choice)} size={sizes.iconDisc} />
+      <Thumbnail
+        subject={getChoiceArtworkSubject(choice)}
+        size={sizes.iconDisc}
+      />
       <View style={styles.details}>
         <Row gap={0} justify="space-between" style={styles.labels}>
           <AppText variant="label" style={styles.label}>
@@ -70,10 +78,7 @@ function RankingRow({ scoredSound }: { scoredSound: ScoredSound }) {
             ])}
           </AppText>
         </Row>
-        <ProgressBar
-          progress={score}
-          color={colors.accent}
-        />
+        <ProgressBar progress={score} color={colors.accent} />
       </View>
     </Row>
   );

@@ -4,6 +4,10 @@ import { useAppData } from '../../hooks/useAppData';
 
 export function useReliefData(): ReliefData {
   return useAppData(
-    useShallow(({ presets, profile, relief }) => ({ presets, profile, relief })),
+    useShallow(({ presets, profile, relief }) => ({
+      presets,
+      profile,
+      relief,
+    })),
   );
 }

@@ -23,11 +23,14 @@ export function SleepButtons({ isActive, hasSound }: SleepButtonsProps) {
   if (!isActive) {
     return (
       <Columns>
-        {hasSound && <Button icon="play" label={t('common.play')} onPress={startPlayback} />}
-        <Button
-          label={t('common.done')}
-          onPress={navigation.goBack}
-        />
+        {hasSound && (
+          <Button
+            icon="play"
+            label={t('common.play')}
+            onPress={startPlayback}
+          />
+        )}
+        <Button label={t('common.done')} onPress={navigation.goBack} />
       </Columns>
     );
   }
@@ -47,11 +50,7 @@ export function SleepButtons({ isActive, hasSound }: SleepButtonsProps) {
           onPress={playback.resume}
         />
       )}
-      <Button
-        icon="stop"
-        label={t('common.stop')}
-        onPress={playback.stop}
-      />
+      <Button icon="stop" label={t('common.stop')} onPress={playback.stop} />
     </Columns>
   );
 }

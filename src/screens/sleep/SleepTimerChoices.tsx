@@ -45,11 +45,7 @@ export function SleepTimerChoices() {
             style={[styles.choice, isSelected && styles.selected]}
             onPress={() => selectTimer(timerMin)}
           >
-            <AppText
-              variant="label"
-              align="center"
-              
-            >
+            <AppText variant="label" align="center">
               {timerMin === null ? t('sleep.allNight') : formatNumber(timerMin)}
             </AppText>
           </PressableScale>

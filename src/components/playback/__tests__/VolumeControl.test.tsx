@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { dragSlider, getSlider, pressButton } from '../../../../dev/testing/interactions';
+import {
+  dragSlider,
+  getSlider,
+  pressButton,
+} from '../../../../dev/testing/interactions';
 import { renderComponent } from '../../../../dev/testing/renderApp';
 import { VolumeControl } from '../VolumeControl';
 

@@ -50,7 +50,9 @@ export function PlayerFrame({
       <ScrollFrame
         fadeColor={backgroundColor}
         contentStyle={styles.scrollContent}
-        footer={<View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+        footer={
+          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+        }
       >
         <View style={[styles.picture, pictureSize]}>
           <View style={[styles.artwork, artworkBounds]}>

@@ -34,7 +34,10 @@ export function PlayerHeading() {
         ];
       }
       case 'music':
-        return [t('player.music'), ...listNotchCentersHz(source.music).map(formatFrequency)];
+        return [
+          t('player.music'),
+          ...listNotchCentersHz(source.music).map(formatFrequency),
+        ];
       default:
         return [];
     }

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   usePlayback,
@@ -31,7 +36,12 @@ interface PlayerViewProps extends PropsWithChildren {
 }
 
 /** A whole screen that controls the current sound. `children` appear under the mixer. */
-export function PlayerView({ title, getSubject, card, children }: PlayerViewProps) {
+export function PlayerView({
+  title,
+  getSubject,
+  card,
+  children,
+}: PlayerViewProps) {
   const { t } = useTranslation();
   const stateBeforeStop = useStateBeforeStop();
   const sourceSubject = usePlaybackState(getArtworkSubject);
@@ -64,7 +74,7 @@ export function PlayerView({ title, getSubject, card, children }: PlayerViewProp
     >
       <PlayerHeading />
       {card}
-<PlayerMixer origin={origin} />
+      <PlayerMixer origin={origin} />
       {binaural !== 'none' && <HeadphoneHint />}
       {children}
     </PlayerFrame>

@@ -26,10 +26,14 @@ describe('an excluded preset', () => {
   const scores = createExclusions('preset:1');
 
   it('is excluded', () => {
-    expect(isSoundExcluded(scores, { sound: PINK_WITH_RAIN, presetId: '1' })).toBe(true);
+    expect(
+      isSoundExcluded(scores, { sound: PINK_WITH_RAIN, presetId: '1' }),
+    ).toBe(true);
   });
 
   it('leaves its plain noise allowed', () => {
-    expect(isSoundExcluded(scores, { sound: DEFAULT_SOUND, presetId: null })).toBe(false);
+    expect(
+      isSoundExcluded(scores, { sound: DEFAULT_SOUND, presetId: null }),
+    ).toBe(false);
   });
 });

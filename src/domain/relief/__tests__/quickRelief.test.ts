@@ -25,22 +25,40 @@ describe('chooseQuickReliefSound', () => {
   });
 
   it('chooses a top-ranked soundscape with its layers', () => {
-    const relief = addReliefTrial([], { winner: 'preset:soundscape.cabinRain', loser: 'pink' }, NOW);
+    const relief = addReliefTrial(
+      [],
+      { winner: 'preset:soundscape.cabinRain', loser: 'pink' },
+      NOW,
+    );
 
-    expect(chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.ambience).toBe('rain');
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.ambience,
+    ).toBe('rain');
   });
 
   it('skips a top-ranked preset that has been deleted', () => {
-    const relief = addReliefTrial([], { winner: 'preset:deleted', loser: 'white' }, NOW);
+    const relief = addReliefTrial(
+      [],
+      { winner: 'preset:deleted', loser: 'white' },
+      NOW,
+    );
 
-    expect(chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.noiseType).toBe('white');
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.noiseType,
+    ).toBe('white');
   });
 
   it('skips a top-ranked preset whose noise is excluded', () => {
-    const scores = addReliefTrial([], { winner: 'preset:preset-0', loser: 'white' }, NOW);
+    const scores = addReliefTrial(
+      [],
+      { winner: 'preset:preset-0', loser: 'white' },
+      NOW,
+    );
     const relief = setExclusion(scores, 'pink', true);
 
-    expect(chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.noiseType).toBe('white');
+    expect(
+      chooseQuickReliefSound({ ...DATA, relief })?.choice.sound.noiseType,
+    ).toBe('white');
   });
 
   it('chooses nothing when every noise is excluded', () => {

@@ -46,6 +46,9 @@ describe('proposePairAfterTie', () => {
     const data = { ...DATA, presets: [] };
     const secondPair = proposePairAfterTie(data, proposeReliefPair(data)!)!;
 
-    expect(proposePairAfterTie(data, secondPair)?.map(getSoundKey)).toEqual(['pink', 'notched']);
+    expect(proposePairAfterTie(data, secondPair)?.map(getSoundKey)).toEqual([
+      'pink',
+      'notched',
+    ]);
   });
 });

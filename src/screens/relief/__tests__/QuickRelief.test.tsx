@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createExclusions } from '../../../../dev/testing/createExclusions';
-import { dragSlider, openMoreItem, pressButton } from '../../../../dev/testing/interactions';
+import {
+  dragSlider,
+  openMoreItem,
+  pressButton,
+} from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { NOISE_TYPES } from '../../../domain/schemas/sound';
 
@@ -64,7 +68,10 @@ describe('Quick Relief', () => {
   });
 
   it('starts a preset at its lowered volume after a restart', async () => {
-    const { services } = await renderApp({ scenario: 'premium', data: { relief: [] } });
+    const { services } = await renderApp({
+      scenario: 'premium',
+      data: { relief: [] },
+    });
     await pressButton('Quick Relief');
     await dragSlider('Volume', 0.2);
     await pressButton('Stop');
@@ -108,10 +115,15 @@ describe('Quick Relief', () => {
   });
 
   it('opens the Relief Engine when it has no sound left', async () => {
-    await renderApp({ scenario: 'newSubscriber', data: { relief: createExclusions(...NOISE_TYPES) } });
+    await renderApp({
+      scenario: 'newSubscriber',
+      data: { relief: createExclusions(...NOISE_TYPES) },
+    });
 
     await pressButton('Quick Relief');
 
-    expect(screen.getByRole('heading', { name: 'Find your relief' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: 'Find your relief' }),
+    ).toBeOnTheScreen();
   });
 });

@@ -80,7 +80,9 @@ describe('ReliefEngineScreen', () => {
 
     await pressButton('Bring back');
 
-    expect(screen.getByRole('button', { name: 'Pause A · Brown noise' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Pause A · Brown noise' }),
+    ).toBeOnTheScreen();
   });
 
   it('plays a swapped-in soundscape at the shared volume', async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createExclusions } from '../../../../dev/testing/createExclusions';
 import type { TestOptions } from '../../../../dev/testing/createTestServices';
-import { pressButton, queryPaywall, runAndRender, selectRadio } from '../../../../dev/testing/interactions';
+import {
+  pressButton,
+  queryPaywall,
+  runAndRender,
+  selectRadio,
+} from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { NOISE_TYPES } from '../../../domain/schemas/sound';
 import { getOriginNoiseSource } from '../../../playback/playbackSelectors';
@@ -14,7 +19,8 @@ async function openSoundPicker(options: TestOptions) {
   await pressButton(/Change sound/);
   return {
     ...app,
-    getSource: () => getOriginNoiseSource(app.playback.stateStore.getState(), 'sleep'),
+    getSource: () =>
+      getOriginNoiseSource(app.playback.stateStore.getState(), 'sleep'),
   };
 }
 
@@ -58,7 +64,9 @@ describe('the sound of Sleep Mode', () => {
   });
 
   it('does not start when every noise is excluded', async () => {
-    const { getSource } = await openSoundPicker({ data: { relief: createExclusions(...NOISE_TYPES) } });
+    const { getSource } = await openSoundPicker({
+      data: { relief: createExclusions(...NOISE_TYPES) },
+    });
 
     expect(getSource()).toBeNull();
   });
