@@ -9,11 +9,11 @@ import {
 } from '../../src/domain/hearing/guidedMatch';
 import {
   addReliefTrial,
-  proposeReliefPair,
+  orderReliefCandidates,
   rankReliefScores,
 } from '../../src/domain/relief/relief';
 import type { ReliefScore } from '../../src/domain/schemas/relief';
-import { NOISE_TYPES } from '../../src/domain/schemas/sound';
+import { NOISE_TYPES, type SoundKey } from '../../src/domain/schemas/sound';
 import { calculateMean, createRange } from '../../src/utils/math';
 import type { RandomSource } from '../../src/utils/random';
 import { createSeededRandom } from '../fakes/createSeededRandom';
@@ -75,7 +75,7 @@ export function simulateGuidedMatch(random: RandomSource): boolean {
 
 /** Returns whether the best of five sounds, one logit apart in random order, ends up ranked first. */
 export function simulateReliefTrials(random: RandomSource): boolean {
-  const preferenceOrder = NOISE_TYPES.map(noiseType => ({
+  const preferenceOrder: SoundKey[] = NOISE_TYPES.map(noiseType => ({
     noiseType,
     sortKey: random(),
   }))
@@ -83,7 +83,10 @@ export function simulateReliefTrials(random: RandomSource): boolean {
     .map(({ noiseType }) => noiseType);
   let scores: ReliefScore[] = [];
   for (const trialIndex of createRange(RELIEF_TRIAL_COUNT)) {
-    const [first, second] = proposeReliefPair(scores)!;
+    const [first, second] = orderReliefCandidates(scores) as [
+      SoundKey,
+      SoundKey,
+    ];
     const advantageLogit =
       preferenceOrder.indexOf(second) - preferenceOrder.indexOf(first);
     const isFirstChosen = random() < 1 / (1 + Math.exp(-advantageLogit));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   usePlayback,
   usePlaybackState,
@@ -14,10 +14,12 @@ import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
+import { useTextStyle } from '../../hooks/useTextStyle';
 import { getArtworkSubject } from '../../playback/playbackSelectors';
 import { isPlayingOrStarting } from '../../playback/PlaybackState';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
+import { clamp } from '../../utils/math';
 import { Thumbnail } from '../artwork/Thumbnail';
 import { IconButton } from '../controls/IconButton';
 import { PressableScale } from '../controls/PressableScale';
@@ -26,12 +28,23 @@ import { AppText } from '../text/AppText';
 import { PlaybackToggle } from './PlaybackToggle';
 
 const PILL_HEIGHT = 64;
+const MAX_TEXT_SCALE = 1.4;
+/** The fraction of the window's height that one enlarged line may take. */
+const MAX_LINE_HEIGHT_RATIO = 0.07;
+
+/** The pill takes its height from every tab, so tall scripts grow less. */
+function useMaxTextScale(): number {
+  const { lineHeight } = useTextStyle({ variant: 'label', maxScale: 1 });
+  const maxLineHeight = useWindowDimensions().height * MAX_LINE_HEIGHT_RATIO;
+  return clamp(maxLineHeight / lineHeight, 1, MAX_TEXT_SCALE);
+}
 
 export function MiniPlayer() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const playback = usePlayback();
   const isLargeText = useIsLargeText();
+  const maxScale = useMaxTextScale();
   const name = useSourceName();
   const subject = usePlaybackState(getArtworkSubject);
   const isPlaying = usePlaybackState(isPlayingOrStarting);
@@ -54,10 +67,15 @@ export function MiniPlayer() {
           <Thumbnail isRound subject={subject} size={sizes.touchTarget} />
         )}
         <View style={styles.text}>
-          <AppText variant="label" weight="bold" numberOfLines={1}>
+          <AppText
+            variant="label"
+            weight="bold"
+            maxScale={maxScale}
+            numberOfLines={1}
+          >
             {name}
           </AppText>
-          <MiniPlayerStatus />
+          <MiniPlayerStatus maxScale={maxScale} />
         </View>
       </PressableScale>
       {!isPlaying && (
@@ -74,7 +92,7 @@ export function MiniPlayer() {
   );
 }
 
-function MiniPlayerStatus() {
+function MiniPlayerStatus({ maxScale }: { maxScale: number }) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { getAmbienceLabel } = useSoundLabels();
@@ -85,15 +103,18 @@ function MiniPlayerStatus() {
       ? getAmbienceLabel(request.source.sound)
       : t('player.music'),
   );
-  const details = useIsLargeText()
+  const isLargeText = useIsLargeText();
+  const details = isLargeText
     ? [timerText ?? sourceText]
-    : [sourceText, timerText];
+    : [timerText, sourceText];
   // The tabs stay mounted under every screen, so the full players need no announcement.
   useAnnouncement(reasonText);
 
   return (
     <AppText
       variant="caption"
+      maxScale={maxScale}
+      numberOfLines={reasonText && !isLargeText ? 2 : 1}
       color={reasonText ? colors.warning : colors.textSecondary}
     >
       {reasonText ?? joinDetails(details)}

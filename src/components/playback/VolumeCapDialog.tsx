@@ -3,16 +3,11 @@ import { VOLUME_CAP } from '../../domain/sound/volume';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useLocale';
 import { setVolumeCapEnabled } from '../../state/settingsActions';
-import type { PaletteName } from '../../theme/colors';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import type { OverlayControlProps } from '../overlays/Overlay';
 
-interface VolumeCapDialogProps extends OverlayControlProps {
-  palette?: PaletteName;
-}
-
 /** Warns about loud sound, and lifts the volume cap when confirmed. */
-export function VolumeCapDialog(dialogProps: VolumeCapDialogProps) {
+export function VolumeCapDialog(dialogProps: OverlayControlProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const runSetVolumeCapEnabled = useAction(setVolumeCapEnabled);

@@ -51,7 +51,6 @@ export function VolumeSlider({
       />
       <VolumeCapDialog
         isVisible={isWarningVisible}
-        palette={palette}
         onDismiss={() => setIsWarningVisible(false)}
       />
     </>

@@ -13,7 +13,6 @@ import {
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { usePalette } from '../../hooks/usePalette';
 import { stepVolume } from '../../playback/soundActions';
 import { colors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
@@ -31,7 +30,6 @@ interface VolumeStepperProps extends PropsWithChildren {
 /** Puts `children` between two buttons that change all layers of `origin` by 1 dB. */
 export function VolumeStepper({ origin, children }: VolumeStepperProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const formatVolume = useVolumeFormatter();
   const volume = useAppData(data => getHighestVolume(data.settings, origin));
   const maxVolume = useAppData(data => getMaxVolume(data.settings));
@@ -74,7 +72,6 @@ export function VolumeStepper({ origin, children }: VolumeStepperProps) {
       {renderButton('louder', volume === 1)}
       <VolumeCapDialog
         isVisible={isWarningVisible}
-        palette={palette}
         onDismiss={() => setIsWarningVisible(false)}
       />
     </Row>

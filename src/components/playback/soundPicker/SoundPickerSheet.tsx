@@ -8,7 +8,6 @@ import {
 } from '../../../domain/sound/soundCatalog';
 import { findSoundscape } from '../../../domain/sound/soundscapes';
 import { useAppData } from '../../../hooks/useAppData';
-import { usePalette } from '../../../hooks/usePalette';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
@@ -33,7 +32,6 @@ export function SoundPickerSheet({
   ...sheetProps
 }: SoundPickerSheetProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { isPremium, requirePremium } = usePremiumGate();
   const presets = useAppData(data => data.presets);
   const profile = useAppData(data => data.profile);
@@ -85,7 +83,6 @@ export function SoundPickerSheet({
   return (
     <ListSheet
       {...sheetProps}
-      palette={palette}
       listProps={{
         data: items,
         renderItem,
