@@ -11,10 +11,11 @@ export class BrowserLocalization extends FakeLocalization {
   private readonly isPersistent: boolean;
 
   constructor(
-    { locale, scenario }: PreviewOptions,
+    { locale, region, scenario }: PreviewOptions,
     private readonly restartApp: () => void,
   ) {
     super(locale ?? resolveLanguage(navigator.language, 'en'));
+    this.regionCode = region ?? this.regionCode;
     this.isPersistent = !locale && !scenario;
     const storedDirection = localStorage.getItem(DIRECTION_KEY);
     if (

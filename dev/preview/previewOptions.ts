@@ -7,6 +7,8 @@ const previewOptionsSchema = z
   .object({
     scenario: z.enum(SCENARIO_NAMES),
     locale: z.enum(LANGUAGE_CODES),
+    /** The phone's region, as an ISO 3166-1 alpha-2 code. */
+    region: z.string().regex(/^[A-Z]{2}$/),
     fontScale: z.coerce.number(),
     billing: z.enum(BILLING_BEHAVIORS),
     network: z.literal('offline'),

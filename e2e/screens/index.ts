@@ -2,6 +2,7 @@ import { backupFlows } from './backup';
 import { calibrationFlows } from './calibration';
 import { errorFlows } from './error';
 import { exercisesFlows } from './exercises';
+import { helpFlows } from './help';
 import { homeFlows } from './home';
 import { insightsFlows } from './insights';
 import { journalFlows } from './journal';
@@ -20,6 +21,7 @@ export const screenFlows = [
   backupFlows,
   errorFlows,
   exercisesFlows,
+  helpFlows,
   homeFlows,
   insightsFlows,
   journalFlows,

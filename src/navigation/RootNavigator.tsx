@@ -1,7 +1,4 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAppData } from '../hooks/useAppData';
 import { CalibrationScreen } from '../screens/calibration';
 import { DoctorAdviceScreen } from '../screens/doctorAdvice';
@@ -11,9 +8,16 @@ import {
   ExerciseScreen,
   ExercisesScreen,
 } from '../screens/exercises';
+import { FlareUpPlanScreen } from '../screens/flareUpPlan';
+import {
+  HelpBreathingScreen,
+  HelpScreen,
+  TalkToSomeoneScreen,
+} from '../screens/help';
 import { MoreScreen } from '../screens/home';
 import { InsightsScreen, SessionHistoryScreen } from '../screens/insights';
 import { JournalEntryScreen } from '../screens/journal';
+import { ArticleScreen, LearnScreen } from '../screens/learn';
 import { LegalDocumentScreen, LicensesScreen } from '../screens/legal';
 import { NotchedMusicScreen } from '../screens/music';
 import {
@@ -30,25 +34,20 @@ import { SettingsScreen } from '../screens/settings';
 import { SleepModeScreen } from '../screens/sleep';
 import { PaywallScreen, SubscriptionScreen } from '../screens/subscription';
 import { GuidedMatchScreen } from '../screens/tune';
-import { renderPremiumRoute, renderRoute } from './RouteFrame';
+import {
+  renderCalibrationRoute,
+  renderPremiumRoute,
+  renderRoute,
+} from './RouteFrame';
 import type { RootStackParamList } from './routes';
+import {
+  DEFAULT_OPTIONS,
+  SLEEP_MODE_OPTIONS,
+  SLIDE_UP_OPTIONS,
+} from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
-  headerShown: false,
-  // A back swipe from anywhere would compete with the sliders.
-  fullScreenGestureEnabled: false,
-};
-const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
-  animation: 'slide_from_bottom',
-};
-const SLEEP_MODE_OPTIONS: NativeStackNavigationOptions = {
-  animation: 'fade',
-  autoHideHomeIndicator: true,
-  navigationBarHidden: true,
-};
 
 /** Metro evaluates an import at its first use, so `getComponent` keeps unopened screens out of the launch. */
 export function RootNavigator() {
@@ -85,6 +84,22 @@ export function RootNavigator() {
         getComponent={() => SubscriptionScreen}
       />
       <Stack.Screen
+        name="Help"
+        getComponent={() => HelpScreen}
+        options={SLIDE_UP_OPTIONS}
+      />
+      <Stack.Screen
+        name="HelpBreathing"
+        getComponent={() => HelpBreathingScreen}
+      />
+      <Stack.Screen name="FlareUpPlan" getComponent={() => FlareUpPlanScreen} />
+      <Stack.Screen
+        name="TalkToSomeone"
+        getComponent={() => TalkToSomeoneScreen}
+      />
+      <Stack.Screen name="Learn" getComponent={() => LearnScreen} />
+      <Stack.Screen name="Article" getComponent={() => ArticleScreen} />
+      <Stack.Screen
         name="DoctorAdvice"
         getComponent={() => DoctorAdviceScreen}
       />
@@ -115,6 +130,7 @@ export function RootNavigator() {
         <Stack.Screen
           name="Calibration"
           getComponent={() => CalibrationScreen}
+          layout={renderCalibrationRoute}
         />
         <Stack.Screen name="Program" getComponent={() => ProgramScreen} />
         <Stack.Screen name="ProgramDay" getComponent={() => ProgramDayScreen} />

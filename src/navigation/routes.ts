@@ -4,7 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Tone } from '../domain/hearing/tone';
+import type { EarSelection, Tone } from '../domain/hearing/tone';
 import type { ArticleId } from '../domain/help/articles';
 import type { ExerciseId } from '../domain/schemas/cbt';
 import type { Intake } from '../domain/schemas/intake';
@@ -28,7 +28,7 @@ export type RootStackParamList = {
   /** `isNew` is set right after the intake. */
   Plan: { isNew: true } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  GuidedMatch: { tone: Tone };
+  GuidedMatch: { tone: Tone; pitches?: Record<EarSelection, number | null> };
   Player: undefined;
   SleepMode: undefined;
   More: undefined;
@@ -37,7 +37,7 @@ export type RootStackParamList = {
   /** `palette` also applies to every route that is opened from Help. */
   Help: { palette: PaletteName } | undefined;
   HelpBreathing: undefined;
-  FlareUpPlan: { palette: PaletteName } | undefined;
+  FlareUpPlan: undefined;
   TalkToSomeone: undefined;
   DoctorAdvice: undefined;
   Learn: undefined;

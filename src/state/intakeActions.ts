@@ -1,4 +1,4 @@
-import { createPlan } from '../domain/intake/plan';
+import { rebuildPlan } from '../domain/intake/planProgress';
 import { getRedFlags } from '../domain/intake/redFlags';
 import type { Intake, IntakeDraft } from '../domain/schemas/intake';
 import type { StateContext } from './StateContext';
@@ -17,19 +17,32 @@ export function clearIntakeDraft({ store }: StateContext): void {
 }
 
 /** Stores `intake`, whose red flags the user has acknowledged, and rebuilds the plan. */
-export function completeIntake({ store }: StateContext, intake: Intake): void {
-  const { profile, plan } = store.getState();
-  const doneKinds = plan.filter(step => step.done).map(step => step.kind);
+export function completeIntake(
+  { store, services }: StateContext,
+  intake: Intake,
+): void {
+  const data = store.getState();
   store.commitChanges({
     profile: {
-      ...profile,
+      ...data.profile,
       intake,
+      intakeCompletedAt: services.clock.getNow().toISOString(),
       redFlagAcknowledged: getRedFlags(intake).length > 0,
     },
-    plan: createPlan(intake).map(step => ({
-      ...step,
-      done: doneKinds.includes(step.kind),
-    })),
+    plan: rebuildPlan(data, intake),
     intakeDraft: {},
+  });
+}
+
+export function setPlanStepSkipped(
+  { store }: StateContext,
+  stepId: string,
+  isSkipped: boolean,
+): void {
+  const { plan } = store.getState();
+  store.commitChanges({
+    plan: plan.map(step =>
+      step.id === stepId ? { ...step, isSkipped } : step,
+    ),
   });
 }

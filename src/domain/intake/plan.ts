@@ -1,5 +1,7 @@
+import { getNextDayNumber } from '../programs/program';
 import type { Intake } from '../schemas/intake';
 import type { PlanStep } from '../schemas/plan';
+import type { ProgramId, ProgramProgress } from '../schemas/program';
 
 export const PLAN_PROGRAM_ID = 'focus';
 export const PLAN_EXERCISE_ID = 'thoughtRecord';
@@ -38,10 +40,14 @@ export function createPlan({
   }));
 }
 
+export function isPendingPlanStep({ done, isSkipped }: PlanStep): boolean {
+  return !done && !isSkipped;
+}
+
 export function getNextPlanStep(
   plan: readonly PlanStep[],
 ): PlanStep | undefined {
-  return plan.find(step => !step.done);
+  return plan.find(isPendingPlanStep);
 }
 
 export function isPremiumPlanStep({ kind }: PlanStep): boolean {
@@ -55,15 +61,36 @@ export function isPremiumPlanStep({ kind }: PlanStep): boolean {
 export function markPlanStepDone(
   plan: PlanStep[],
   kind: PlanStep['kind'],
-  targetId?: string,
+  targetId: string | null = null,
 ): PlanStep[] {
   const pendingStep = plan.find(
-    step =>
-      step.kind === kind &&
-      (targetId === undefined || step.targetId === targetId) &&
-      !step.done,
+    step => step.kind === kind && step.targetId === targetId && !step.done,
   );
   return pendingStep
     ? plan.map(step => (step === pendingStep ? { ...step, done: true } : step))
     : plan;
+}
+
+/**
+ * Returns the program to start after the plan: Sleep reset if sleep is affected,
+ * then Habituation. Returns null while one of them is in progress, and after the last.
+ */
+export function getFollowUpProgramId(
+  { sleepImpact }: Intake,
+  programs: readonly ProgramProgress[],
+): ProgramId | null {
+  const programIds: ProgramId[] =
+    sleepImpact >= MODERATE_IMPACT
+      ? ['sleepReset', 'habituation']
+      : ['habituation'];
+  for (const programId of programIds) {
+    const progress = programs.find(record => record.programId === programId);
+    if (!progress) {
+      return programId;
+    }
+    if (getNextDayNumber(progress) !== null) {
+      return null;
+    }
+  }
+  return null;
 }

@@ -10,8 +10,9 @@ const RED_FLAGS = [
 ] as const;
 export type RedFlag = (typeof RED_FLAGS)[number];
 
-/** The two levels of urgent care in NICE guideline NG155. */
-export type UrgencyTier = 'today' | 'emergency';
+/** The referral deadlines of NICE guideline NG155, most urgent first. */
+export const URGENCY_TIERS = ['emergency', 'today', 'twoWeeks'] as const;
+export type UrgencyTier = (typeof URGENCY_TIERS)[number];
 
 /** Returns the answers that a doctor should hear about. */
 export function getRedFlags(intake: Intake): RedFlag[] {
@@ -28,17 +29,21 @@ export function getRedFlags(intake: Intake): RedFlag[] {
 
 /** Returns the tiers that the answers point to, most urgent first. */
 export function getIndicatedTiers({
+  duration,
   suddenOnset,
   hearingLoss,
   dizziness,
   character,
 }: Intake): UrgencyTier[] {
-  const tiers: UrgencyTier[] = [];
-  if (suddenOnset && (dizziness || character === 'pulsing')) {
-    tiers.push('emergency');
-  }
-  if (suddenOnset && hearingLoss) {
-    tiers.push('today');
-  }
-  return tiers;
+  const hasSuddenHearingLoss = suddenOnset && hearingLoss;
+  const isIndicated: Record<UrgencyTier, boolean> = {
+    emergency:
+      suddenOnset &&
+      (dizziness || character === 'pulsing') &&
+      duration !== 'overOneYear',
+    // The limit between these two is 30 days, and `under3Months` lies on both sides of it.
+    today: hasSuddenHearingLoss && duration === 'under3Months',
+    twoWeeks: hasSuddenHearingLoss,
+  };
+  return URGENCY_TIERS.filter(tier => isIndicated[tier]);
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { IconName } from '../../components/icons/Icon';
 import { Card } from '../../components/layout/Card';
 import { IconList } from '../../components/rows/IconList';
@@ -9,13 +9,14 @@ import {
   getIndicatedTiers,
   getRedFlags,
   type RedFlag,
-  type UrgencyTier,
+  URGENCY_TIERS,
 } from '../../domain/intake/redFlags';
 import type { Intake } from '../../domain/schemas/intake';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
-
-const TIERS: UrgencyTier[] = ['today', 'emergency'];
+import { CardHeading } from './CardHeading';
+import { TierCard } from './TierCard';
+import { UrgentSigns } from './UrgentSigns';
 
 const FLAG_ICONS: Record<RedFlag, IconName> = {
   oneSided: 'ear-outline',
@@ -26,27 +27,30 @@ const FLAG_ICONS: Record<RedFlag, IconName> = {
   recentOnset: 'time-outline',
 };
 
-/** The user's red flags and both urgent tiers. A tier that the answers point to comes first. */
+/** The user's red flags, the general advice and every tier. A tier that the answers point to comes first. */
 export function DoctorAdvice({ intake }: { intake: Intake | null }) {
   const { t } = useTranslation();
   const flags = intake ? getRedFlags(intake) : [];
   const indicatedTiers = intake ? getIndicatedTiers(intake) : [];
-  const otherTiers = TIERS.filter(tier => !indicatedTiers.includes(tier));
   const hasFlags = flags.length > 0;
 
   return (
     <>
       <PageTitle
         title={t(hasFlags ? 'doctorAdvice.flaggedTitle' : 'doctorAdvice.title')}
+        // Reassurance must not soften advice that is urgent for this user.
+        subtitle={
+          indicatedTiers.length === 0
+            ? t('doctorAdvice.reassurance')
+            : undefined
+        }
       />
       <TierCard isIndicated tiers={indicatedTiers} />
-      <Card style={styles.flagCard}>
-        <AppText role="heading" weight="semiBold" color={colors.warning}>
-          {t(
-            hasFlags ? 'doctorAdvice.flagsTitle' : 'doctorAdvice.generalTitle',
-          )}
-        </AppText>
-        {hasFlags ? (
+      {hasFlags && (
+        <Card style={styles.flagCard}>
+          <AppText role="heading" weight="bold" color={colors.warning}>
+            {t('doctorAdvice.flagsTitle')}
+          </AppText>
           <IconList
             iconColor={colors.warning}
             items={flags.map(flag => ({
@@ -54,46 +58,26 @@ export function DoctorAdvice({ intake }: { intake: Intake | null }) {
               text: t(`doctorAdvice.flag.${flag}`),
             }))}
           />
-        ) : (
-          <AppText color={colors.textBody}>{t('doctorAdvice.general')}</AppText>
-        )}
+        </Card>
+      )}
+      <Card style={styles.generalCard}>
+        <CardHeading
+          icon="chatbubbles-outline"
+          title={t('doctorAdvice.generalTitle')}
+          color={colors.warning}
+        />
+        <AppText variant="label" weight="regular" color={colors.textBody}>
+          {t('doctorAdvice.general')}
+        </AppText>
       </Card>
-      <TierCard tiers={otherTiers} />
+      <UrgentSigns
+        tiers={URGENCY_TIERS.filter(tier => !indicatedTiers.includes(tier))}
+      />
     </>
-  );
-}
-
-interface TierCardProps {
-  tiers: UrgencyTier[];
-  isIndicated?: boolean;
-}
-
-function TierCard({ tiers, isIndicated }: TierCardProps) {
-  const { t } = useTranslation();
-  if (tiers.length === 0) {
-    return null;
-  }
-  return (
-    <Card style={isIndicated && styles.indicatedCard}>
-      {tiers.map(tier => (
-        <View key={tier} style={styles.tier}>
-          <AppText role="heading" weight="semiBold" color={colors.error}>
-            {t(`doctorAdvice.${tier}.title`)}
-          </AppText>
-          <AppText variant="label" weight="regular" color={colors.textBody}>
-            {t(`doctorAdvice.${tier}.message`)}
-          </AppText>
-        </View>
-      ))}
-    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   flagCard: { borderColor: colors.warningOutline },
-  indicatedCard: {
-    borderColor: colors.errorOutline,
-    backgroundColor: colors.errorTint,
-  },
-  tier: { gap: spacing.xs },
+  generalCard: { gap: spacing.xs },
 });

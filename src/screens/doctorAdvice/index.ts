@@ -1,3 +1,5 @@
+export { CardHeading } from './CardHeading';
 export { DoctorAdvice } from './DoctorAdvice';
 export { DoctorAdviceHeader } from './DoctorAdviceHeader';
 export { DoctorAdviceScreen } from './DoctorAdviceScreen';
+export { UrgentSigns } from './UrgentSigns';

@@ -9,6 +9,7 @@ import { calculateWeeklyListeningSec } from '../../domain/insights/listening';
 import { calculateCurrentStreak } from '../../domain/programs/streak';
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useClockValue';
+import { useSessions } from '../../hooks/useSessions';
 import { useIsPremium } from '../../hooks/useSubscription';
 import { colors } from '../../theme/colors';
 import { iconSizes } from '../../theme/layout';
@@ -19,7 +20,7 @@ export function HomeStats() {
   const today = useToday();
   const isPremium = useIsPremium();
   const programs = useAppData(data => data.programs);
-  const sessions = useAppData(data => data.sessions);
+  const sessions = useSessions();
   const weeklyMinutes = Math.round(
     calculateWeeklyListeningSec(sessions, today) / secondsInMinute,
   );

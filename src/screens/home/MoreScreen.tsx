@@ -1,41 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { IconDisc } from '../../components/icons/IconDisc';
+import { Columns } from '../../components/layout/Columns';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { LinkRow } from '../../components/rows/LinkRow';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
+import { useAppData } from '../../hooks/useAppData';
 import { useIsPremium } from '../../hooks/useSubscription';
 import type { StackScreenProps } from '../../navigation/routes';
-
-const PREMIUM_ITEMS = [
-  { routeName: 'ReliefEngine', icon: 'flash-outline' },
-  { routeName: 'NotchedMusic', icon: 'musical-notes-outline' },
-  { routeName: 'Calibration', icon: 'ear-outline' },
-  { routeName: 'Exercises', icon: 'leaf-outline' },
-  { routeName: 'Insights', icon: 'stats-chart-outline' },
-] as const;
+import { ToolCard } from './ToolCard';
 
 export function MoreScreen({ navigation }: StackScreenProps<'More'>) {
   const { t } = useTranslation();
-  const isPremium = useIsPremium();
+  const isLocked = !useIsPremium();
+  const hasCalibration = useAppData(data => data.calibrations.length > 0);
   return (
     <Screen header={<ScreenHeader title={t('more.title')} />}>
-      {PREMIUM_ITEMS.map(({ routeName, icon }) => (
-        <LinkRow
-          key={routeName}
-          title={t(`more.${routeName}.title`)}
-          subtitle={t(`more.${routeName}.description`)}
-          leading={<IconDisc name={icon} />}
-          isLocked={!isPremium}
-          onPress={() => navigation.navigate(routeName)}
+      <ToolCard routeName="ReliefEngine" variant="banner" isLocked={isLocked} />
+      <Columns>
+        <ToolCard routeName="NotchedMusic" isLocked={isLocked} />
+        <ToolCard
+          routeName="Calibration"
+          isLocked={isLocked && !hasCalibration}
         />
-      ))}
+      </Columns>
+      <Columns>
+        <ToolCard routeName="Exercises" isLocked={isLocked} />
+        <ToolCard routeName="Insights" isLocked={isLocked} />
+      </Columns>
       <SettingsGroup>
         <SettingsRow
           icon="map-outline"
           label={t('more.plan')}
           onPress={() => navigation.navigate('Plan')}
+        />
+        <SettingsRow
+          icon="library-outline"
+          label={t('learn.open')}
+          onPress={() => navigation.navigate('Learn')}
         />
         <SettingsRow
           icon="settings-outline"

@@ -4,16 +4,20 @@ import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { ProgressRing } from '../../components/feedback/ProgressRing';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { AppText } from '../../components/text/AppText';
-import { getNextPlanStep, isPremiumPlanStep } from '../../domain/intake/plan';
+import {
+  getFollowUpProgramId,
+  getNextPlanStep,
+} from '../../domain/intake/plan';
+import { getLesson } from '../../domain/programs/curriculum';
 import { getSuggestedProgramDay } from '../../domain/programs/program';
 import { PROGRAM_DAY_COUNTS } from '../../domain/schemas/program';
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useClockValue';
 import { useIsPremium } from '../../hooks/useSubscription';
 import { sizes } from '../../theme/layout';
-import { useOpenPlanStep } from '../plan';
+import { PlanStepRow } from '../plan';
 
-/** Suggests the next plan step, else the active program's next day, else a sound. */
+/** Suggests the next plan step, else the active program's next day, else a new program, else a sound. */
 export function NextStepRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,12 +25,13 @@ export function NextStepRow() {
   const isPremium = useIsPremium();
   const plan = useAppData(data => data.plan);
   const programs = useAppData(data => data.programs);
-  const openPlanStep = useOpenPlanStep();
+  const intake = useAppData(data => data.profile.intake);
 
   const planStep = getNextPlanStep(plan);
   if (planStep) {
     return (
-      <LinkRow
+      <PlanStepRow
+        step={planStep}
         title={t(`plan.step.${planStep.kind}.title`)}
         subtitle={t('home.planStep')}
         leading={
@@ -35,8 +40,6 @@ export function NextStepRow() {
             totalCount={plan.length}
           />
         }
-        isLocked={!isPremium && isPremiumPlanStep(planStep)}
-        onPress={() => openPlanStep(planStep)}
       />
     );
   }
@@ -50,7 +53,7 @@ export function NextStepRow() {
           program: t(`programs.name.${programId}`),
           dayNumber,
         })}
-        subtitle={t('home.programStep')}
+        subtitle={t(`lessons.${getLesson(programDay).id}.title`)}
         leading={
           <CountRing
             doneCount={dayNumber - 1}
@@ -62,11 +65,29 @@ export function NextStepRow() {
     );
   }
 
+  // A free user could neither start a program nor dismiss its row.
+  const newProgramId =
+    isPremium && intake ? getFollowUpProgramId(intake, programs) : null;
+  if (newProgramId) {
+    return (
+      <LinkRow
+        title={t('home.nextProgram', {
+          program: t(`programs.name.${newProgramId}`),
+        })}
+        subtitle={t(`programs.tagline.${newProgramId}`)}
+        leading={<Thumbnail subject={newProgramId} />}
+        onPress={() =>
+          navigation.navigate('Program', { programId: newProgramId })
+        }
+      />
+    );
+  }
+
   return (
     <LinkRow
       title={t('home.soundTitle')}
       subtitle={t('home.soundStep')}
-      leading={<Thumbnail subject="notched" />}
+      leading={<Thumbnail subject="wind" />}
       onPress={() => navigation.navigate('Tabs', { screen: 'Sounds' })}
     />
   );

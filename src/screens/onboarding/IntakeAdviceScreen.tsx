@@ -9,6 +9,7 @@ import { AppText } from '../../components/text/AppText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { iconSizes } from '../../theme/layout';
 import { DoctorAdvice, DoctorAdviceHeader } from '../doctorAdvice';
+import { StopHelpSoundButton } from '../help';
 import { useFinishIntake } from './useFinishIntake';
 
 export function IntakeAdviceScreen({
@@ -21,6 +22,7 @@ export function IntakeAdviceScreen({
 
   return (
     <Screen header={<DoctorAdviceHeader />}>
+      <StopHelpSoundButton />
       <DoctorAdvice intake={intake} />
       <PressableCard
         role="checkbox"

@@ -15,6 +15,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { saveIntakeAnswers } from '../../state/intakeActions';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { StopHelpSoundButton } from '../help';
 import { getIntakeQuestion, INTAKE_FIELDS } from './intakeQuestions';
 import { useFinishIntake } from './useFinishIntake';
 
@@ -63,7 +64,6 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
 
   return (
     <Screen
-      isFooterAlwaysFixed
       stepKey={field}
       header={
         <StepHeader
@@ -73,11 +73,14 @@ export function IntakeScreen({ navigation }: StackScreenProps<'Intake'>) {
         />
       }
       footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={answers[field] === undefined}
-          onPress={handleContinue}
-        />
+        <>
+          <StopHelpSoundButton />
+          <Button
+            label={t('common.continue')}
+            isDisabled={answers[field] === undefined}
+            onPress={handleContinue}
+          />
+        </>
       }
     >
       <View style={styles.question}>

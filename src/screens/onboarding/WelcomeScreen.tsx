@@ -13,6 +13,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { RestoreBackupButton } from '../backup';
+import { HelpButton, StopHelpSoundButton } from '../help';
 import { LanguageButton } from '../language';
 
 const MARK_WIDTH = 68;
@@ -23,11 +24,13 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
 
   const header = (
     <View style={styles.header}>
+      <HelpButton isOverArtwork />
       <LanguageButton />
     </View>
   );
   const footer = (
     <>
+      <StopHelpSoundButton />
       <Button
         label={t('welcome.start')}
         onPress={() => navigation.navigate('Intake')}
@@ -82,7 +85,10 @@ function Introduction() {
 
 const styles = StyleSheet.create({
   header: {
-    alignItems: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },

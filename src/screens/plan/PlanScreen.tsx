@@ -4,13 +4,12 @@ import { Button } from '../../components/controls/Button';
 import { LabeledIcon } from '../../components/icons/LabeledIcon';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { LinkRow } from '../../components/rows/LinkRow';
 import { PageTitle } from '../../components/text/PageTitle';
-import { getNextPlanStep, isPremiumPlanStep } from '../../domain/intake/plan';
+import { getNextPlanStep } from '../../domain/intake/plan';
 import { useAppData } from '../../hooks/useAppData';
-import { useIsPremium } from '../../hooks/useSubscription';
 import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
+import { PlanStepRow } from './PlanStepRow';
 import { useOpenPlanStep } from './useOpenPlanStep';
 
 const STEP_SUBJECTS = {
@@ -24,7 +23,6 @@ const STEP_SUBJECTS = {
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
   const { t } = useTranslation();
   const plan = useAppData(data => data.plan);
-  const isPremium = useIsPremium();
   const openStep = useOpenPlanStep();
   const nextStep = getNextPlanStep(plan);
   const isNew = route.params?.isNew;
@@ -39,7 +37,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
 
   return (
     <HeroScreen
-      subject="notched"
+      subject="stream"
       header={!isNew && <ScreenHeader />}
       footer={
         <>
@@ -68,18 +66,21 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
         }
       />
       {plan.map((step, index) => (
-        <LinkRow
+        <PlanStepRow
           key={step.id}
+          step={step}
           title={t('plan.numberedStep', {
             stepNumber: index + 1,
             title: t(`plan.step.${step.kind}.title`),
           })}
-          subtitle={t(`plan.step.${step.kind}.description`)}
+          subtitle={
+            step.isSkipped && !step.done
+              ? t('plan.skipped')
+              : t(`plan.step.${step.kind}.description`)
+          }
           leading={<Thumbnail subject={STEP_SUBJECTS[step.kind]} />}
           trailing={step.done ? doneIcon : undefined}
           isActive={step === nextStep}
-          isLocked={!isPremium && isPremiumPlanStep(step)}
-          onPress={() => openStep(step)}
         />
       ))}
     </HeroScreen>

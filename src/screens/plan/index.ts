@@ -1,2 +1,2 @@
 export { PlanScreen } from './PlanScreen';
-export { useOpenPlanStep } from './useOpenPlanStep';
+export { PlanStepRow } from './PlanStepRow';

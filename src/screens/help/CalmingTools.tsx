@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/layout/Card';
+import { Columns } from '../../components/layout/Columns';
+import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
+import { VolumeControl } from '../../components/playback/VolumeControl';
+import { findFallbackNoise } from '../../domain/relief/exclusions';
+import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
+import { useAppData } from '../../hooks/useAppData';
+import { usePalette } from '../../hooks/usePalette';
+import { HELP_BREATHING_MIN } from './HelpBreathingScreen';
+import { SoftSoundTile } from './SoftSoundTile';
+import { StopHelpSoundButton } from './StopHelpSoundButton';
+import { ToolTile } from './ToolTile';
+
+export function CalmingTools() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const profile = useAppData(data => data.profile);
+  const relief = useAppData(data => data.relief);
+  const hasHelpSound = useIsCurrentOrigin('help');
+  const softSound = findFallbackNoise({ profile, relief });
+  return (
+    <>
+      <Columns>
+        {softSound && <SoftSoundTile choice={softSound} />}
+        <ToolTile
+          subject="relaxedBreathing"
+          icon="leaf-outline"
+          title={t('help.breathe')}
+          subtitle={t('units.minutes', { count: HELP_BREATHING_MIN })}
+          onPress={() => navigation.navigate('HelpBreathing')}
+        />
+      </Columns>
+      {hasHelpSound && (
+        <Card>
+          <PlaybackNotice origin="help" />
+          <VolumeControl origin="help" palette={palette} />
+          <StopHelpSoundButton />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import type { SoundChoice } from '../../domain/schemas/sound';
+import { getSoundKey } from '../../domain/sound/soundCatalog';
+import {
+  usePlayback,
+  usePlaybackState,
+  usePlayingValue,
+} from '../../hooks/playback/usePlayback';
+import { useVolume } from '../../hooks/playback/useVolume';
+import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useLocale';
+import { playSound } from '../../playback/soundActions';
+import { ToolTile } from './ToolTile';
+
+export function SoftSoundTile({ choice }: { choice: SoundChoice }) {
+  const { noiseType } = choice.sound;
+  const { t } = useTranslation();
+  const { formatPercent, joinDetails } = useFormatters();
+  const playback = usePlayback();
+  const runPlaySound = useAction(playSound);
+  const { value: volume } = useVolume('help');
+  const playingSoundKey = usePlayingValue('help', source =>
+    source.kind === 'noise' ? getSoundKey(source) : null,
+  );
+  const hasOtherSound = usePlaybackState(
+    ({ request }) => request !== null && request.origin !== 'help',
+  );
+  const isPlaying = playingSoundKey === noiseType;
+
+  function playSoftSound() {
+    runPlaySound('help', { ...choice, timerMin: null });
+  }
+
+  return (
+    <ToolTile
+      subject={noiseType}
+      icon={isPlaying ? 'stop' : 'play'}
+      isIconOverArtwork
+      title={t('help.sound.title')}
+      subtitle={joinDetails([
+        t(`sound.noiseName.${noiseType}`),
+        formatPercent(volume),
+      ])}
+      note={hasOtherSound ? t('help.sound.replaces') : undefined}
+      isActive={isPlaying}
+      onPress={isPlaying ? playback.stop : playSoftSound}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
+import {
+  useIsCurrentOrigin,
+  usePlayback,
+} from '../../hooks/playback/usePlayback';
+
+/** Shows while Help's sound is on. Onboarding needs it too, because it has no mini player. */
+export function StopHelpSoundButton() {
+  const { t } = useTranslation();
+  const playback = usePlayback();
+  return useIsCurrentOrigin('help') ? (
+    <Button
+      variant="secondary"
+      icon="stop"
+      label={t('help.sound.stop')}
+      onPress={playback.stop}
+    />
+  ) : null;
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { AppText } from '../../components/text/AppText';
+import { colors } from '../../theme/colors';
+import { CardHeading } from '../doctorAdvice';
+import { PhoneLineView } from './PhoneLineView';
+import { RegionRow } from './RegionRow';
+import { useHelplines } from './useHelplines';
+
+/** Has no artwork, so that the numbers are in view without scrolling. */
+export function TalkToSomeoneScreen() {
+  const { t } = useTranslation();
+  const { region, crisisLines, emergencyLine } = useHelplines();
+
+  return (
+    <Screen header={<ScreenHeader title={t('talk.title')} />}>
+      <AppText align="center" color={colors.textBody}>
+        {t('talk.introduction')}
+      </AppText>
+      <RegionRow region={region} />
+      <Card isActive>
+        <CardHeading icon="heart-outline" title={t('talk.crisisTitle')} />
+        {crisisLines.map(line => (
+          <PhoneLineView key={line.number} line={line} variant="primary" />
+        ))}
+        <AppText variant="label" weight="regular" color={colors.textBody}>
+          {t(crisisLines.length > 0 ? 'talk.firstWords' : 'talk.noCrisisLine')}
+        </AppText>
+      </Card>
+      <Card>
+        <CardHeading
+          icon="medkit-outline"
+          title={t('talk.emergencyTitle')}
+          color={colors.error}
+        />
+        {emergencyLine ? (
+          <PhoneLineView line={emergencyLine} variant="destructive" />
+        ) : (
+          <AppText variant="label" weight="regular" color={colors.textBody}>
+            {t('talk.noEmergencyLine')}
+          </AppText>
+        )}
+      </Card>
+    </Screen>
+  );
+}

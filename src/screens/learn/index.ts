@@ -1,0 +1,3 @@
+export { ArticleRow } from './ArticleRow';
+export { ArticleScreen } from './ArticleScreen';
+export { LearnScreen } from './LearnScreen';
