@@ -34,6 +34,8 @@ const MemoizedAxisLabels = memo(FrequencyAxisLabels);
 interface ResponseCurveProps extends NoiseSpectrum {
   leftCenterHz?: number | null;
   rightCenterHz?: number | null;
+  /** Dims the plot of a noise that is at volume 0 in its mix. */
+  isMuted?: boolean;
   axis?: FrequencyAxis;
   height?: number;
 }
@@ -48,6 +50,7 @@ export function ResponseCurve({
   notchBase = 'white',
   bassDb = 0,
   trebleDb = 0,
+  isMuted = false,
   axis = PITCH_AXIS,
   height = CURVE_HEIGHT,
 }: ResponseCurveProps) {
@@ -68,30 +71,41 @@ export function ResponseCurve({
         { name: 'right', centerHz: rightHz, ...TRACE_COLORS.right },
       ] as const)
     : [{ name: pitchSource, centerHz: leftHz, ...TRACE_COLORS.both }];
+  const hasPitchLabels = isTuned && !isMuted;
+  const labels = hasPitchLabels
+    ? traces.map(trace => ({
+        text: t(`sound.pitch.${trace.name}`, {
+          frequency: formatFrequency(trace.centerHz),
+        }),
+        color: trace.markerColor,
+      }))
+    : [
+        {
+          text: t(isMuted ? 'sound.noiseOff' : `sound.noiseName.${noiseType}`),
+          color: colors.textSecondary,
+        },
+      ];
   // Dividing the free space in this ratio keeps the label over its marker and inside the plot.
-  const labelPosition = isTuned && !isPerEar ? axis.getPosition(leftHz) : 0.5;
+  const labelPosition =
+    hasPitchLabels && !isPerEar ? axis.getPosition(leftHz) : 0.5;
 
   return (
     <View style={styles.container}>
       <Row isAlwaysLtr gap={0}>
         <View style={{ flexGrow: labelPosition }} />
         <Row isAlwaysLtr style={styles.label}>
-          {traces.map(trace => (
+          {labels.map(({ text, color }) => (
             <AppText
-              key={trace.name}
+              key={text}
               variant="caption"
               weight="semiBold"
               maxScale={MAX_LABEL_SCALE}
               numberOfLines={1}
               adjustsFontSizeToFit
-              color={isTuned ? trace.markerColor : colors.textSecondary}
+              color={color}
               style={styles.label}
             >
-              {isTuned
-                ? t(`sound.pitch.${trace.name}`, {
-                    frequency: formatFrequency(trace.centerHz),
-                  })
-                : t(`sound.noiseName.${noiseType}`)}
+              {text}
             </AppText>
           ))}
         </Row>
@@ -100,6 +114,7 @@ export function ResponseCurve({
       <View
         accessible
         role="img"
+        style={isMuted && styles.muted}
         aria-label={t(`sound.curve.${isShaped ? 'shaped' : noiseType}`)}
       >
         <Svg
@@ -131,4 +146,5 @@ export function ResponseCurve({
 const styles = StyleSheet.create({
   container: { gap: spacing.xxs, paddingBottom: spacing.sm },
   label: { flexShrink: 1 },
+  muted: { opacity: 0.3 },
 });

@@ -27,7 +27,9 @@ function createAxis(minFrequencyHz: number) {
 
   return {
     sampleFrequenciesHz: divideAxis(SEGMENT_COUNT),
-    labelFrequenciesHz: divideAxis(octaveCount / OCTAVES_PER_LABEL),
+    labelFrequenciesHz: divideAxis(octaveCount / OCTAVES_PER_LABEL).map(
+      Math.round,
+    ),
     getPosition: (frequencyHz: number) =>
       Math.log2(frequencyHz / minFrequencyHz) / octaveCount,
   };

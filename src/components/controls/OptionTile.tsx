@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
   },
-  badge: { position: 'absolute', top: spacing.sm, end: spacing.sm },
+  badge: { position: 'absolute', top: spacing.xs, end: spacing.xs },
 });

@@ -74,7 +74,7 @@ const SOUNDSCAPE_DEFINITIONS = [
   },
   {
     id: 'rainyShore',
-    scene: 'ocean',
+    scene: 'rainyShore',
     sound: createMix('pink', 0, [
       ['ocean', 0.43],
       ['rain', 0.41],
@@ -82,7 +82,7 @@ const SOUNDSCAPE_DEFINITIONS = [
   },
   {
     id: 'riverAtDusk',
-    scene: 'stream',
+    scene: 'riverAtDusk',
     sound: createMix('brown', 0.16, [
       ['stream', 0.45],
       ['crickets', 0.35],

@@ -2,11 +2,12 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ResponseCurve } from '../../components/charts/ResponseCurve';
-import { NotchWidthSlider } from './NotchWidthSlider';
+import { NotchWidthSlider } from '../../components/controls/NotchWidthSlider';
 import { Card } from '../../components/layout/Card';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { AppText } from '../../components/text/AppText';
 import type { NoiseType } from '../../domain/schemas/sound';
+import { hasAudibleLayer } from '../../domain/sound/audibleLayers';
 import { listLayers } from '../../domain/sound/layers';
 import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useVolume } from '../../hooks/playback/useVolume';
@@ -32,6 +33,7 @@ export function NoiseCard() {
     <Card style={styles.card}>
       <ResponseCurve
         {...sound}
+        isMuted={!hasAudibleLayer(sound, 'noise')}
         height={CURVE_HEIGHT}
         notchWidthOct={dragWidthOct ?? sound.notchWidthOct}
       />

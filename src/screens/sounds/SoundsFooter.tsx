@@ -68,7 +68,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: 0,
     end: 0,
-    bottom: 0,
+    // Overlaps the bottom edge, where rounding would otherwise show a line of the list.
+    bottom: -1,
+    zIndex: 1,
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,

@@ -125,18 +125,20 @@ export function SoundsList({ bottomInset }: { bottomInset: number }) {
 /** A tap in the list changes the shown sound, so no part's height may depend on the sound. */
 function SoundEditor() {
   return (
-    <View style={styles.editor}>
-      <SoundsTitle />
-      <NoiseTypePicker />
-      <NoiseCard />
-      <SoundOptions />
+    <>
+      <View style={styles.editor}>
+        <SoundsTitle />
+        <NoiseTypePicker />
+        <NoiseCard />
+        <SoundOptions />
+      </View>
       <PresetListHeader />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  editor: { gap: spacing.md },
+  editor: { gap: spacing.md, paddingBottom: spacing.xs },
   soundscapeRow: { paddingBottom: spacing.md },
 });

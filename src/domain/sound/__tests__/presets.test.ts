@@ -54,6 +54,15 @@ describe('findMatchingPreset', () => {
     expect(findMatchingPreset([preset], { ...selection, sound })).toBe(preset);
   });
 
+  it('finds nothing once a layer is muted', () => {
+    const rainPreset: Preset = { ...preset, ambience: 'rain' };
+    const sound = { ...rainPreset, ambienceVolume: 0 };
+
+    expect(
+      findMatchingPreset([rainPreset], { ...selection, sound }),
+    ).toBeUndefined();
+  });
+
   it('finds nothing once a layer is added', () => {
     const sound = { ...selection.sound, ambience: 'rain' } as const;
 

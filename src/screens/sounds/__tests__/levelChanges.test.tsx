@@ -3,6 +3,7 @@ import {
   getSlider,
   openTab,
   pressButton,
+  pressByRole,
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
@@ -24,7 +25,7 @@ describe('a quiet sound', () => {
     const { getSource } = await playAtVolume(0.12);
     await pressButton('Ambience');
 
-    await selectRadio('Rain');
+    await pressByRole('checkbox', 'Rain');
 
     expect(getSource()).toMatchObject({
       sound: { ambienceVolume: expect.closeTo(0.2) },

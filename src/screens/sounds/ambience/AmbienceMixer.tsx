@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmbienceSlider } from './AmbienceSlider';
+import { AmbienceSlider } from '../../../components/playback/AmbienceSlider';
 import { AppText } from '../../../components/text/AppText';
 import {
   type AmbienceId,

@@ -61,6 +61,7 @@ export function AmbienceOption() {
       <BottomSheet
         {...sheetProps}
         title={t('sounds.ambience')}
+        subtitle={t('sounds.mixer.subtitle')}
         footer={<LayerSheetFooter onDone={sheetProps.onDismiss} />}
       >
         <AmbienceGrid

@@ -38,6 +38,6 @@ export function FolderRow({ name, isEmpty, onOpenOptions }: FolderRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: spacing.md, paddingStart: spacing.xs },
+  row: { marginVertical: spacing.xs, paddingStart: spacing.xs },
   text: { flex: 1, paddingHorizontal: spacing.md },
 });

@@ -40,5 +40,5 @@ export function PresetListFooter() {
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.xs, paddingTop: spacing.md },
+  footer: { gap: spacing.xs, paddingTop: spacing.xs },
 });

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
-    marginTop: spacing.sm,
+    marginBottom: spacing.sm,
     padding: 0,
   },
   summary: {
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingStart: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm + spacing.xxs,
   },
   text: { flex: 1, gap: spacing.xxs },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
-import { LabeledSlider } from '../../../components/controls/LabeledSlider';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl';
 import { AppText } from '../../../components/text/AppText';
 import { NOTCH_BASES } from '../../../domain/schemas/sound';
@@ -13,9 +12,10 @@ import { useSelectionControls } from '../../../hooks/playback/useSelectionContro
 import { useAction } from '../../../hooks/useAction';
 import { previewBalance } from '../../../playback/editorPlayback';
 import { useEditorSound } from '../useEditorSound';
+import { CenteredSlider } from './CenteredSlider';
 import { ToneEditor } from './ToneEditor';
 
-const BALANCE_STEP = 0.1;
+const BALANCE_STEPS_PER_SIDE = 10;
 
 export function ShapeControls() {
   const { t } = useTranslation();
@@ -40,11 +40,11 @@ export function ShapeControls() {
           </>
         )}
       </ToneEditor>
-      <LabeledSlider
+      <CenteredSlider
         label={t('shape.balance.label')}
         value={sound.balance}
-        minimumValue={-1}
-        step={BALANCE_STEP}
+        maxValue={1}
+        stepsPerSide={BALANCE_STEPS_PER_SIDE}
         axisLabels={[
           t('shape.balance.left.only'),
           t('shape.balance.right.only'),

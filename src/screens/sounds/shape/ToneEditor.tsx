@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ResponseCurve } from '../../../components/charts/ResponseCurve';
 import { FULL_RANGE_AXIS } from '../../../components/charts/responseCurvePath';
-import { LabeledSlider } from '../../../components/controls/LabeledSlider';
 import { Card } from '../../../components/layout/Card';
 import { MAX_TONE_GAIN_DB, type Sound } from '../../../domain/schemas/sound';
 import { useFormatters } from '../../../hooks/useLocale';
 import { spacing } from '../../../theme/layout';
+import { CenteredSlider } from './CenteredSlider';
 
 const TONE_FIELDS = ['bassDb', 'trebleDb'] as const;
 type ToneChanges = Partial<Pick<Sound, (typeof TONE_FIELDS)[number]>>;
@@ -50,13 +50,12 @@ export function ToneEditor({ sound, onCommit, children }: ToneEditorProps) {
       </Card>
       {children}
       {TONE_FIELDS.map(field => (
-        <LabeledSlider
+        <CenteredSlider
           key={field}
           label={t(`shape.${field}.label`)}
           value={sound[field]}
-          minimumValue={-MAX_TONE_GAIN_DB}
-          maximumValue={MAX_TONE_GAIN_DB}
-          step={1}
+          maxValue={MAX_TONE_GAIN_DB}
+          stepsPerSide={MAX_TONE_GAIN_DB}
           axisLabels={[t(`shape.${field}.min`), t(`shape.${field}.max`)]}
           formatValue={formatGain}
           onChange={gainDb => setDragChanges({ [field]: gainDb })}

@@ -63,6 +63,7 @@ export function SoundscapeShelf() {
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('soundscapes.title')}
+        subtitle={t('soundscapes.subtitle')}
         onDismiss={() => setIsSheetVisible(false)}
       >
         {SOUNDSCAPE_ROW_INDICES.map(rowIndex => (

@@ -3,8 +3,8 @@ import {
   MAX_NOTCH_WIDTH_OCT,
   MIN_NOTCH_WIDTH_OCT,
 } from '../../domain/schemas/sound';
-import { LabeledSlider } from '../../components/controls/LabeledSlider';
-import type { SliderProps } from '../../components/controls/Slider';
+import { LabeledSlider } from './LabeledSlider';
+import type { SliderProps } from './Slider';
 
 const WIDTH_STEP_OCT = 0.1;
 

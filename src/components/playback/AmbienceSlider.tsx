@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { AmbienceId } from '../../../domain/schemas/sound';
-import { useVolume } from '../../../hooks/playback/useVolume';
-import { useIsLargeText } from '../../../hooks/useBreakpoints';
-import { sizes } from '../../../theme/layout';
-import { Thumbnail } from '../../../components/artwork/Thumbnail';
-import { Row } from '../../../components/layout/Row';
-import { VolumeSlider } from '../../../components/playback/VolumeSlider';
+import type { AmbienceId } from '../../domain/schemas/sound';
+import { useVolume } from '../../hooks/playback/useVolume';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { sizes } from '../../theme/layout';
+import { Thumbnail } from '../artwork/Thumbnail';
+import { Row } from '../layout/Row';
+import { VolumeSlider } from './VolumeSlider';
 
 interface AmbienceSliderProps {
   id: AmbienceId;
