@@ -7,7 +7,6 @@ import { VolumeControl } from '../../components/playback/VolumeControl';
 import { findFallbackNoise } from '../../domain/relief/exclusions';
 import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { useAppData } from '../../hooks/useAppData';
-import { usePalette } from '../../hooks/usePalette';
 import { HELP_BREATHING_MIN } from './HelpBreathingScreen';
 import { SoftSoundTile } from './SoftSoundTile';
 import { StopHelpSoundButton } from './StopHelpSoundButton';
@@ -16,7 +15,6 @@ import { ToolTile } from './ToolTile';
 export function CalmingTools() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const palette = usePalette();
   const profile = useAppData(data => data.profile);
   const relief = useAppData(data => data.relief);
   const hasHelpSound = useIsCurrentOrigin('help');
@@ -36,7 +34,7 @@ export function CalmingTools() {
       {hasHelpSound && (
         <Card>
           <PlaybackNotice origin="help" />
-          <VolumeControl origin="help" palette={palette} />
+          <VolumeControl origin="help" />
           <StopHelpSoundButton />
         </Card>
       )}
