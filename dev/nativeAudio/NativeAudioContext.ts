@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import type { AudioNodeFactory } from '../../src/services/AudioNodeFactory';
 import { createRange } from '../../src/utils/math';
-import type { StereoSignal } from '../testing/audio/Signal';
+import { deinterleaveStereo, type StereoSignal } from '../testing/audio/Signal';
 import {
   type AppendCommand,
   type NativeBuffer,
@@ -10,17 +10,28 @@ import {
 } from './NativeNode';
 
 const QUANTUM_FRAME_COUNT = 128;
+const FIELD_SEPARATOR = Buffer.from(' ');
+
 /** Built by `npm run build:native`. */
-const DEFAULT_RENDERER_PATH = 'build/native/render_graph';
+export const RENDERER_PATHS = {
+  patched: 'build/native/render_graph',
+  /** Lacks the render-speed patch. */
+  reference: 'build/native/render_graph_reference',
+};
 
 /**
  * Records Web Audio calls, then replays them on react-native-audio-api's C++ core.
  * The JavaScript bindings, the device drivers and FFmpeg are not involved.
  */
 export class NativeAudioContext implements AudioNodeFactory {
-  private readonly commands: string[] = [];
+  private readonly commandFields: Buffer[] = [];
   private readonly appendCommand: AppendCommand = (...fields) => {
-    this.commands.push(fields.join(' '));
+    for (const field of fields) {
+      this.commandFields.push(
+        Buffer.isBuffer(field) ? field : Buffer.from(String(field)),
+        FIELD_SEPARATOR,
+      );
+    }
   };
   private quantumCount = 0;
   private nodeCount = 0;
@@ -72,7 +83,7 @@ export class NativeAudioContext implements AudioNodeFactory {
   }
 
   createBufferSource() {
-    return this.createNode('source', {});
+    return this.createNode('source', { playbackRate: 1 });
   }
 
   createFileSource(path: string) {
@@ -113,23 +124,35 @@ export class NativeAudioContext implements AudioNodeFactory {
   }
 
   /** Returns the captured spans. Throws when the core crashes. */
-  renderAudio(rendererPath = DEFAULT_RENDERER_PATH): StereoSignal {
-    const { sampleRate } = this;
-    const { status, signal, stdout, stderr, error } = spawnSync(rendererPath, {
-      input: [sampleRate, ...this.commands, ''].join('\n'),
+  renderAudio(rendererPath = RENDERER_PATHS.patched): StereoSignal {
+    const { stdout } = this.runRenderer(rendererPath);
+    const interleaved = new Float32Array(new Uint8Array(stdout).buffer);
+    return deinterleaveStereo(interleaved, this.sampleRate);
+  }
+
+  /** Returns the value of each `reportValue` call, in order. */
+  readReportedValues(rendererPath = RENDERER_PATHS.patched): number[] {
+    const { stderr } = this.runRenderer(rendererPath);
+    return [...String(stderr).matchAll(/^report (.+)$/gm)].map(([, value]) =>
+      Number(value),
+    );
+  }
+
+  private runRenderer(rendererPath: string) {
+    const result = spawnSync(rendererPath, {
+      input: Buffer.concat([
+        Buffer.from(`${this.sampleRate} `),
+        ...this.commandFields,
+      ]),
       maxBuffer: 2 ** 31,
     });
+    const { status, signal, stderr, error } = result;
     if (status !== 0) {
       throw new Error(
         `${rendererPath} failed with status ${status} and signal ${signal}: ${error ?? stderr}`,
       );
     }
-    const interleaved = new Float32Array(new Uint8Array(stdout).buffer);
-    const readChannel = (channelIndex: number) => ({
-      samples: interleaved.filter((_, index) => index % 2 === channelIndex),
-      sampleRate,
-    });
-    return { left: readChannel(0), right: readChannel(1) };
+    return result;
   }
 
   /** The library's JavaScript layer assigns each parameter's default at creation. */

@@ -3,7 +3,7 @@ import type {
   AudioParam,
 } from '../../src/services/AudioNodeFactory';
 
-export type AppendCommand = (...fields: (string | number)[]) => void;
+export type AppendCommand = (...fields: (string | number | Buffer)[]) => void;
 
 /** Records the automation of one parameter as commands for render_graph.cpp. */
 export class NativeParam implements AudioParam {
@@ -74,7 +74,7 @@ export class NativeNode {
       channels.length,
       frameCount,
       sampleRate,
-      ...channels.map(channel => channel.join(' ')),
+      ...channels.map(channel => Buffer.from(channel.buffer)),
     );
   }
 
@@ -100,5 +100,16 @@ export class NativeNode {
 
   stop(timeSec: number) {
     this.appendCommand('stop', this.id, timeSec);
+  }
+
+  seek(positionSec: number) {
+    this.appendCommand('seek', this.id, positionSec);
+  }
+
+  /** Adds a value to the result of `readReportedValues`. The last two are those of the whole process. */
+  reportValue(
+    name: 'durationSec' | 'positionSec' | 'residentBytes' | 'renderCpuSec',
+  ) {
+    this.appendCommand('report', this.id, name);
   }
 }

@@ -7,7 +7,7 @@ import type {
   SourceNode,
 } from '../services/AudioNodeFactory';
 import type { Filter } from './filters/Filter';
-import type { NoiseLoopCache, NoiseLoopName } from './NoiseLoopCache';
+import type { LoopCache, LoopName } from './LoopCache';
 
 /** Fast enough to seem immediate, and slow enough not to click. */
 export const GLIDE_TIME_CONSTANT_SEC = 0.03;
@@ -32,23 +32,44 @@ export class GraphBuilder {
   private readonly nodes: AudioNode[] = [];
   private readonly sources: Source[] = [];
   private readonly paramsByModulator = new Map<AudioNode, AudioParam>();
+  private readonly sharedOffsetsSec: Record<string, number> = {};
 
   constructor(
     private readonly nodeFactory: AudioNodeFactory,
-    private readonly loopCache: NoiseLoopCache,
+    private readonly loopCache: LoopCache,
   ) {
     this.sampleRate = nodeFactory.sampleRate;
   }
 
-  addLoop(name: NoiseLoopName): AudioNode {
-    const node = this.addNode(this.nodeFactory.createBufferSource(), []);
-    node.buffer = this.loopCache.getBuffer(name);
-    node.loop = true;
-    const offsetSec = this.loopCache.pickOffsetSec(name);
-    this.sources.push({
-      node,
-      start: timeSec => node.start(timeSec, offsetSec),
-    });
+  /** Adds a loop at its own sample rate. A random offset decorrelates it from other sources. */
+  addLoop(name: LoopName): AudioNode {
+    return this.addLoopSource(name, this.loopCache.pickOffsetSec(name));
+  }
+
+  /**
+   * Adds a loop that advances by `framesPerSec` and is linearly interpolated.
+   * `playbackRate` counts loop frames per output frame.
+   */
+  addSlowLoop(
+    name: LoopName,
+    framesPerSec: number,
+    offsetSec = this.loopCache.pickOffsetSec(name),
+  ): { output: AudioNode; playbackRate: AudioParam } {
+    const node = this.addLoopSource(name, offsetSec);
+    node.playbackRate.value = framesPerSec / this.sampleRate;
+    return { output: node, playbackRate: node.playbackRate };
+  }
+
+  /** Returns a random offset that is the same for every call with `name` and `key`. */
+  getSharedOffsetSec(name: LoopName, key: number): number {
+    return (this.sharedOffsetsSec[`${name}.${key}`] ??=
+      this.loopCache.pickOffsetSec(name));
+  }
+
+  addSilentSource(): AudioNode {
+    const node = this.addNode(this.nodeFactory.createConstantSource(), []);
+    node.offset.value = 0;
+    this.sources.push({ node, start: timeSec => node.start(timeSec) });
     return node;
   }
 
@@ -72,12 +93,9 @@ export class GraphBuilder {
     return this.addNode(node, inputs);
   }
 
-  /** Sums `inputs`. A single input needs no node. */
-  addSum(inputs: AudioNode[]): AudioNode {
-    const [firstInput] = inputs;
-    return firstInput && inputs.length === 1
-      ? firstInput
-      : this.addGain(inputs);
+  /** Sums inputs that are connected later. It stays mono while it has none. */
+  addMonoBus(): AudioNode {
+    return this.addNode(this.nodeFactory.createDownmixNode(), []);
   }
 
   addDownmix(input: AudioNode): GainNode {
@@ -149,7 +167,7 @@ export class GraphBuilder {
     this.sources.forEach(source => source.start(frameIndex / this.sampleRate));
   }
 
-  stopSources(timeSec: number, onEnded: () => void): void {
+  stopSources(timeSec: number, onEnded: (() => void) | null = null): void {
     this.setEndedCallback(onEnded);
     this.sources.forEach(({ node }) => node.stop(timeSec));
   }
@@ -167,6 +185,17 @@ export class GraphBuilder {
     if (firstSource) {
       firstSource.node.onEnded = onEnded;
     }
+  }
+
+  private addLoopSource(name: LoopName, offsetSec: number) {
+    const node = this.addNode(this.nodeFactory.createBufferSource(), []);
+    node.buffer = this.loopCache.getBuffer(name);
+    node.loop = true;
+    this.sources.push({
+      node,
+      start: timeSec => node.start(timeSec, offsetSec),
+    });
+    return node;
   }
 
   private addNode<Node extends AudioNode>(

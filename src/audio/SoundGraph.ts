@@ -18,6 +18,8 @@ export interface SoundGraph extends AudioGraph {
 export interface NoiseGraph extends SoundGraph {
   /** Glides one layer to `volume`. Call it only while the graph is rendering. */
   setLayerVolume(layerId: LayerId, volume: number): void;
+  /** Glides to `balance`. Call it only while the graph is rendering. */
+  setBalance(balance: number): void;
 }
 
 interface SingleVolumeGraph {

@@ -24,6 +24,8 @@ declare module 'digital-filter/iir/biquad.js' {
   export const lowpass: BiquadDesigner;
   export const highpass: BiquadDesigner;
   export const bandpass: BiquadDesigner;
+  /** Has a peak gain of 0 dB, like a Web Audio band-pass. */
+  export const bandpass2: BiquadDesigner;
   export const lowshelf: ShelfDesigner;
   export const highshelf: ShelfDesigner;
 }

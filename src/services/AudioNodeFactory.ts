@@ -59,6 +59,7 @@ export interface AudioBuffer {
 interface BufferSourceNode extends SourceNode {
   buffer: AudioBuffer | null;
   loop: boolean;
+  readonly playbackRate: AudioParam;
   start(timeSec: number, offsetSec?: number): void;
 }
 

@@ -16,3 +16,17 @@ export function sliceSignal(
   const endIndex = Math.round(endSec * sampleRate);
   return { samples: samples.subarray(startIndex, endIndex), sampleRate };
 }
+
+export function deinterleaveStereo(
+  interleaved: Float32Array,
+  sampleRate: number,
+): StereoSignal {
+  function readChannel(channelIndex: number): Signal {
+    const samples = new Float32Array(interleaved.length / 2);
+    for (let index = 0; index < samples.length; index++) {
+      samples[index] = interleaved[2 * index + channelIndex] ?? 0;
+    }
+    return { samples, sampleRate };
+  }
+  return { left: readChannel(0), right: readChannel(1) };
+}

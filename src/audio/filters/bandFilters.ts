@@ -5,7 +5,8 @@ import type { Filter } from './Filter';
 
 export type Notch = Pick<Sound, 'centerHz' | 'notchWidthOct'>;
 
-const NOTCH_DESIGN = { order: 16, rippleDb: 0.01, attenuationDb: 90 };
+/** Stays 80 dB under its surroundings when treble or an ambience raises the stop band. */
+const NOTCH_DESIGN = { order: 18, rippleDb: 0.01, attenuationDb: 105 };
 /** The distance from each edge of the stop band to its pass edge. */
 const NOTCH_TRANSITION_OCT = 1 / 24;
 
@@ -18,6 +19,15 @@ const MAX_EDGE_TO_NYQUIST_RATIO = 0.95;
 
 function getMaxEdgeHz(sampleRate: number): number {
   return Math.min(MAX_AUDIBLE_HZ, (MAX_EDGE_TO_NYQUIST_RATIO * sampleRate) / 2);
+}
+
+/** Returns the pass edges of `notch`, each moved outwards by `marginOct`. */
+export function getNotchEdgesHz(
+  { centerHz, notchWidthOct }: Notch,
+  marginOct = 0,
+): [lowerHz: number, upperHz: number] {
+  const ratio = 2 ** (notchWidthOct / 2 + NOTCH_TRANSITION_OCT + marginOct);
+  return [centerHz / ratio, centerHz * ratio];
 }
 
 /**
@@ -35,15 +45,11 @@ function reverseSectionPairs(filter: Filter): Filter {
  * Designs a filter that removes `centerHz · 2^(±notchWidthOct / 2)`. It is a
  * low-pass when no usable band remains above the notch.
  */
-export function designNotchFilter(
-  { centerHz, notchWidthOct }: Notch,
-  sampleRate: number,
-): Filter {
+export function designNotchFilter(notch: Notch, sampleRate: number): Filter {
   const { order, rippleDb, attenuationDb } = NOTCH_DESIGN;
-  const edgeRatio = 2 ** (notchWidthOct / 2 + NOTCH_TRANSITION_OCT);
   const maxEdgeHz = getMaxEdgeHz(sampleRate);
-  const lowerEdgeHz = Math.min(centerHz / edgeRatio, maxEdgeHz);
-  const upperEdgeHz = centerHz * edgeRatio;
+  const [unclampedLowerEdgeHz, upperEdgeHz] = getNotchEdgesHz(notch);
+  const lowerEdgeHz = Math.min(unclampedLowerEdgeHz, maxEdgeHz);
   const hasUpperBand = upperEdgeHz <= maxEdgeHz;
   const sections = elliptic(
     order,

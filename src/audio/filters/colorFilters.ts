@@ -24,6 +24,26 @@ function createFirstOrderSection({ pole = 0, zero = 0 }): FilterSection {
   return { b0: gain, b1: -gain * zero, b2: 0, a1: -pole, a2: 0 };
 }
 
+/**
+ * Multiplies first-order sections in pairs, which halves the node count. It
+ * pairs the outermost ones, because two close poles lose precision in 32 bits.
+ */
+function pairFirstOrderSections(sections: Filter): Filter {
+  const [first, ...innerSections] = sections;
+  const last = innerSections.pop();
+  if (!first || !last) {
+    return sections;
+  }
+  const product = {
+    b0: first.b0 * last.b0,
+    b1: first.b0 * last.b1 + first.b1 * last.b0,
+    b2: first.b1 * last.b1,
+    a1: first.a1 + last.a1,
+    a2: first.a1 * last.a1,
+  };
+  return [product, ...pairFirstOrderSections(innerSections)];
+}
+
 export function designOnePoleLowPass(
   cornerHz: number,
   sampleRate: number,
@@ -43,7 +63,10 @@ export function designPinkFilter(sampleRate: number): Filter {
       zero: convertCornerToRoot(zeroHz, sampleRate),
     });
   });
-  return [...shelves, createFirstOrderSection({ zero: PINK_CORRECTION_ZERO })];
+  return pairFirstOrderSections([
+    ...shelves,
+    createFirstOrderSection({ zero: PINK_CORRECTION_ZERO }),
+  ]);
 }
 
 /**
@@ -53,7 +76,9 @@ export function designPinkFilter(sampleRate: number): Filter {
 export function designBrownFilter(sampleRate: number): Filter {
   return [
     highpass(BROWN_CORNER_HZ, Math.SQRT1_2, sampleRate),
-    designOnePoleLowPass(BROWN_CORNER_HZ, sampleRate),
-    createFirstOrderSection({ zero: BROWN_CORRECTION_ZERO }),
+    createFirstOrderSection({
+      pole: convertCornerToRoot(BROWN_CORNER_HZ, sampleRate),
+      zero: BROWN_CORRECTION_ZERO,
+    }),
   ];
 }

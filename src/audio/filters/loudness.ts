@@ -1,5 +1,6 @@
-import { calculateSum, convertDbToGain, createRange } from '../../utils/math';
+import { calculateSum, convertDbToGain } from '../../utils/math';
 import { calculateMagnitudes, type Filter } from './Filter';
+import { createPowerSpectrum, type PowerSpectrum } from './PowerSpectrum';
 
 const FULL_VOLUME_LUFS = -20;
 
@@ -24,9 +25,8 @@ const TARGET_RMS =
 /** The variance of a uniform distribution on [−1, 1]. */
 const WHITE_NOISE_POWER = 1 / 3;
 
-const MIN_INTEGRATION_HZ = 15;
 /** Fine enough to resolve the edges of the narrowband filter. */
-const INTEGRATION_STEP_OCT = 1 / 64;
+const NOISE_BIN_WIDTH_OCT = 1 / 64;
 
 function calculateKWeights(frequenciesHz: readonly number[]): number[] {
   return calculateMagnitudes(
@@ -36,13 +36,21 @@ function calculateKWeights(frequenciesHz: readonly number[]): number[] {
   );
 }
 
-/** Returns the centers of logarithmically spaced bins that end at `maxHz`. */
-function createBinCentersHz(maxHz: number): number[] {
-  const binCount = Math.floor(
-    Math.log2(maxHz / MIN_INTEGRATION_HZ) / INTEGRATION_STEP_OCT,
-  );
-  return createRange(binCount).map(
-    index => maxHz / 2 ** ((index + 0.5) * INTEGRATION_STEP_OCT),
+/** Returns the K-weighted power of a signal with `spectrum` after `filter`. */
+export function calculateWeightedPower(
+  spectrum: PowerSpectrum,
+  filter: Filter,
+  sampleRate: number,
+): number {
+  const bins = spectrum.filter(bin => bin.frequencyHz < sampleRate / 2);
+  const frequenciesHz = bins.map(bin => bin.frequencyHz);
+  const magnitudes = calculateMagnitudes(filter, frequenciesHz, sampleRate);
+  const weights = calculateKWeights(frequenciesHz);
+  return calculateSum(
+    bins.map(
+      ({ power }, index) =>
+        power * ((magnitudes[index] ?? 0) * (weights[index] ?? 0)) ** 2,
+    ),
   );
 }
 
@@ -50,22 +58,17 @@ function createBinCentersHz(maxHz: number): number[] {
 export function calculateNoiseLoudnessGain(
   filter: Filter,
   sampleRate: number,
+  binWidthOct = NOISE_BIN_WIDTH_OCT,
 ): number {
   const nyquistHz = sampleRate / 2;
-  const binCentersHz = createBinCentersHz(
+  const spectrum = createPowerSpectrum(
+    () => WHITE_NOISE_POWER / nyquistHz,
     Math.min(nyquistHz, K_WEIGHTING_SAMPLE_RATE / 2),
+    binWidthOct,
   );
-  const magnitudes = calculateMagnitudes(filter, binCentersHz, sampleRate);
-  const weights = calculateKWeights(binCentersHz);
-  const weightedBandwidthHz = calculateSum(
-    binCentersHz.map((centerHz, index) => {
-      const binWidthHz = centerHz * Math.LN2 * INTEGRATION_STEP_OCT;
-      const gain = (magnitudes[index] ?? 0) * (weights[index] ?? 0);
-      return gain ** 2 * binWidthHz;
-    }),
+  return (
+    TARGET_RMS / Math.sqrt(calculateWeightedPower(spectrum, filter, sampleRate))
   );
-  const power = (WHITE_NOISE_POWER * weightedBandwidthHz) / nyquistHz;
-  return TARGET_RMS / Math.sqrt(power);
 }
 
 /** Returns the gain that brings a unit sine at `frequencyHz` to full-volume loudness. */

@@ -4,26 +4,22 @@ import { calculateNoiseLoudnessGain } from '../filters/loudness';
 import type { GraphBuilder } from '../GraphBuilder';
 
 /**
- * Adds white noise, uniform on [−amplitude, amplitude]. Flipping the signs of
- * one loop with another extends the period from seconds to over a day.
+ * Adds uniform white noise through `filter`, at the level that reaches full
+ * volume after `laterFilter`. Flipping the signs of one loop with another
+ * extends the period from seconds to over a day.
  */
-export function addWhiteNoise(
+export function addFilteredNoise(
   builder: GraphBuilder,
-  amplitude: number,
+  filter: Filter,
+  laterFilter: Filter = [],
 ): AudioNode {
   const noise = builder.addMultiplier(
     builder.addLoop('uniform'),
     builder.addLoop('sign'),
   );
-  return builder.addGain([noise], amplitude);
-}
-
-/** Adds noise with the spectrum of `filter`, at `gain` times the full-volume level. */
-export function addFilteredNoise(
-  builder: GraphBuilder,
-  filter: Filter,
-  gain = 1,
-): AudioNode {
-  const loudnessGain = calculateNoiseLoudnessGain(filter, builder.sampleRate);
-  return builder.addFilter(addWhiteNoise(builder, gain * loudnessGain), filter);
+  const gain = calculateNoiseLoudnessGain(
+    [...filter, ...laterFilter],
+    builder.sampleRate,
+  );
+  return builder.addFilter(builder.addGain([noise], gain), filter);
 }

@@ -27,13 +27,17 @@ function createNoiseVoice(
       if (
         source.kind !== 'noise' ||
         !shallow(earGains, initialEarGains) ||
-        !hasSameTimbre(source.sound, initialSound)
+        !hasSameTimbre(source.sound, {
+          ...initialSound,
+          balance: source.sound.balance,
+        })
       ) {
         return false;
       }
       for (const { id, volume } of listLayers(getOutputSound(source))) {
         graph.setLayerVolume(id, volume);
       }
+      graph.setBalance(source.sound.balance);
       return true;
     },
   };

@@ -2,7 +2,8 @@ import { highpass, lowpass } from 'digital-filter/iir/biquad.js';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import { designOnePoleLowPass } from '../filters/colorFilters';
 import type { GraphBuilder } from '../GraphBuilder';
-import { addFilteredNoise, addWhiteNoise } from './noise';
+import type { Ambience } from './Ambience';
+import { addBackgroundNoise, addBinaryNoise, addSlowSine } from './signals';
 
 /** A high shelf whose gain rises and falls with each wave. */
 interface ModulatedShelf {
@@ -43,12 +44,11 @@ const GAIN_JITTER = { cornerHz: 3, deviationDb: 0.8 };
 
 function addWavePulses(builder: GraphBuilder): AudioNode {
   const { rateHz, depthHz } = WAVE_RATE_MODULATION;
-  const wave = builder.addSine(WAVE_RATE_HZ);
-  builder.modulateParam(
-    wave.frequency,
-    builder.addSine(rateHz, depthHz).output,
-  );
-  return builder.addWaveShaper(wave.output, PULSE_CURVE);
+  const wave = addSlowSine(builder, WAVE_RATE_HZ, {
+    signal: addSlowSine(builder, rateHz),
+    depthHz,
+  });
+  return builder.addWaveShaper(wave, PULSE_CURVE);
 }
 
 /** Adds a slow random signal, in dB, that roughens the envelope. */
@@ -58,7 +58,7 @@ function addGainJitter(builder: GraphBuilder): AudioNode {
   const deviation = Math.sqrt(
     (Math.PI * GAIN_JITTER.cornerHz) / (3 * sampleRate),
   );
-  const noise = addWhiteNoise(builder, GAIN_JITTER.deviationDb / deviation);
+  const noise = addBinaryNoise(builder, GAIN_JITTER.deviationDb / deviation);
   return builder.addFilter(noise, [
     designOnePoleLowPass(GAIN_JITTER.cornerHz, sampleRate),
   ]);
@@ -90,9 +90,9 @@ function addModulatedShelf(
  *                     ▲         ▲           ▲
  *                gain jitter  waves       waves
  */
-export function addOcean(builder: GraphBuilder): AudioNode {
+function addOcean(builder: GraphBuilder): AudioNode {
   const { sampleRate } = builder;
-  const baseNoise = addFilteredNoise(
+  const baseNoise = addBackgroundNoise(
     builder,
     [
       highpass(BASE_NOISE.highPassHz, Math.SQRT1_2, sampleRate),
@@ -105,3 +105,8 @@ export function addOcean(builder: GraphBuilder): AudioNode {
   builder.modulateParam(broadbandShelf.gain, addGainJitter(builder));
   return addModulatedShelf(builder, broadbandShelf, TREBLE_SHELF);
 }
+
+export const OCEAN: Ambience = {
+  addSignal: addOcean,
+  octaveLevelsDb: [-47, -40, -35, -36, -39, -41, -43, -46, -52, -69],
+};
