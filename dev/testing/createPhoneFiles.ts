@@ -1,4 +1,7 @@
+import type { Backup } from '../../src/domain/backup/backup';
 import { createFileService } from '../../src/platform/files/createFileService';
+import type { FileService } from '../../src/services/FileService';
+import { readBackupFile } from '../../src/state/backupActions';
 import { FakeDocumentPicker } from '../fakes/FakeDocumentPicker';
 import { FakeFileSystem } from '../fakes/FakeFileSystem';
 
@@ -22,4 +25,13 @@ export function createPhoneFiles(platformName: PlatformName) {
     ...libraries,
     files: createFileService({ ...libraries, isAndroid }),
   };
+}
+
+/** Picks the first document of the picker, and reads it as a backup. */
+export async function pickBackup(files: FileService): Promise<Backup> {
+  const file = await files.pickFile('any');
+  if (file === null) {
+    throw new Error('Expected a picked file, received null');
+  }
+  return readBackupFile(files, file);
 }

@@ -259,6 +259,7 @@ export const userDataArbitrary: fc.Arbitrary<UserData> = generateRecords(
     lessonAnswers: generateRecords(lessonAnswer, 'lessonId'),
     flareUpPlan: fc.option(flareUpPlan),
     journalTagNames: fc.uniqueArray(name, { maxLength: 3 }),
+    visitQuestions: fc.array(generateText(0, 100), { maxLength: 3 }),
     settings,
   });
 });

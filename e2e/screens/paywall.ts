@@ -1,8 +1,9 @@
 import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 
-function openPaywall(app: AppDriver) {
-  return app.openMoreItem(app.t('more.Insights.title'));
+async function openPaywall(app: AppDriver) {
+  await app.openTab('Journal');
+  await app.pressButton(app.t('common.seePremium'));
 }
 
 export const paywallFlows: ScreenFlow[] = [
@@ -12,6 +13,10 @@ export const paywallFlows: ScreenFlow[] = [
     async visitStates(app, captureState) {
       await openPaywall(app);
       await captureState('annual');
+      await app.page
+        .getByText(app.t('paywall.feature.reminders'))
+        .scrollIntoViewIfNeeded();
+      await captureState('features');
       await app.selectRadio(app.t('paywall.monthly.name'));
       await app.pressButton(app.t('paywall.restore'));
       await captureState('nothing-to-restore');
@@ -20,6 +25,18 @@ export const paywallFlows: ScreenFlow[] = [
       await app.pressButton(app.t('paywall.subscribe'));
       await app.pressButton(app.t('common.done'));
       await captureState('pending');
+      await app.pressButton(app.t('paywall.subscribe'));
+      await captureState('second-purchase');
+    },
+  },
+  {
+    name: 'paywall-lapsed',
+    options: { scenario: 'lapsed' },
+    async visitStates(app, captureState) {
+      await app.openTab('Programs');
+      await captureState('programs');
+      await app.openTab('Journal');
+      await captureState('journal');
     },
   },
   {

@@ -41,7 +41,6 @@ export const settingsFlows: ScreenFlow[] = [
       });
       await openSettings(app);
       await app.pressButton(t('reminders.streak.label'));
-      await app.pressByRole('switch', t('reminders.streak.label'));
       await captureState('notifications-off');
     },
   },

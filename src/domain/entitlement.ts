@@ -2,6 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Entitlement, ProductId } from './schemas/entitlement';
 
 const GRACE_PERIOD_MS = 3 * millisecondsInDay;
+/** No store reports a declined payment, so a pending one is assumed to have failed after this time. */
+const MAX_PENDING_DURATION_MS = 3 * millisecondsInDay;
 
 export const BILLING_PERIODS = {
   'sotto.premium.annual': 'annual',
@@ -41,6 +43,21 @@ function getAccessEndMs({ premium, expiresAt }: StoreEntitlement): number {
 
 export function hasPremiumAccess(entitlement: Entitlement, now: Date): boolean {
   return now.getTime() <= getAccessEndMs(entitlement);
+}
+
+/** A former subscriber can still back up and restore. */
+export function hasBackupAccess(entitlement: Entitlement): boolean {
+  return entitlement.premium || entitlement.hasSubscribed;
+}
+
+export function isPaymentPending(
+  pendingPurchaseAt: string | null,
+  now: Date,
+): boolean {
+  return (
+    pendingPurchaseAt !== null &&
+    now.getTime() < Date.parse(pendingPurchaseAt) + MAX_PENDING_DURATION_MS
+  );
 }
 
 export function getSubscriptionStatus(

@@ -22,5 +22,10 @@ export function createAppLifecycle(
       });
       return () => subscription.remove();
     },
+    isActive: () => appState.currentState === 'active',
+    addActiveListener(listener) {
+      const subscription = appState.addEventListener('change', listener);
+      return () => subscription.remove();
+    },
   };
 }

@@ -4,6 +4,10 @@ export type Unsubscribe = () => void;
 export interface AppLifecycle {
   isInForeground(): boolean;
   addChangeListener(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Returns whether the app is in the foreground with no system sheet over it. */
+  isActive(): boolean;
+  /** Calls `listener` whenever `isActive` may have changed. */
+  addActiveListener(listener: () => void): Unsubscribe;
 }
 
 export interface Clock {

@@ -1,11 +1,12 @@
 import {
-  assertBackupSize,
   type Backup,
   createRestoredData,
   getBackupFileName,
-  parseBackup,
+  MAX_BACKUP_SIZE_BYTES,
   serializeBackup,
 } from '../domain/backup/backup';
+import { BackupError } from '../domain/backup/BackupError';
+import { parseBackup } from '../domain/backup/parseBackup';
 import type {
   FileService,
   PickedFile,
@@ -16,15 +17,22 @@ import type { StateContext } from './StateContext';
 
 const PICKED_FILE_NAME = 'picked-backup.json';
 
+/** `tooLarge`: nothing was saved, because a restore would refuse the file. */
+export type ExportOutcome = ShareOutcome | 'tooLarge';
+
 export async function exportBackup({
   store,
   services: { clock, files, logger },
-}: StateContext): Promise<ShareOutcome> {
+}: StateContext): Promise<ExportOutcome> {
   const now = clock.getNow();
   const path = files.getPath('transfer', getBackupFileName(now));
   await files.writeText(path, serializeBackup(store.getState(), now));
-  // The file stays until the next launch, since Android's share target may read it later.
-  const outcome = await files.shareFile(path, 'application/json');
+  if ((await files.getSizeBytes(path)) > MAX_BACKUP_SIZE_BYTES) {
+    await files.deleteFile(path);
+    return 'tooLarge';
+  }
+  // The file stays until the next launch, since the receiving app may read it later.
+  const outcome = await files.saveFile(path, 'application/json');
   if (outcome === 'shared') {
     attemptWrite(logger, () =>
       store.commitChanges({ lastBackupAt: now.toISOString() }),
@@ -34,22 +42,30 @@ export async function exportBackup({
 }
 
 /**
- * Rejects with `BackupReadError` for invalid content, and with the error of
+ * Rejects with `BackupError` for invalid content, and with the error of
  * `files` when `file` is inaccessible.
  */
 export async function readBackupFile(
   files: FileService,
   file: PickedFile,
 ): Promise<Backup> {
-  assertBackupSize(file.sizeBytes ?? 0);
   const path = files.getPath('transfer', PICKED_FILE_NAME);
   try {
+    assertBackupSize(file.sizeBytes ?? 0);
     await files.copyPickedFile(file, path);
     // Some providers report no size.
     assertBackupSize(await files.getSizeBytes(path));
     return parseBackup(await files.readText(path));
+  } catch (error) {
+    throw error instanceof URIError ? new BackupError('notText') : error;
   } finally {
-    await files.deleteFile(path);
+    await Promise.all([files.deleteFile(path), files.releasePickedFile(file)]);
+  }
+}
+
+function assertBackupSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BACKUP_SIZE_BYTES) {
+    throw new BackupError('tooLarge');
   }
 }
 

@@ -29,7 +29,11 @@ export async function checkEntitlement(
     const entitlement = applyStoreReply(cached, reply, { now, isConnected });
     const isStale = requestNumber < entitlementRequests.lastSavedNumber;
     if (entitlement !== cached && !isStale) {
-      store.commitChanges({ entitlement });
+      store.commitChanges(
+        reply.premium
+          ? { entitlement, pendingPurchaseAt: null }
+          : { entitlement },
+      );
       entitlementRequests.lastSavedNumber = requestNumber;
     }
     if (hasPremiumAccess(store.getState().entitlement, now)) {

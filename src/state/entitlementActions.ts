@@ -1,18 +1,21 @@
 import { createProvisionalReply } from '../domain/entitlement';
 import type { ProductId } from '../domain/schemas/entitlement';
 import type { Product } from '../services/BillingService';
+import { attemptWrite } from '../storage/storageErrors';
 import { withTimeout } from '../utils/withTimeout';
 import { checkEntitlement, type CheckResult } from './checkEntitlement';
 import type { StateContext } from './StateContext';
 
 /** Does not apply to the store's purchase and sign-in sheets, which wait for the user. */
-const STORE_TIMEOUT_MS = 10_000;
+export const STORE_TIMEOUT_MS = 10_000;
 
 export type ProductsResult =
   | { status: 'loaded'; products: Product[] }
   | { status: 'offline' | 'unreachable' };
 
-export type BillingResult = CheckResult | 'pending' | 'cancelled' | 'refused';
+/** `stalled`: the purchase is still open after `STORE_TIMEOUT_MS`. */
+export type BillingResult =
+  CheckResult | 'pending' | 'cancelled' | 'refused' | 'stalled';
 
 /** Rechecks the subscription. Resolves within `STORE_TIMEOUT_MS` and never rejects. */
 export async function refreshEntitlement(context: StateContext): Promise<void> {
@@ -34,8 +37,29 @@ export async function loadProducts({
   }
 }
 
-/** Never rejects. Once the store has taken the payment, the result is never `refused`. */
-export async function purchaseProduct(
+/** Starts a purchase, or returns the result of the one that is still open. Never rejects. */
+export function purchaseProduct(
+  context: StateContext,
+  productId: ProductId,
+): Promise<BillingResult> {
+  const { store, purchaseRequest, services } = context;
+  purchaseRequest.openResult ??= requestPurchase(context, productId).then(
+    result => {
+      purchaseRequest.openResult = null;
+      if (result === 'pending') {
+        const pendingPurchaseAt = services.clock.getNow().toISOString();
+        attemptWrite(services.logger, () =>
+          store.commitChanges({ pendingPurchaseAt }),
+        );
+      }
+      return result;
+    },
+  );
+  return purchaseRequest.openResult;
+}
+
+/** Once the store has taken the payment, the result is never `refused`. */
+async function requestPurchase(
   context: StateContext,
   productId: ProductId,
 ): Promise<BillingResult> {
@@ -61,12 +85,18 @@ export async function purchaseProduct(
 export async function restorePurchases(
   context: StateContext,
 ): Promise<CheckResult> {
+  const { store, services } = context;
+  const wasPremium = store.getState().entitlement.premium;
   try {
-    const reply = await context.services.billing.restore();
+    const reply = await services.billing.restore();
+    // A purchase completed meanwhile, and `reply` may predate it.
+    if (!wasPremium && store.getState().entitlement.premium) {
+      return 'subscribed';
+    }
     // The check starts only now, so that it supersedes any made during sign-in.
     return await checkEntitlement(context, async () => reply);
   } catch (error) {
-    context.services.logger.logError('billing.restore', error);
+    services.logger.logError('billing.restore', error);
     return 'unreachable';
   }
 }

@@ -18,12 +18,18 @@ export function saveReminder(
   store.commitChanges({ reminders: [...otherReminders, reminder] });
 }
 
-/** Schedules or cancels `kind` to match the state. */
-export function syncReminder(
+/** Schedules or cancels `kind` to match the state, and records whether that failed. */
+async function syncReminder(
   context: StateContext,
   kind: ReminderKind,
 ): Promise<void> {
-  return context.enqueueReminderTask(() => applyReminder(context, kind));
+  let hasFailed = true;
+  try {
+    await context.enqueueReminderTask(() => applyReminder(context, kind));
+    hasFailed = false;
+  } finally {
+    context.reminderFailures.setState({ [kind]: hasFailed });
+  }
 }
 
 export function syncReminders(context: StateContext): void {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findCollectionWithDuplicates } from '../domain/appData/duplicateRecords';
+import { findDuplicateRecord } from '../domain/appData/duplicateRecords';
 import { type AppData, appDataSchema } from '../domain/schemas/appData';
 import { DataValidationError } from './storageErrors';
 
@@ -15,16 +15,18 @@ export function validateChanges(
     if (schema === undefined || value === undefined) {
       throw new DataValidationError(key, 'unknown key or undefined value');
     }
-    const { error } = schema.safeParse(
-      omitStoredRecords(value, storedData[key]),
-    );
+    const newValue = omitStoredRecords(value, storedData[key]);
+    // `z.validate` builds no copy of a valid value, but describes no error either.
+    const error = z.validate(schema, newValue)
+      ? undefined
+      : schema.safeParse(newValue).error;
     if (error) {
       throw new DataValidationError(key, z.prettifyError(error));
     }
   }
-  const collection = findCollectionWithDuplicates(changes);
-  if (collection !== undefined) {
-    throw new DataValidationError(collection, 'records must be unique');
+  const duplicate = findDuplicateRecord(changes);
+  if (duplicate) {
+    throw new DataValidationError(duplicate.key, 'records must be unique');
   }
 }
 

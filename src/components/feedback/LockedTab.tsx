@@ -43,7 +43,6 @@ export function LockedTab({
   const backgroundColor = getArtworkBaseColor(subject);
   return (
     <Screen
-      isFooterAlwaysFixed
       footer={
         <Button
           label={t('common.seePremium')}

@@ -1,29 +1,44 @@
 import type { UserData } from '../schemas/appData';
 
-/** Returns the name of the first collection in which two records share a unique field. */
-export function findCollectionWithDuplicates(
-  data: Partial<UserData>,
-): keyof UserData | undefined {
-  const results: [keyof UserData, boolean][] = [
-    ['calibrations', hasDuplicates(data.calibrations, 'ear')],
-    ['presets', hasDuplicates(data.presets, 'id')],
-    ['folders', hasDuplicates(data.folders, 'id')],
-    ['sessions', hasDuplicates(data.sessions, 'id')],
-    ['programs', hasDuplicates(data.programs, 'programId')],
-    ['cbt', hasDuplicates(data.cbt, 'id')],
-    ['journal', hasDuplicates(data.journal, 'id')],
-    ['journal', hasDuplicates(data.journal, 'date')],
-    ['relief', hasDuplicates(data.relief, 'soundKey')],
-    ['reminders', hasDuplicates(data.reminders, 'kind')],
-    ['lessonAnswers', hasDuplicates(data.lessonAnswers, 'lessonId')],
-    ['plan', hasDuplicates(data.plan, 'id')],
-  ];
-  return results.find(([, isDuplicated]) => isDuplicated)?.[0];
+/** A field of `UserData`, or one record of it. */
+export interface RecordLocation {
+  key: keyof UserData;
+  index?: number;
 }
 
-function hasDuplicates<Item>(
+/** Finds the first record that repeats a unique field of an earlier one. */
+export function findDuplicateRecord(
+  data: Partial<UserData>,
+): RecordLocation | undefined {
+  const locations: RecordLocation[] = [
+    { key: 'calibrations', index: findRepeatIndex(data.calibrations, 'ear') },
+    { key: 'presets', index: findRepeatIndex(data.presets, 'id') },
+    { key: 'folders', index: findRepeatIndex(data.folders, 'id') },
+    { key: 'sessions', index: findRepeatIndex(data.sessions, 'id') },
+    { key: 'programs', index: findRepeatIndex(data.programs, 'programId') },
+    { key: 'cbt', index: findRepeatIndex(data.cbt, 'id') },
+    { key: 'journal', index: findRepeatIndex(data.journal, 'id') },
+    { key: 'journal', index: findRepeatIndex(data.journal, 'date') },
+    { key: 'relief', index: findRepeatIndex(data.relief, 'soundKey') },
+    { key: 'reminders', index: findRepeatIndex(data.reminders, 'kind') },
+    {
+      key: 'lessonAnswers',
+      index: findRepeatIndex(data.lessonAnswers, 'lessonId'),
+    },
+    { key: 'plan', index: findRepeatIndex(data.plan, 'id') },
+  ];
+  return locations.find(({ index }) => index !== -1);
+}
+
+/** Returns -1 when every value of `field` is unique. */
+function findRepeatIndex<Item>(
   records: readonly Item[] = [],
   field: keyof Item,
-): boolean {
-  return new Set(records.map(record => record[field])).size < records.length;
+): number {
+  const values = new Set<unknown>();
+  return records.findIndex(record => {
+    const isRepeat = values.has(record[field]);
+    values.add(record[field]);
+    return isRepeat;
+  });
 }

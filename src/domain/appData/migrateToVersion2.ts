@@ -1,85 +1,87 @@
+import {
+  isRecord,
+  listRecords,
+  mapRecord,
+  mapRecords,
+  type RawData,
+} from './rawData';
+
 // This file repeats version 1's constants, so that later changes to the app cannot alter it.
-// Its input is not validated yet: a malformed value passes through, for the schema to reject.
-
-export type RawData = Record<string, unknown>;
-
 const DEFAULT_VOLUME = 0.3;
+const VOLUME_CAP = 0.8;
 const AMBIENCE_LOUDNESS_RATIO = 0.6;
 const BINAURAL_LOUDNESS_RATIO = 2 / 3;
 
-function isRecord(value: unknown): value is RawData {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-function mapRecord(
-  value: unknown,
-  migrate: (record: RawData) => RawData,
-): unknown {
-  return isRecord(value) ? migrate(value) : value;
-}
-
-function listRecords(value: unknown): RawData[] {
-  return Array.isArray(value) ? value.filter(isRecord) : [];
-}
-
 /** In version 1, binaural beats followed the volume of the noise. */
-function migrateSound(sound: unknown): unknown {
-  return mapRecord(sound, record => ({
-    ...record,
-    binauralVolume: record.volume,
-  }));
+function migrateSound(sound: RawData): RawData {
+  return { ...sound, binauralVolume: sound.volume };
 }
 
-function migrateSelection(selection: unknown): unknown {
-  return mapRecord(selection, record => ({
-    ...record,
-    sound: migrateSound(record.sound),
-  }));
+function migrateSelection(selection: RawData): RawData {
+  return { ...selection, sound: mapRecord(selection.sound, migrateSound) };
 }
 
-/** Returns the master volume at which `sound` is as loud as in version 1. */
-function getMasterVolume(sound: unknown): number {
+/** Version 1 copied the match of a single ear to `matchedFreqHz`, which then passed for the other ear's. */
+function migrateProfile(profile: RawData): RawData {
+  const earPitchesHz = [
+    profile.leftMatchedFreqHz,
+    profile.rightMatchedFreqHz,
+  ].filter(pitchHz => typeof pitchHz === 'number');
+  const isCopy =
+    earPitchesHz.length === 1 && earPitchesHz[0] === profile.matchedFreqHz;
+  return isCopy ? { ...profile, matchedFreqHz: null } : profile;
+}
+
+/** Returns the master volume at which `sound` is as loud as in version 1, which capped each layer. */
+function getMasterVolume(sound: unknown, settings: RawData): number {
   if (!isRecord(sound)) {
     return DEFAULT_VOLUME;
   }
-  const volumes = [
-    Number(sound.volume),
-    sound.ambience === 'none'
-      ? 0
-      : Number(sound.ambienceVolume) * AMBIENCE_LOUDNESS_RATIO,
-    sound.binaural === 'none'
-      ? 0
-      : Number(sound.volume) * BINAURAL_LOUDNESS_RATIO,
-  ];
-  return Math.min(
-    Math.sqrt(Math.hypot(...volumes.map(volume => volume ** 2))),
-    1,
+  const maxVolume = settings.isVolumeCapEnabled === false ? 1 : VOLUME_CAP;
+  const noiseVolume = Math.min(Number(sound.volume), maxVolume);
+  const ambienceVolume = Math.min(Number(sound.ambienceVolume), maxVolume);
+  const gains = [
+    noiseVolume,
+    sound.ambience === 'none' ? 0 : ambienceVolume * AMBIENCE_LOUDNESS_RATIO,
+    sound.binaural === 'none' ? 0 : noiseVolume * BINAURAL_LOUDNESS_RATIO,
+  ].map(volume => volume ** 2);
+  return Math.min(Math.sqrt(Math.hypot(...gains)), maxVolume);
+}
+
+/** Returns the preset that version 1's Quick Relief played, if it played one. */
+function findQuickReliefPreset(data: RawData, settings: RawData) {
+  const scores = listRecords(data.relief);
+  if (scores.some(({ trials, isExcluded }) => trials !== 0 && !isExcluded)) {
+    return undefined;
+  }
+  const excludedTypes = new Set(
+    scores.filter(score => score.isExcluded).map(score => score.soundKey),
+  );
+  const presets = listRecords(data.presets).filter(
+    ({ noiseType }) => !excludedTypes.has(noiseType),
+  );
+  return (
+    presets.find(({ id }) => id === settings.lastPresetId) ?? presets.at(-1)
   );
 }
 
-/** Without a ranking, version 1's Quick Relief played the last preset at its own volume. It must not get louder. */
+/** That preset had its own volume, and now shares the Relief Engine's. Neither may get louder. */
 function getReliefVolume(data: RawData, settings: RawData): unknown {
   const { reliefVolume = DEFAULT_VOLUME } = settings;
-  const presets = listRecords(data.presets);
-  const lastPreset =
-    presets.find(({ id }) => id === settings.lastPresetId) ?? presets.at(-1);
-  const hasRanking = listRecords(data.relief).some(
-    ({ trials, isExcluded }) => trials !== 0 && !isExcluded,
-  );
-  return lastPreset && !hasRanking && typeof reliefVolume === 'number'
-    ? Math.min(reliefVolume, getMasterVolume(lastPreset))
+  const preset = findQuickReliefPreset(data, settings);
+  return preset && typeof reliefVolume === 'number'
+    ? Math.min(reliefVolume, getMasterVolume(preset, settings))
     : reliefVolume;
 }
 
 function migrateSettings(data: RawData, settings: RawData): RawData {
   const { editorSelection, sleepSelection, shouldRepeatMusic } = settings;
+  const sleepSound = isRecord(sleepSelection) ? sleepSelection.sound : null;
   return {
     ...settings,
-    editorSelection: migrateSelection(editorSelection),
-    sleepSelection: migrateSelection(sleepSelection),
-    sleepVolume: getMasterVolume(
-      isRecord(sleepSelection) && sleepSelection.sound,
-    ),
+    editorSelection: mapRecord(editorSelection, migrateSelection),
+    sleepSelection: mapRecord(sleepSelection, migrateSelection),
+    sleepVolume: getMasterVolume(sleepSound, settings),
     musicRepeatMode: shouldRepeatMusic === true ? 'all' : 'off',
     reliefVolume: getReliefVolume(data, settings),
   };
@@ -87,10 +89,11 @@ function migrateSettings(data: RawData, settings: RawData): RawData {
 
 /** Derives the fields whose schema default would change what the user had. */
 export function migrateToVersion2(data: RawData): RawData {
-  const { musicFile, presets, settings = {} } = data;
+  const { musicFile, presets, profile, settings = {} } = data;
   return {
     ...data,
-    presets: Array.isArray(presets) ? presets.map(migrateSound) : presets,
+    profile: mapRecord(profile, migrateProfile),
+    presets: mapRecords(presets, migrateSound),
     songs: isRecord(musicFile) ? [{ ...musicFile, sizeBytes: null }] : [],
     settings: mapRecord(settings, record => migrateSettings(data, record)),
   };

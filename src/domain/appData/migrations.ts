@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { migrateToVersion2, type RawData } from './migrateToVersion2';
+import { migrateToVersion2 } from './migrateToVersion2';
+import type { RawData } from './rawData';
 
 type Migration = (data: RawData) => RawData;
 

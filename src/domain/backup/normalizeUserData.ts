@@ -83,7 +83,11 @@ function derivePlan(data: UserData): PlanStep[] {
 function hasDoneStep(data: UserData, { kind, targetId }: PlanStep): boolean {
   switch (kind) {
     case 'tune':
-      return data.profile.matchedFreqHz !== null;
+      return [
+        data.profile.matchedFreqHz,
+        data.profile.leftMatchedFreqHz,
+        data.profile.rightMatchedFreqHz,
+      ].some(pitchHz => pitchHz !== null);
     case 'sleep':
       return data.sessions.some(({ mode }) => mode === 'sleep');
     case 'program':

@@ -18,6 +18,7 @@ import { reminderSchema } from './reminder';
 import { sessionSchema } from './session';
 import { settingsSchema } from './settings';
 import { musicPositionSchema, songSchema } from './song';
+import { visitQuestionsSchema } from './visitQuestions';
 
 /**
  * The data that a backup holds. The collections that grow with use are
@@ -42,6 +43,7 @@ export const userDataSchema = z.object({
   flareUpPlan: flareUpPlanSchema.nullable().default(null),
   /** The user's own tags that the journal form offers. */
   journalTagNames: z.array(nameSchema).default([]),
+  visitQuestions: visitQuestionsSchema.default([]),
   settings: settingsSchema.prefault({}),
 });
 export type UserData = z.infer<typeof userDataSchema>;
@@ -58,7 +60,7 @@ export const deviceDataSchema = z.object({
   musicPosition: musicPositionSchema.nullable().default(null),
   /** The last checkpoint of a playing sound. A value at launch means that the process was ended. */
   lastPlayingAt: dateTimeSchema.nullable().default(null),
-  /** Set while the store waits for the payment of a purchase. */
+  /** When the store reported a purchase as pending. Null once it is paid. */
   pendingPurchaseAt: dateTimeSchema.nullable().default(null),
   lastBackupAt: dateTimeSchema.nullable().default(null),
 });

@@ -28,3 +28,16 @@ it('reports nothing while a system sheet covers the app', () => {
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['active', true],
+  ['inactive', false],
+  ['background', false],
+] as const)('with the status %s has isActive %p', (currentState, expected) => {
+  const lifecycle = createAppLifecycle({
+    currentState,
+    addEventListener: jest.fn(),
+  });
+
+  expect(lifecycle.isActive()).toBe(expected);
+});

@@ -30,7 +30,7 @@ export function createPdfExporter({
     try {
       return await withTimeout(conversion, CONVERSION_TIMEOUT_MS);
     } catch (error) {
-      // A late result would leave the report outside the directories that the app clears.
+      // A late result could otherwise outlive "Delete all data".
       conversion
         .then(({ filePath }) => deleteIfExists(fileSystem, filePath))
         .catch(createErrorHandler(logger, 'report.discardConversion'));

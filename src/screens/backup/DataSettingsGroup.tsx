@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/feedback/Notice';
 import { Spinner } from '../../components/feedback/Spinner';
 import { DisclosureIcon } from '../../components/icons/DisclosureIcon';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
 import { AppText } from '../../components/text/AppText';
+import { hasBackupAccess } from '../../domain/entitlement';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
@@ -18,11 +20,11 @@ import { useRestoreBackup } from './useRestoreBackup';
 export function DataSettingsGroup() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { isPremium, requirePremium } = usePremiumGate();
-  const { canExport, isExporting, startExport } = useExportBackup();
+  const { requirePremium } = usePremiumGate();
+  const hasAccess = useAppData(data => hasBackupAccess(data.entitlement));
+  const { errorMessage, isExporting, startExport } = useExportBackup();
   const restoreFlow = useRestoreBackup();
   const lastBackupAt = useAppData(data => data.lastBackupAt);
-  const journal = useAppData(data => data.journal);
 
   const backupStatus =
     lastBackupAt === null
@@ -31,27 +33,36 @@ export function DataSettingsGroup() {
           date: formatDate(toLocalDate(new Date(lastBackupAt)), 'medium'),
         });
 
+  function requireAccess(action: () => void) {
+    if (hasAccess) {
+      action();
+    } else {
+      requirePremium(action);
+    }
+  }
+
   return (
     <View style={styles.container}>
       <SettingsGroup title={t('data.title')}>
         <SettingsRow
           icon="download-outline"
           label={t('data.backup.action')}
-          description={canExport ? backupStatus : undefined}
+          description={hasAccess ? backupStatus : undefined}
           trailing={
-            isExporting ? <Spinner /> : <DisclosureIcon isLocked={!canExport} />
+            isExporting ? <Spinner /> : <DisclosureIcon isLocked={!hasAccess} />
           }
-          onPress={() =>
-            canExport ? startExport() : requirePremium(startExport)
-          }
+          onPress={() => requireAccess(startExport)}
         />
         <SettingsRow
           icon="refresh-outline"
           label={t('data.restore.action')}
-          isLocked={!isPremium}
-          onPress={() => requirePremium(restoreFlow.chooseFile)}
+          isLocked={!hasAccess}
+          onPress={() => requireAccess(restoreFlow.chooseFile)}
         />
       </SettingsGroup>
+      {errorMessage !== null && (
+        <Notice variant="error" message={errorMessage} />
+      )}
       <AppText
         variant="caption"
         color={colors.textSecondary}
@@ -59,11 +70,7 @@ export function DataSettingsGroup() {
       >
         {t('data.footnote')}
       </AppText>
-      <RestoreDialog
-        hasExistingData
-        flow={restoreFlow}
-        existingJournal={journal}
-      />
+      <RestoreDialog hasExistingData flow={restoreFlow} />
     </View>
   );
 }

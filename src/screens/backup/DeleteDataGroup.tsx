@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
+import { hasBackupAccess } from '../../domain/entitlement';
 import { usePlayback } from '../../hooks/playback/usePlayback';
 import { useBoundAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
@@ -19,7 +20,8 @@ export function DeleteDataGroup() {
   // Still true when only the offline grace period has ended, and billing continues.
   const isSubscribed = useAppData(data => data.entitlement.premium);
   const resetNavigation = useResetNavigation();
-  const { canExport, isExporting, startExport } = useExportBackup();
+  const canExport = useAppData(data => hasBackupAccess(data.entitlement));
+  const { errorMessage, isExporting, startExport } = useExportBackup();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteData() {
@@ -44,6 +46,9 @@ export function DeleteDataGroup() {
         onDismiss={() => setIsConfirming(false)}
       >
         {isSubscribed && <Notice message={t('data.delete.billing')} />}
+        {errorMessage !== null && (
+          <Notice variant="error" message={errorMessage} />
+        )}
         {canExport && (
           <Button
             variant="text"

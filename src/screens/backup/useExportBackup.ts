@@ -1,27 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_BACKUP_SIZE_MB } from '../../domain/backup/backup';
 import { showToast } from '../../hooks/showToast';
-import { useAppData } from '../../hooks/useAppData';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsPremium } from '../../hooks/useSubscription';
-import { exportBackup } from '../../state/backupActions';
+import { exportBackup, type ExportOutcome } from '../../state/backupActions';
 
+/** `errorMessage` describes a failed export, until another export ends. */
 export function useExportBackup() {
   const { t } = useTranslation();
-  const isPremium = useIsPremium();
-  const hasSubscribed = useAppData(data => data.entitlement.hasSubscribed);
+  const [outcome, setOutcome] = useState<ExportOutcome | 'failed'>();
   const { startAction: startExport, isPending: isExporting } = useAsyncAction(
     exportBackup,
     {
       operation: 'backup.export',
-      onSuccess(outcome) {
-        if (outcome === 'shared') {
+      onSuccess(newOutcome) {
+        setOutcome(newOutcome);
+        if (newOutcome === 'shared') {
           showToast(t('data.backup.done'));
         }
       },
-      onError: () => showToast(t('data.backup.failed'), 'error'),
+      onError: () => setOutcome('failed'),
     },
   );
+  const errorMessage =
+    outcome === 'failed' || outcome === 'tooLarge'
+      ? t(`data.backup.${outcome}`, { maxSizeMb: MAX_BACKUP_SIZE_MB })
+      : null;
 
-  // A former subscriber can still export.
-  return { canExport: isPremium || hasSubscribed, isExporting, startExport };
+  return { errorMessage, isExporting, startExport };
 }

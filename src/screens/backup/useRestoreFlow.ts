@@ -1,20 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../domain/backup/backup';
+import {
+  listLostRecords,
+  type RecordCount,
+} from '../../domain/backup/lostRecords';
+import type { AppData } from '../../domain/schemas/appData';
 import { showToast } from '../../hooks/showToast';
 import { useServices } from '../../hooks/useServices';
 import type { PickedFile } from '../../services/FileService';
 import { readBackupFile } from '../../state/backupActions';
 
+interface ConfirmingState {
+  status: 'confirming';
+  backup: Backup;
+  lostRecords: RecordCount[];
+  hasWriteFailed: boolean;
+}
+
 type RestoreState =
   | { status: 'idle' | 'picking' | 'reading' | 'restoring' }
-  | { status: 'confirming'; backup: Backup; hasWriteFailed: boolean }
+  | ConfirmingState
   | { status: 'unreadable'; error: unknown };
 
 export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 
-/** The steps that `RestoreDialog` shows. `applyBackup` throws when its write fails. */
-export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
+/**
+ * The steps that `RestoreDialog` shows. `applyBackup` throws when its write
+ * fails. `readAppData` is absent when the current data is unreadable.
+ */
+export function useRestoreFlow(
+  applyBackup: (backup: Backup) => void,
+  readAppData?: () => AppData,
+) {
   const { i18n } = useTranslation();
   const { files, logger } = useServices();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
@@ -48,6 +66,9 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
       (backup): RestoreState => ({
         status: 'confirming',
         backup,
+        lostRecords: readAppData
+          ? listLostRecords(readAppData(), backup.userData)
+          : [],
         hasWriteFailed: false,
       }),
       reportUnreadableFile,
@@ -58,17 +79,17 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
     );
   }
 
-  async function confirmRestore(backup: Backup) {
+  async function confirmRestore(confirmation: ConfirmingState) {
     setState({ status: 'restoring' });
     await waitForPaint();
     try {
-      applyBackup(backup);
+      applyBackup(confirmation.backup);
       setState({ status: 'idle' });
       // The backup may have changed the language since this render.
       showToast(i18n.t('data.restore.done'));
     } catch (error) {
       logger.logError('backup.restore', error);
-      setState({ status: 'confirming', backup, hasWriteFailed: true });
+      setState({ ...confirmation, hasWriteFailed: true });
     }
   }
 
@@ -82,7 +103,7 @@ export function useRestoreFlow(applyBackup: (backup: Backup) => void) {
 }
 
 /** Lets a progress state reach the screen before synchronous work blocks the JavaScript thread. */
-export function waitForPaint(): Promise<void> {
+function waitForPaint(): Promise<void> {
   return new Promise(resolve => {
     requestAnimationFrame(() => requestAnimationFrame(() => resolve()));
   });

@@ -13,41 +13,36 @@ import {
 import type { Reminder, ReminderKind } from '../../domain/schemas/reminder';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useLocale';
-import type { NotificationPermission } from '../../services/ReminderScheduler';
-import { saveReminder, syncReminder } from '../../state/reminderActions';
+import { saveReminder, syncReminders } from '../../state/reminderActions';
+import { useHasScheduleFailed } from './useHasScheduleFailed';
 
 interface ReminderCardProps {
   kind: ReminderKind;
-  requestPermission(): Promise<NotificationPermission>;
+  /** Without permission, the screen shows its own notice. */
+  hasPermission: boolean;
+  onEnable(): void;
 }
 
-export function ReminderCard({ kind, requestPermission }: ReminderCardProps) {
+export function ReminderCard({
+  kind,
+  hasPermission,
+  onEnable,
+}: ReminderCardProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const reminder = useAppData(data => getReminder(data.reminders, kind));
   const runSaveReminder = useAction(saveReminder);
+  const runSyncReminders = useAction(syncReminders);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const [hasScheduleFailed, setHasScheduleFailed] = useState(false);
+  const hasScheduleFailed = useHasScheduleFailed(kind);
   const label = t(`reminders.${kind}.label`);
   const time = parseReminderTime(reminder.time);
-
-  const { startAction: scheduleReminder } = useAsyncAction(
-    async runtime => {
-      setHasScheduleFailed(false);
-      // Without permission, the screen shows its own notice.
-      if ((await requestPermission()) === 'granted') {
-        await syncReminder(runtime, kind);
-      }
-    },
-    { operation: 'reminders.sync', onError: () => setHasScheduleFailed(true) },
-  );
 
   function updateReminder(changes: Partial<Reminder>) {
     const updatedReminder = { ...reminder, ...changes };
     if (runSaveReminder(updatedReminder).isSaved && updatedReminder.enabled) {
-      scheduleReminder();
+      onEnable();
     }
   }
 
@@ -70,11 +65,11 @@ export function ReminderCard({ kind, requestPermission }: ReminderCardProps) {
           />
         )}
       </SettingsGroup>
-      {hasScheduleFailed && reminder.enabled && (
+      {hasScheduleFailed && hasPermission && (
         <Notice
           variant="error"
           message={t('reminders.scheduleFailed')}
-          action={{ label: t('common.retry'), onPress: scheduleReminder }}
+          action={{ label: t('common.retry'), onPress: runSyncReminders }}
         />
       )}
       <DateTimePickerSheet

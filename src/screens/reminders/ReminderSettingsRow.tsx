@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/icons/Icon';
 import { SettingsRow } from '../../components/rows/SettingsRow';
 import { getReminder, parseReminderTime } from '../../domain/reminders';
 import type { ReminderKind } from '../../domain/schemas/reminder';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
 import { useIsPremium } from '../../hooks/useSubscription';
+import { colors } from '../../theme/colors';
 import { REMINDER_ICONS } from './ReminderCard';
+import { useHasScheduleFailed } from './useHasScheduleFailed';
 import { useNotificationPermission } from './useNotificationPermission';
 
 export function ReminderSettingsRow({ kind }: { kind: ReminderKind }) {
@@ -18,17 +21,31 @@ export function ReminderSettingsRow({ kind }: { kind: ReminderKind }) {
   const { enabled, time } = useAppData(data =>
     getReminder(data.reminders, kind),
   );
-  const isActive = enabled && isPremium;
+  const hasScheduleFailed = useHasScheduleFailed(kind);
+
+  /** A reminder shows its time only if it will fire. */
+  function getStatusProps() {
+    if (!enabled || !isPremium) {
+      return { value: t('common.off') };
+    }
+    if (!isPermissionMissing && !hasScheduleFailed) {
+      return { value: formatTime(parseReminderTime(time)) };
+    }
+    return {
+      description: t(
+        isPermissionMissing
+          ? 'reminders.notificationsOff'
+          : 'reminders.scheduleFailed',
+      ),
+      trailing: <Icon name="warning-outline" color={colors.warning} />,
+    };
+  }
+
   return (
     <SettingsRow
+      {...getStatusProps()}
       icon={REMINDER_ICONS[kind]}
       label={t(`reminders.${kind}.label`)}
-      value={isActive ? formatTime(parseReminderTime(time)) : t('common.off')}
-      description={
-        isActive && isPermissionMissing
-          ? t('reminders.notificationsOff')
-          : undefined
-      }
       isLocked={!isPremium}
       onPress={() => navigation.navigate('Reminders')}
     />

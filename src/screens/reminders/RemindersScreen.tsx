@@ -13,11 +13,13 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function RemindersScreen() {
   const { t } = useTranslation();
   const { logger, reminderScheduler } = useServices();
-  const { permission, isPermissionMissing, requestPermission } =
-    useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission();
   const hasEnabledReminder = useAppData(data =>
     data.reminders.some(({ enabled }) => enabled),
   );
+  const shouldWarn =
+    permission === 'denied' ||
+    (permission === 'undetermined' && hasEnabledReminder);
 
   function openSystemSettings() {
     reminderScheduler.openSystemSettings().catch(error => {
@@ -39,7 +41,7 @@ export function RemindersScreen() {
         title={t('reminders.title')}
         subtitle={t('reminders.privacyNote')}
       />
-      {hasEnabledReminder && isPermissionMissing && (
+      {shouldWarn && (
         <Notice
           variant="warning"
           icon="notifications-off-outline"
@@ -52,7 +54,8 @@ export function RemindersScreen() {
         <ReminderCard
           key={kind}
           kind={kind}
-          requestPermission={requestPermission}
+          hasPermission={permission === 'granted'}
+          onEnable={requestPermission}
         />
       ))}
     </HeroScreen>

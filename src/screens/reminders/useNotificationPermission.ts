@@ -22,7 +22,7 @@ export function useNotificationPermission() {
   }, [isScreenVisible, logger, reminderScheduler]);
 
   /** The system shows its prompt only if the user has not decided yet. */
-  async function requestPermission(): Promise<NotificationPermission> {
+  async function requestPermission(): Promise<void> {
     // The permission is unknown while the prompt is open.
     setPermission(undefined);
     const response = await reminderScheduler
@@ -36,7 +36,6 @@ export function useNotificationPermission() {
     if (response !== permission) {
       runSyncReminders();
     }
-    return response;
   }
 
   return {

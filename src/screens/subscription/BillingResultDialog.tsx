@@ -20,9 +20,8 @@ export function BillingResultDialog({
       isVisible={isVisible}
       title={isVisible ? t(`paywall.notice.${result}.title`) : ''}
       message={isVisible ? t(`paywall.notice.${result}.message`) : ''}
+      footer={<Button label={t('common.done')} onPress={onDismiss} />}
       onDismiss={onDismiss}
-    >
-      <Button label={t('common.done')} onPress={onDismiss} />
-    </Dialog>
+    />
   );
 }

@@ -9,6 +9,7 @@ import type { Product } from '../../services/BillingService';
 import { colors } from '../../theme/colors';
 import { BillingResultDialog } from './BillingResultDialog';
 import { PaywallLinks } from './PaywallLinks';
+import { SubscribeButton } from './SubscribeButton';
 import { useBillingRequest } from './useBillingRequest';
 
 interface PaywallFooterProps {
@@ -40,20 +41,13 @@ export function PaywallFooter({
   return (
     <>
       {cancelledMessage !== null && <Notice message={cancelledMessage} />}
-      {result === 'pending' && (
-        <Notice
-          icon="hourglass-outline"
-          message={t('paywall.notice.pending.title')}
-        />
-      )}
       {hasLoadFailed ? (
         <Button label={t('common.retry')} onPress={onReload} />
       ) : (
-        <Button
-          label={t('paywall.subscribe')}
-          isDisabled={!product || activeRequest === 'restore'}
+        <SubscribeButton
+          isDisabled={!product}
           isLoading={activeRequest === 'purchase'}
-          onPress={() => product && startPurchase(product.id)}
+          onSubscribe={() => product && startPurchase(product.id)}
         />
       )}
       {product && (

@@ -1,24 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HeroScreen } from '../../components/layout/HeroScreen';
+import { useWindowDimensions } from 'react-native';
+import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/text/AppText';
 import type { ProductId } from '../../domain/schemas/entitlement';
-import { spacing } from '../../theme/layout';
+import { colors } from '../../theme/colors';
 import { PaywallFooter } from './PaywallFooter';
 import { PremiumFeatureList } from './PremiumFeatureList';
+import { PremiumShowcase } from './PremiumShowcase';
 import { ProductPicker } from './ProductPicker';
 import { useFinishPaywall } from './useFinishPaywall';
 import { useProducts } from './useProducts';
 
-/** The approximate total height of the artwork, the title, the prices and the footer. */
-const HEIGHT_WITHOUT_FEATURES = 580;
+/** The approximate total height of the title, the first price and the footer. */
+const HEIGHT_WITHOUT_SHOWCASE = 420;
 
 export function PaywallScreen() {
   const { t } = useTranslation();
   const windowHeight = useWindowDimensions().height;
-  const [featuresHeight, setFeaturesHeight] = useState(0);
+  const [showcaseHeight, setShowcaseHeight] = useState(0);
   const { productsState, reloadProducts } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
   useFinishPaywall();
@@ -27,9 +28,9 @@ export function PaywallScreen() {
   const products = status === 'loaded' ? productsState.products : [];
   const selectedProduct =
     products.find(({ id }) => id === selectedId) ?? products[0];
-  // On a small phone or in a long translation, the features would push the prices out of view.
+  // On a small phone or in a long translation, the showcase would push the prices out of view.
   const shouldShowPricesFirst =
-    HEIGHT_WITHOUT_FEATURES + featuresHeight > windowHeight;
+    HEIGHT_WITHOUT_SHOWCASE + showcaseHeight > windowHeight;
   const productPicker = (
     <ProductPicker
       productsState={productsState}
@@ -39,9 +40,17 @@ export function PaywallScreen() {
   );
 
   return (
-    <HeroScreen
-      subject="habituation"
-      header={<ScreenHeader backIcon="close" />}
+    <Screen
+      header={
+        <ScreenHeader
+          backIcon="close"
+          center={
+            <AppText role="heading" variant="section" align="center">
+              {t('paywall.title')}
+            </AppText>
+          }
+        />
+      }
       footer={
         <PaywallFooter
           product={selectedProduct}
@@ -50,21 +59,15 @@ export function PaywallScreen() {
         />
       }
     >
-      <AppText role="heading" variant="title" align="center">
-        {t('paywall.title')}
-      </AppText>
       {shouldShowPricesFirst && productPicker}
-      <View
-        style={styles.features}
-        onLayout={event => setFeaturesHeight(event.nativeEvent.layout.height)}
-      >
-        <PremiumFeatureList />
-      </View>
+      <AppText align="center" color={colors.textBody}>
+        {t('paywall.subtitle')}
+      </AppText>
+      <PremiumShowcase
+        onLayout={event => setShowcaseHeight(event.nativeEvent.layout.height)}
+      />
       {!shouldShowPricesFirst && productPicker}
-    </HeroScreen>
+      <PremiumFeatureList />
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  features: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
-});

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/layout/Card';
 import { IconList } from '../../components/rows/IconList';
+import { AppText } from '../../components/text/AppText';
 
 const FEATURES = [
   { name: 'relief', icon: 'flash-outline' },
-  { name: 'programs', icon: 'calendar-clear-outline' },
   { name: 'sounds', icon: 'rainy-outline' },
+  { name: 'music', icon: 'musical-notes-outline' },
+  { name: 'programs', icon: 'calendar-clear-outline' },
   { name: 'journal', icon: 'stats-chart-outline' },
   { name: 'presets', icon: 'folder-open-outline' },
   { name: 'reminders', icon: 'notifications-outline' },
@@ -16,5 +19,12 @@ export function PremiumFeatureList() {
     icon,
     text: t(`paywall.feature.${name}`),
   }));
-  return <IconList items={items} />;
+  return (
+    <Card>
+      <AppText role="heading" variant="heading">
+        {t('paywall.included')}
+      </AppText>
+      <IconList items={items} />
+    </Card>
+  );
 }

@@ -10,11 +10,13 @@ import { useSubscriptionStatus } from '../../hooks/useSubscription';
 import { colors } from '../../theme/colors';
 import { BillingResultDialog } from './BillingResultDialog';
 import { useBillingRequest } from './useBillingRequest';
+import { useIsPaymentPending } from './useIsPaymentPending';
 
 export function PremiumSettingsGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSubscriptionStatus();
+  const isPaymentPending = useIsPaymentPending();
   const productId = useAppData(data => data.entitlement.productId);
   const { activeRequest, dialogResult, dismissResult, startRestore } =
     useBillingRequest();
@@ -34,7 +36,11 @@ export function PremiumSettingsGroup() {
         <SettingsRow
           icon="sparkles-outline"
           label={t('settings.subscription.title')}
-          value={statusLabels[status]}
+          value={
+            isPaymentPending
+              ? t('paywall.notice.pending.title')
+              : statusLabels[status]
+          }
           onPress={() => navigation.navigate('Subscription')}
         />
         <SettingsRow
@@ -47,7 +53,7 @@ export function PremiumSettingsGroup() {
               <DisclosureIcon />
             )
           }
-          onPress={startRestore}
+          onPress={() => activeRequest === null && startRestore()}
         />
       </SettingsGroup>
       <BillingResultDialog result={dialogResult} onDismiss={dismissResult} />

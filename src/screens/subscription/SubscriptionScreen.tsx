@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Card } from '../../components/layout/Card';
+import { Notice } from '../../components/feedback/Notice';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { AppText } from '../../components/text/AppText';
 import { PageTitle } from '../../components/text/PageTitle';
 import { showToast } from '../../hooks/showToast';
 import { useAppData } from '../../hooks/useAppData';
@@ -15,6 +14,7 @@ import { BillingResultDialog } from './BillingResultDialog';
 import { PremiumFeatureList } from './PremiumFeatureList';
 import { SubscriptionDetails } from './SubscriptionDetails';
 import { useBillingRequest } from './useBillingRequest';
+import { useIsPaymentPending } from './useIsPaymentPending';
 
 export function SubscriptionScreen({
   navigation,
@@ -24,6 +24,7 @@ export function SubscriptionScreen({
   const status = useSubscriptionStatus();
   const { activeRequest, dialogResult, dismissResult, startRestore } =
     useBillingRequest();
+  const isPaymentPending = useIsPaymentPending();
   const canSubscribe = status === 'free' || status === 'lapsed';
 
   const { startAction: runManageSubscription } = useAsyncAction(
@@ -36,7 +37,7 @@ export function SubscriptionScreen({
 
   return (
     <HeroScreen
-      subject="habituation"
+      subject="chimes"
       header={<ScreenHeader />}
       footer={
         <>
@@ -67,14 +68,14 @@ export function SubscriptionScreen({
         subtitle={t(`settings.subscription.status.${status}.message`)}
       />
       {status === 'active' && <SubscriptionDetails entitlement={entitlement} />}
-      <Card>
-        {status !== 'active' && (
-          <AppText role="heading" variant="heading">
-            {t('paywall.title')}
-          </AppText>
-        )}
-        <PremiumFeatureList />
-      </Card>
+      {isPaymentPending && (
+        <Notice
+          icon="hourglass-outline"
+          title={t('paywall.notice.pending.title')}
+          message={t('paywall.notice.pending.message')}
+        />
+      )}
+      <PremiumFeatureList />
       <BillingResultDialog result={dialogResult} onDismiss={dismissResult} />
     </HeroScreen>
   );

@@ -1,45 +1,80 @@
-import { useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { ProductId } from '../../domain/schemas/entitlement';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRuntime } from '../../hooks/useRuntime';
+import { createErrorHandler } from '../../services/Logger';
 import {
   type BillingResult,
   purchaseProduct,
   restorePurchases,
+  STORE_TIMEOUT_MS,
 } from '../../state/entitlementActions';
-import type { StateContext } from '../../state/StateContext';
 
-type BillingRequestType = 'purchase' | 'restore';
+const TIMEOUT_RESULTS = {
+  purchase: 'stalled',
+  restore: 'unreachable',
+} as const;
 
-/** Runs one purchase or restore at a time. `result` is null until the latest one has finished. */
+interface BillingRequest {
+  type: keyof typeof TIMEOUT_RESULTS;
+  reply: Promise<BillingResult>;
+}
+
+/**
+ * Follows the latest purchase or restore. `result` is null until the store
+ * replies or times out, and a late reply replaces the timeout.
+ */
 export function useBillingRequest() {
-  const [requestType, setRequestType] = useState<BillingRequestType | null>(
-    null,
-  );
+  const runtime = useRuntime();
+  const { appLifecycle, logger } = runtime.services;
+  const [request, setRequest] = useState<BillingRequest | null>(null);
   const [result, setResult] = useState<BillingResult | null>(null);
-  const [isResultDismissed, setIsResultDismissed] = useState(false);
-
-  const { startAction: startRequest, isPending } = useAsyncAction(
-    (
-      runtime,
-      type: BillingRequestType,
-      sendRequest: (context: StateContext) => Promise<BillingResult>,
-    ) => {
-      setRequestType(type);
-      setResult(null);
-      setIsResultDismissed(false);
-      return sendRequest(runtime);
-    },
-    { operation: 'billing.request', onSuccess: setResult },
+  const [dismissedResult, setDismissedResult] = useState(result);
+  const isAppActive = useSyncExternalStore(
+    listener => appLifecycle.addActiveListener(listener),
+    () => appLifecycle.isActive(),
   );
+
+  useEffect(() => {
+    let isLatest = true;
+    request?.reply.then(
+      reply => isLatest && setResult(reply),
+      createErrorHandler(logger, 'billing.request'),
+    );
+    return () => {
+      isLatest = false;
+    };
+  }, [logger, request]);
+
+  // The store's purchase and sign-in sheets make the app inactive, and wait for the user.
+  useEffect(() => {
+    if (request === null || result !== null || !isAppActive) {
+      return;
+    }
+    const timeout = setTimeout(
+      () => setResult(TIMEOUT_RESULTS[request.type]),
+      STORE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [isAppActive, request, result]);
+
+  function startRequest(newRequest: BillingRequest) {
+    setRequest(newRequest);
+    setResult(null);
+    setDismissedResult(null);
+  }
 
   return {
-    activeRequest: isPending ? requestType : null,
+    activeRequest: result === null ? (request?.type ?? null) : null,
     result,
     /** `result` until `dismissResult` is called. */
-    dialogResult: isResultDismissed ? null : result,
-    dismissResult: () => setIsResultDismissed(true),
+    dialogResult: result === dismissedResult ? null : result,
+    dismissResult: () => setDismissedResult(result),
     startPurchase: (productId: ProductId) =>
-      startRequest('purchase', context => purchaseProduct(context, productId)),
-    startRestore: () => startRequest('restore', restorePurchases),
+      startRequest({
+        type: 'purchase',
+        reply: purchaseProduct(runtime, productId),
+      }),
+    startRestore: () =>
+      startRequest({ type: 'restore', reply: restorePurchases(runtime) }),
   };
 }

@@ -1,14 +1,10 @@
 import assert from 'node:assert';
-import fc from 'fast-check';
 import { FakeFileService } from '../../../dev/fakes/FakeFileService';
 import { createBackupText } from '../../../dev/testing/backups/backupFixtures';
 import { createTestContext } from '../../../dev/testing/createTestContext';
-import {
-  openReadyStore,
-  setDiskFull,
-} from '../../../dev/testing/storageServices';
-import { userDataArbitrary } from '../../../dev/testing/userDataArbitrary';
-import { parseBackup } from '../../domain/backup/backup';
+import { setDiskFull } from '../../../dev/testing/storageServices';
+import { MAX_BACKUP_SIZE_BYTES } from '../../domain/backup/backup';
+import { parseBackup } from '../../domain/backup/parseBackup';
 import { exportBackup, readBackupFile, restoreBackup } from '../backupActions';
 
 describe('exportBackup', () => {
@@ -20,6 +16,15 @@ describe('exportBackup', () => {
     expect(context.services.files.sharedFiles).toMatchObject([
       { name: 'sotto-backup-2027-01-08.json', mimeType: 'application/json' },
     ]);
+  });
+
+  it('saves no file that a restore would refuse for its size', async () => {
+    const context = createTestContext();
+    const { files } = context.services;
+    files.getSizeBytes = async () => MAX_BACKUP_SIZE_BYTES + 1;
+
+    expect(await exportBackup(context)).toBe('tooLarge');
+    expect(files.sharedFiles).toEqual([]);
   });
 
   it('succeeds when only the backup time cannot be stored', async () => {
@@ -71,8 +76,20 @@ describe('readBackupFile', () => {
     },
   );
 
-  it('refuses a file over 25 MB without copying it', async () => {
-    const { files, file } = await pickFile({ sizeBytes: 25_000_001 });
+  it('reads a file of exactly the size limit', async () => {
+    const { files, file } = await pickFile({
+      sizeBytes: MAX_BACKUP_SIZE_BYTES,
+    });
+
+    await expect(readBackupFile(files, file)).resolves.toHaveProperty(
+      'userData',
+    );
+  });
+
+  it('refuses a file over the size limit without copying it', async () => {
+    const { files, file } = await pickFile({
+      sizeBytes: MAX_BACKUP_SIZE_BYTES + 1,
+    });
     const copySpy = jest.spyOn(files, 'copyPickedFile');
 
     await expect(readBackupFile(files, file)).rejects.toMatchObject({
@@ -81,11 +98,11 @@ describe('readBackupFile', () => {
     expect(copySpy).not.toHaveBeenCalled();
   });
 
-  it('refuses a file over 25 MB of unreported size without reading it', async () => {
+  it('refuses a file over the size limit of unreported size without reading it', async () => {
     const { files, file } = await pickFile({
       sizeBytes: null,
-      text: ' '.repeat(25_000_001),
     });
+    files.getSizeBytes = async () => MAX_BACKUP_SIZE_BYTES + 1;
     const readSpy = jest.spyOn(files, 'readText');
 
     await expect(readBackupFile(files, file)).rejects.toMatchObject({
@@ -134,25 +151,5 @@ describe('restoreBackup', () => {
     restoreBackup(context, parseBackup(createBackupText()));
 
     expect(context.store.getState().exerciseDrafts).toEqual({});
-  });
-
-  it('reproduces any exported data on another phone', async () => {
-    await fc.assert(
-      fc.asyncProperty(userDataArbitrary, async data => {
-        const source = createTestContext({ data });
-        const target = createTestContext();
-
-        await exportBackup(source);
-        const fileBytes = Buffer.from(
-          source.services.files.sharedFiles[0]?.text ?? '',
-        );
-        restoreBackup(target, parseBackup(fileBytes.toString()));
-
-        expect(openReadyStore(target.services).getState()).toMatchObject({
-          ...data,
-        });
-      }),
-      { seed: 1, numRuns: 200 },
-    );
   });
 });

@@ -179,6 +179,16 @@ describe('restorePurchases', () => {
     expect(await restore).toBe('subscribed');
   });
 
+  it('does not undo a purchase made while it was stalled', async () => {
+    billing.restore = () => resolveAfter(60_000, NO_STORE_ENTITLEMENT);
+    const restore = restorePurchases(context);
+    await purchaseProduct(context, MONTHLY_ID);
+    await jest.advanceTimersByTimeAsync(60_000);
+    await restore;
+
+    expect(getEntitlement().premium).toBe(true);
+  });
+
   it('reports an account without a subscription', async () => {
     expect(await restorePurchases(context)).toBe('notSubscribed');
   });

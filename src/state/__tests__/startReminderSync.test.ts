@@ -1,7 +1,8 @@
 import { flushMicrotasks } from '../../../dev/fakes/flushMicrotasks';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import { expectLoggedErrors } from '../../../dev/testing/loggedErrors';
-import { parseBackup, serializeBackup } from '../../domain/backup/backup';
+import { serializeBackup } from '../../domain/backup/backup';
+import { parseBackup } from '../../domain/backup/parseBackup';
 import type { Reminder } from '../../domain/schemas/reminder';
 import { activateLanguage } from '../../i18n/createI18n';
 import { restoreBackup } from '../backupActions';

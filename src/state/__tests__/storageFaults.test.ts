@@ -13,7 +13,8 @@ import {
   createStorageServices,
   openReadyStore,
 } from '../../../dev/testing/storageServices';
-import { createRestoredData, parseBackup } from '../../domain/backup/backup';
+import { createRestoredData } from '../../domain/backup/backup';
+import { parseBackup } from '../../domain/backup/parseBackup';
 import type { AppData } from '../../domain/schemas/appData';
 import type { Services } from '../../services/Services';
 

@@ -4,7 +4,7 @@ import {
   VERSION_1_BACKUP,
 } from '../../../../dev/testing/backups/backupFixtures';
 import { setTimeZone } from '../../../../dev/testing/setTimeZone';
-import { parseBackup } from '../backup';
+import { parseBackup } from '../parseBackup';
 
 function parseMinimalBackup(overrides: object = {}) {
   return parseBackup(JSON.stringify({ ...MINIMAL_BACKUP, ...overrides }))

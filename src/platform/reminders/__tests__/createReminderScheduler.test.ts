@@ -1,4 +1,3 @@
-// The package root loads the native module; these two files hold only its enums.
 import {
   AuthorizationStatus,
   EventType,
@@ -6,8 +5,8 @@ import {
 import {
   AlarmType,
   RepeatFrequency,
-  TriggerType,
 } from '@notifee/react-native/dist/types/Trigger';
+import { createFakeNotifee } from '../../../../dev/testing/createFakeNotifee';
 import { FakeClock } from '../../../../dev/fakes/FakeClock';
 import { fakeLogger } from '../../../../dev/fakes/fakeLogger';
 import { setTimeZone } from '../../../../dev/testing/setTimeZone';
@@ -21,25 +20,10 @@ function createEvent(type: EventType, notificationId: string) {
 
 function createFixture(initialNotification: object | null = null) {
   const clock = new FakeClock();
-  const notifee = {
-    cancelNotification: jest.fn(),
-    createChannel: jest.fn(),
-    createTriggerNotification: jest.fn(),
-    getInitialNotification: jest.fn().mockResolvedValue(initialNotification),
-    getNotificationSettings: jest.fn(),
-    onBackgroundEvent: jest.fn(),
-    onForegroundEvent: jest.fn(),
-    requestPermission: jest.fn(),
-  };
+  const notifeeLibrary = createFakeNotifee(initialNotification);
+  const notifee = notifeeLibrary.default;
   const scheduler = createReminderScheduler({
-    notifeeLibrary: {
-      default: notifee,
-      AlarmType,
-      AuthorizationStatus,
-      EventType,
-      RepeatFrequency,
-      TriggerType,
-    },
+    notifeeLibrary,
     clock,
     openSystemSettings: jest.fn(),
     logger: fakeLogger,

@@ -114,11 +114,17 @@ describe('the notification permission', () => {
     expect(scheduler.permission).toBe('undetermined');
   });
 
-  it('causes no warning while every reminder is off', async () => {
-    scheduler.permission = 'denied';
+  it('causes no warning before it has been requested', async () => {
     await openReminders();
 
     expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
+
+  it('causes a warning once denied, even while every reminder is off', async () => {
+    scheduler.permission = 'denied';
+    await openReminders();
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 
   it('can be requested for a reminder from a backup', async () => {

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { type LocalDate, toLocalDate } from '../../utils/localDate';
+import type { RecordLocation } from '../appData/duplicateRecords';
+import { isRecord, type RawData } from '../appData/rawData';
+import { userDataSchema } from '../schemas/appData';
+import {
+  dateTimeSchema,
+  localDateSchema,
+  nameSchema,
+} from '../schemas/primitives';
+
+/** A refused record, with the name or date by which the user knows it, if that is readable. */
+export interface RejectedRecord extends RecordLocation {
+  name?: string;
+  date?: LocalDate;
+}
+
+/**
+ * Finds the first invalid record by validating one at a time. For a whole
+ * collection, zod collects an issue per invalid field, which can exhaust memory.
+ */
+export function findInvalidRecord(data: RawData): RecordLocation | undefined {
+  for (const key of userDataSchema.keyof().options) {
+    const schema: z.ZodType = userDataSchema.shape[key];
+    const value = data[key];
+    const records: unknown[] = Array.isArray(value) ? value : [];
+    const index = records.findIndex(record => !z.validate(schema, [record]));
+    if (index !== -1) {
+      return { key, index };
+    }
+  }
+  return undefined;
+}
+
+export function identifyRecord(
+  data: RawData,
+  location: RecordLocation,
+): RejectedRecord {
+  const { key, index } = location;
+  const records = data[key];
+  const record: unknown =
+    Array.isArray(records) && index !== undefined ? records[index] : null;
+  if (!isRecord(record)) {
+    return location;
+  }
+  const time = dateTimeSchema.safeParse(record.startedAt ?? record.createdAt);
+  return {
+    ...location,
+    name: nameSchema.safeParse(record.name).data,
+    date:
+      localDateSchema.safeParse(record.date).data ??
+      (time.success ? toLocalDate(new Date(time.data)) : undefined),
+  };
+}
