@@ -169,6 +169,7 @@ export const USER_ACTIONS = {
       savePitchMatch(runtime, {
         pitches: { both: pitchHz, left: null, right: null },
         ear: 'both',
+        toneType: 'pure',
         volume: 0.2,
       }),
   ),

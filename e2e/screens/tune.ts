@@ -45,6 +45,33 @@ export const tuneFlows: ScreenFlow[] = [
       await captureState('octave-check');
       await repeatAnswer(app, 'b', 3);
       await captureState('result');
+      await app.pressButton(t('common.close'));
+      await captureState('close');
+      await app.pressButton(t('common.cancel'));
+      await app.pressButton(t('guidedMatch.restart'));
+      for (let index = 0; index < 5; index++) {
+        await app.pressButton(t('guidedMatch.inaudible'));
+      }
+      await captureState('unheard');
+    },
+  },
+  {
+    name: 'tune-first',
+    options: { scenario: 'newSubscriber' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      await app.openTab('Sounds');
+      await app.pressButton(
+        t('common.playNamed', { name: t('sound.noiseName.pink') }),
+      );
+      await app.openTab('Tune');
+      await captureState('mini-player');
+      for (const ear of ['left', 'both'] as const) {
+        await app.selectRadio(t(`tune.ears.${ear}`));
+        await app.setSlider(t('tune.pitch'), ear === 'left' ? 0.8 : 0.7);
+      }
+      await app.pressButton(t('tune.save'));
+      await captureState('replace');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -17,4 +18,17 @@ export function useBackButton(isEnabled: boolean, onBack: () => void): void {
     );
     return () => subscription.remove();
   }, [isEnabled]);
+}
+
+/** Sends Android's Back to `onBack` while the screen is on top, and disables iOS's back swipe. */
+export function useBackOverride(
+  onBack: () => void,
+  isSwipeEnabled = false,
+): void {
+  const navigation = useNavigation();
+  useBackButton(useIsFocused(), onBack);
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: isSwipeEnabled });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isSwipeEnabled, navigation]);
 }

@@ -1,10 +1,11 @@
-import { applyPitchMatch, type PitchMatch } from '../domain/hearing/pitchMatch';
+import type { PitchMatch } from '../domain/hearing/pitchMatch';
 import { markPlanStepDone } from '../domain/intake/plan';
-import type { SoundSelection } from '../domain/schemas/sound';
-import { getEffectiveVolume } from '../domain/sound/soundVolume';
+import { getEligibleNoiseTypes } from '../domain/relief/relief';
+import type { ReliefScore } from '../domain/schemas/relief';
+import type { Sound, SoundSelection } from '../domain/schemas/sound';
 import {
-  createTunedSound,
   getProfileTuning,
+  isTunedNoiseType,
   needsRetuning,
   type Tuning,
 } from '../domain/sound/tuning';
@@ -17,17 +18,41 @@ function retuneSelection(
   return { ...selection, sound: { ...selection.sound, ...tuning } };
 }
 
+/** Keeps the layers, the volumes and the shape. A noise without a pitch becomes notched, unless that is excluded. */
+function createMatchedSound(
+  sound: Sound,
+  tuning: Tuning,
+  relief: readonly ReliefScore[],
+): Sound {
+  const shouldNotch =
+    !isTunedNoiseType(sound.noiseType) &&
+    getEligibleNoiseTypes(relief).includes('notched');
+  return {
+    ...sound,
+    ...tuning,
+    noiseType: shouldNotch ? 'notched' : sound.noiseType,
+  };
+}
+
 /**
- * Stores the match and puts an unsaved notched sound at that pitch on the
- * Sounds tab. Returns how many presets are tuned to another pitch.
+ * Stores every pitch of the match, and tunes the sound on the Sounds tab to it.
+ * Returns how many presets are tuned to another pitch.
  */
 export function savePitchMatch(
-  { store }: StateContext,
-  match: PitchMatch,
+  { store, services }: StateContext,
+  { pitches, toneType, volume }: PitchMatch,
 ): number {
-  const { plan, presets, settings } = store.getState();
+  const { plan, presets, relief, settings } = store.getState();
   const { editorSelection, sleepSelection } = settings;
-  const profile = applyPitchMatch(store.getState().profile, match);
+  const profile = {
+    ...store.getState().profile,
+    matchedFreqHz: pitches.both,
+    leftMatchedFreqHz: pitches.left,
+    rightMatchedFreqHz: pitches.right,
+    matchedLevel: volume,
+    matchedToneType: toneType,
+    matchedAt: services.clock.getNow().toISOString(),
+  };
   const tuning = getProfileTuning(profile);
   store.commitChanges({
     profile,
@@ -36,10 +61,7 @@ export function savePitchMatch(
       ...settings,
       editorSelection: {
         ...editorSelection,
-        sound: {
-          ...createTunedSound('notched', profile),
-          volume: getEffectiveVolume(editorSelection.sound),
-        },
+        sound: createMatchedSound(editorSelection.sound, tuning, relief),
         presetId: null,
       },
       sleepSelection:

@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton';
+import { useBackOverride } from '../../hooks/useBackButton';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { createRange } from '../../utils/math';
@@ -13,6 +12,8 @@ import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from './ScreenHeader';
 interface StepHeaderProps {
   stepIndex: number;
   stepCount: number;
+  /** Replaces the step count. */
+  label?: string;
   /** Also handles Android's Back. */
   onBack(): void;
   /** A button after the step count. */
@@ -23,19 +24,13 @@ interface StepHeaderProps {
 export function StepHeader({
   stepIndex,
   stepCount,
+  label,
   trailing,
   onBack,
 }: StepHeaderProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFirstStep = stepIndex === 0;
-  useBackButton(useIsFocused(), onBack);
-
-  // The iOS back swipe would close the screen and discard the earlier steps.
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: isFirstStep });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [isFirstStep, navigation]);
+  // After the first step, the iOS back swipe would discard the earlier ones.
+  useBackOverride(onBack, stepIndex === 0);
 
   return (
     <ScreenHeader
@@ -60,7 +55,11 @@ export function StepHeader({
             color={colors.textSecondary}
             maxScale={MAX_HEADER_TEXT_SCALE}
           >
-            {t('common.stepProgress', { stepNumber: stepIndex + 1, stepCount })}
+            {label ??
+              t('common.stepProgress', {
+                stepNumber: stepIndex + 1,
+                stepCount,
+              })}
           </AppText>
           {trailing}
         </Row>

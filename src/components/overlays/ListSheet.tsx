@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
 import { spacing } from '../../theme/layout';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 
@@ -15,10 +16,12 @@ export function ListSheet<Item>({
   listProps,
   ...sheetProps
 }: ListSheetProps<Item>) {
+  // The indicator cannot be tinted amber.
+  const hasScrollIndicator = usePalette() !== 'sleep';
   return (
     <BottomSheet {...sheetProps} isScrollable={false}>
       <FlashList
-        showsVerticalScrollIndicator={sheetProps.palette !== 'sleep'}
+        showsVerticalScrollIndicator={hasScrollIndicator}
         contentContainerStyle={styles.content}
         {...listProps}
       />

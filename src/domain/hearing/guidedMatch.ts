@@ -50,6 +50,18 @@ interface TonePair {
 /** `inaudible` counts as `lower`, because hearing loss affects high pitches first. */
 export type MatchAnswer = 'lower' | 'higher' | 'inaudible';
 
+/** With this many unheard pairs, the answers say more about hearing than about the tinnitus. */
+const MAX_INAUDIBLE_COUNT = 5;
+
+export function hasTooManyInaudibleAnswers(
+  answers: readonly MatchAnswer[],
+): boolean {
+  return (
+    answers.filter(answer => answer === 'inaudible').length >=
+    MAX_INAUDIBLE_COUNT
+  );
+}
+
 export function startGuidedMatch(): GuidedMatchState {
   return {
     phase: 'search',

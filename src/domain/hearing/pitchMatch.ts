@@ -1,14 +1,15 @@
 import type { Profile } from '../schemas/profile';
 import { DEFAULT_FREQUENCY_HZ } from './frequency';
-import type { EarSelection } from './tone';
+import type { EarSelection, Tone, ToneType } from './tone';
 
-/** The pitch of each ear selection. An ear without its own follows `both`. */
-type Pitches = Record<EarSelection, number | null>;
+/** The pitch that the user set for each ear selection, or null. */
+export type Pitches = Record<EarSelection, number | null>;
 
 export interface PitchMatch {
   pitches: Pitches;
-  /** The selection at the time of saving. */
+  /** The selection that the screen shows. */
   ear: EarSelection;
+  toneType: ToneType;
   volume: number;
 }
 
@@ -20,24 +21,44 @@ export function getMatchedPitches(profile: Profile): Pitches {
   };
 }
 
+/** A selection without its own pitch follows the shared one, then an ear's, then the default. */
 export function getPitchHz(pitches: Pitches, ear: EarSelection): number {
-  return pitches[ear] ?? pitches.both ?? DEFAULT_FREQUENCY_HZ;
+  return (
+    pitches[ear] ??
+    pitches.both ??
+    pitches.left ??
+    pitches.right ??
+    DEFAULT_FREQUENCY_HZ
+  );
 }
 
-/** A match for both ears replaces the per-ear pitches. A match for one ear keeps the other's. */
-export function applyPitchMatch(
-  profile: Profile,
-  { pitches, ear, volume }: PitchMatch,
-): Profile {
-  const pitchHz = getPitchHz(pitches, ear);
-  const { left, right }: Pitches = { ...pitches, [ear]: pitchHz };
+export function hasEarPitch({ left, right }: Pitches): boolean {
+  return left !== null || right !== null;
+}
+
+export function hasAnyPitch(pitches: Pitches): boolean {
+  return pitches.both !== null || hasEarPitch(pitches);
+}
+
+/** Sets the pitch of the selected ear. */
+export function setMatchPitch(
+  match: PitchMatch,
+  frequencyHz: number,
+): PitchMatch {
+  return { ...match, pitches: { ...match.pitches, [match.ear]: frequencyHz } };
+}
+
+export function createMatchTone({
+  pitches,
+  ear,
+  volume,
+  toneType,
+}: PitchMatch): Tone {
   return {
-    ...profile,
-    // An ear without its own pitch still needs the earlier match for both.
-    matchedFreqHz:
-      left !== null && right !== null ? pitchHz : (pitches.both ?? pitchHz),
-    leftMatchedFreqHz: ear === 'both' ? null : left,
-    rightMatchedFreqHz: ear === 'both' ? null : right,
-    matchedLevel: volume,
+    toneType,
+    frequencyHz: getPitchHz(pitches, ear),
+    volume,
+    ear,
+    isPulsed: false,
   };
 }

@@ -1,4 +1,8 @@
-import { DEFAULT_FREQUENCY_HZ } from '../hearing/frequency';
+import {
+  getMatchedPitches,
+  getPitchHz,
+  hasAnyPitch,
+} from '../hearing/pitchMatch';
 import { type Ear, EARS } from '../schemas/calibration';
 import type { Profile } from '../schemas/profile';
 import { DEFAULT_SOUND, type NoiseType, type Sound } from '../schemas/sound';
@@ -10,9 +14,13 @@ export function isTunedNoiseType(noiseType: NoiseType): boolean {
   return noiseType === 'notched' || noiseType === 'narrowband';
 }
 
+export function hasMatchedPitch(profile: Profile): boolean {
+  return hasAnyPitch(getMatchedPitches(profile));
+}
+
 export function getProfileTuning(profile: Profile): Tuning {
   return {
-    centerHz: profile.matchedFreqHz ?? DEFAULT_FREQUENCY_HZ,
+    centerHz: getPitchHz(getMatchedPitches(profile), 'both'),
     leftCenterHz: profile.leftMatchedFreqHz,
     rightCenterHz: profile.rightMatchedFreqHz,
   };

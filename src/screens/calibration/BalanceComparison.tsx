@@ -9,6 +9,7 @@ import {
   calculateBalanceOffsetDb,
   calculateEarGains,
 } from '../../domain/hearing/earGains';
+import { getEligibleNoiseTypes } from '../../domain/relief/relief';
 import { DEFAULT_SOUND } from '../../domain/schemas/sound';
 import { useIsPlaying } from '../../hooks/playback/usePlayback';
 import { useScreenSound } from '../../hooks/playback/useScreenSound';
@@ -25,26 +26,35 @@ export function BalanceComparison() {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();
   const calibrations = useAppData(data => data.calibrations);
+  const noiseType = useAppData(
+    data => getEligibleNoiseTypes(data.relief)[0] ?? DEFAULT_SOUND.noiseType,
+  );
   const { playSource, stopSound } = useScreenSound('calibration');
   const isPlaying = useIsPlaying('calibration');
   const [selectedVersion, setSelectedVersion] = useState<Version | null>(null);
 
-  const offsetDb = Number(calculateBalanceOffsetDb(calibrations).toFixed(1));
-  const offset = isolateText(
-    t('calibration.level', { value: Math.abs(offsetDb) }),
-  );
-  const softerEar = offsetDb > 0 ? 'left' : 'right';
-  const summary =
-    offsetDb === 0
+  function describeBalance(): string {
+    const offsetDb = calculateBalanceOffsetDb(calibrations);
+    if (offsetDb === null) {
+      return t('calibration.balance.unknown');
+    }
+    const value = Number(Math.abs(offsetDb).toFixed(1));
+    const softerEar = offsetDb > 0 ? 'left' : 'right';
+    return value === 0
       ? t('calibration.balance.equal')
-      : t(`calibration.balance.${softerEar}`, { offset });
+      : t(`calibration.balance.${softerEar}`, {
+          offset: isolateText(t('calibration.level', { value })),
+        });
+  }
+
+  const summary = describeBalance();
   useAnnouncement(summary);
 
   function playVersion(version: Version) {
     const earGains = calculateEarGains(version === 'after' ? calibrations : []);
     playSource({
       kind: 'noise',
-      sound: DEFAULT_SOUND,
+      sound: { ...DEFAULT_SOUND, noiseType },
       presetId: null,
       masterVolume: null,
       earGains,

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
-import { Screen } from '../../components/layout/Screen';
+import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { IconList } from '../../components/rows/IconList';
+import { PageTitle } from '../../components/text/PageTitle';
 import { useHasHeadphones } from '../../hooks/playback/useHasHeadphones';
+import { usePremiumGate } from '../../hooks/usePremiumGate';
 
 interface CalibrationIntroProps {
   isAfterInvalidRun: boolean;
@@ -18,9 +19,11 @@ export function CalibrationIntro({
   onStart,
 }: CalibrationIntroProps) {
   const { t } = useTranslation();
+  const { isPremium, requirePremium } = usePremiumGate();
   const hasHeadphones = useHasHeadphones();
   return (
-    <Screen
+    <HeroScreen
+      subject="wind"
       header={<ScreenHeader title={t('more.Calibration.title')} />}
       footer={
         <>
@@ -34,19 +37,19 @@ export function CalibrationIntro({
           <Button
             label={t('calibration.start')}
             isDisabled={!hasHeadphones}
-            onPress={onStart}
+            isLocked={!isPremium}
+            onPress={() => requirePremium(onStart)}
           />
         </>
       }
     >
+      <PageTitle
+        title={t('calibration.introTitle')}
+        subtitle={t('calibration.introMessage')}
+      />
       {isAfterInvalidRun && (
         <Notice variant="warning" message={t('calibration.voided')} />
       )}
-      <EmptyState
-        subject="white"
-        title={t('calibration.introTitle')}
-        message={t('calibration.introMessage')}
-      />
       <Card>
         <IconList
           items={[
@@ -62,6 +65,6 @@ export function CalibrationIntro({
           ]}
         />
       </Card>
-    </Screen>
+    </HeroScreen>
   );
 }

@@ -7,9 +7,15 @@ import { CalibrationIntro } from './CalibrationIntro';
 import { CalibrationResult } from './CalibrationResult';
 import { ChannelCheck } from './ChannelCheck';
 import { ThresholdTest } from './ThresholdTest';
+import { TooFewHeardView } from './TooFewHeardView';
 
 type Phase =
-  'intro' | 'invalidated' | 'channelCheck' | 'thresholdTest' | 'result';
+  | 'intro'
+  | 'invalidated'
+  | 'channelCheck'
+  | 'thresholdTest'
+  | 'tooFewHeard'
+  | 'result';
 
 export function CalibrationScreen() {
   const isCalibrated = useAppData(data => data.calibrations.length > 0);
@@ -18,8 +24,9 @@ export function CalibrationScreen() {
   const showIntro = () => setPhase('intro');
 
   function handleComplete(results: CalibrationResults) {
-    if (runSaveCalibration(results).isSaved) {
-      setPhase('result');
+    const result = runSaveCalibration(results);
+    if (result.isSaved) {
+      setPhase(result.value === 'saved' ? 'result' : result.value);
     }
   }
 
@@ -47,6 +54,8 @@ export function CalibrationScreen() {
           onBack={showIntro}
         />
       );
+    case 'tooFewHeard':
+      return <TooFewHeardView onRestart={showIntro} />;
     case 'result':
       return <CalibrationResult onRestart={showIntro} />;
   }

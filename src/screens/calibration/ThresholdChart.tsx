@@ -51,19 +51,22 @@ export function ThresholdChart({
             <Fragment key={ear}>
               <Polyline
                 points={thresholds
-                  .map(({ freqHz, level }) => `${getX(freqHz)},${getY(level)}`)
+                  .map(
+                    ({ freqHz, level: levelDb }) =>
+                      `${getX(freqHz)},${getY(levelDb)}`,
+                  )
                   .join(' ')}
                 fill="none"
                 stroke={earColors[ear]}
                 strokeWidth={1.5}
                 opacity={0.6}
               />
-              {thresholds.map(({ freqHz, level, outOfRange }) => (
+              {thresholds.map(({ freqHz, level: levelDb, outOfRange }) => (
                 <ThresholdMarker
                   key={freqHz}
                   ear={ear}
                   x={getX(freqHz)}
-                  y={getY(level)}
+                  y={getY(levelDb)}
                   outOfRange={outOfRange}
                 />
               ))}

@@ -21,12 +21,16 @@ export function ThresholdLegend({
   const { t } = useTranslation();
   const { formatFrequency, joinDetails } = useFormatters();
 
-  function describeThreshold({ freqHz, level, outOfRange }: Threshold): string {
+  function describeThreshold({
+    freqHz,
+    level: levelDb,
+    outOfRange,
+  }: Threshold): string {
     return t('calibration.chartPoint', {
       frequency: formatFrequency(freqHz),
       level: outOfRange
         ? t('calibration.outOfRange')
-        : t('calibration.level', { value: level }),
+        : t('calibration.level', { value: levelDb }),
     });
   }
 

@@ -2,9 +2,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToneWave } from '../../components/charts/ToneWave';
 import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { Columns } from '../../components/layout/Columns';
 import { Screen } from '../../components/layout/Screen';
 import { StepHeader } from '../../components/layout/StepHeader';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
 import { AppText } from '../../components/text/AppText';
 import { PageTitle } from '../../components/text/PageTitle';
@@ -41,6 +43,7 @@ export function ThresholdTest({
   const isShortScreen = useIsShortScreen();
   // Every trial after the first, so that Back can undo an answer.
   const [laterTrials, setLaterTrials] = useState<CalibrationTrial[]>([]);
+  const [isCancelVisible, setIsCancelVisible] = useState(false);
   const trial = laterTrials.at(-1) ?? FIRST_TRIAL;
   const description = joinDetails([
     t('calibration.trial', { trialNumber: laterTrials.length + 1 }),
@@ -80,23 +83,24 @@ export function ThresholdTest({
               ? () => setLaterTrials(laterTrials.slice(0, -1))
               : onBack
           }
+          trailing={
+            <IconButton
+              icon="close"
+              label={t('common.cancel')}
+              onPress={() => setIsCancelVisible(true)}
+            />
+          }
         />
       }
       footer={
-        <>
-          <Columns>
-            <Button
-              label={t('intake.yes')}
-              onPress={() => handleAnswer(true)}
-            />
-            <Button
-              variant="secondary"
-              label={t('intake.no')}
-              onPress={() => handleAnswer(false)}
-            />
-          </Columns>
-          <Button variant="text" label={t('common.cancel')} onPress={onBack} />
-        </>
+        <Columns>
+          <Button label={t('intake.yes')} onPress={() => handleAnswer(true)} />
+          <Button
+            variant="secondary"
+            label={t('intake.no')}
+            onPress={() => handleAnswer(false)}
+          />
+        </Columns>
       }
     >
       <PageTitle
@@ -109,6 +113,16 @@ export function ThresholdTest({
       </AppText>
       <EarCards activeEar={trial.ear} />
       {!isShortScreen && <ToneWave frequencyHz={trial.freqHz} />}
+      <ConfirmDialog
+        isDestructive
+        isVisible={isCancelVisible}
+        title={t('calibration.cancel.title')}
+        message={t('calibration.cancel.message')}
+        confirmLabel={t('calibration.cancel.confirm')}
+        cancelLabel={t('common.continue')}
+        onConfirm={onBack}
+        onDismiss={() => setIsCancelVisible(false)}
+      />
     </Screen>
   );
 }

@@ -3,19 +3,19 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Card } from '../../components/layout/Card';
-import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
-import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
-import { PlayButton } from '../../components/playback/PlayButton';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { PageTitle } from '../../components/text/PageTitle';
+import { SectionHeader } from '../../components/text/SectionHeader';
 import type { EarSelection } from '../../domain/hearing/tone';
-import { useIsPlaying } from '../../hooks/playback/usePlayback';
+import { hasMatchedPitch } from '../../domain/sound/tuning';
+import { useAppData } from '../../hooks/useAppData';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import type { TabScreenProps } from '../../navigation/routes';
-import { sizes, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
+import { ArticleRow } from '../learn';
+import { MatchControls } from './MatchControls';
 import { PitchCard } from './PitchCard';
-import { SaveMatchButton } from './SaveMatchButton';
 import { useToneEditor } from './useToneEditor';
 
 const EAR_SELECTIONS: EarSelection[] = ['both', 'left', 'right'];
@@ -23,9 +23,10 @@ const EAR_SELECTIONS: EarSelection[] = ['both', 'left', 'right'];
 export function TuneScreen({ navigation, route }: TabScreenProps<'Tune'>) {
   const { t } = useTranslation();
   const { isPremium, requirePremium } = usePremiumGate();
-  const isPlaying = useIsPlaying('tune');
+  const isMatched = useAppData(data => hasMatchedPitch(data.profile));
   const {
     draft,
+    match,
     tone,
     updateDraft,
     setPitch,
@@ -44,21 +45,14 @@ export function TuneScreen({ navigation, route }: TabScreenProps<'Tune'>) {
 
   return (
     <Screen
-      isFooterAlwaysFixed
       footer={
-        <>
-          <PlaybackNotice origin="tune" />
-          <Row>
-            <PlayButton
-              size={sizes.button}
-              playingIcon="stop"
-              isPlaying={isPlaying}
-              label={t(isPlaying ? 'tune.stopTone' : 'tune.playTone')}
-              onPress={isPlaying ? stopTone : playTone}
-            />
-            <SaveMatchButton match={draft} />
-          </Row>
-        </>
+        <MatchControls
+          match={match}
+          origin="tune"
+          onPlay={playTone}
+          onStop={stopTone}
+          onSaved={() => navigation.navigate('Sounds')}
+        />
       }
     >
       <PageTitle title={t('tabs.Tune')} subtitle={t('tune.subtitle')} />
@@ -77,6 +71,15 @@ export function TuneScreen({ navigation, route }: TabScreenProps<'Tune'>) {
         frequencyHz={tone.frequencyHz}
         onChange={frequencyHz => previewTone({ frequencyHz })}
         onCommit={setPitch}
+      />
+      <Button
+        variant="text"
+        icon="sparkles-outline"
+        label={t('tune.guided')}
+        style={styles.guidedButton}
+        onPress={() =>
+          navigation.navigate('GuidedMatch', { tone, pitches: draft.pitches })
+        }
       />
       <Card style={styles.toneCard}>
         <SegmentedControl
@@ -98,16 +101,18 @@ export function TuneScreen({ navigation, route }: TabScreenProps<'Tune'>) {
           onCommit={volume => updateDraft({ volume })}
         />
       </Card>
-      <Button
-        variant="text"
-        icon="sparkles-outline"
-        label={t('tune.guided')}
-        onPress={() => navigation.navigate('GuidedMatch', { tone })}
-      />
+      {!isMatched && (
+        <>
+          <SectionHeader title={t('tune.beforeYouStart')} />
+          <ArticleRow articleId="hearingAids" />
+          <ArticleRow articleId="soundSensitivity" />
+        </>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  guidedButton: { marginVertical: -spacing.sm },
   toneCard: { paddingBottom: spacing.sm },
 });

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import {
+  createMatchTone,
   getMatchedPitches,
-  getPitchHz,
+  hasAnyPitch,
   type PitchMatch,
+  setMatchPitch,
 } from '../../domain/hearing/pitchMatch';
-import type { Tone, ToneType } from '../../domain/hearing/tone';
+import type { Tone } from '../../domain/hearing/tone';
 import { EARS } from '../../domain/schemas/calibration';
 import type { Profile } from '../../domain/schemas/profile';
 import { useScreenSound } from '../../hooks/playback/useScreenSound';
@@ -14,32 +16,16 @@ import { useIsPremium } from '../../hooks/useSubscription';
 
 const DEFAULT_VOLUME = 0.2;
 
-interface ToneDraft extends PitchMatch {
-  toneType: ToneType;
-}
-
-function createDraft(profile: Profile, isPremium: boolean): ToneDraft {
+function createDraft(profile: Profile, isPremium: boolean): PitchMatch {
   const pitches = getMatchedPitches(profile);
   const matchedEar = EARS.find(ear => pitches[ear] !== null);
   return {
     pitches,
     ear: isPremium && matchedEar ? matchedEar : 'both',
     volume: profile.matchedLevel ?? DEFAULT_VOLUME,
-    toneType: profile.intake?.character === 'hiss' ? 'narrowband' : 'pure',
-  };
-}
-
-function setDraftPitch(draft: ToneDraft, frequencyHz: number): ToneDraft {
-  return { ...draft, pitches: { ...draft.pitches, [draft.ear]: frequencyHz } };
-}
-
-function createTone({ pitches, ear, volume, toneType }: ToneDraft): Tone {
-  return {
-    toneType,
-    frequencyHz: getPitchHz(pitches, ear),
-    volume,
-    ear,
-    isPulsed: false,
+    toneType:
+      profile.matchedToneType ??
+      (profile.intake?.character === 'hiss' ? 'narrowband' : 'pure'),
   };
 }
 
@@ -55,10 +41,11 @@ export function useToneEditor(guidedTone: Tone | undefined) {
   const isPremium = useIsPremium();
   const { playSource, updateSource, stopSound } = useScreenSound('tune');
   const [draft, setDraft] = useState(() => createDraft(profile, isPremium));
-  const tone = createTone(draft);
+  const [hasPlayedTone, setHasPlayedTone] = useState(false);
+  const tone = createMatchTone(draft);
 
   useEffect(
-    () => updateSource({ kind: 'tone', tone: createTone(draft) }),
+    () => updateSource({ kind: 'tone', tone: createMatchTone(draft) }),
     [draft, updateSource],
   );
   // Saving can also set or clear the pitch of the other selections.
@@ -74,7 +61,7 @@ export function useToneEditor(guidedTone: Tone | undefined) {
   useEffect(() => {
     if (guidedTone) {
       setDraft(current => ({
-        ...setDraftPitch(current, guidedTone.frequencyHz),
+        ...setMatchPitch(current, guidedTone.frequencyHz),
         volume: guidedTone.volume,
       }));
     }
@@ -82,14 +69,22 @@ export function useToneEditor(guidedTone: Tone | undefined) {
 
   return {
     draft,
+    /** The default pitch counts only once it has been heard, and only if no other is set. */
+    match:
+      hasPlayedTone && !hasAnyPitch(draft.pitches)
+        ? setMatchPitch(draft, tone.frequencyHz)
+        : draft,
     tone,
-    updateDraft: (changes: Partial<ToneDraft>) =>
+    updateDraft: (changes: Partial<PitchMatch>) =>
       setDraft(current => ({ ...current, ...changes })),
     setPitch: (frequencyHz: number) =>
-      setDraft(current => setDraftPitch(current, frequencyHz)),
+      setDraft(current => setMatchPitch(current, frequencyHz)),
     previewTone: (changes: Partial<Tone>) =>
       updateSource({ kind: 'tone', tone: { ...tone, ...changes } }),
-    playTone: () => playSource({ kind: 'tone', tone }),
+    playTone() {
+      setHasPlayedTone(true);
+      playSource({ kind: 'tone', tone });
+    },
     stopTone: stopSound,
   };
 }

@@ -1,5 +1,6 @@
-import type { Ear } from '../../schemas/calibration';
+import { type Ear, EARS } from '../../schemas/calibration';
 import {
+  CALIBRATION_FREQUENCIES_HZ,
   type CalibrationTrial,
   createCalibrations,
   evaluateCalibrationAnswer,
@@ -87,6 +88,26 @@ describe('the balance between the ears', () => {
       ).toBe(expectedDb);
     },
   );
+
+  it('ignores a frequency that one ear never heard', () => {
+    const results = EARS.flatMap(ear =>
+      CALIBRATION_FREQUENCIES_HZ.map(freqHz =>
+        ear === 'right' && freqHz > 2000
+          ? { ear, freqHz, level: -10, outOfRange: 'neverHeard' as const }
+          : { ear, freqHz, level: -60, outOfRange: null },
+      ),
+    );
+
+    expect(
+      calculateBalanceOffsetDb(createCalibrations(results, new Date(0))),
+    ).toBe(0);
+  });
+
+  it('does not attenuate the only hearing ear', () => {
+    const { calibrations } = runCalibration({ left: -60, right: 0 });
+
+    expect(calculateEarGains(calibrations)).toEqual({ left: 1, right: 1 });
+  });
 
   it('attenuates only the better ear', () => {
     const { calibrations } = runCalibration({ left: -60, right: -50 });

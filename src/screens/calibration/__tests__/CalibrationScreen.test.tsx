@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { UNEVEN_CALIBRATIONS } from '../../../../dev/audio/playbackFixtures';
 import {
   openMoreItem,
   pressButton,
+  queryPaywall,
   runAndRender,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -105,5 +107,83 @@ describe('CalibrationScreen', () => {
     await pressButton('Reset calibration');
 
     expect(store.getState().calibrations).toEqual([]);
+  });
+});
+
+describe('a run in which one ear hears nothing', () => {
+  async function answerWithDeafRightEar() {
+    await answerEar(['Yes', 'No', 'Yes']);
+    await answerEar(['No', 'No', 'No', 'No', 'No']);
+  }
+
+  it('keeps the earlier result', async () => {
+    const { store } = await completeCalibration();
+    const { calibrations } = store.getState();
+    await pressButton('Calibrate again');
+    await pressButton('Start');
+    await pressButton('Left');
+
+    await answerWithDeafRightEar();
+
+    expect(store.getState().calibrations).toBe(calibrations);
+  });
+
+  it('links to the doctor advice', async () => {
+    await startThresholdTest();
+
+    await answerWithDeafRightEar();
+
+    expect(
+      screen.getByRole('button', { name: 'When to see a doctor' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Cancel', () => {
+  beforeEach(async () => {
+    await startThresholdTest();
+    await pressButton('Yes');
+    await pressButton('Cancel');
+  });
+
+  it('keeps the answers on "Continue"', async () => {
+    await pressButton('Continue');
+
+    expect(screen.getByText(/Sound 2/)).toBeOnTheScreen();
+  });
+
+  it('returns to the introduction on "Discard answers"', async () => {
+    await pressButton('Discard answers');
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a lapse', () => {
+  async function openLapsedCalibration() {
+    const app = await renderApp({
+      scenario: 'lapsed',
+      data: { calibrations: UNEVEN_CALIBRATIONS },
+    });
+    await openMoreItem('Calibration');
+    return app;
+  }
+
+  it('the calibration can be reset', async () => {
+    const { store } = await openLapsedCalibration();
+
+    await pressButton('Reset calibration');
+    await pressButton('Reset calibration');
+
+    expect(store.getState().calibrations).toEqual([]);
+  });
+
+  it('a new run opens the Paywall', async () => {
+    await openLapsedCalibration();
+
+    await pressButton('Calibrate again');
+    await pressButton(/Start/);
+
+    expect(queryPaywall()).toBeOnTheScreen();
   });
 });

@@ -79,8 +79,13 @@ export function ComparisonStep({
     <Screen
       header={
         <StepHeader
-          stepIndex={Math.min(answerCount, COMPARISON_COUNT - 1)}
+          stepIndex={answerCount}
           stepCount={COMPARISON_COUNT}
+          label={
+            state.phase === 'octaveCheck'
+              ? t('guidedMatch.lastCheck')
+              : undefined
+          }
           onBack={onBack}
         />
       }

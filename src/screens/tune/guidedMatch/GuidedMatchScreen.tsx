@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import {
   evaluateAnswers,
+  hasTooManyInaudibleAnswers,
   type MatchAnswer,
 } from '../../../domain/hearing/guidedMatch';
+import { setMatchPitch } from '../../../domain/hearing/pitchMatch';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ComparisonStep } from './ComparisonStep';
+import { InaudibleAdvice } from './InaudibleAdvice';
 import { MatchResult } from './MatchResult';
 
 export function GuidedMatchScreen({
@@ -15,14 +18,20 @@ export function GuidedMatchScreen({
   const [answers, setAnswers] = useState<MatchAnswer[]>([]);
   const state = evaluateAnswers(answers);
 
+  if (hasTooManyInaudibleAnswers(answers)) {
+    return <InaudibleAdvice onRestart={() => setAnswers([])} />;
+  }
   if (state.phase === 'done') {
-    const matchedTone = { ...tone, frequencyHz: state.estimate.frequencyHz };
+    const { ear, toneType, volume } = tone;
+    const { pitches = { both: null, left: null, right: null } } = route.params;
     return (
       <MatchResult
+        match={setMatchPitch(
+          { pitches, ear, toneType, volume },
+          state.estimate.frequencyHz,
+        )}
         estimate={state.estimate}
-        onAccept={() =>
-          navigation.popTo('Tabs', { screen: 'Tune', params: { matchedTone } })
-        }
+        hasInaudibleAnswer={answers.includes('inaudible')}
         onRestart={() => setAnswers([])}
       />
     );
