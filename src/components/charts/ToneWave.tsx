@@ -40,12 +40,14 @@ function createPoints(
 interface ToneWaveProps {
   frequencyHz: number;
   color?: string;
+  height?: number;
 }
 
 /** A wave whose cycle count follows `frequencyHz`. */
 export function ToneWave({
   frequencyHz,
   color = colors.accent,
+  height = VIEW_HEIGHT,
 }: ToneWaveProps) {
   const cycleCount =
     MIN_CYCLE_COUNT +
@@ -55,7 +57,7 @@ export function ToneWave({
     <Svg
       aria-hidden
       width="100%"
-      height={VIEW_HEIGHT}
+      height={height}
       viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
       preserveAspectRatio="none"
     >

@@ -24,7 +24,7 @@ export function CalibrationIntro({
   return (
     <HeroScreen
       subject="wind"
-      header={<ScreenHeader title={t('more.Calibration.title')} />}
+      header={<ScreenHeader />}
       footer={
         <>
           {hasHeadphones === false && (

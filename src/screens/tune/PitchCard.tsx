@@ -20,6 +20,8 @@ import { PitchEntryDialog } from './PitchEntryDialog';
 import { PitchStepper } from './PitchStepper';
 import { PitchValue } from './PitchValue';
 
+/** Leaves room for the Loudness slider above the mini player. */
+const WAVE_HEIGHT = 52;
 const POSITION_STEP = 0.002;
 const SEMITONE_POSITION_STEP = 1 / (12 * FREQUENCY_RANGE_OCT);
 
@@ -54,7 +56,7 @@ export function PitchCard({ frequencyHz, onChange, onCommit }: PitchCardProps) {
 
   return (
     <Card style={styles.card}>
-      <ToneWave frequencyHz={shownHz} />
+      <ToneWave frequencyHz={shownHz} height={WAVE_HEIGHT} />
       <Row isAlwaysLtr gap={0}>
         <PitchStepper
           icon="remove"

@@ -165,6 +165,7 @@ describe('after a lapse', () => {
       scenario: 'lapsed',
       data: { calibrations: UNEVEN_CALIBRATIONS },
     });
+    app.services.audioRoute.outputDevice = 'headphones';
     await openMoreItem('Calibration');
     return app;
   }
