@@ -8,6 +8,7 @@ export class FakeMusicStream implements MusicStream {
   readonly output;
   private onEnded: (() => void) | null = null;
   private isLooping = false;
+  private stopTimeSec = Infinity;
   /** The audio-clock time that corresponds to position 0. */
   private originTimeSec: number;
 
@@ -27,7 +28,8 @@ export class FakeMusicStream implements MusicStream {
 
   stop(timeSec: number) {
     this.onEnded = null;
-    this.output.stop(timeSec);
+    this.stopTimeSec = Math.min(this.stopTimeSec, timeSec);
+    this.output.stop(this.stopTimeSec);
   }
 
   getPositionSec() {
@@ -59,7 +61,7 @@ export class FakeMusicStream implements MusicStream {
 
   emitEnded() {
     const { onEnded } = this;
-    this.onEnded = null;
+    this.stop(this.nodeFactory.currentTime);
     onEnded?.();
   }
 }

@@ -15,12 +15,20 @@ export const SETTLE_SEC = 3;
 export const UNEVEN_CALIBRATIONS: EarCalibration[] = [
   {
     ear: 'left',
-    thresholds: [{ freqHz: 1000, level: -60, outOfRange: null }],
+    thresholds: [500, 1000, 2000].map(freqHz => ({
+      freqHz,
+      level: -60,
+      outOfRange: null,
+    })),
     updatedAt: FAKE_NOW,
   },
   {
     ear: 'right',
-    thresholds: [{ freqHz: 1000, level: -48, outOfRange: null }],
+    thresholds: [500, 1000, 2000].map(freqHz => ({
+      freqHz,
+      level: -48,
+      outOfRange: null,
+    })),
     updatedAt: FAKE_NOW,
   },
 ];

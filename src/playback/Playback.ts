@@ -27,6 +27,7 @@ export interface Playback {
   stop(): void;
   /** Returns null without a timer. */
   getRemainingSec(): number | null;
+  /** A subscriber that sees the music stop or give way to another sound still gets its last position. */
   getMusicPositionSec(): number;
   /** `play` starts at position 0, so seek after it to start elsewhere. */
   seekMusic(positionSec: number): void;

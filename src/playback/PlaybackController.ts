@@ -9,6 +9,7 @@ import { getMusicPath } from './engine/OutputConfig';
 import { PlaybackEngine } from './engine/PlaybackEngine';
 import type { Playback } from './Playback';
 import {
+  type FailureReason,
   isPlayingOrStarting,
   type PauseReason,
   type PlaybackRequest,
@@ -20,6 +21,14 @@ import { capVolumes, isLouderNoise } from './sourceVolume';
 
 const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
 
+/** Each song event must be answered with `updateSource`, `stop` or `failPlayback`. */
+interface ControllerListener {
+  onSongEnded(): void;
+  onSongUnplayable(): void;
+  /** Called once per minute of uninterrupted sound. */
+  onCheckpoint(): void;
+}
+
 /**
  * The playback state machine. A command instructs the engine before it writes
  * to storage, so that saving a long history never delays a fade.
@@ -29,16 +38,26 @@ export class PlaybackController implements Playback {
   private readonly engine: PlaybackEngine;
   private readonly recorder: SessionRecorder;
 
-  constructor(private readonly context: StateContext) {
+  constructor(
+    private readonly context: StateContext,
+    listener: ControllerListener,
+  ) {
     this.engine = new PlaybackEngine(
       new AudioDevice(context.services),
       {
         onStarted: () =>
           this.updateState(request => ({ status: 'playing', request })),
-        onFailed: reason =>
-          this.updateState(request => ({ status: 'failed', request, reason })),
-        onFinished: () => this.stop(),
-        onCheckpoint: () => this.recorder.saveCheckpoint(),
+        onAudioUnavailable: () => this.failPlayback('audioUnavailable'),
+        onTimerEnded: () => this.stop(),
+        onSongUnplayable: () => listener.onSongUnplayable(),
+        onSongEnded: () => {
+          listener.onSongEnded();
+          this.recorder.saveCheckpoint();
+        },
+        onCheckpoint: () => {
+          listener.onCheckpoint();
+          this.recorder.saveCheckpoint();
+        },
       },
       context.services.logger,
     );
@@ -56,22 +75,35 @@ export class PlaybackController implements Playback {
       this.engine.pause();
     }
     const state = this.startOutput(request);
-    this.engine.seekMusic(0);
+    if (request.source.kind === 'music') {
+      this.engine.seekMusic(0);
+    }
     this.restartTimer(request.timerMin);
     this.recorder.start(request);
     this.setState(state);
   };
 
   updateSource = (source: PlaybackSource): void => {
+    this.checkOutput();
     const state = this.stateStore.getState();
     if (state.status === 'stopped') {
       return;
     }
-    const request = { ...state.request, source };
-    const nextState = isPlayingOrStarting(state)
-      ? this.startOutput(request)
-      : { ...state, request: this.capRequest(request) };
-    if (getMusicPath(source) !== getMusicPath(state.request.source)) {
+    const request = this.capRequest({ ...state.request, source });
+    const isOtherFile =
+      getMusicPath(source) !== getMusicPath(state.request.source);
+    let nextState: PlaybackState = { ...state, request };
+    if (isPlayingOrStarting(state)) {
+      nextState = this.startOutput(request);
+    } else if (
+      isOtherFile &&
+      state.status === 'failed' &&
+      state.reason === 'unplayableFile'
+    ) {
+      // The failure must not show under the name of another song.
+      nextState = { status: 'paused', request, reason: 'user' };
+    }
+    if (isOtherFile) {
       this.engine.seekMusic(0);
     }
     this.recorder.setSource(source);
@@ -93,7 +125,9 @@ export class PlaybackController implements Playback {
   resume = (): void => {
     const { request } = this.stateStore.getState();
     if (request) {
-      this.setState(this.startOutput(request));
+      const state = this.startOutput(request);
+      this.recorder.resume();
+      this.setState(state);
     }
   };
 
@@ -102,7 +136,6 @@ export class PlaybackController implements Playback {
       return;
     }
     this.engine.stop();
-    this.engine.seekMusic(0);
     this.restartTimer(null);
     this.recorder.finish();
     this.setState(STOPPED_STATE);
@@ -117,7 +150,7 @@ export class PlaybackController implements Playback {
 
   saveSessionCheckpoint = (): void => this.recorder.saveCheckpoint();
 
-  /** Pauses, or replaces the reason of an interruption so that its end resumes nothing. */
+  /** Pauses. After an interruption or a device failure, it cancels the automatic resume. */
   pauseWithReason(reason: PauseReason): void {
     const state = this.stateStore.getState();
     if (reason !== 'user') {
@@ -126,10 +159,37 @@ export class PlaybackController implements Playback {
     } else if (isPlayingOrStarting(state)) {
       this.engine.pause();
     }
-    if (isPlayingOrStarting(state) || this.isInterrupted()) {
-      this.recorder.saveCheckpoint();
+    if (
+      isPlayingOrStarting(state) ||
+      this.isInterrupted() ||
+      this.isAudioUnavailable()
+    ) {
+      this.recorder.pause();
       this.updateState(request => ({ status: 'paused', request, reason }));
     }
+  }
+
+  /** Releases the device, and keeps the request so that `resume` can retry it. */
+  failPlayback(reason: FailureReason): void {
+    this.engine.stop();
+    this.recorder.pause();
+    this.updateState(request => ({ status: 'failed', request, reason }));
+  }
+
+  /** Turns a stream that has stopped under a sound into the status `failed`, from which `PlaybackRecovery` resumes. */
+  checkOutput(): void {
+    if (!this.engine.isStalled()) {
+      return;
+    }
+    this.engine.silenceImmediately();
+    if (isPlayingOrStarting(this.stateStore.getState())) {
+      this.failPlayback('audioUnavailable');
+    }
+  }
+
+  isAudioUnavailable(): boolean {
+    const state = this.stateStore.getState();
+    return state.status === 'failed' && state.reason === 'audioUnavailable';
   }
 
   isInterrupted(): boolean {
@@ -143,16 +203,9 @@ export class PlaybackController implements Playback {
 
   /** Applies the current settings and calibration to the playing sound. */
   refreshOutput(): void {
+    this.checkOutput();
     if (isPlayingOrStarting(this.stateStore.getState())) {
       this.resume();
-    }
-  }
-
-  /** Continues on a new audio context if the device's stream has failed. */
-  recoverOutput(): void {
-    if (this.engine.isStalled()) {
-      this.engine.silenceImmediately();
-      this.refreshOutput();
     }
   }
 

@@ -1,62 +1,46 @@
-import { createErrorHandler } from '../services/Logger';
 import type { Services } from '../services/Services';
 import type { PlaybackController } from './PlaybackController';
+import { PlaybackRecovery } from './PlaybackRecovery';
 
-/** Pauses, ducks and resumes playback as the system's audio session demands. */
+/** Pauses, ducks and resumes playback as the system's audio session and device demand. */
 export function connectAudioSession(
   controller: PlaybackController,
-  { audioRoute, audioSession, logger }: Services,
+  services: Services,
 ): void {
-  let hadHeadphones = Promise.resolve(false);
-  let interruptionCount = 0;
-
-  function handleInterruptionBegan(): void {
-    interruptionCount += 1;
-    if (!controller.isInterrupted()) {
-      hadHeadphones = audioRoute.hasHeadphones();
-    }
-    controller.pauseWithReason('interruption');
-  }
-
-  /** A disconnection during a call is not always reported, so the routes are compared. */
-  async function resumeOnSameRoute(): Promise<void> {
-    const initialInterruptionCount = interruptionCount;
-    const hasLostHeadphones =
-      (await hadHeadphones) && !(await audioRoute.hasHeadphones());
-    // A command or another interruption may have arrived during the route queries.
-    if (
-      !controller.isInterrupted() ||
-      interruptionCount !== initialInterruptionCount
-    ) {
-      return;
-    }
-    if (hasLostHeadphones) {
-      controller.pauseWithReason('headphonesDisconnected');
-    } else {
-      controller.resume();
-    }
-  }
+  const recovery = new PlaybackRecovery(controller, services);
 
   function handleInterruptionEnded(shouldResume: boolean): void {
     if (!controller.isInterrupted()) {
       controller.setDucked(false);
     } else if (shouldResume) {
-      resumeOnSameRoute().catch(createErrorHandler(logger, 'playback.resume'));
+      recovery.handleInterruptionEnded();
     } else {
       controller.pauseWithReason('otherAudio');
     }
   }
 
-  audioSession.addEventListener(event => {
+  services.audioSession.addEventListener(event => {
     switch (event.type) {
       case 'interruptionBegan':
-        return handleInterruptionBegan();
+        recovery.handleInterruptionBegan();
+        return controller.pauseWithReason('interruption');
       case 'interruptionEnded':
         return handleInterruptionEnded(event.shouldResume);
       case 'duckingBegan':
         return controller.setDucked(true);
       case 'headphonesDisconnected':
         return controller.pauseWithReason('headphonesDisconnected');
+      case 'outputLost':
+        return controller.checkOutput();
+    }
+  });
+
+  // iOS has no event for a failed stream, so it is also checked whenever JavaScript gets to run.
+  services.clock.addTickListener(() => controller.checkOutput());
+  services.appLifecycle.addChangeListener(isInForeground => {
+    if (isInForeground) {
+      controller.checkOutput();
+      recovery.handleForeground();
     }
   });
 }

@@ -3,6 +3,8 @@ import { ORIGINS } from '../domain/sound/origins';
 import type { StateContext } from '../state/StateContext';
 import { connectAudioSession } from './connectAudioSession';
 import { connectLockScreen } from './connectLockScreen';
+import { connectResumeData, saveResumeData } from './connectResumeData';
+import { handleSongEnded, handleSongUnplayable } from './musicSequence';
 import type { Playback } from './Playback';
 import { PlaybackController } from './PlaybackController';
 
@@ -22,9 +24,15 @@ function hasOutputSettingChanged(
 /** Call it once per process: playback outlives every screen, and its listeners are never removed. */
 export function createPlayback(context: StateContext): Playback {
   const { services, store } = context;
-  const controller = new PlaybackController(context);
+  const controller: PlaybackController = new PlaybackController(context, {
+    onSongEnded: () => handleSongEnded(runtime),
+    onSongUnplayable: () => handleSongUnplayable(runtime),
+    onCheckpoint: () => saveResumeData(runtime),
+  });
+  const runtime = { ...context, playback: controller };
   connectAudioSession(controller, services);
-  connectLockScreen(controller, context);
+  connectLockScreen(runtime);
+  connectResumeData(runtime);
 
   store.subscribe((data, previousData) => {
     if (hasOutputSettingChanged(data, previousData)) {
@@ -32,13 +40,9 @@ export function createPlayback(context: StateContext): Playback {
     }
   });
 
-  // A failed stream emits no event, so it is checked whenever JavaScript gets to run.
-  services.clock.addTickListener(() => controller.recoverOutput());
   services.appLifecycle.addChangeListener(isInForeground => {
     const { request } = controller.stateStore.getState();
-    if (isInForeground) {
-      controller.recoverOutput();
-    } else if (request && ORIGINS[request.origin].isTestSignal) {
+    if (!isInForeground && request && ORIGINS[request.origin].isTestSignal) {
       controller.stop();
     }
   });

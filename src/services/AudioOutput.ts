@@ -28,4 +28,6 @@ export interface AudioOutput {
   createContext(): AudioOutputContext;
   /** Resolves to null when the file cannot be decoded. */
   readMusicDurationSec(path: string): Promise<number | null>;
+  /** Resolves after `delaySec`, also on a locked phone with no context running. */
+  waitForDelay(delaySec: number): Promise<void>;
 }

@@ -1,85 +1,99 @@
-import {
-  findMusicSizeError,
-  type MusicFileError,
-  splitMusicFileName,
-} from '../domain/music/musicFile';
-import type { Song } from '../domain/schemas/song';
-import type { PickedFile } from '../services/FileService';
-import { createErrorHandler } from '../services/Logger';
-import { createId } from '../utils/random';
+import { findSong, shuffleSongs } from '../domain/music/playlist';
+import type { AppData } from '../domain/schemas/appData';
+import type { Song, SongFailure } from '../domain/schemas/song';
+import { attemptWrite } from '../storage/storageErrors';
 import type { StateContext } from './StateContext';
 
-export type MusicImportError = MusicFileError | 'saveFailed';
+/** For changes that playback makes: a failed write never stops the music. */
+function attemptCommit(
+  { store, services }: StateContext,
+  changes: Partial<AppData>,
+): void {
+  attemptWrite(services.logger, () => store.commitChanges(changes));
+}
 
-export type MusicImportResult =
-  | { status: 'imported'; musicFile: Song }
-  | { status: 'cancelled' }
-  | { status: 'failed'; error: MusicImportError };
-
-/** Lets the user pick a file and makes it the current one. Any other outcome changes nothing. */
-export async function importMusicFile(
+function updateSong(
   context: StateContext,
-): Promise<MusicImportResult> {
-  let pickedFile: PickedFile | null;
-  try {
-    pickedFile = await context.services.files.pickFile('audio');
-  } catch (error) {
-    context.services.logger.logError('music.import', error);
-    return { status: 'failed', error: 'unplayable' };
-  }
-  if (!pickedFile) {
-    return { status: 'cancelled' };
-  }
-  const { sizeBytes } = pickedFile;
-  const sizeError = sizeBytes === null ? null : findMusicSizeError(sizeBytes);
-  if (sizeError) {
-    return { status: 'failed', error: sizeError };
-  }
-  try {
-    return await replaceMusicFile(context, pickedFile);
-  } catch (error) {
-    context.services.logger.logError('music.import', error);
-    return { status: 'failed', error: 'saveFailed' };
+  fileName: string,
+  changes: Partial<Song>,
+): void {
+  const songs = context.store
+    .getState()
+    .songs.map(song =>
+      song.fileName === fileName ? { ...song, ...changes } : song,
+    );
+  attemptCommit(context, { songs });
+}
+
+export function saveMusicPosition(
+  context: StateContext,
+  musicPosition: AppData['musicPosition'],
+): void {
+  attemptCommit(context, { musicPosition });
+}
+
+export function setSongFailure(
+  context: StateContext,
+  fileName: string | undefined,
+  failure: SongFailure | undefined,
+): void {
+  const song = findSong(context.store.getState().songs, fileName);
+  if (song && song.failure !== failure) {
+    updateSong(context, song.fileName, { failure });
   }
 }
 
-/** Rejects when the copy or its record cannot be written. */
-async function replaceMusicFile(
-  { store, services, i18n }: StateContext,
-  pickedFile: PickedFile,
-): Promise<MusicImportResult> {
-  const { audioOutput, clock, files, logger, random } = services;
-  const { title, extension } = splitMusicFileName(pickedFile.name ?? '');
-  // The decoder opens neither content URIs nor percent-encoded paths.
-  const fileName = createId(clock.getNow(), random) + extension;
-  const path = files.getPath('music', fileName);
-  const previousFileName = store.getState().songs[0]?.fileName;
+/** Does nothing while shuffle is off. */
+export function reshuffleSongs(
+  context: StateContext,
+  firstFileName?: string,
+): void {
+  const { songs, settings } = context.store.getState();
+  if (settings.isMusicShuffled) {
+    attemptCommit(context, {
+      songs: shuffleSongs(songs, context.services.random, firstFileName),
+    });
+  }
+}
 
-  try {
-    await files.copyPickedFile(pickedFile, path);
-    const sizeBytes = await files.getSizeBytes(path);
-    const sizeError = findMusicSizeError(sizeBytes);
-    const durationSec = sizeError
-      ? null
-      : await audioOutput.readMusicDurationSec(path);
-    if (durationSec === null) {
-      return { status: 'failed', error: sizeError ?? 'unplayable' };
-    }
-    const musicFile = {
-      title: title || i18n.t('music.untitled'),
-      fileName,
-      durationSec,
-      sizeBytes,
-    };
-    store.commitChanges({ songs: [musicFile] });
-    return { status: 'imported', musicFile };
-  } finally {
-    const isImported = store.getState().songs[0]?.fileName === fileName;
-    const unusedFileName = isImported ? previousFileName : fileName;
-    if (unusedFileName) {
-      await files
-        .deleteFile(files.getPath('music', unusedFileName))
-        .catch(createErrorHandler(logger, 'music.deleteCopy'));
+export function moveSong(
+  { store }: StateContext,
+  fromIndex: number,
+  toIndex: number,
+): void {
+  const songs = [...store.getState().songs];
+  songs.splice(toIndex, 0, ...songs.splice(fromIndex, 1));
+  store.commitChanges({ songs });
+}
+
+/** Deletes the copies before the records, because a full disk accepts no write until then. */
+export async function deleteSongs(
+  { store, services: { files } }: StateContext,
+  deletedSongs: readonly Song[],
+): Promise<void> {
+  const fileNames = new Set(deletedSongs.map(({ fileName }) => fileName));
+  for (const fileName of fileNames) {
+    await files.deleteFile(files.getPath('music', fileName));
+  }
+  store.commitChanges({
+    songs: store.getState().songs.filter(song => !fileNames.has(song.fileName)),
+  });
+}
+
+/** Deletes the copy that a killed import left behind, and measures a song from format 1. Call it at launch. */
+export async function reconcileMusicFiles(
+  context: StateContext,
+): Promise<void> {
+  const { files } = context.services;
+  for (const fileName of await files.listFileNames('music')) {
+    const path = files.getPath('music', fileName);
+    const song = findSong(context.store.getState().songs, fileName);
+    if (!song) {
+      await files.deleteFile(path);
+    } else if (song.sizeBytes === null) {
+      updateSong(context, fileName, {
+        sizeBytes: await files.getSizeBytes(path),
+      });
     }
   }
 }

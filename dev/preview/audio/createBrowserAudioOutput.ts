@@ -23,6 +23,8 @@ export function createBrowserAudioOutput(
         },
       });
     },
+    waitForDelay: delaySec =>
+      new Promise(resolve => setTimeout(resolve, delaySec * 1000)),
     async readMusicDurationSec(path) {
       const element = await loadMusic(path);
       return element?.duration ?? null;

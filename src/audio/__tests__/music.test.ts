@@ -35,12 +35,15 @@ describe('the music graph', () => {
     expect(measurePeak(right)).toBe(0);
   });
 
-  it('keeps a clipped recording below full scale', async () => {
-    const { left } = await renderMusic(
-      {},
-      { durationSec: 1, channels: [generateClippedSine] },
-    );
+  it.each([{ centerHz: 4000 }, { centerHz: 2000, secondCenterHz: 8000 }])(
+    'keeps a clipped recording below full scale with %j',
+    async notch => {
+      const { left } = await renderMusic(notch, {
+        durationSec: 1,
+        channels: [generateClippedSine],
+      });
 
-    expect(measurePeak(left)).toBeLessThan(1);
-  });
+      expect(measurePeak(left)).toBeLessThan(1);
+    },
+  );
 });

@@ -13,10 +13,7 @@ import { addEarBalance } from './earBalance';
 const HEADROOM_GAIN = 0.5;
 
 /** The lower notch has more rounding noise. It comes first, so that none lands in the higher one. */
-export function designMusicFilter(
-  notch: MusicNotch,
-  sampleRate: number,
-): Filter {
+function designMusicFilter(notch: MusicNotch, sampleRate: number): Filter {
   return listNotchCentersHz(notch).flatMap(centerHz =>
     designNotchFilter({ ...notch, centerHz }, sampleRate),
   );

@@ -1,7 +1,10 @@
-import type { MusicFileError } from './musicFile';
-
 export type SkipReason =
-  MusicFileError | 'duplicate' | 'playlistFull' | 'copyFailed';
+  | 'empty'
+  | 'tooLarge'
+  | 'unplayable'
+  | 'duplicate'
+  | 'playlistFull'
+  | 'copyFailed';
 
 export interface SkippedFile {
   name: string;

@@ -14,7 +14,7 @@ export const songSchema = z.object({
   sizeBytes: countSchema.nullable(),
   /** How the last attempt to play the song failed. Absent for a song that plays. */
   failure: songFailureSchema.optional(),
-  /** Shuffled songs play in ascending order of this value. Absent until the first shuffle. */
+  /** Shuffled songs play in ascending order of this value. Absent for a file from format 1. */
   shuffleKey: z.number().optional(),
 });
 export type Song = z.infer<typeof songSchema>;

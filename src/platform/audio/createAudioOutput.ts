@@ -40,9 +40,11 @@ function createContext(library: Library): AudioOutputContext {
 
 export function createAudioOutput(
   library: Library,
+  waitForDelay: AudioOutput['waitForDelay'],
   logger: Logger,
 ): AudioOutput {
   return {
+    waitForDelay,
     createContext: () => createContext(library),
     async readMusicDurationSec(path) {
       try {

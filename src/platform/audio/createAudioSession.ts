@@ -26,6 +26,7 @@ export function createAudioSession(
       audioManager.observeAudioInterruptions(
         platformOs === 'ios' || !shouldMixWithOtherAudio,
       );
+      // With the patch, Android rejects this when the focus request was refused.
       await audioManager.setAudioSessionActivity(true);
     },
 
@@ -51,6 +52,8 @@ export function createAudioSession(
         audioManager.addSystemEventListener('routeChange', ({ reason }) => {
           if (reason === 'OldDeviceUnavailable') {
             listener({ type: 'headphonesDisconnected' });
+          } else if (reason === 'NoSuitableRouteForCategory') {
+            listener({ type: 'outputLost' });
           }
         }),
       ];

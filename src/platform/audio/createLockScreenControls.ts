@@ -11,21 +11,27 @@ type NotificationManager = Pick<
   'addEventListener' | 'enableControl' | 'hide' | 'show'
 >;
 
-/** iOS starts with all controls but `stop` enabled. On Android, the patch sets the controls. */
-const IOS_CONTROL_STATES: [PlaybackControlName, isEnabled: boolean][] = [
-  ['stop', true],
-  ['nextTrack', false],
-  ['previousTrack', false],
-  ['skipForward', false],
-  ['skipBackward', false],
-  ['seekTo', false],
-];
+/** iOS starts with all controls but `stop` enabled. */
+function listIosControlStates(
+  canSkip: boolean,
+): [PlaybackControlName, isEnabled: boolean][] {
+  return [
+    ['stop', true],
+    ['nextTrack', canSkip],
+    ['previousTrack', canSkip],
+    ['skipForward', false],
+    ['skipBackward', false],
+    ['seekTo', false],
+  ];
+}
 
 const COMMAND_EVENTS = [
   ['playbackNotificationPlay', 'play'],
   ['playbackNotificationPause', 'pause'],
   ['playbackNotificationStop', 'stop'],
   ['playbackNotificationDismissed', 'stop'],
+  ['playbackNotificationPreviousTrack', 'previousTrack'],
+  ['playbackNotificationNextTrack', 'nextTrack'],
 ] as const;
 
 export function createLockScreenControls(
@@ -35,7 +41,8 @@ export function createLockScreenControls(
   logger: Logger,
 ): LockScreenControls {
   const runInSequence = pLimit(1);
-  let shouldConfigureControls = platformOs === 'ios';
+  /** Null until iOS's controls have been configured. */
+  let configuredCanSkip: boolean | null = null;
 
   /** `enableControl` also shows the notification, so it must finish before `hide` runs. */
   function enqueueTask(task: () => Promise<void>): void {
@@ -44,9 +51,15 @@ export function createLockScreenControls(
   }
 
   return {
-    show({ title, subtitle, isPlaying }) {
+    show({ title, subtitle, isPlaying, canSkip }, labels) {
+      // The patch adds these, because Android drops the rapid updates of `enableControl`.
+      const androidInfo = {
+        androidLabels: labels,
+        androidTrackControls: canSkip,
+      };
       enqueueTask(async () => {
         await manager.show({
+          ...androidInfo,
           title,
           artist: subtitle,
           // A bundled image resolves to a file URL on iOS, where the library needs a path.
@@ -56,12 +69,12 @@ export function createLockScreenControls(
           state: isPlaying ? 'playing' : 'paused',
           speed: isPlaying ? 1 : 0,
         });
-        if (shouldConfigureControls) {
+        if (platformOs === 'ios' && configuredCanSkip !== canSkip) {
           // iOS runs these calls on a concurrent queue, and they share unlocked state.
-          for (const [name, isEnabled] of IOS_CONTROL_STATES) {
+          for (const [name, isEnabled] of listIosControlStates(canSkip)) {
             await manager.enableControl(name, isEnabled);
           }
-          shouldConfigureControls = false;
+          configuredCanSkip = canSkip;
         }
       });
     },

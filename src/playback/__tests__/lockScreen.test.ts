@@ -14,12 +14,22 @@ describe('lock-screen content', () => {
     [
       'sleep',
       createNoiseSource(),
-      { title: 'Pink noise', subtitle: 'Sleep Mode', isPlaying: true },
+      {
+        title: 'Pink noise',
+        subtitle: 'Sleep Mode',
+        isPlaying: true,
+        canSkip: false,
+      },
     ],
     [
       'music',
       createMusicSource(),
-      { title: 'Canción 1', subtitle: 'Notched music', isPlaying: true },
+      {
+        title: 'Canción 1',
+        subtitle: 'Notched music',
+        isPlaying: true,
+        canSkip: true,
+      },
     ],
     ['tune', createToneSource(), null],
   ] as const)('follows a request from %s', async (origin, source, content) => {
@@ -36,6 +46,7 @@ describe('lock-screen content', () => {
       title: 'Pink noise',
       subtitle: 'Paused for a call or other audio',
       isPlaying: false,
+      canSkip: false,
     });
   });
 

@@ -35,6 +35,16 @@ describe('when audio cannot start', () => {
     expect(audioSession.state).toBe('inactive');
   });
 
+  it('does not start later by itself', async () => {
+    expectLoggedErrors('playback.start');
+    const { audioOutput, appLifecycle, getState } = await failToStart();
+    audioOutput.isAvailable = true;
+    appLifecycle.setIsInForeground(true);
+    await audioOutput.advanceTime(600);
+
+    expect(getState().status).toBe('failed');
+  });
+
   it('plays after a retry', async () => {
     expectLoggedErrors('playback.start');
     const { playback, audioOutput, getState } = await failToStart();
@@ -55,7 +65,7 @@ describe('when audio cannot start', () => {
       };
     });
     playback.updateSource(createNoiseSource({ noiseType: 'notched' }));
-    await audioOutput.advanceTime(SETTLE_SEC);
+    await audioOutput.advanceTime(0);
 
     expect(getState()).toMatchObject({
       status: 'failed',
@@ -81,8 +91,35 @@ describe('when the stream fails', () => {
     const { audioOutput, appLifecycle, getState } = await startPlayback();
     audioOutput.failStream();
     appLifecycle.setIsInForeground(true);
+    await audioOutput.advanceTime(0);
 
-    expect(getState().status).toBe('starting');
+    expect(getState().status).toBe('playing');
+  });
+
+  it('does not continue on the speaker after an unreported loss of headphones', async () => {
+    const { audioOutput, audioRoute, audioSession, getState } =
+      await startPlayback();
+    audioRoute.connectHeadphones();
+    audioOutput.failStream();
+    audioRoute.outputDevice = 'speaker';
+    audioSession.emitEvent({ type: 'outputLost' });
+    await audioOutput.advanceTime(SETTLE_SEC);
+
+    expect(getState()).toMatchObject({
+      status: 'paused',
+      reason: 'headphonesDisconnected',
+    });
+  });
+
+  it('is not moved to the speaker by a change of volume', async () => {
+    const { playback, audioOutput, audioRoute } = await startPlayback();
+    audioRoute.connectHeadphones();
+    audioOutput.failStream();
+    audioRoute.outputDevice = 'speaker';
+    playback.updateSource(createNoiseSource({ volume: 0.5 }));
+    await audioOutput.advanceTime(SETTLE_SEC);
+
+    expect(audioOutput.isRunning()).toBe(false);
   });
 
   it('replaces a context that failed during a pause', async () => {
@@ -107,5 +144,92 @@ describe('when the stream fails', () => {
     await audioOutput.advanceTime(0);
 
     expect(audioSession.state).toBe('inactive');
+  });
+});
+
+describe('when the device is unavailable at the end of a call', () => {
+  async function endCallWithOutage(outageSec: number) {
+    expectLoggedErrors('playback.start');
+    const fixture = await startPlayback({ origin: 'sleep' });
+    const { audioOutput, audioRoute, audioSession } = fixture;
+    audioRoute.connectHeadphones();
+    audioSession.beginInterruption();
+    audioOutput.isAvailable = false;
+    audioSession.endInterruption();
+    await audioOutput.advanceTime(outageSec);
+    audioOutput.isAvailable = true;
+    return fixture;
+  }
+
+  it.each([
+    [0.1, 0.2],
+    [5, 3],
+    [590, 30],
+  ])(
+    'an outage of %f s is followed by sound within %f s',
+    async (outageSec, delaySec) => {
+      const { audioOutput, getState } = await endCallWithOutage(outageSec);
+      await audioOutput.advanceTime(delaySec);
+
+      expect(getState().status).toBe('playing');
+    },
+  );
+
+  it('the retries end after ten minutes', async () => {
+    const { audioOutput, getState } = await endCallWithOutage(620);
+    await audioOutput.advanceTime(600);
+
+    expect(getState().status).toBe('failed');
+  });
+
+  it('opening the app retries even after that', async () => {
+    const { audioOutput, appLifecycle, getState } =
+      await endCallWithOutage(620);
+    appLifecycle.setIsInForeground(true);
+    await audioOutput.advanceTime(0);
+
+    expect(getState().status).toBe('playing');
+  });
+
+  it.each(['pause', 'stop'] as const)(
+    '%s cancels the retries',
+    async command => {
+      const { playback, audioOutput } = await endCallWithOutage(5);
+      playback[command]();
+      await audioOutput.advanceTime(600);
+
+      expect(audioOutput.isRunning()).toBe(false);
+    },
+  );
+
+  it('a retry does not move the sound to the speaker', async () => {
+    const { audioOutput, audioRoute } = await endCallWithOutage(5);
+    audioRoute.outputDevice = 'speaker';
+    await audioOutput.advanceTime(600);
+
+    expect(audioOutput.isRunning()).toBe(false);
+  });
+});
+
+describe('lastPlayingAt', () => {
+  it('follows the sound to within a minute', async () => {
+    const { audioOutput, store } = await startPlayback();
+    await audioOutput.advanceTime(150);
+
+    expect(store.getState().lastPlayingAt).toBe('2027-01-08T20:02:00.000Z');
+  });
+
+  it.each(['pause', 'stop'] as const)('is cleared by %s', async command => {
+    const { playback, store } = await startPlayback();
+    playback[command]();
+
+    expect(store.getState().lastPlayingAt).toBeNull();
+  });
+
+  it('is not set by a test signal', async () => {
+    const { audioOutput, store } = await startPlayback({ origin: 'tune' });
+    await audioOutput.advanceTime(150);
+
+    expect(store.getState().lastPlayingAt).toBeNull();
   });
 });

@@ -15,6 +15,7 @@ export interface OpenOutput {
  */
 export class AudioDevice {
   private output: OpenOutput | null = null;
+  private isMixingWithOtherAudio = false;
   private readonly enqueueTask = pLimit(1);
 
   constructor(
@@ -57,8 +58,16 @@ export class AudioDevice {
   private async resumeOutput(
     shouldMixWithOtherAudio: boolean,
   ): Promise<OpenOutput> {
+    // A new focus request for each song would cut off a navigation prompt.
+    if (
+      this.output?.context.isRunning() &&
+      shouldMixWithOtherAudio === this.isMixingWithOtherAudio
+    ) {
+      return this.output;
+    }
     try {
       await this.services.audioSession.activate(shouldMixWithOtherAudio);
+      this.isMixingWithOtherAudio = shouldMixWithOtherAudio;
       this.output ??= this.openOutput();
       await this.output.context.resume();
       return this.output;

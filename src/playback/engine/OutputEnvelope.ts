@@ -19,7 +19,7 @@ function getTimerGain(remainingSec: number | null): number {
 }
 
 /**
- * The last stage before the output. It is silent until `fadeIn`, and
+ * The last stage before the output. It holds `initialGain` until `fadeIn`, and
  * neither of its gains ever exceeds 1.
  *
  *     input ─► timerFader ─► transitionFader ─► destination
@@ -32,8 +32,13 @@ export class OutputEnvelope {
   constructor(
     private readonly nodeFactory: AudioNodeFactory,
     remainingSec: number | null,
+    initialGain = 0,
   ) {
-    this.transitionFader = new Fader(nodeFactory, nodeFactory.destination, 0);
+    this.transitionFader = new Fader(
+      nodeFactory,
+      nodeFactory.destination,
+      initialGain,
+    );
     this.timerFader = new Fader(
       nodeFactory,
       this.transitionFader.input,

@@ -1,5 +1,4 @@
 import type { Logger } from '../../services/Logger';
-import type { FailureReason } from '../PlaybackState';
 import type { AudioDevice } from './AudioDevice';
 import {
   canUpdateInPlace,
@@ -8,16 +7,21 @@ import {
 } from './OutputConfig';
 import { Player, type PlayerListener } from './Player';
 
-/** No method is called synchronously from an engine command. */
+/**
+ * No method is called synchronously from an engine command. After either song
+ * event the engine is silent but keeps the audio session, which iOS would not
+ * grant again in the background, so the listener must call `play` or `stop`.
+ */
 interface EngineListener extends PlayerListener {
   onStarted(): void;
-  onFailed(reason: FailureReason): void;
+  onAudioUnavailable(): void;
+  onSongUnplayable(): void;
 }
 
 type StartingState = { status: 'starting'; config: OutputConfig };
 
 type EngineState =
-  | { status: 'stopped' | 'paused' }
+  | { status: 'stopped' | 'paused' | 'songEnded' }
   | StartingState
   | { status: 'playing'; config: OutputConfig; player: Player };
 
@@ -58,9 +62,11 @@ export class PlaybackEngine {
     }
     const startingState: StartingState = { status: 'starting', config };
     this.setState(startingState);
-    this.startPlayer(startingState).catch(error => {
+    // A fade-in would cut the first notes of a song that follows another.
+    const shouldFadeIn = state.status !== 'songEnded';
+    this.startPlayer(startingState, shouldFadeIn).catch(error => {
       this.logger.logError('playback.start', error);
-      this.failStart(startingState, 'audioUnavailable');
+      this.failStart(startingState);
     });
     return 'starting';
   }
@@ -124,7 +130,10 @@ export class PlaybackEngine {
   }
 
   /** A later command replaces `this.state`, which cancels this start. */
-  private async startPlayer(state: StartingState): Promise<void> {
+  private async startPlayer(
+    state: StartingState,
+    shouldFadeIn: boolean,
+  ): Promise<void> {
     const output = await this.device.start(
       state.config.shouldMixWithOtherAudio,
     );
@@ -138,7 +147,8 @@ export class PlaybackEngine {
       return;
     }
     if (musicPath !== null && !musicStream) {
-      this.failStart(state, 'unplayableFile');
+      this.pause();
+      this.listener.onSongUnplayable();
       return;
     }
     musicStream?.seek(this.musicPositionSec);
@@ -146,23 +156,26 @@ export class PlaybackEngine {
     const remainingSec = this.getRemainingSec();
     const player = new Player(
       output,
-      { config, remainingSec, musicStream },
-      this.listener,
+      { config, remainingSec, musicStream, shouldFadeIn },
+      { ...this.listener, onSongEnded: () => this.handleSongEnded() },
     );
     this.state = { status: 'playing', config, player };
     this.listener.onStarted();
   }
 
-  private failStart(state: StartingState, reason: FailureReason): void {
+  private handleSongEnded(): void {
+    this.setState({ status: 'songEnded' });
+    this.listener.onSongEnded();
+  }
+
+  private failStart(state: StartingState): void {
     if (this.state !== state) {
       return;
     }
     this.stop();
-    if (reason === 'audioUnavailable') {
-      // Closing the context also frees a partly built graph.
-      this.abortFades();
-    }
-    this.listener.onFailed(reason);
+    // Closing the context also frees a partly built graph.
+    this.abortFades();
+    this.listener.onAudioUnavailable();
   }
 
   /** Returns false when the player must be replaced. */

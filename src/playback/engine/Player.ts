@@ -13,8 +13,8 @@ const CHECKPOINT_INTERVAL_SEC = 60;
 const OUTPUT_DRAIN_SEC = 0.5;
 
 export interface PlayerListener {
-  /** The timer ran out or the music file ended. */
-  onFinished(): void;
+  onTimerEnded(): void;
+  onSongEnded(): void;
   /** Called every `CHECKPOINT_INTERVAL_SEC` of audible time. */
   onCheckpoint(): void;
 }
@@ -24,11 +24,12 @@ interface PlayerOptions {
   remainingSec: number | null;
   /** Required for a music source. The player starts and closes it. */
   musicStream: MusicStream | null;
+  shouldFadeIn: boolean;
 }
 
 /**
  * One uninterrupted interval of sound on a running context, from its fade-in to
- * its fade-out. It owns every node involved; a resume creates a new player.
+ * its fade-out. It owns every node involved; a resume or another song creates a new player.
  */
 export class Player {
   private readonly envelope: OutputEnvelope;
@@ -40,10 +41,19 @@ export class Player {
 
   constructor(
     private readonly output: OpenOutput,
-    { config: { source, earGains }, remainingSec, musicStream }: PlayerOptions,
+    {
+      config: { source, earGains },
+      remainingSec,
+      musicStream,
+      shouldFadeIn,
+    }: PlayerOptions,
     private readonly listener: PlayerListener,
   ) {
-    this.envelope = new OutputEnvelope(output.context, remainingSec);
+    this.envelope = new OutputEnvelope(
+      output.context,
+      remainingSec,
+      shouldFadeIn ? 0 : 1,
+    );
     const { input } = this.envelope;
     if (source.kind !== 'music') {
       this.sourcePlayer = new SynthesisPlayer(output, input, source, earGains);
@@ -56,7 +66,7 @@ export class Player {
         earGains,
       );
       this.sourcePlayer = this.musicPlayer;
-      musicStream.start(() => listener.onFinished());
+      musicStream.start(() => listener.onSongEnded());
     } else {
       throw new Error('musicStream is required when source.kind is "music"');
     }
@@ -120,7 +130,7 @@ export class Player {
       return;
     }
     const timeSec = this.output.context.currentTime + remainingSec;
-    this.endTimer.schedule(timeSec, () => this.listener.onFinished());
+    this.endTimer.schedule(timeSec, () => this.listener.onTimerEnded());
   }
 
   private scheduleCheckpoint(): void {

@@ -45,7 +45,7 @@ function createFixture() {
     mediaSource,
     context,
     library,
-    output: createAudioOutput(library, fakeLogger),
+    output: createAudioOutput(library, jest.fn(), fakeLogger),
   };
 }
 

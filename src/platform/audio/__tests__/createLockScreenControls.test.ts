@@ -9,6 +9,15 @@ const CONTENT = {
   title: 'Pink noise',
   subtitle: 'Sleep Mode',
   isPlaying: true,
+  canSkip: false,
+};
+const LABELS = {
+  play: 'Play',
+  pause: 'Pause',
+  stop: 'Stop',
+  previousTrack: 'Previous song',
+  nextTrack: 'Next song',
+  channel: 'Sound controls',
 };
 
 /** As in the library, `enableControl` also shows the notification. */
@@ -50,7 +59,7 @@ describe('show', () => {
     [false, { state: 'paused', speed: 0 }],
   ])('gives both systems isPlaying %s', async (isPlaying, expectedInfo) => {
     const { manager, controls } = createFixture();
-    controls.show({ ...CONTENT, isPlaying });
+    controls.show({ ...CONTENT, isPlaying }, LABELS);
     await flushMicrotasks();
 
     expect(manager.show).toHaveBeenCalledWith(
@@ -73,7 +82,7 @@ describe('show', () => {
     ],
   ])('passes the artwork %s as %s', async (artworkUri, uri) => {
     const { manager, controls } = createFixture('ios', artworkUri);
-    controls.show(CONTENT);
+    controls.show(CONTENT, LABELS);
     await flushMicrotasks();
 
     expect(manager.show).toHaveBeenCalledWith(
@@ -83,7 +92,7 @@ describe('show', () => {
 
   it('replaces the skip and seek controls with stop on iOS', async () => {
     const { notification, controls } = createFixture('ios');
-    controls.show(CONTENT);
+    controls.show(CONTENT, LABELS);
     await flushMicrotasks();
 
     expect(Object.fromEntries(notification.controls)).toEqual({
@@ -96,10 +105,22 @@ describe('show', () => {
     });
   });
 
+  it('enables previous and next on iOS when music follows noise', async () => {
+    const { notification, controls } = createFixture('ios');
+    controls.show(CONTENT, LABELS);
+    controls.show({ ...CONTENT, canSkip: true }, LABELS);
+    await flushMicrotasks();
+
+    expect(Object.fromEntries(notification.controls)).toMatchObject({
+      nextTrack: true,
+      previousTrack: true,
+    });
+  });
+
   it('configures one control at a time on iOS', async () => {
     const { manager, controls } = createFixture('ios');
     manager.enableControl.mockReturnValue(new Promise(() => {}));
-    controls.show(CONTENT);
+    controls.show(CONTENT, LABELS);
     await flushMicrotasks();
 
     expect(manager.enableControl).toHaveBeenCalledTimes(1);
@@ -107,7 +128,7 @@ describe('show', () => {
 
   it('configures no control on Android, which drops rapid updates', async () => {
     const { manager, controls } = createFixture('android');
-    controls.show(CONTENT);
+    controls.show(CONTENT, LABELS);
     await flushMicrotasks();
 
     expect(manager.enableControl).not.toHaveBeenCalled();
@@ -119,8 +140,8 @@ describe('show', () => {
     manager.show.mockRejectedValueOnce(
       new Error('Notification not initialized'),
     );
-    controls.show(CONTENT);
-    controls.show(CONTENT);
+    controls.show(CONTENT, LABELS);
+    controls.show(CONTENT, LABELS);
     await flushMicrotasks();
 
     expect(notification.controls.get('stop')).toBe(true);
@@ -130,7 +151,7 @@ describe('show', () => {
 describe('hide', () => {
   it('leaves no notification when it directly follows show', async () => {
     const { notification, controls } = createFixture();
-    controls.show(CONTENT);
+    controls.show(CONTENT, LABELS);
     controls.hide();
     await flushMicrotasks();
 
@@ -144,6 +165,8 @@ describe('commands', () => {
     ['playbackNotificationPause', 'pause'],
     ['playbackNotificationStop', 'stop'],
     ['playbackNotificationDismissed', 'stop'],
+    ['playbackNotificationPreviousTrack', 'previousTrack'],
+    ['playbackNotificationNextTrack', 'nextTrack'],
   ])('maps %s to %s', (eventName, command) => {
     const { emitter, controls } = createFixture();
     const listener = jest.fn();
