@@ -29,6 +29,9 @@ export const exercisesFlows: ScreenFlow[] = [
           .fill(t(`exercises.question.${id}.example`));
       }
       await captureState('last-step');
+      await app.pressButton(t('exercises.discard.action'));
+      await captureState('discard');
+      await app.pressButton(t('common.cancel'));
       await app.pressButton(t('common.save'));
       await captureState('saved');
       await app.pressButton(t('common.close'));
@@ -38,6 +41,18 @@ export const exercisesFlows: ScreenFlow[] = [
       await captureState('record');
       await app.pressButton(t('common.delete'));
       await captureState('delete');
+    },
+  },
+  {
+    name: 'exercises-relaxation',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { t } = app;
+      await openExerciseList(app);
+      await app.pressButton(t('exercises.name.muscleRelaxation'));
+      await captureState('intro');
+      await app.pressButton(t('exercises.relaxation.start'));
+      await captureState('running');
     },
   },
   {

@@ -1,4 +1,5 @@
 import { markPlanStepDone } from '../domain/intake/plan';
+import type { LessonId } from '../domain/programs/curriculum';
 import {
   type FlareUpPlanFields,
   isFlareUpPlanEmpty,
@@ -22,15 +23,15 @@ function upsertProgress(
   ];
 }
 
-/** Does nothing unless the day is available today. */
+/** Does nothing unless the day is available on `date`. */
 export function completeProgramDay(
   { store, services }: StateContext,
   { programId, dayNumber }: ProgramDay,
+  date = toLocalDate(services.clock.getNow()),
 ): void {
   const { programs, plan } = store.getState();
-  const today = toLocalDate(services.clock.getNow());
-  const previousProgress = getProgramProgress(programs, programId, today);
-  const progress = addCompletedDay(previousProgress, dayNumber, today);
+  const previousProgress = getProgramProgress(programs, programId, date);
+  const progress = addCompletedDay(previousProgress, dayNumber, date);
   if (progress === previousProgress) {
     return;
   }
@@ -40,7 +41,7 @@ export function completeProgramDay(
   });
 }
 
-/** Returns the program to day 1 and keeps its streak. */
+/** Returns the program to day 1 and keeps its streak and answers. */
 export function restartProgram(
   { store, services }: StateContext,
   programId: ProgramId,
@@ -53,6 +54,25 @@ export function restartProgram(
       startedAt: today,
       completedDays: [],
     }),
+  });
+}
+
+/** Replaces the lesson's answer, or removes it when `text` is blank. */
+export function saveLessonAnswer(
+  { store, services }: StateContext,
+  lessonId: LessonId,
+  text: string,
+): void {
+  const answer = text.trim();
+  const updatedAt = services.clock.getNow().toISOString();
+  const otherAnswers = store
+    .getState()
+    .lessonAnswers.filter(record => record.lessonId !== lessonId);
+  store.commitChanges({
+    lessonAnswers:
+      answer === ''
+        ? otherAnswers
+        : [...otherAnswers, { lessonId, answer, updatedAt }],
   });
 }
 

@@ -24,6 +24,8 @@ export const EXERCISES = {
     durationMin: 4,
     questionIds: ['plainSound', 'touch', 'sight', 'switching', 'nextActivity'],
   },
+  // The user chooses its duration.
+  muscleRelaxation: { questionIds: ['afterRelaxing'] },
 } as const satisfies Record<ExerciseId, unknown>;
 
 export type QuestionId = (typeof EXERCISES)[ExerciseId]['questionIds'][number];
@@ -51,16 +53,13 @@ export function hasAnyAnswer(answers: readonly string[]): boolean {
   return answers.some(isAnswered);
 }
 
-/** Breathing and attention shift are complete without writing; the others need an answer. */
+/** The two exercises about thoughts need an answer; the others are complete without writing. */
 export function canSaveAnswers(
   exerciseId: ExerciseId,
   answers: readonly string[],
 ): boolean {
-  return (
-    exerciseId === 'relaxedBreathing' ||
-    exerciseId === 'attentionShift' ||
-    hasAnyAnswer(answers)
-  );
+  const isWritten = exerciseId === 'thoughtRecord' || exerciseId === 'reframing';
+  return !isWritten || hasAnyAnswer(answers);
 }
 
 /** Returns the index of the last answered question, or 0 when there is none. */

@@ -10,44 +10,49 @@ export interface ListenTask {
   ambience: AmbienceType;
 }
 
-export type ProgramTask =
-  | ListenTask
-  | { kind: 'exercise'; exerciseId: ExerciseId }
-  | { kind: 'journal' };
+interface ExerciseTask {
+  kind: 'exercise';
+  exerciseId: ExerciseId;
+}
 
-const JOURNAL_TASK: ProgramTask = { kind: 'journal' };
+const QUESTION_TASK = { kind: 'question' } as const;
+/** The lesson's question, then today's journal entry. */
+const JOURNAL_TASK = { kind: 'journal' } as const;
 
 function createListenTask(
   noiseType: NoiseType,
   durationMin: number,
   ambience: AmbienceType = 'none',
-): ProgramTask {
+): ListenTask {
   return { kind: 'listen', noiseType, durationMin, ambience };
 }
 
-function createExerciseTask(exerciseId: ExerciseId): ProgramTask {
+function createExerciseTask(exerciseId: ExerciseId): ExerciseTask {
   return { kind: 'exercise', exerciseId };
 }
 
-/** Each program's lessons in day order. A lesson's text has the translation key `lessons.<id>`. */
+/**
+ * Each program's lessons in day order. A lesson's text has the translation key
+ * `lessons.<id>`. It shows the user's answer from `recalledDayNumber` again.
+ */
 const LESSONS = {
   sleepReset: [
     { id: 'wakeTime', task: JOURNAL_TASK },
     { id: 'nightSound', task: createListenTask('pink', 15, 'rain') },
     { id: 'windingDown', task: createExerciseTask('relaxedBreathing') },
     { id: 'leavingBed', task: createListenTask('brown', 10) },
-    { id: 'worryTime', task: JOURNAL_TASK },
+    { id: 'worryTime', task: QUESTION_TASK },
     { id: 'sleepBeliefs', task: createExerciseTask('reframing') },
-    { id: 'sleepPlan', task: JOURNAL_TASK },
+    { id: 'sleepPlan', task: QUESTION_TASK, recalledDayNumber: 1 },
   ],
   habituation: [
     { id: 'tinnitusBasics', task: JOURNAL_TASK },
     { id: 'attentionAndThreat', task: createListenTask('pink', 10, 'rain') },
     { id: 'lowestLevel', task: createListenTask('pink', 10) },
     { id: 'slowBreathing', task: createExerciseTask('relaxedBreathing') },
-    { id: 'muscleRelease', task: createListenTask('brown', 10) },
+    { id: 'muscleRelease', task: createExerciseTask('muscleRelaxation') },
     { id: 'thoughtsAndFeelings', task: createExerciseTask('thoughtRecord') },
-    { id: 'smallChanges', task: JOURNAL_TASK },
+    { id: 'smallChanges', task: QUESTION_TASK },
     { id: 'thinkingPatterns', task: createExerciseTask('thoughtRecord') },
     { id: 'balancedThought', task: createExerciseTask('reframing') },
     { id: 'selfKindness', task: createExerciseTask('reframing') },
@@ -56,28 +61,33 @@ const LESSONS = {
     { id: 'lessChecking', task: createExerciseTask('attentionShift') },
     { id: 'allowingSound', task: createExerciseTask('relaxedBreathing') },
     { id: 'briefQuiet', task: createExerciseTask('relaxedBreathing') },
-    { id: 'everydaySound', task: JOURNAL_TASK },
-    { id: 'whatMatters', task: JOURNAL_TASK },
-    { id: 'firstStep', task: JOURNAL_TASK },
+    { id: 'everydaySound', task: QUESTION_TASK },
+    { id: 'whatMatters', task: QUESTION_TASK },
+    { id: 'firstStep', task: QUESTION_TASK, recalledDayNumber: 17 },
     { id: 'longerQuiet', task: createListenTask('pink', 5) },
-    { id: 'flareUpPlan', task: JOURNAL_TASK },
-    { id: 'lookingAhead', task: JOURNAL_TASK },
+    { id: 'flareUpPlan', task: { kind: 'flareUpPlan' } },
+    { id: 'lookingAhead', task: QUESTION_TASK, recalledDayNumber: 1 },
   ],
   focus: [
     { id: 'focusBaseline', task: JOURNAL_TASK },
     { id: 'backgroundSound', task: createListenTask('pink', 5) },
     { id: 'firstBlock', task: createListenTask('pink', 10) },
     { id: 'switchingAttention', task: createExerciseTask('attentionShift') },
-    { id: 'longerBlock', task: createListenTask('pink', 15) },
+    { id: 'longerBlock', task: createListenTask('pink', 15), recalledDayNumber: 1 },
     { id: 'realBreaks', task: createExerciseTask('relaxedBreathing') },
     { id: 'focusThoughts', task: createExerciseTask('reframing') },
-    { id: 'conversation', task: JOURNAL_TASK },
+    { id: 'conversation', task: QUESTION_TASK },
     { id: 'fullBlock', task: createListenTask('pink', 25) },
-    { id: 'focusRoutine', task: JOURNAL_TASK },
+    { id: 'focusRoutine', task: QUESTION_TASK, recalledDayNumber: 1 },
   ],
 } as const;
 
-type Lesson = (typeof LESSONS)[ProgramId][number];
+export type Lesson = (typeof LESSONS)[ProgramId][number];
+export type LessonId = Lesson['id'];
+type QuestionLesson = Extract<
+  Lesson,
+  { task: { kind: 'question' | 'journal' } }
+>;
 
 export function getLesson({ programId, dayNumber }: ProgramDay): Lesson {
   const lessons = LESSONS[programId];
@@ -88,4 +98,8 @@ export function getLesson({ programId, dayNumber }: ProgramDay): Lesson {
     );
   }
   return lesson;
+}
+
+export function hasQuestion(lesson: Lesson): lesson is QuestionLesson {
+  return lesson.task.kind === 'question' || lesson.task.kind === 'journal';
 }

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../utils/localDate';
 import { createRange } from '../../utils/math';
+import { getWakingDate, isLateNight } from '../dayPeriod';
 import {
   PROGRAM_DAY_COUNTS,
   PROGRAM_IDS,
@@ -73,23 +74,32 @@ export function isDoneForToday(
   return completedDates.includes(today);
 }
 
-/** Returns `progress` itself unless `dayNumber` is available on `today`. */
+/** Before 04:00, a day can count for yesterday if this program has none on that date. */
+export function canCountForYesterday(
+  { completedDates }: ProgramProgress,
+  now: Date,
+): boolean {
+  return isLateNight(now) && !completedDates.includes(getWakingDate(now));
+}
+
+/** Returns `progress` itself unless `dayNumber` is available on `date`. */
 export function addCompletedDay(
   progress: ProgramProgress,
   dayNumber: number,
-  today: LocalDate,
+  date: LocalDate,
 ): ProgramProgress {
-  if (getDayStatus(progress, dayNumber, today) !== 'available') {
+  if (getDayStatus(progress, dayNumber, date) !== 'available') {
     return progress;
   }
   const nextProgress = {
     ...progress,
+    startedAt: date < progress.startedAt ? date : progress.startedAt,
     completedDays: [...progress.completedDays, dayNumber],
-    completedDates: [...progress.completedDates, today].sort(),
+    completedDates: [...progress.completedDates, date].sort(),
   };
   return {
     ...nextProgress,
-    currentStreak: calculateCurrentStreak([nextProgress], today),
+    currentStreak: calculateCurrentStreak([nextProgress], date),
     longestStreak: calculateLongestStreak([nextProgress]),
   };
 }

@@ -6,6 +6,7 @@ export const EXERCISE_IDS = [
   'reframing',
   'relaxedBreathing',
   'attentionShift',
+  'muscleRelaxation',
 ] as const;
 export type ExerciseId = (typeof EXERCISE_IDS)[number];
 

@@ -46,7 +46,6 @@ export const lessonAnswerSchema = z.object({
   answer: z.string(),
   updatedAt: dateTimeSchema,
 });
-export type LessonAnswer = z.infer<typeof lessonAnswerSchema>;
 
 /** What the user has decided to do in a flare-up. An unanswered part is null or empty. */
 export const flareUpPlanSchema = z.object({

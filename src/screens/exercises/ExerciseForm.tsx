@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { UnsavedAnswersGuard } from '../../components/feedback/UnsavedAnswersGuard';
+import { BackButton } from '../../components/layout/BackButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { StepHeader } from '../../components/layout/StepHeader';
@@ -11,6 +12,7 @@ import {
   getQuestionIds,
   getReferencedAnswer,
   getResumeIndex,
+  hasAnyAnswer,
 } from '../../domain/exercises/exercise';
 import type { CbtRecord, ExerciseId } from '../../domain/schemas/cbt';
 import { useAction } from '../../hooks/useAction';
@@ -21,6 +23,7 @@ import {
   saveExerciseRecord,
 } from '../../state/exerciseActions';
 import { AnswerCard } from './AnswerCard';
+import { DiscardDraftButton } from './DiscardDraftButton';
 import { QuestionStep } from './QuestionStep';
 
 interface ExerciseFormProps {
@@ -54,6 +57,11 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
     );
   }
 
+  function handleDiscard() {
+    draft.setValue(answers.map(() => ''));
+    setStepIndex(0);
+  }
+
   function handleBack() {
     if (stepIndex > 0) {
       setStepIndex(stepIndex - 1);
@@ -81,6 +89,7 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
           <StepHeader
             stepIndex={stepIndex}
             stepCount={questionIds.length}
+            trailing={<BackButton backIcon="close" />}
             onBack={handleBack}
           />
         ) : (
@@ -108,6 +117,7 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
           {referencedAnswer && <AnswerCard {...referencedAnswer} />}
         </QuestionStep>
       )}
+      {hasAnyAnswer(answers) && (<DiscardDraftButton onDiscard={handleDiscard} />)}
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Columns } from '../../components/layout/Columns';
 import { SettingsGroup } from '../../components/rows/SettingsGroup';
 import { SettingsRow } from '../../components/rows/SettingsRow';
-import { EXERCISE_IDS } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
-import { ExerciseRow } from './ExerciseRow';
+import { ExerciseCard } from './ExerciseCard';
 
 export function ExerciseList() {
   const { t } = useTranslation();
@@ -14,9 +14,15 @@ export function ExerciseList() {
   const recordCount = useAppData(data => data.cbt.length);
   return (
     <>
-      {EXERCISE_IDS.map(exerciseId => (
-        <ExerciseRow key={exerciseId} exerciseId={exerciseId} />
-      ))}
+      <ExerciseCard exerciseId="relaxedBreathing" variant="banner" />
+      <Columns>
+        <ExerciseCard exerciseId="muscleRelaxation" />
+        <ExerciseCard exerciseId="attentionShift" />
+      </Columns>
+      <Columns>
+        <ExerciseCard exerciseId="thoughtRecord" />
+        <ExerciseCard exerciseId="reframing" />
+      </Columns>
       <SettingsGroup>
         <SettingsRow
           icon="time-outline"

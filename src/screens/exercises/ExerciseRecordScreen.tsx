@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { Screen } from '../../components/layout/Screen';
+import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { PageTitle } from '../../components/text/PageTitle';
-import { getAnsweredQuestions } from '../../domain/exercises/exercise';
+import { getAnsweredQuestions, isExerciseId } from '../../domain/exercises/exercise';
 import type { CbtRecord } from '../../domain/schemas/cbt';
 import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
@@ -25,10 +25,11 @@ export function ExerciseRecordScreen({
   const [record] = useState(() =>
     readAppData().cbt.find(({ id }) => id === route.params.recordId),
   );
+  const subject = record && isExerciseId(record.exerciseId) ? record.exerciseId : 'thoughtRecord';
   return (
-    <Screen header={<ScreenHeader />}>
+    <HeroScreen isCompact subject={subject} header={<ScreenHeader />}>
       {record && <RecordDetails record={record} />}
-    </Screen>
+    </HeroScreen>
   );
 }
 

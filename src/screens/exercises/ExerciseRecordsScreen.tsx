@@ -29,7 +29,7 @@ export function ExerciseRecordsScreen({
         }
       >
         <EmptyState
-          subject="habituation"
+          subject="thoughtRecord"
           title={t('exercises.records.emptyTitle')}
           message={t('exercises.records.emptyMessage')}
         />

@@ -1,8 +1,10 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { TextField } from '../../components/controls/TextField';
 import { Notice } from '../../components/feedback/Notice';
+import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import {
   MAX_ANSWER_LENGTH,
@@ -10,7 +12,7 @@ import {
 } from '../../domain/exercises/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScaledWindowHeight } from '../../hooks/useBreakpoints';
+import { useIsLargeText, useScaledWindowHeight } from '../../hooks/useBreakpoints';
 import { breakpoints } from '../../theme/breakpoints';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -33,6 +35,7 @@ export function QuestionStep({
   children,
 }: QuestionStepProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const windowHeight = useScaledWindowHeight();
   const [isFocused, setIsFocused] = useState(false);
   const isHintBelowField =
@@ -48,14 +51,16 @@ export function QuestionStep({
 
   return (
     <>
-      <View style={styles.heading}>
+      <Row style={styles.heading}>
+{!isLargeText && <Thumbnail subject={exerciseId} />}
+      <View style={styles.headingText}>
         <AppText variant="label" color={colors.accent}>
           {t(`exercises.name.${exerciseId}`)}
         </AppText>
         <AppText role="heading" variant="section">
           {title}
         </AppText>
-      </View>
+      </View></Row>
       {!isHintBelowField && hint}
       <TextField
         multiline
@@ -81,5 +86,6 @@ export function QuestionStep({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs, paddingTop: spacing.xs },
+  heading: { paddingTop: spacing.xs },
+  headingText: { flex: 1, gap: spacing.xxs },
 });

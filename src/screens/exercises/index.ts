@@ -5,3 +5,4 @@ export { ExerciseRecordsScreen } from './ExerciseRecordsScreen';
 export { ExerciseRow } from './ExerciseRow';
 export { ExerciseScreen } from './ExerciseScreen';
 export { ExercisesScreen } from './ExercisesScreen';
+export { PracticeSoundCard } from './PracticeSoundCard';

@@ -1,25 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '../../components/icons/Icon';
-import { IconDisc } from '../../components/icons/IconDisc';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
+import { Icon } from '../../components/icons/Icon';
 import { LinkRow } from '../../components/rows/LinkRow';
-import { getLesson, type ProgramTask } from '../../domain/programs/curriculum';
+import { getLesson } from '../../domain/programs/curriculum';
 import type { DayStatus, ProgramDay } from '../../domain/programs/program';
 import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
-
-const TASK_ICONS: Record<ProgramTask['kind'], IconName> = {
-  listen: 'headset-outline',
-  exercise: 'leaf-outline',
-  journal: 'book-outline',
-};
-
-const DISC_COLORS = {
-  done: { color: colors.success, backgroundColor: colors.successTint },
-  available: { color: colors.textPrimary, backgroundColor: colors.primary },
-  tomorrow: { color: colors.accent, backgroundColor: colors.control },
-  upcoming: { color: colors.textSecondary, backgroundColor: colors.control },
-};
+import { sizes } from '../../theme/layout';
+import { LESSON_SCENES } from './lessonScenes';
 
 interface DayRowProps {
   day: ProgramDay;
@@ -39,10 +28,12 @@ export function DayRow({ day, status }: DayRowProps) {
         status === 'upcoming' ? null : t(`programs.status.${status}`),
       ])}
       leading={
-        <IconDisc
-          name={status === 'done' ? 'checkmark' : TASK_ICONS[lesson.task.kind]}
-          {...DISC_COLORS[status]}
-        />
+        <Thumbnail subject={LESSON_SCENES[lesson.id]} size={sizes.touchTarget} />
+      }
+      trailing={
+        status === 'done' ? (
+          <Icon name="checkmark-circle" color={colors.success} />
+        ) : undefined
       }
       isActive={status === 'available'}
       onPress={() => navigation.navigate('ProgramDay', day)}

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { PressableScale } from '../../components/controls/PressableScale';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { IconDisc } from '../../components/icons/IconDisc';
-import { Row } from '../../components/layout/Row';
-import { AppText } from '../../components/text/AppText';
+import { SceneCard } from '../../components/artwork/SceneCard';
+import { ProgressRing } from '../../components/feedback/ProgressRing';
+import { Icon } from '../../components/icons/Icon';
 import { getLesson } from '../../domain/programs/curriculum';
 import type { ProgramId } from '../../domain/schemas/program';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/layout';
-import { ProgramBanner } from './ProgramBanner';
+import { sizes } from '../../theme/layout';
+import { StreakBadge } from './StreakBadge';
 import { useProgram } from './useProgram';
 
 export function ProgramCard({ programId }: { programId: ProgramId }) {
@@ -23,7 +20,7 @@ export function ProgramCard({ programId }: { programId: ProgramId }) {
   const { dayCount, doneCount, nextDay, isDoneToday, currentStreak } =
     useProgram(programId);
   const isStarted = doneCount > 0;
-  const isInProgress = isStarted && nextDay !== null;
+  const hasAvailableDay = nextDay !== null && !isDoneToday;
 
   function getDetails(): string[] {
     if (nextDay === null) {
@@ -48,48 +45,27 @@ export function ProgramCard({ programId }: { programId: ProgramId }) {
   }
 
   return (
-    <PressableScale
-      role="button"
+    <SceneCard
+      subject={programId}
+      title={t(`programs.name.${programId}`)}
+      subtitle={joinDetails(getDetails())}
+      badge={!isLargeText && <StreakBadge dayCount={currentStreak} />}
+      trailing={
+        isStarted &&
+        !isLargeText && (
+          <ProgressRing
+            progress={doneCount / dayCount}
+            size={sizes.touchTarget}
+            trackColor={colors.track}
+          >
+            <Icon
+              name={hasAvailableDay ? 'arrow-forward' : 'checkmark'}
+              color={colors.textPrimary}
+            />
+          </ProgressRing>
+        )
+      }
       onPress={() => navigation.navigate('Program', { programId })}
-    >
-      <ProgramBanner
-        programId={programId}
-        size={isInProgress ? 'tall' : 'regular'}
-        currentStreak={currentStreak}
-      >
-        <Row>
-          <View style={styles.text}>
-            <AppText variant="section">
-              {t(`programs.name.${programId}`)}
-            </AppText>
-            <AppText variant="label" weight="regular" color={colors.textBody}>
-              {joinDetails(getDetails())}
-            </AppText>
-          </View>
-          {isStarted && !isLargeText && (
-            <IconDisc
-              name={
-                isInProgress && !isDoneToday ? 'arrow-forward' : 'checkmark'
-              }
-              size={sizes.touchTarget}
-              color={colors.textPrimary}
-            />
-          )}
-        </Row>
-        {isInProgress && (
-          <View style={styles.progress}>
-            <ProgressBar
-              progress={doneCount / dayCount}
-              color={colors.textPrimary}
-            />
-          </View>
-        )}
-      </ProgramBanner>
-    </PressableScale>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1, gap: spacing.xxs },
-  progress: { marginTop: spacing.md, marginBottom: spacing.xxs },
-});

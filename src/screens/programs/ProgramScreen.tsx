@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { Screen } from '../../components/layout/Screen';
+import { HeroScreen } from '../../components/layout/HeroScreen';
+import { Row } from '../../components/layout/Row';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/text/AppText';
 import { getDayNumbers } from '../../domain/programs/program';
@@ -12,8 +13,8 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { getCompletionText } from './completionText';
 import { DayRow } from './DayRow';
-import { ProgramBanner } from './ProgramBanner';
 import { RestartProgramButton } from './RestartProgramButton';
+import { StreakBadge } from './StreakBadge';
 import { useProgram } from './useProgram';
 
 export function ProgramScreen({
@@ -22,20 +23,14 @@ export function ProgramScreen({
 }: StackScreenProps<'Program'>) {
   const { t } = useTranslation();
   const { programId } = route.params;
-  const {
-    dayCount,
-    doneCount,
-    nextDay,
-    isDoneToday,
-    currentStreak,
-    getStatus,
-  } = useProgram(programId);
-  const availableDay = isDoneToday ? null : nextDay;
+  const program = useProgram(programId);
+  const { dayCount, doneCount, nextDay } = program;
+  const availableDay = program.isDoneToday ? null : nextDay;
 
   return (
-    <Screen
-      isFooterAlwaysFixed
-      header={<ScreenHeader title={t(`programs.name.${programId}`)} />}
+    <HeroScreen
+      subject={programId}
+      header={<ScreenHeader />}
       footer={
         availableDay && (
           <Button
@@ -45,46 +40,44 @@ export function ProgramScreen({
         )
       }
     >
-      <ProgramBanner
-        programId={programId}
-        size="tall"
-        currentStreak={currentStreak}
-      >
-        <View style={styles.summary}>
-          <AppText variant="section">
+      <View style={styles.summary}>
+        <AppText role="heading" variant="title">
+          {t(`programs.name.${programId}`)}
+        </AppText>
+        <AppText color={colors.textBody}>
+          {t(`programs.description.${programId}`)}
+        </AppText>
+        <Row justify="space-between" style={styles.counts}>
+          <AppText variant="label">
             {doneCount > 0
               ? t('programs.doneProgress', { doneCount, dayCount })
               : t('units.days', { count: dayCount })}
           </AppText>
-          {doneCount > 0 && (
-            <ProgressBar
-              progress={doneCount / dayCount}
-              color={colors.textPrimary}
-            />
-          )}
-          <AppText variant="label" weight="regular" color={colors.textBody}>
-            {t(`programs.description.${programId}`)}
-          </AppText>
-        </View>
-      </ProgramBanner>
+          <StreakBadge dayCount={program.currentStreak} />
+        </Row>
+        {doneCount > 0 && (
+          <ProgressBar progress={doneCount / dayCount} color={colors.success} />
+        )}
+      </View>
       {!availableDay && (
-        <Notice variant="success" {...getCompletionText(nextDay, t)} />
+        <Notice variant="success" {...getCompletionText(program, t)} />
       )}
       {nextDay === null && <RestartProgramButton programId={programId} />}
       {getDayNumbers(programId).map(dayNumber => (
         <DayRow
           key={dayNumber}
           day={{ programId, dayNumber }}
-          status={getStatus(dayNumber)}
+          status={program.getStatus(dayNumber)}
         />
       ))}
       {nextDay !== null && doneCount > 0 && (
         <RestartProgramButton programId={programId} />
       )}
-    </Screen>
+    </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
+  summary: { gap: spacing.sm, marginBottom: spacing.sm },
+  counts: { flexWrap: 'wrap', rowGap: 0 },
 });

@@ -1,18 +1,24 @@
 import type { TFunction } from 'i18next';
 import { getLesson } from '../../domain/programs/curriculum';
-import type { ProgramDay } from '../../domain/programs/program';
+import type { ProgramState } from './useProgram';
 
-/** Says what follows a completed day. `nextDay` is null after the last one. */
-export function getCompletionText(nextDay: ProgramDay | null, t: TFunction) {
+/** Says what follows the day that was completed last. */
+export function getCompletionText(
+  { nextDay, isDoneToday }: ProgramState,
+  t: TFunction,
+) {
   if (nextDay === null) {
     return {
       title: t('programs.completed.title'),
       message: t('programs.completed.message'),
     };
   }
+  const keyPrefix = isDoneToday
+    ? 'programs.doneForToday'
+    : 'programs.doneForYesterday';
   return {
-    title: t('programs.doneForToday.title'),
-    message: t('programs.doneForToday.message', {
+    title: t(`${keyPrefix}.title`),
+    message: t(`${keyPrefix}.message`, {
       title: t(`lessons.${getLesson(nextDay).id}.title`),
     }),
   };

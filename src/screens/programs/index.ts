@@ -1,4 +1,4 @@
 export { LockedProgramsScreen } from './LockedProgramsScreen';
-export { ProgramDayScreen } from './ProgramDayScreen';
+export { ProgramDayScreen } from './lesson/ProgramDayScreen';
 export { ProgramScreen } from './ProgramScreen';
 export { ProgramsScreen } from './ProgramsScreen';

@@ -12,6 +12,8 @@ import {
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useClockValue';
 
+export type ProgramState = ReturnType<typeof useProgram>;
+
 /** Returns a program's state as of today. `nextDay` is null when it is complete. */
 export function useProgram(programId: ProgramId) {
   const today = useToday();

@@ -47,7 +47,13 @@ describe('saveExerciseRecord', () => {
     });
   });
 
-  it('marks the plan’s exercise step done', () => {
+  it('leaves the plan’s thought record pending after another exercise', () => {
+    saveExerciseRecord(context, 'relaxedBreathing', ['']);
+
+    expect(context.store.getState().plan[3]).toMatchObject({ kind: 'cbt', done: false });
+  });
+
+  it('marks the plan’s thought record done after a thought record', () => {
     saveExerciseRecord(context, 'thoughtRecord', ['In bed']);
 
     expect(context.store.getState().plan[3]).toMatchObject({

@@ -1,6 +1,7 @@
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import { setTimeZone } from '../../../dev/testing/setTimeZone';
-import { completeProgramDay, restartProgram } from '../programActions';
+import { EMPTY_FLARE_UP_PLAN } from '../../domain/programs/flareUpPlan';
+import { completeProgramDay, restartProgram, saveFlareUpPlan, saveLessonAnswer } from '../programActions';
 
 let context: ReturnType<typeof createTestContext>;
 
@@ -29,6 +30,14 @@ describe('completeProgramDay', () => {
       currentStreak: 1,
       longestStreak: 1,
     });
+  });
+
+  it('moves the start of a restarted program back to an earlier date', () => {
+    context.services.clock.setNow('2027-01-09T00:30Z');
+    restartProgram(context, 'focus');
+    completeProgramDay(context, { programId: 'focus', dayNumber: 1 }, '2027-01-08');
+
+    expect(getProgress()?.startedAt).toBe('2027-01-08');
   });
 
   it('ignores a day out of order', () => {
@@ -134,5 +143,46 @@ describe('restartProgram', () => {
     completeFocusDay(1, '2027-01-08T21:00Z');
 
     expect(getProgress()?.completedDays).toEqual([]);
+  });
+});
+
+describe('saveLessonAnswer', () => {
+  beforeEach(() => saveLessonAnswer(context, 'focusBaseline', 'Mornings'));
+
+  it('replaces the answer of the same lesson only', () => {
+    saveLessonAnswer(context, 'conversation', 'A quieter table');
+    saveLessonAnswer(context, 'focusBaseline', 'Evenings ');
+
+    expect(context.store.getState().lessonAnswers).toMatchObject([
+      { lessonId: 'conversation', answer: 'A quieter table' },
+      { lessonId: 'focusBaseline', answer: 'Evenings' },
+    ]);
+  });
+
+  it('removes a blank answer', () => {
+    saveLessonAnswer(context, 'focusBaseline', ' ');
+
+    expect(context.store.getState().lessonAnswers).toEqual([]);
+  });
+
+  it('keeps the answer when its program restarts', () => {
+    restartProgram(context, 'focus');
+
+    expect(context.store.getState().lessonAnswers).toMatchObject([{ answer: 'Mornings' }]);
+  });
+});
+
+describe('saveFlareUpPlan', () => {
+  it('stores a plan that has only a sound', () => {
+    saveFlareUpPlan(context, { ...EMPTY_FLARE_UP_PLAN, soundKey: 'brown' });
+
+    expect(context.store.getState().flareUpPlan?.soundKey).toBe('brown');
+  });
+
+  it('removes a plan whose last part is erased', () => {
+    saveFlareUpPlan(context, { ...EMPTY_FLARE_UP_PLAN, person: 'Sam' });
+    saveFlareUpPlan(context, { ...EMPTY_FLARE_UP_PLAN, person: ' ' });
+
+    expect(context.store.getState().flareUpPlan).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import { createProgramProgress } from '../../../../dev/testing/createProgramProgress';
 import {
+  canCountForYesterday,
   getDayStatus,
   getSuggestedProgramDay,
   sortProgramIds,
@@ -21,6 +22,20 @@ describe('getDayStatus', () => {
     [4, '2027-01-08', 'upcoming'],
   ])('day %i on %s is %s', (dayNumber, today, expectedStatus) => {
     expect(getDayStatus(FOCUS, dayNumber, today)).toBe(expectedStatus);
+  });
+});
+
+describe('canCountForYesterday', () => {
+  it('is true before 04:00 when yesterday has no completed day', () => {
+    expect(canCountForYesterday(FOCUS, new Date('2027-01-09T03:59'))).toBe(true);
+  });
+
+  it('is false from 04:00', () => {
+    expect(canCountForYesterday(FOCUS, new Date('2027-01-09T04:00'))).toBe(false);
+  });
+
+  it('is false when yesterday has a completed day', () => {
+    expect(canCountForYesterday(FOCUS, new Date('2027-01-08T00:30'))).toBe(false);
   });
 });
 

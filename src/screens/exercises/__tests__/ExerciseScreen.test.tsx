@@ -73,6 +73,38 @@ describe('written exercise', () => {
   });
 });
 
+describe('a draft on the last step', () => {
+  async function typeDraft() {
+    const app = await renderListItem(/Thought record/);
+    await typeText('What was happening?', 'In bed');
+    await continueToLastStep();
+    return app;
+  }
+
+  it('is kept when one tap closes the exercise', async () => {
+    await typeDraft();
+    await pressButton('Close');
+
+    expect(screen.getByText(/Continue your draft/)).toBeOnTheScreen();
+  });
+
+  it('is removed after a confirmed discard', async () => {
+    const { store } = await typeDraft();
+    await pressButton('Discard draft');
+    await pressButton('Discard draft');
+
+    expect(store.getState().exerciseDrafts).toEqual({});
+  });
+
+  it('is kept after a canceled discard', async () => {
+    const { store } = await typeDraft();
+    await pressButton('Discard draft');
+    await pressButton('Cancel');
+
+    expect(store.getState().exerciseDrafts.thoughtRecord?.[0]).toBe('In bed');
+  });
+});
+
 describe('after a failed draft write', () => {
   async function typeWithFullStorage() {
     const app = await renderListItem(/Thought record/);
@@ -108,6 +140,12 @@ describe('relaxed breathing', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Breathe out',
     );
+  });
+
+  it('continues a draft without repeating the breathing', async () => {
+    await renderListItem(/Continue your draft/, { exerciseDrafts: { relaxedBreathing: ['Calmer'] } });
+
+    expect(screen.getByDisplayValue('Calmer')).toBeOnTheScreen();
   });
 
   it('does not count paused time', async () => {

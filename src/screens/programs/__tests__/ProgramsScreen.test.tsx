@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createProgramProgress } from '../../../../dev/testing/createProgramProgress';
 import type { TestOptions } from '../../../../dev/testing/createTestServices';
 import {
+  advancePlayback,
   dragSlider,
   openTab,
   pressButton,
@@ -111,6 +112,44 @@ describe('listen task', () => {
     expect(playback.stateStore.getState().status).toBe('paused');
   });
 
+  it('gets its own duration after another day was paused', async () => {
+    const { playback } = await openProgram(/Focus/);
+    await pressButton(/A background for work/);
+    await pressButton('Play Pink noise');
+    await pressButton('Pause Pink noise');
+    await pressButton('Back');
+    await pressButton(/Ten minutes, one task/);
+    await pressButton('Play Pink noise');
+
+    expect(playback.getRemainingSec()).toBeCloseTo(600, 0);
+  });
+
+  it('does not continue the timer of an identical task in another program', async () => {
+    const { playback, services } = await openListenDay();
+    await pressButton('Play Pink noise');
+    await advancePlayback(services, 240);
+    await pressButton('Pause Pink noise');
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressButton(/Habituation/);
+    await pressButton(/Just enough sound/);
+    await pressButton('Play Pink noise');
+
+    expect(playback.getRemainingSec()).toBeCloseTo(600, 0);
+  });
+
+  it('continues its own timer when the lesson is reopened', async () => {
+    const { playback, services } = await openListenDay();
+    await pressButton('Play Pink noise');
+    await advancePlayback(services, 240);
+    await pressButton('Pause Pink noise');
+    await pressButton('Back');
+    await pressButton(/Ten minutes, one task/);
+    await pressButton('Play Pink noise');
+
+    expect(playback.getRemainingSec()).toBeCloseTo(360, 0);
+  });
+
   it('changes the volume of its sound', async () => {
     const { playback } = await openListenDay();
     await pressButton('Play Pink noise');
@@ -171,6 +210,7 @@ describe('tasks on other screens', () => {
     await openProgram(/Habituation/, { journal: [] });
     await pressButton('Open day 1');
     await pressButton(/Today’s journal/);
+    await dragSlider('Loudness', 4);
     await pressButton(/^Save/);
 
     expect(screen.getByText('Day 1 of 21')).toBeOnTheScreen();

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
-import { Notice } from '../../components/feedback/Notice';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
 import { PlayButton } from '../../components/playback/PlayButton';
 import { VolumeSlider } from '../../components/playback/VolumeSlider';
 import { RowText } from '../../components/rows/RowText';
-import type { ListenTask } from '../../domain/programs/curriculum';
-import { createTaskSound } from '../../domain/programs/listenTask';
-import type { Sound } from '../../domain/schemas/sound';
+import type { LessonId } from '../../domain/programs/curriculum';
+import type { SoundSelection } from '../../domain/schemas/sound';
 import { useTimerText } from '../../hooks/playback/usePlaybackText';
 import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useVolume } from '../../hooks/playback/useVolume';
@@ -17,35 +15,29 @@ import { useAppData } from '../../hooks/useAppData';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
 import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
-import { useTaskPlayback } from './useTaskPlayback';
+import { usePracticePlayback } from './usePracticePlayback';
 
-export function ListenTaskCard({ task }: { task: ListenTask }) {
-  const { t } = useTranslation();
-  const profile = useAppData(data => data.profile);
-  const relief = useAppData(data => data.relief);
-  const sound = createTaskSound(task, profile, relief);
-  return sound ? (
-    <TaskPlayer sound={sound} timerMin={task.durationMin} />
-  ) : (
-    <Notice message={t('programs.task.allExcluded')} />
-  );
+interface PracticeSoundCardProps {
+  selection: SoundSelection;
+  lessonId?: LessonId;
 }
 
-interface TaskPlayerProps {
-  sound: Sound;
-  timerMin: number;
-}
-
-function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
+/** Plays the sound of a lesson or an exercise. All of them share one volume. */
+export function PracticeSoundCard({
+  selection,
+  lessonId,
+}: PracticeSoundCardProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const { getAmbienceLabel, getTimerLabel } = useSoundLabels();
+  const { getAmbienceLabel, getSoundName, getTimerLabel } = useSoundLabels();
   const countdownText = useTimerText('player.timeLeft');
   const isLargeText = useIsLargeText();
   const volumeProps = useVolume('program');
+  const name = useAppData(data => getSoundName(selection, data.presets));
   const { isActive, isPlaying, isPausedByUser, togglePlayback } =
-    useTaskPlayback(sound, timerMin);
-  const name = t(`sound.noiseName.${sound.noiseType}`);
+    usePracticePlayback(selection, lessonId);
+  const { sound, timerMin } = selection;
+  const durationText = getTimerLabel(timerMin) ?? t('player.untilStopped');
 
   return (
     <Card isActive={isActive}>
@@ -55,7 +47,7 @@ function TaskPlayer({ sound, timerMin }: TaskPlayerProps) {
           title={name}
           subtitle={joinDetails([
             getAmbienceLabel(sound),
-            isActive ? countdownText : getTimerLabel(timerMin),
+            isActive ? countdownText : durationText,
           ])}
         />
         <PlayButton
