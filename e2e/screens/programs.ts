@@ -87,6 +87,8 @@ export const programsFlows: ScreenFlow[] = [
           .getByRole('textbox', { name: t(`flareUpPlan.${field}.label`) })
           .fill(t(`flareUpPlan.${field}.placeholder`));
       }
+      await app.pressButton(t('flareUpPlan.sound.choose'));
+      await app.selectRadio(t('sound.noiseName.notched'));
       await captureState('editor');
       await app.pressButton(t('common.done'));
       await captureState('lesson');

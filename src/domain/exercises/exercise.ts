@@ -58,7 +58,8 @@ export function canSaveAnswers(
   exerciseId: ExerciseId,
   answers: readonly string[],
 ): boolean {
-  const isWritten = exerciseId === 'thoughtRecord' || exerciseId === 'reframing';
+  const isWritten =
+    exerciseId === 'thoughtRecord' || exerciseId === 'reframing';
   return !isWritten || hasAnyAnswer(answers);
 }
 

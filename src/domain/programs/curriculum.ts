@@ -73,7 +73,11 @@ const LESSONS = {
     { id: 'backgroundSound', task: createListenTask('pink', 5) },
     { id: 'firstBlock', task: createListenTask('pink', 10) },
     { id: 'switchingAttention', task: createExerciseTask('attentionShift') },
-    { id: 'longerBlock', task: createListenTask('pink', 15), recalledDayNumber: 1 },
+    {
+      id: 'longerBlock',
+      task: createListenTask('pink', 15),
+      recalledDayNumber: 1,
+    },
     { id: 'realBreaks', task: createExerciseTask('relaxedBreathing') },
     { id: 'focusThoughts', task: createExerciseTask('reframing') },
     { id: 'conversation', task: QUESTION_TASK },

@@ -7,11 +7,15 @@ const LESSONS = PROGRAM_IDS.flatMap(listLessons);
 const LESSON_IDS = LESSONS.map(({ id }) => id);
 
 function listLessons(programId: ProgramId) {
-  return getDayNumbers(programId).map(dayNumber => getLesson({ programId, dayNumber }));
+  return getDayNumbers(programId).map(dayNumber =>
+    getLesson({ programId, dayNumber }),
+  );
 }
 
 it.each(PROGRAM_IDS)('%s has a journal task', programId => {
-  expect(listLessons(programId).map(({ task }) => task.kind)).toContain('journal');
+  expect(listLessons(programId).map(({ task }) => task.kind)).toContain(
+    'journal',
+  );
 });
 
 describe('English lessons', () => {
@@ -29,11 +33,15 @@ describe('English lessons', () => {
   );
 
   it('has a question for exactly the lessons with an answer field', () => {
-    expect(LESSONS.filter(({ id }) => 'question' in lessons[id])).toEqual(LESSONS.filter(hasQuestion));
+    expect(LESSONS.filter(({ id }) => 'question' in lessons[id])).toEqual(
+      LESSONS.filter(hasQuestion),
+    );
   });
 
   it('mentions the journal in exactly the tasks that open it', () => {
-    expect(LESSONS.filter(({ id }) => lessons[id].task.includes('journal'))).toEqual(LESSONS.filter(({ task }) => task.kind === 'journal'));
+    expect(
+      LESSONS.filter(({ id }) => lessons[id].task.includes('journal')),
+    ).toEqual(LESSONS.filter(({ task }) => task.kind === 'journal'));
   });
 
   it.each(LESSON_IDS)('%s has 60 to 110 words', id => {

@@ -117,7 +117,9 @@ export function ExerciseForm({ exerciseId, onSaved }: ExerciseFormProps) {
           {referencedAnswer && <AnswerCard {...referencedAnswer} />}
         </QuestionStep>
       )}
-      {hasAnyAnswer(answers) && (<DiscardDraftButton onDiscard={handleDiscard} />)}
+      {hasAnyAnswer(answers) && (
+        <DiscardDraftButton onDiscard={handleDiscard} />
+      )}
     </Screen>
   );
 }

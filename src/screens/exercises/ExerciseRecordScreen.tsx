@@ -7,7 +7,10 @@ import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { PageTitle } from '../../components/text/PageTitle';
-import { getAnsweredQuestions, isExerciseId } from '../../domain/exercises/exercise';
+import {
+  getAnsweredQuestions,
+  isExerciseId,
+} from '../../domain/exercises/exercise';
 import type { CbtRecord } from '../../domain/schemas/cbt';
 import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
@@ -25,7 +28,10 @@ export function ExerciseRecordScreen({
   const [record] = useState(() =>
     readAppData().cbt.find(({ id }) => id === route.params.recordId),
   );
-  const subject = record && isExerciseId(record.exerciseId) ? record.exerciseId : 'thoughtRecord';
+  const subject =
+    record && isExerciseId(record.exerciseId)
+      ? record.exerciseId
+      : 'thoughtRecord';
   return (
     <HeroScreen isCompact subject={subject} header={<ScreenHeader />}>
       {record && <RecordDetails record={record} />}

@@ -10,11 +10,11 @@ import type { LessonId } from '../../domain/programs/curriculum';
 import type { SoundSelection } from '../../domain/schemas/sound';
 import { useTimerText } from '../../hooks/playback/usePlaybackText';
 import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
+import { useSoundName } from '../../hooks/playback/useSoundName';
 import { useVolume } from '../../hooks/playback/useVolume';
-import { useAppData } from '../../hooks/useAppData';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
-import { getSoundArtworkSubject } from '../../playback/playbackSelectors';
+import { getChoiceArtworkSubject } from '../../playback/playbackSelectors';
 import { usePracticePlayback } from './usePracticePlayback';
 
 interface PracticeSoundCardProps {
@@ -29,11 +29,11 @@ export function PracticeSoundCard({
 }: PracticeSoundCardProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const { getAmbienceLabel, getSoundName, getTimerLabel } = useSoundLabels();
+  const { getAmbienceLabel, getTimerLabel } = useSoundLabels();
   const countdownText = useTimerText('player.timeLeft');
   const isLargeText = useIsLargeText();
   const volumeProps = useVolume('program');
-  const name = useAppData(data => getSoundName(selection, data.presets));
+  const name = useSoundName(selection);
   const { isActive, isPlaying, isPausedByUser, togglePlayback } =
     usePracticePlayback(selection, lessonId);
   const { sound, timerMin } = selection;
@@ -42,7 +42,9 @@ export function PracticeSoundCard({
   return (
     <Card isActive={isActive}>
       <Row>
-        {!isLargeText && <Thumbnail subject={getSoundArtworkSubject(sound)} />}
+        {!isLargeText && (
+          <Thumbnail subject={getChoiceArtworkSubject(selection)} />
+        )}
         <RowText
           title={name}
           subtitle={joinDetails([

@@ -12,7 +12,10 @@ import {
 } from '../../domain/exercises/exercise';
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLargeText, useScaledWindowHeight } from '../../hooks/useBreakpoints';
+import {
+  useIsLargeText,
+  useScaledWindowHeight,
+} from '../../hooks/useBreakpoints';
 import { breakpoints } from '../../theme/breakpoints';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
@@ -52,15 +55,16 @@ export function QuestionStep({
   return (
     <>
       <Row style={styles.heading}>
-{!isLargeText && <Thumbnail subject={exerciseId} />}
-      <View style={styles.headingText}>
-        <AppText variant="label" color={colors.accent}>
-          {t(`exercises.name.${exerciseId}`)}
-        </AppText>
-        <AppText role="heading" variant="section">
-          {title}
-        </AppText>
-      </View></Row>
+        {!isLargeText && <Thumbnail subject={exerciseId} />}
+        <View style={styles.headingText}>
+          <AppText variant="label" color={colors.accent}>
+            {t(`exercises.name.${exerciseId}`)}
+          </AppText>
+          <AppText role="heading" variant="section">
+            {title}
+          </AppText>
+        </View>
+      </Row>
       {!isHintBelowField && hint}
       <TextField
         multiline

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
 import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { IconList } from '../../components/rows/IconList';
+import { AppText } from '../../components/text/AppText';
 import { PageTitle } from '../../components/text/PageTitle';
 import {
   RELAXATION_DURATIONS_MIN,
@@ -13,7 +15,11 @@ import {
 import { RelaxationSoundCard } from './RelaxationSoundCard';
 
 const LENGTHS: RelaxationLength[] = ['short', 'long'];
-const CAUTION_IDS = ['conditions', 'driving', 'gentle'] as const;
+const CAUTIONS = [
+  { id: 'conditions', icon: 'medkit-outline' },
+  { id: 'driving', icon: 'car-outline' },
+  { id: 'gentle', icon: 'body-outline' },
+] as const;
 
 interface RelaxationIntroProps {
   onStart(length: RelaxationLength): void;
@@ -31,13 +37,17 @@ export function RelaxationIntro({ onStart }: RelaxationIntroProps) {
         title={t('exercises.name.muscleRelaxation')}
         subtitle={t('exercises.relaxation.intro')}
       />
-      <Notice
-        icon="medkit-outline"
-        title={t('exercises.relaxation.caution.title')}
-        message={CAUTION_IDS.map(cautionId =>
-          t(`exercises.relaxation.caution.${cautionId}`),
-        ).join('\n\n')}
-      />
+      <Card>
+        <AppText role="heading" variant="heading">
+          {t('exercises.relaxation.caution.title')}
+        </AppText>
+        <IconList
+          items={CAUTIONS.map(({ id, icon }) => ({
+            icon,
+            text: t(`exercises.relaxation.caution.${id}`),
+          }))}
+        />
+      </Card>
       <RelaxationSoundCard />
       <SegmentedControl<RelaxationLength>
         label={t('exercises.relaxation.duration')}

@@ -42,7 +42,9 @@ export function RelaxationSoundCard() {
   }
   return (
     reliefSound && (
-      <PracticeSoundCard selection={{ ...reliefSound.choice, timerMin: null }} />
+      <PracticeSoundCard
+        selection={{ ...reliefSound.choice, timerMin: null }}
+      />
     )
   );
 }

@@ -5,12 +5,10 @@ import { RELAXATION_DURATIONS_MIN } from '../../domain/exercises/muscleRelaxatio
 import type { ExerciseId } from '../../domain/schemas/cbt';
 import { useAppData } from '../../hooks/useAppData';
 import { useToday } from '../../hooks/useClockValue';
-import { useFormatters } from '../../hooks/useLocale';
 
-/** Returns the props of a row or card that opens an exercise, or its draft. */
+/** Returns the content and action of a row or card that opens an exercise, or its draft. */
 export function useExerciseLink(exerciseId: ExerciseId) {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
   const navigation = useNavigation();
   const today = useToday();
   const records = useAppData(data => data.cbt);
@@ -37,7 +35,7 @@ export function useExerciseLink(exerciseId: ExerciseId) {
 
   return {
     title: t(`exercises.name.${exerciseId}`),
-    subtitle: joinDetails([durationText, getDescription()]),
+    details: [durationText, getDescription()],
     isActive: hasDraft,
     onPress: () =>
       navigation.navigate('Exercise', {

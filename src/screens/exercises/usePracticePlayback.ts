@@ -36,7 +36,11 @@ export function usePracticePlayback(
     } else {
       playback.play({
         origin: 'program',
-        source: createOriginSource(readAppData().settings, 'program', selection),
+        source: createOriginSource(
+          readAppData().settings,
+          'program',
+          selection,
+        ),
         timerMin: selection.timerMin,
         lessonId,
       });

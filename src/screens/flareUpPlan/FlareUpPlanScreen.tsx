@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/controls/TextField';
 import { UnsavedAnswersGuard } from '../../components/feedback/UnsavedAnswersGuard';
-import { Screen } from '../../components/layout/Screen';
+import { HeroScreen } from '../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { AppText } from '../../components/text/AppText';
+import { PageTitle } from '../../components/text/PageTitle';
 import {
   EMPTY_FLARE_UP_PLAN,
   MAX_PLAN_TEXT_LENGTH,
@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import { useAutosave } from '../../hooks/useAutosave';
 import { saveFlareUpPlan } from '../../state/programActions';
-import { colors } from '../../theme/colors';
+import { PlanSoundField } from './PlanSoundField';
 
 /** Not a premium route, so the plan stays editable after a lapse. */
 export function FlareUpPlanScreen() {
@@ -29,11 +29,16 @@ export function FlareUpPlanScreen() {
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('flareUpPlan.title')} />}
+    <HeroScreen
+      isCompact
+      subject="ocean"
+      header={<ScreenHeader />}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
-      <AppText color={colors.textBody}>{t('flareUpPlan.intro')}</AppText>
+      <PageTitle
+        title={t('flareUpPlan.title')}
+        subtitle={t('flareUpPlan.intro')}
+      />
       <UnsavedAnswersGuard autosave={plan} />
       {PLAN_TEXT_FIELDS.map(field => (
         <TextField
@@ -47,6 +52,10 @@ export function FlareUpPlanScreen() {
           onChangeText={text => plan.setValue({ ...plan.value, [field]: text })}
         />
       ))}
-    </Screen>
+      <PlanSoundField
+        soundKey={plan.value.soundKey}
+        onChange={soundKey => plan.setValue({ ...plan.value, soundKey })}
+      />
+    </HeroScreen>
   );
 }

@@ -28,7 +28,10 @@ export function DayRow({ day, status }: DayRowProps) {
         status === 'upcoming' ? null : t(`programs.status.${status}`),
       ])}
       leading={
-        <Thumbnail subject={LESSON_SCENES[lesson.id]} size={sizes.touchTarget} />
+        <Thumbnail
+          subject={LESSON_SCENES[lesson.id]}
+          size={sizes.touchTarget}
+        />
       }
       trailing={
         status === 'done' ? (

@@ -50,7 +50,10 @@ describe('saveExerciseRecord', () => {
   it('leaves the plan’s thought record pending after another exercise', () => {
     saveExerciseRecord(context, 'relaxedBreathing', ['']);
 
-    expect(context.store.getState().plan[3]).toMatchObject({ kind: 'cbt', done: false });
+    expect(context.store.getState().plan[3]).toMatchObject({
+      kind: 'cbt',
+      done: false,
+    });
   });
 
   it('marks the plan’s thought record done after a thought record', () => {

@@ -1,7 +1,12 @@
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import { setTimeZone } from '../../../dev/testing/setTimeZone';
 import { EMPTY_FLARE_UP_PLAN } from '../../domain/programs/flareUpPlan';
-import { completeProgramDay, restartProgram, saveFlareUpPlan, saveLessonAnswer } from '../programActions';
+import {
+  completeProgramDay,
+  restartProgram,
+  saveFlareUpPlan,
+  saveLessonAnswer,
+} from '../programActions';
 
 let context: ReturnType<typeof createTestContext>;
 
@@ -35,7 +40,11 @@ describe('completeProgramDay', () => {
   it('moves the start of a restarted program back to an earlier date', () => {
     context.services.clock.setNow('2027-01-09T00:30Z');
     restartProgram(context, 'focus');
-    completeProgramDay(context, { programId: 'focus', dayNumber: 1 }, '2027-01-08');
+    completeProgramDay(
+      context,
+      { programId: 'focus', dayNumber: 1 },
+      '2027-01-08',
+    );
 
     expect(getProgress()?.startedAt).toBe('2027-01-08');
   });
@@ -168,7 +177,9 @@ describe('saveLessonAnswer', () => {
   it('keeps the answer when its program restarts', () => {
     restartProgram(context, 'focus');
 
-    expect(context.store.getState().lessonAnswers).toMatchObject([{ answer: 'Mornings' }]);
+    expect(context.store.getState().lessonAnswers).toMatchObject([
+      { answer: 'Mornings' },
+    ]);
   });
 });
 

@@ -27,15 +27,21 @@ describe('getDayStatus', () => {
 
 describe('canCountForYesterday', () => {
   it('is true before 04:00 when yesterday has no completed day', () => {
-    expect(canCountForYesterday(FOCUS, new Date('2027-01-09T03:59'))).toBe(true);
+    expect(canCountForYesterday(FOCUS, new Date('2027-01-09T03:59'))).toBe(
+      true,
+    );
   });
 
   it('is false from 04:00', () => {
-    expect(canCountForYesterday(FOCUS, new Date('2027-01-09T04:00'))).toBe(false);
+    expect(canCountForYesterday(FOCUS, new Date('2027-01-09T04:00'))).toBe(
+      false,
+    );
   });
 
   it('is false when yesterday has a completed day', () => {
-    expect(canCountForYesterday(FOCUS, new Date('2027-01-08T00:30'))).toBe(false);
+    expect(canCountForYesterday(FOCUS, new Date('2027-01-08T00:30'))).toBe(
+      false,
+    );
   });
 });
 

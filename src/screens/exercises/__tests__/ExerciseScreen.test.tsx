@@ -143,7 +143,9 @@ describe('relaxed breathing', () => {
   });
 
   it('continues a draft without repeating the breathing', async () => {
-    await renderListItem(/Continue your draft/, { exerciseDrafts: { relaxedBreathing: ['Calmer'] } });
+    await renderListItem(/Continue your draft/, {
+      exerciseDrafts: { relaxedBreathing: ['Calmer'] },
+    });
 
     expect(screen.getByDisplayValue('Calmer')).toBeOnTheScreen();
   });

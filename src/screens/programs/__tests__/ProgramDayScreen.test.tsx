@@ -44,9 +44,18 @@ describe('lesson content', () => {
 
   it('names every urgent sign in the flare-up lesson', async () => {
     await renderLesson(/A plan for hard days/);
-    const signs = [/weakness/, /vertigo/, /pulsing/i, /head injury/, /hearing dropped/, /suicide|ending your life/];
+    const signs = [
+      /weakness/,
+      /vertigo/,
+      /pulsing/i,
+      /head injury/,
+      /hearing dropped/,
+      /suicide|ending your life/,
+    ];
 
-    expect(signs.filter(sign => screen.queryAllByText(sign).length === 0)).toEqual([]);
+    expect(
+      signs.filter(sign => screen.queryAllByText(sign).length === 0),
+    ).toEqual([]);
   });
 });
 
@@ -69,7 +78,9 @@ describe('a lesson answer', () => {
     await pressButton(DAY_1_TITLE);
     await typeText(DAY_1_QUESTION, 'Read in bed');
 
-    expect(store.getState().lessonAnswers).toMatchObject([{ answer: 'Read in bed' }]);
+    expect(store.getState().lessonAnswers).toMatchObject([
+      { answer: 'Read in bed' },
+    ]);
   });
 
   it('from day 1 shows on day 21', async () => {
@@ -103,7 +114,9 @@ describe('an answer typed on a full disk', () => {
       setDiskFull(app.services, false);
       await pressButton(buttonName);
 
-      expect(app.store.getState().lessonAnswers).toMatchObject([{ answer: 'Read in bed' }]);
+      expect(app.store.getState().lessonAnswers).toMatchObject([
+        { answer: 'Read in bed' },
+      ]);
     },
   );
 });
@@ -112,8 +125,14 @@ describe('Mark done at 00:30, after lessons on the two evenings before', () => {
   let app: Awaited<ReturnType<typeof renderApp>>;
 
   beforeEach(async () => {
-    const progress = createProgramProgress('habituation', ['2027-01-06', '2027-01-07']);
-    app = await renderApp({ scenario: 'newSubscriber', data: { programs: [progress] } });
+    const progress = createProgramProgress('habituation', [
+      '2027-01-06',
+      '2027-01-07',
+    ]);
+    app = await renderApp({
+      scenario: 'newSubscriber',
+      data: { programs: [progress] },
+    });
     await openHabituationLesson(/Just enough sound/);
     await runAndRender(() => app.services.clock.setNow('2027-01-09T00:30Z'));
     await pressButton('Mark done');

@@ -25,7 +25,11 @@ export function NodeList({ diagram }: { diagram: Diagram }) {
       {diagram.kind === 'cycle' && (
         <>
           <Icon name="sync-outline" />
-          <AppText variant="caption" align="center" color={colors.textSecondary}>
+          <AppText
+            variant="caption"
+            align="center"
+            color={colors.textSecondary}
+          >
             {t('diagrams.description.cycle')}
           </AppText>
         </>

@@ -66,9 +66,17 @@ export function DayRing({ programId, doneCount, dayCount }: DayRingProps) {
       <Animated.View style={[styles.ripple, rippleStyle]} />
       <Thumbnail isRound subject={programId} size={size * SCENE_SIZE_RATIO} />
       <Segments count={dayCount} dayCount={dayCount} color={colors.track} />
-      <Segments count={doneCount - 1} dayCount={dayCount} color={colors.success} />
+      <Segments
+        count={doneCount - 1}
+        dayCount={dayCount}
+        color={colors.success}
+      />
       <Animated.View style={[styles.revealedLayer, revealStyle]}>
-        <Segments count={doneCount} dayCount={dayCount} color={colors.success} />
+        <Segments
+          count={doneCount}
+          dayCount={dayCount}
+          color={colors.success}
+        />
         <IconDisc
           name="checkmark"
           color={colors.onInverseSurface}
