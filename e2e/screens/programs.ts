@@ -92,6 +92,17 @@ export const programsFlows: ScreenFlow[] = [
       await captureState('editor');
       await app.pressButton(t('common.done'));
       await captureState('lesson');
+      await app.pressButton(t('common.back'));
+      await app.pressButton(t('common.back'));
+      await app.openTab('Home');
+      await app.pressButton(t('relief.quick.title'));
+      await captureState('quick-relief');
+      await app.pressButton(t('common.close'));
+      await app.pressButton(t('sleep.title'));
+      await app.pressButton(t('help.title'));
+      await captureState('sleep-help');
+      await app.pressButton(t('flareUpPlan.edit'));
+      await captureState('sleep-editor');
     },
   },
   {

@@ -49,6 +49,12 @@ export function ProgramCard({ programId }: { programId: ProgramId }) {
       subject={programId}
       title={t(`programs.name.${programId}`)}
       subtitle={joinDetails(getDetails())}
+      // With large text, the badge would cover the title.
+      overline={
+        isLargeText && currentStreak > 0
+          ? t('programs.streak', { count: currentStreak })
+          : undefined
+      }
       badge={!isLargeText && <StreakBadge dayCount={currentStreak} />}
       trailing={
         isStarted &&

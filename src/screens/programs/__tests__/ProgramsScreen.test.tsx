@@ -202,7 +202,7 @@ describe('tasks on other screens', () => {
     await pressButton('Save');
     await pressButton('Close');
 
-    expect(screen.getByText('Day 6 of 10')).toBeOnTheScreen();
+    expect(screen.getByText('Focus · Day 6 of 10')).toBeOnTheScreen();
     expect(screen.getByText('3 min · Saved today')).toBeOnTheScreen();
   });
 
@@ -213,7 +213,7 @@ describe('tasks on other screens', () => {
     await dragSlider('Loudness', 4);
     await pressButton(/^Save/);
 
-    expect(screen.getByText('Day 1 of 21')).toBeOnTheScreen();
+    expect(screen.getByText('Habituation · Day 1 of 21')).toBeOnTheScreen();
     expect(screen.getByText('Saved today')).toBeOnTheScreen();
   });
 });
