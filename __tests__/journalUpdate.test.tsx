@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { dragSlider, openTab, pressButton } from '../dev/testing/interactions';
+import {
+  dragSlider,
+  openTab,
+  pressButton,
+  selectRadio,
+} from '../dev/testing/interactions';
 import { renderApp } from '../dev/testing/renderApp';
 
 describe('acceptance check 5: journal update', () => {
@@ -11,6 +16,7 @@ describe('acceptance check 5: journal update', () => {
 
     await dragSlider('Loudness', 3);
     await pressButton('Save today’s entry');
+    await selectRadio('Past entries');
 
     expect(store.getState().journal).toMatchObject([
       { date: '2027-01-08', loudness: 3 },

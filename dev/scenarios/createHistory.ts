@@ -34,6 +34,9 @@ const NOTES = [
   'Slept through the night.',
 ];
 
+/** The days with this note are tagged and rated worse, which gives Insights a pattern. */
+const LOUD_DAY_INDEX = 2;
+
 interface HistoryOptions {
   now: Date;
   dayCount: number;
@@ -53,7 +56,12 @@ export function createHistory({
       createSessions(date, index, random),
     ),
     journal: dates.map((date, index) => ({
-      ...createJournalEntry(date, index / dayCount, random),
+      ...createJournalEntry(
+        date,
+        index / dayCount,
+        index % NOTES.length === LOUD_DAY_INDEX,
+        random,
+      ),
       note: NOTES[index % NOTES.length] ?? '',
     })),
   };
@@ -84,6 +92,7 @@ function createSessions(
         mode,
         presetId: null,
         noiseType,
+        ...(mode === 'sleep' && { ambience: 'rain' }),
         durationSec,
       };
     },
@@ -94,6 +103,7 @@ function createSessions(
 function createJournalEntry(
   date: LocalDate,
   progress: number,
+  isLoudDay: boolean,
   random: RandomSource,
 ): Omit<JournalEntry, 'note'> {
   const createRating = (firstRating: number, lastRating: number) =>
@@ -108,11 +118,11 @@ function createJournalEntry(
     id: `entry-${date}`,
     date,
     loudness: createRating(7, 6),
-    distress: createRating(7, 3),
+    distress: isLoudDay ? createRating(9, 6) : createRating(6.5, 2),
     sleep: createRating(4, 7),
     stress: createRating(6, 4),
     mood: createRating(4, 7),
-    tags: [],
+    tags: isLoudDay ? ['loudPlace'] : [],
     customTags: [],
     updatedAt: addSeconds(parseLocalDate(date), 20 * 3600).toISOString(),
   };

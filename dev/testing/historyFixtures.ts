@@ -3,7 +3,7 @@ import type {
   JournalEntry,
 } from '../../src/domain/schemas/journal';
 import { type Session, sessionSchema } from '../../src/domain/schemas/session';
-import type { LocalDate } from '../../src/utils/localDate';
+import { addLocalDays, type LocalDate } from '../../src/utils/localDate';
 
 export function createTestDraft(
   date: LocalDate,
@@ -32,6 +32,18 @@ export function createTestEntry(
     id: `entry-${date}`,
     updatedAt: `${date}T12:00:00.000Z`,
   };
+}
+
+/** Creates an entry per distress rating, on consecutive days that end on `endDate`. */
+export function createTestJournal(
+  distressRatings: number[],
+  endDate: LocalDate,
+): JournalEntry[] {
+  return distressRatings.map((distress, index) =>
+    createTestEntry(addLocalDays(endDate, index + 1 - distressRatings.length), {
+      distress,
+    }),
+  );
 }
 
 /** The session's `date` is the local date of `startedAt` in the current time zone. */

@@ -5,12 +5,20 @@ export const journalFlows: ScreenFlow[] = [
     name: 'journal-premium',
     options: { scenario: 'premium' },
     async visitStates(app, captureState) {
-      const { t } = app;
+      const { t, page } = app;
       await app.openTab('Journal');
-      await captureState('default');
-      await app.pressButton(t('journal.addDay'));
+      await app.selectRadio(t('journal.pastEntries'));
+      await app.pressButton(t('journal.calendar.previousMonth'));
+      await captureState('calendar');
+      await app.pressButton(t('journal.calendar.goToDate'));
       await captureState('date');
       await app.pressButton(t('common.done'));
+      await captureState('selected-day');
+      const searchField = page.getByLabel(t('journal.search.label'));
+      await searchField.fill('concert');
+      await captureState('no-results');
+      await searchField.fill('rain');
+      await app.pressButton('Rain helped');
       await app.setSlider(t('journal.metric.distress.name'), 0.9);
       await captureState('entry');
       await app.pressButton(t('journal.discard'));
@@ -30,9 +38,17 @@ export const journalFlows: ScreenFlow[] = [
       const { t, page } = app;
       await app.openTab('Journal');
       await captureState('empty');
+      await app.selectRadio(t('journal.pastEntries'));
+      await captureState('no-entries');
+      await app.selectRadio(t('journal.today'));
       await app.setSlider(t('journal.metric.distress.name'), 0.3);
       await app.setSlider(t('journal.metric.mood.name'), 0.7);
+      await app.pressByRole('checkbox', t('journal.tag.exercise'));
       await page.getByRole('textbox').fill('Barely noticed it on my walk.');
+      await app.pressButton(t('journal.tags.own'));
+      await page.getByLabel(t('journal.tags.name')).fill('Garden');
+      await captureState('own-tag');
+      await app.pressButton(t('journal.tags.add'));
       await app.pressButton(t('journal.saveToday'));
       await captureState('saved');
     },

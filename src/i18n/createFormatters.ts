@@ -15,6 +15,10 @@ const DATE_STYLES = {
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
   /** Friday, January 8 */
   long: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** January 2027 */
+  month: { year: 'numeric', month: 'long' },
+  /** Jan 2027 */
+  shortMonth: { year: 'numeric', month: 'short' },
   /** Friday */
   weekday: { weekday: 'long' },
   /** F */

@@ -1,5 +1,4 @@
-import { summarizeJournal } from '../domain/insights/journalTrends';
-import { getSessionsInRange } from '../domain/insights/listening';
+import { type Period, summarizePeriod } from '../domain/insights/periodSummary';
 import { type LanguageCode, LANGUAGES } from '../domain/language';
 import type { UserData } from '../domain/schemas/appData';
 import { createFormatters } from '../i18n/createFormatters';
@@ -9,7 +8,7 @@ import type { PdfDocument } from '../services/PdfExporter';
 import { MARK_PATH, MARK_VIEW_BOX } from '../theme/artwork';
 import type { DateRange } from '../utils/dateRange';
 import type { LocalDate } from '../utils/localDate';
-import { type Html, html } from './html';
+import { type Html, html, type HtmlValue } from './html';
 import { renderColumns, type ReportContext } from './layout';
 import { getPageSize } from './pageSize';
 import { renderStyles } from './renderStyles';
@@ -17,20 +16,30 @@ import { renderCalibrationSection } from './sections/renderCalibrationSection';
 import { renderIntakeSection } from './sections/renderIntakeSection';
 import { renderJournalSection } from './sections/renderJournalSection';
 import { renderListeningSection } from './sections/renderListeningSection';
+import { renderPatternSection } from './sections/renderPatternSection';
 import { renderPitchSection } from './sections/renderPitchSection';
+import { renderPracticeSection } from './sections/renderPracticeSection';
+import { renderQuestionSection } from './sections/renderQuestionSection';
 import { renderReliefSection } from './sections/renderReliefSection';
 
-interface ReportOptions {
-  today: LocalDate;
+/** What the user chooses. */
+export interface ReportRequest {
+  period: Period;
   language: LanguageCode;
+  questions: readonly string[];
+}
+
+interface ReportOptions extends ReportRequest {
+  today: LocalDate;
   localization: Localization;
 }
 
-/** Creates the clinician report. It contains no text that the user typed. */
+/** Creates the clinician report. Of the user's own text, it holds only the questions and the names of tags and presets. */
 export function createReport(
   data: UserData,
-  { today, language, localization }: ReportOptions,
+  options: ReportOptions,
 ): PdfDocument {
+  const { today, language, localization } = options;
   const regionCode = localization.getRegionCode();
   const i18n = createI18n(language, regionCode);
   const context = { t: i18n.t, ...createFormatters(i18n, localization) };
@@ -44,7 +53,7 @@ export function createReport(
         ${renderStyles(pageSize)}
       </head>
       <body>
-        ${renderBody(context, data, today)}
+        ${renderBody(context, data, options)}
       </body>
     </html>`;
   return { html: markup, fileName: `sotto-report-${today}.pdf`, ...pageSize };
@@ -53,21 +62,25 @@ export function createReport(
 function renderBody(
   context: ReportContext,
   data: UserData,
-  today: LocalDate,
-): Html[] {
-  const journalSummary = summarizeJournal(data.journal, today);
-  const { range } = journalSummary;
+  { period, questions, today }: ReportOptions,
+): HtmlValue {
+  const summary = summarizePeriod(data, period, today);
   return [
-    renderHeader(context, range),
-    renderColumns(renderIntakeSection(context, data.profile.intake), [
+    renderHeader(context, summary.range),
+    renderQuestionSection(context, questions),
+    renderColumns(renderIntakeSection(context, data.profile), [
       renderPitchSection(context, data.profile),
       renderCalibrationSection(context, data.calibrations),
     ]),
-    renderJournalSection(context, journalSummary),
+    renderJournalSection(context, summary),
+    summary.entries.length > 0
+      ? renderPatternSection(context, summary.patterns)
+      : null,
     renderColumns(
-      renderListeningSection(context, getSessionsInRange(data.sessions, range)),
+      renderListeningSection(context, summary),
       renderReliefSection(context, data),
     ),
+    renderPracticeSection(context, data, summary.range),
     html`<footer>${context.t('report.disclaimer')}</footer>`,
   ];
 }

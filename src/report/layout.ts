@@ -1,14 +1,33 @@
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../i18n/createFormatters';
+import { toLocalDate } from '../utils/localDate';
 import { type Html, html, type HtmlValue } from './html';
 
 export type ValueRow = [label: string, value: HtmlValue];
 
-export function renderSection(title: string, content: HtmlValue): Html {
+export function renderSection(title: HtmlValue, content: HtmlValue): Html {
   return html`<section>
     <h2>${title}</h2>
     ${content}
   </section>`;
+}
+
+export function renderTitle(title: string, detail: string): Html {
+  return html`${title} <span class="note">· ${detail}</span>`;
+}
+
+/** `recordedAt` is null in data from format 1. */
+export function renderDatedTitle(
+  { t, formatDate }: ReportContext,
+  title: string,
+  recordedAt: string | null,
+): Html {
+  return renderTitle(
+    title,
+    recordedAt === null
+      ? t('report.noDate')
+      : formatDate(toLocalDate(new Date(recordedAt)), 'medium'),
+  );
 }
 
 export function renderColumns(
@@ -37,8 +56,8 @@ function renderValueRow([label, value]: ValueRow): Html {
   </tr>`;
 }
 
-export function renderParagraph(text: string): Html {
-  return html`<p>${text}</p>`;
+export function renderParagraph(content: HtmlValue): Html {
+  return html`<p>${content}</p>`;
 }
 
 export function renderNote(text: string): Html {

@@ -1,49 +1,45 @@
+import {
+  type ChartScale,
+  createDotPath,
+  createLinePath,
+} from '../domain/insights/chartPaths';
+import type { RatingPoint } from '../domain/insights/journalTrends';
+import { smoothRatings } from '../domain/insights/smoothRatings';
 import { MAX_RATING } from '../domain/schemas/journal';
+import { clamp } from '../utils/math';
 import { type Html, html } from './html';
 import type { ReportContext } from './layout';
-import { REPORT_COLORS } from './renderStyles';
+import { CHART_WIDTH, REPORT_COLORS } from './renderStyles';
 
-export const CHART_WIDTH = 300;
-const CHART_HEIGHT = 50;
-const PADDING = 5;
+const CHART_HEIGHT = 36;
+const PADDING = 4;
 const PLOT_START_X = 18;
 const GRID_RATINGS = [0, MAX_RATING / 2, MAX_RATING];
+const MIN_DOT_SIZE = 1;
+const MAX_DOT_SIZE = 3;
 
-/** Draws one metric as SVG: a dot for each entry, joined only across consecutive days. */
+/** Draws one metric as SVG: a dot per rating, and the smoothed line of Insights. */
 export function renderRatingChart(
   { formatNumber }: ReportContext,
-  dailyRatings: readonly (number | null)[],
+  points: readonly RatingPoint[],
+  dayCount: number,
 ): Html {
-  const dayWidth =
-    (CHART_WIDTH - PLOT_START_X - PADDING) / (dailyRatings.length - 1);
-  const getX = (dayIndex: number) =>
-    (PLOT_START_X + dayIndex * dayWidth).toFixed(1);
+  const dayWidth = (CHART_WIDTH - PLOT_START_X - PADDING) / (dayCount - 1);
+  const scale: ChartScale = {
+    getX: dayIndex => PLOT_START_X + dayIndex * dayWidth,
+    getY: rating =>
+      PADDING + (CHART_HEIGHT - 2 * PADDING) * (1 - rating / MAX_RATING),
+  };
+  const linePaths = smoothRatings(points, dayCount).map(segment =>
+    createLinePath(segment, scale),
+  );
 
   function renderGridLine(rating: number): Html {
-    const y = getY(rating);
+    const y = scale.getY(rating);
     return html`<path d="M${PLOT_START_X} ${y}H${CHART_WIDTH - PADDING}" />
       <text x="${PLOT_START_X - PADDING}" y="${y}" dy="3" stroke="none"
         >${formatNumber(rating)}</text
       >`;
-  }
-
-  function renderDay(rating: number | null, dayIndex: number): Html | null {
-    if (rating === null) {
-      return null;
-    }
-    const x = getX(dayIndex);
-    const y = getY(rating);
-    const nextRating = dailyRatings[dayIndex + 1] ?? null;
-    const segment =
-      nextRating === null
-        ? null
-        : html`<line
-            x1="${x}"
-            y1="${y}"
-            x2="${getX(dayIndex + 1)}"
-            y2="${getY(nextRating)}"
-          />`;
-    return html`<circle cx="${x}" cy="${y}" r="1.2" />${segment}`;
   }
 
   return html`<svg
@@ -60,20 +56,17 @@ export function renderRatingChart(
     >
       ${GRID_RATINGS.map(renderGridLine)}
     </g>
-    <g
-      fill="${REPORT_COLORS.accent}"
-      stroke="${REPORT_COLORS.accent}"
-      stroke-width="1.3"
-    >
-      ${dailyRatings.map(renderDay)}
+    <g fill="none" stroke-linecap="round" stroke-linejoin="round">
+      <path
+        d="${createDotPath(points, scale)}"
+        stroke="${REPORT_COLORS.dot}"
+        stroke-width="${clamp(dayWidth, MIN_DOT_SIZE, MAX_DOT_SIZE)}"
+      />
+      <path
+        d="${linePaths}"
+        stroke="${REPORT_COLORS.accent}"
+        stroke-width="1.3"
+      />
     </g>
   </svg>`;
-}
-
-function getY(rating: number): number {
-  return (
-    CHART_HEIGHT -
-    PADDING -
-    (rating * (CHART_HEIGHT - 2 * PADDING)) / MAX_RATING
-  );
 }

@@ -1,6 +1,7 @@
 import { type Html, html } from './html';
 import type { PageSize } from './pageSize';
-import { CHART_WIDTH } from './renderRatingChart';
+
+export const CHART_WIDTH = 260;
 
 /**
  * The layout is all tables, which WebKit and Chromium paginate alike. It has no
@@ -22,7 +23,7 @@ export function renderStyles({
       margin: 0 auto;
       color: ${REPORT_COLORS.text};
       font:
-        11px/1.28 'Helvetica Neue',
+        10.5px/1.24 'Helvetica Neue',
         Roboto,
         Arial,
         'Geeza Pro',
@@ -32,25 +33,30 @@ export function renderStyles({
     }
     h1 {
       margin: 0;
-      font-size: 22px;
+      font-size: 20px;
     }
     h2 {
-      margin: 12px 0 0;
-      padding-bottom: 3px;
+      margin: 10px 0 0;
+      padding-bottom: 2px;
       border-bottom: 1.5px solid;
       color: ${REPORT_COLORS.accent};
-      font-size: 13px;
+      font-size: 12.5px;
     }
-    p {
-      margin: 4px 0 0;
+    p,
+    ol {
+      margin: 3px 0 0;
+    }
+    ol {
+      padding-inline-start: 16px;
+      overflow-wrap: break-word;
     }
     section,
     footer {
       page-break-inside: avoid;
     }
     footer {
-      margin-top: 12px;
-      padding: 6px 10px;
+      margin-top: 10px;
+      padding: 4px 8px;
       border: 1px solid;
       border-radius: 6px;
     }
@@ -66,7 +72,7 @@ export function renderStyles({
     }
     section th,
     section td {
-      padding: 2px 0;
+      padding: 1.5px 0;
       border-bottom: 1px solid ${REPORT_COLORS.border};
     }
     section tr > * + * {
@@ -78,8 +84,11 @@ export function renderStyles({
     .column {
       vertical-align: top;
     }
+    .column:first-child {
+      width: 55%;
+    }
     .gutter {
-      width: 24px;
+      width: 20px;
     }
     .values tr > * + * {
       text-align: end;
@@ -90,19 +99,23 @@ export function renderStyles({
     .note,
     thead th {
       color: ${REPORT_COLORS.secondaryText};
-      font-size: 10px;
+      font-size: 9.5px;
       font-weight: normal;
     }
     .flag {
       padding: 0 4px;
-      border: 1.5px solid;
+      border: 1px solid;
       border-radius: 4px;
       color: ${REPORT_COLORS.redFlag};
-      font-size: 10px;
+      font-size: 9.5px;
       white-space: nowrap;
     }
+    .item {
+      display: inline-block;
+      margin-inline-end: 12px;
+    }
     .name {
-      margin-top: 30px;
+      margin-top: 24px;
       border-bottom: 1px solid;
     }
     .mean {
@@ -129,5 +142,6 @@ export const REPORT_COLORS = {
   accent: '#3b2f96',
   border: '#d9d9e3',
   gridLine: '#b9bac7',
+  dot: '#9089c9',
   redFlag: '#9c1c1c',
 };

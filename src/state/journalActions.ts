@@ -1,9 +1,11 @@
 import { markPlanStepDone } from '../domain/intake/plan';
 import {
+  findJournalDraft,
   findJournalEntry,
   hasDraftChanges,
+  isDraftEmpty,
   omitDate,
-  upsertJournalEntry,
+  upsertByDate,
 } from '../domain/journal/journal';
 import type { JournalDraft } from '../domain/schemas/journal';
 import { type LocalDate, toLocalDate } from '../utils/localDate';
@@ -28,7 +30,10 @@ export function saveJournalDraft(
 export function saveJournalEntry(
   { store, services }: StateContext,
   draft: JournalDraft,
-): 'saved' | 'futureDate' {
+): 'saved' | 'emptyForm' | 'futureDate' {
+  if (isDraftEmpty(draft)) {
+    return 'emptyForm';
+  }
   const { journal, journalDrafts, plan } = store.getState();
   const now = services.clock.getNow();
   const existingEntry = findJournalEntry(journal, draft.date);
@@ -37,7 +42,7 @@ export function saveJournalEntry(
     return 'futureDate';
   }
   store.commitChanges({
-    journal: upsertJournalEntry(journal, {
+    journal: upsertByDate(journal, {
       ...draft,
       id: existingEntry?.id ?? createId(now, services.random),
       note: draft.note.trim(),
@@ -67,5 +72,40 @@ export function discardJournalDraft(
 ): void {
   store.commitChanges({
     journalDrafts: omitDate(store.getState().journalDrafts, date),
+  });
+}
+
+/** Gives the draft of a new entry another date. It replaces no draft, and moves no edit of a saved entry. */
+export function moveJournalDraft(
+  { store }: StateContext,
+  sourceDate: LocalDate,
+  targetDate: LocalDate,
+): void {
+  const { journal, journalDrafts } = store.getState();
+  const draft = findJournalDraft(journalDrafts, sourceDate);
+  if (
+    draft &&
+    !findJournalEntry(journal, sourceDate) &&
+    !findJournalDraft(journalDrafts, targetDate)
+  ) {
+    store.commitChanges({
+      journalDrafts: [
+        ...omitDate(journalDrafts, sourceDate),
+        { ...draft, date: targetDate },
+      ],
+    });
+  }
+}
+
+export function addJournalTag({ store }: StateContext, name: string): void {
+  const { journalTagNames } = store.getState();
+  store.commitChanges({ journalTagNames: [...journalTagNames, name] });
+}
+
+/** The form stops offering `name`. Entries keep it. */
+export function removeJournalTag({ store }: StateContext, name: string): void {
+  const { journalTagNames } = store.getState();
+  store.commitChanges({
+    journalTagNames: journalTagNames.filter(tagName => tagName !== name),
   });
 }

@@ -1,16 +1,28 @@
-import type { LanguageCode } from '../domain/language';
-import { createReport } from '../report/createReport';
-import type { ShareOutcome } from '../services/FileService';
+import { listSessions } from '../domain/insights/sessions';
+import { createReport, type ReportRequest } from '../report/createReport';
 import { toLocalDate } from '../utils/localDate';
 import type { StateContext } from './StateContext';
 
-/** Prints the clinician report in `language` and opens the share sheet. */
-export function exportReport(
+/** Prints the clinician report and opens the share sheet. */
+export async function exportReport(
   { store, services: { clock, localization, pdfExporter } }: StateContext,
-  language: LanguageCode,
-): Promise<ShareOutcome> {
+  request: ReportRequest,
+): Promise<void> {
+  const data = store.getState();
   const today = toLocalDate(clock.getNow());
-  return pdfExporter.sharePdf(
-    createReport(store.getState(), { today, language, localization }),
+  await pdfExporter.sharePdf(
+    createReport(
+      { ...data, sessions: listSessions(data) },
+      { ...request, today, localization },
+    ),
   );
+}
+
+export function saveVisitQuestions(
+  { store }: StateContext,
+  questions: readonly string[],
+): void {
+  store.commitChanges({
+    visitQuestions: questions.filter(question => question.trim() !== ''),
+  });
 }

@@ -33,8 +33,12 @@ export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
 
-export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  return createRange(countDaysBetween(startDate, endDate) + 1).map(dayIndex =>
-    addLocalDays(startDate, dayIndex),
+export function countDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function listDates(range: DateRange): LocalDate[] {
+  return createRange(countDays(range)).map(dayIndex =>
+    addLocalDays(range.startDate, dayIndex),
   );
 }

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -32,8 +32,6 @@ export function countDaysBetween(
   startDate: LocalDate,
   endDate: LocalDate,
 ): number {
-  return differenceInCalendarDays(
-    parseLocalDate(endDate),
-    parseLocalDate(startDate),
-  );
+  // A date-only string parses as UTC, where every day is equally long.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }

@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import type { LanguageCode } from '../../domain/language';
 import { colors } from '../../theme/colors';
-import { radii, sizes, spacing } from '../../theme/layout';
+import { iconSizes, radii, sizes, spacing } from '../../theme/layout';
+import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
 import { PressableScale } from './PressableScale';
 
 interface ChipProps {
   label: string;
-  role: 'radio' | 'checkbox';
-  isSelected: boolean;
+  role: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+  /** Omit it for a button. */
+  isSelected?: boolean;
+  isCompact?: boolean;
   selectedColor?: string;
   language?: LanguageCode;
   onPress(): void;
@@ -17,7 +21,9 @@ interface ChipProps {
 export function Chip({
   label,
   role,
+  icon,
   isSelected,
+  isCompact = false,
   selectedColor = colors.accent,
   language,
   onPress,
@@ -29,12 +35,21 @@ export function Chip({
       style={styles.touchTarget}
       onPress={onPress}
     >
-      <View style={[styles.chip, isSelected && { borderColor: selectedColor }]}>
+      <View
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          isSelected && [styles.selected, { borderColor: selectedColor }],
+        ]}
+      >
+        {icon && <Icon name={icon} size={iconSizes.sm} />}
         <AppText
-          variant="label"
+          variant={isCompact ? 'caption' : 'label'}
+          weight="semiBold"
           language={language}
           align="center"
-          color={isSelected ? selectedColor : colors.textSecondary}
+          color={isSelected ? colors.textPrimary : colors.textBody}
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -52,6 +67,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
@@ -59,4 +78,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     backgroundColor: colors.surface,
   },
+  compact: { paddingHorizontal: spacing.sm },
+  selected: { backgroundColor: colors.primaryTint },
+  label: { flexShrink: 1 },
 });

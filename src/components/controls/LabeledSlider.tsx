@@ -22,6 +22,7 @@ export function LabeledSlider({
 }: LabeledSliderProps) {
   const [dragValue, setDragValue] = useState<number | null>(null);
   const { label, color = colors.accent, formatValue } = sliderProps;
+  const unsetLabel = dragValue === null ? sliderProps.unsetLabel : undefined;
 
   function handleChange(nextValue: number) {
     setDragValue(nextValue);
@@ -43,14 +44,19 @@ export function LabeledSlider({
         >
           {label}
         </AppText>
-        <AppText variant="label" color={color}>
-          {formatValue(dragValue ?? value)}
+        <AppText
+          variant="label"
+          weight={unsetLabel ? 'regular' : 'semiBold'}
+          color={unsetLabel ? colors.textSecondary : color}
+        >
+          {unsetLabel ?? formatValue(dragValue ?? value)}
         </AppText>
       </Row>
       <View style={styles.slider}>
         <Slider
           {...sliderProps}
           value={value}
+          unsetLabel={unsetLabel}
           onChange={handleChange}
           onCommit={handleCommit}
         />

@@ -7,6 +7,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { usePalette, usePaletteColor } from '../../hooks/usePalette';
 import { colors, type PaletteName, sleepColors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
 import { clamp } from '../../utils/math';
@@ -35,6 +36,8 @@ export interface SliderProps {
   accessibilityStep?: number;
   color?: string;
   palette?: PaletteName;
+  /** Marks the slider as not set yet, and replaces its value text. `value` must then be the middle of the track. */
+  unsetLabel?: string;
   formatValue(value: number): string;
   /** Called on every movement. */
   onChange?(value: number): void;
@@ -52,13 +55,18 @@ export function Slider({
   step,
   accessibilityStep = step,
   color = colors.accent,
-  palette = 'default',
+  palette: paletteProp,
+  unsetLabel,
   formatValue,
   onChange,
   onCommit,
 }: SliderProps) {
   // Sending values back to the native slider during a drag makes its thumb jump.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  const contextPalette = usePalette();
+  const palette = paletteProp ?? contextPalette;
+  const fillColor = usePaletteColor(color, 'textSecondary');
+  const isUnset = unsetLabel !== undefined;
 
   /** Removes the float32 error of native events. */
   function normalizeValue(rawValue: number): number {
@@ -74,7 +82,9 @@ export function Slider({
     nativeEvent,
   }: AccessibilityActionEvent) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const nextValue = normalizeValue(value + direction * accessibilityStep);
+    const nextValue = isUnset
+      ? value
+      : normalizeValue(value + direction * accessibilityStep);
     onChange?.(nextValue);
     onCommit(nextValue);
   }
@@ -88,7 +98,7 @@ export function Slider({
       aria-valuemin={0}
       aria-valuemax={Math.round((maximumValue - minimumValue) / step)}
       aria-valuenow={Math.round((value - minimumValue) / step)}
-      aria-valuetext={formatValue(value)}
+      aria-valuetext={unsetLabel ?? formatValue(value)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       style={styles.container}
       onAccessibilityAction={handleAccessibilityAction}
@@ -103,9 +113,11 @@ export function Slider({
           maximumValue={maximumValue}
           upperLimit={upperLimit}
           step={step}
-          minimumTrackTintColor={color}
+          minimumTrackTintColor={isUnset ? colors.track : fillColor}
           maximumTrackTintColor={TRACK_COLORS[palette]}
-          thumbTintColor={THUMB_COLORS[palette]}
+          thumbTintColor={
+            isUnset ? colors.surfaceElevated : THUMB_COLORS[palette]
+          }
           thumbSize={THUMB_SIZE}
           style={styles.slider}
           onSlidingStart={() => setDragStartValue(value)}
@@ -113,12 +125,23 @@ export function Slider({
           onSlidingComplete={handleSlidingComplete}
         />
       </View>
+      {isUnset && <View style={styles.unsetThumb} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center', height: sizes.touchTarget },
+  unsetThumb: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    borderWidth: 2 * sizes.border,
+    borderColor: colors.textSecondary,
+    pointerEvents: 'none',
+  },
   // The iOS slider has a fixed height. A row stretches the Android one to the touch target.
   slider: Platform.select({
     ios: {},

@@ -1,97 +1,81 @@
-import {
-  type DateRange,
-  getTrailingRange,
-  isDateInRange,
-} from '../../utils/dateRange';
 import { countDaysBetween, type LocalDate } from '../../utils/localDate';
-import { calculateMean, createRange } from '../../utils/math';
-import { findDateIndex } from '../journal/journal';
-import {
-  JOURNAL_METRICS,
-  type JournalEntry,
-  type JournalMetric,
-} from '../schemas/journal';
+import { calculateMean } from '../../utils/math';
+import type { JournalDraft, JournalMetric } from '../schemas/journal';
+import { hasClearDifference, MIN_GROUP_SIZE } from './compareRatings';
 
-export const TREND_DAY_COUNT = 30;
-const MIN_TREND_ENTRY_COUNT = 4;
-/** A smaller difference between the two means, in rating points, counts as steady. */
-const MIN_TREND_CHANGE = 0.5;
+const MIN_RATING_COUNT = 2 * MIN_GROUP_SIZE;
+const SIGNIFICANCE_LEVEL = 0.01;
 
-/** Compares the earlier half of the entries with the later half. */
-export interface Trend {
-  direction: 'rising' | 'falling' | 'steady';
-  earlierMean: number;
-  laterMean: number;
+/** Distress comes first: it can change while the loudness does not. */
+export const INSIGHT_METRICS: readonly JournalMetric[] = [
+  'distress',
+  'loudness',
+  'sleep',
+  'stress',
+  'mood',
+];
+
+export type Trend =
+  | { kind: 'rising' | 'falling'; earlierMean: number; laterMean: number }
+  | { kind: 'unclear' }
+  | { kind: 'insufficient'; missingCount: number };
+
+export interface RatingPoint {
+  /** Days since the start of the range. */
+  dayIndex: number;
+  rating: number;
 }
 
-export interface MetricSummary {
+export interface RatingSeries {
   metric: JournalMetric;
-  /** One value per day of the range; null for a day without an entry. */
-  dailyRatings: (number | null)[];
-  mean: number;
-  /** Null below `MIN_TREND_ENTRY_COUNT` entries. */
-  trend: Trend | null;
+  /** One point per entry that rates the metric. */
+  points: RatingPoint[];
 }
 
-export interface JournalSummary {
-  range: DateRange;
-  entryCount: number;
-  /** Empty when `entryCount` is 0. */
-  metrics: MetricSummary[];
+export interface MetricSummary extends RatingSeries {
+  /** Null without points. */
+  mean: number | null;
+  trend: Trend;
 }
 
-/** Summarizes the `TREND_DAY_COUNT` days that end on `today`. */
-export function summarizeJournal(
-  journal: readonly JournalEntry[],
-  today: LocalDate,
-): JournalSummary {
-  const range = getTrailingRange(today, TREND_DAY_COUNT);
-  const entries = journal
-    .slice(findDateIndex(journal, range.startDate))
-    .filter(({ date }) => isDateInRange(date, range));
-  const entriesByDayIndex = new Map(
-    entries.map(entry => [
-      countDaysBetween(range.startDate, entry.date),
-      entry,
-    ]),
-  );
-
-  function summarizeMetric(metric: JournalMetric): MetricSummary {
-    const ratings = entries.map(entry => entry[metric]);
-    return {
-      metric,
-      dailyRatings: createRange(TREND_DAY_COUNT).map(
-        dayIndex => entriesByDayIndex.get(dayIndex)?.[metric] ?? null,
-      ),
-      mean: calculateMean(ratings),
-      trend: calculateTrend(ratings),
-    };
+/** `entries` are those of a range that begins on `startDate`. */
+export function summarizeMetric(
+  entries: readonly JournalDraft[],
+  metric: JournalMetric,
+  startDate: LocalDate,
+): MetricSummary {
+  const points: RatingPoint[] = [];
+  for (const { date, [metric]: rating } of entries) {
+    if (rating !== null) {
+      points.push({ dayIndex: countDaysBetween(startDate, date), rating });
+    }
   }
-
+  const ratings = points.map(({ rating }) => rating);
   return {
-    range,
-    entryCount: entries.length,
-    metrics: entries.length > 0 ? JOURNAL_METRICS.map(summarizeMetric) : [],
+    metric,
+    points,
+    mean: ratings.length > 0 ? calculateMean(ratings) : null,
+    trend: calculateTrend(ratings),
   };
 }
 
-function calculateTrend(ratings: readonly number[]): Trend | null {
-  if (ratings.length < MIN_TREND_ENTRY_COUNT) {
-    return null;
+/** Compares the earlier half of `ratings` with the later half. */
+export function calculateTrend(ratings: readonly number[]): Trend {
+  const missingCount = MIN_RATING_COUNT - ratings.length;
+  if (missingCount > 0) {
+    return { kind: 'insufficient', missingCount };
   }
   const middleIndex = Math.floor(ratings.length / 2);
-  const earlierMean = calculateMean(ratings.slice(0, middleIndex));
-  const laterMean = calculateMean(ratings.slice(middleIndex));
+  const earlierRatings = ratings.slice(0, middleIndex);
+  const laterRatings = ratings.slice(middleIndex);
+  if (!hasClearDifference(earlierRatings, laterRatings, SIGNIFICANCE_LEVEL)) {
+    return { kind: 'unclear' };
+  }
+  const earlierMean = calculateMean(earlierRatings);
+  const laterMean = calculateMean(laterRatings);
   return {
-    direction: getDirection(laterMean - earlierMean),
+    kind: laterMean > earlierMean ? 'rising' : 'falling',
     earlierMean,
     laterMean,
   };
-}
-
-function getDirection(change: number): Trend['direction'] {
-  if (Math.abs(change) < MIN_TREND_CHANGE) {
-    return 'steady';
-  }
-  return change > 0 ? 'rising' : 'falling';
 }

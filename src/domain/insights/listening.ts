@@ -8,15 +8,27 @@ import { addLocalDays, type LocalDate } from '../../utils/localDate';
 import { calculateSum } from '../../utils/math';
 import { findSuffixIndex } from '../../utils/sortedRecords';
 import type { Session } from '../schemas/session';
-import type { NoiseType } from '../schemas/sound';
+import { type AmbienceId, NOISE_TYPES, type NoiseType } from '../schemas/sound';
+
+/** What listening time is credited to: a sound's noise or, if that is silent, its loudest ambience. */
+export type SoundKind = NoiseType | AmbienceId;
 
 export interface DailyListening {
   date: LocalDate;
   durationSec: number;
 }
 
+export function isNoiseType(soundKind: SoundKind): soundKind is NoiseType {
+  return NOISE_TYPES.some(noiseType => noiseType === soundKind);
+}
+
+/** Test tones are not listening time. */
+export function isListeningSession({ mode }: Session): boolean {
+  return mode !== 'tune';
+}
+
 /** Reads only the end of `sessions`, which must be ascending by `startedAt`. */
-export function getSessionsInRange(
+export function getListeningSessions(
   sessions: readonly Session[],
   range: DateRange,
 ): Session[] {
@@ -29,7 +41,10 @@ export function getSessionsInRange(
   );
   return sessions
     .slice(startIndex)
-    .filter(({ date }) => isDateInRange(date, range));
+    .filter(
+      session =>
+        isListeningSession(session) && isDateInRange(session.date, range),
+    );
 }
 
 export function calculateTotalDurationSec(
@@ -44,7 +59,7 @@ export function calculateWeeklyListeningSec(
   today: LocalDate,
 ): number {
   return calculateTotalDurationSec(
-    getSessionsInRange(sessions, getWeekRange(today)),
+    getListeningSessions(sessions, getWeekRange(today)),
   );
 }
 
@@ -53,7 +68,7 @@ export function calculateDailyListening(
   sessions: readonly Session[],
   range: DateRange,
 ): DailyListening[] {
-  const sessionsInRange = getSessionsInRange(sessions, range);
+  const sessionsInRange = getListeningSessions(sessions, range);
   return listDates(range).map(date => ({
     date,
     durationSec: calculateTotalDurationSec(
@@ -62,23 +77,26 @@ export function calculateDailyListening(
   }));
 }
 
-/** Returns the noise type with the highest total duration. The one played last wins a tie. */
-export function getMostUsedNoiseType(
+/** Returns the sound with the highest total of its own time. The one played last wins a tie. */
+export function getMostUsedSound(
   sessions: readonly Session[],
-): NoiseType | null {
-  const totalsSec: Partial<Record<NoiseType, number>> = {};
-  let mostUsedType: NoiseType | null = null;
+): SoundKind | null {
+  const totalsSec: Partial<Record<SoundKind, number>> = {};
+  let mostUsedSound: SoundKind | null = null;
   let highestTotalSec = 0;
-  for (const { noiseType, durationSec } of sessions) {
-    if (noiseType === null) {
-      continue;
-    }
-    const totalSec = (totalsSec[noiseType] ?? 0) + durationSec;
-    totalsSec[noiseType] = totalSec;
-    if (totalSec >= highestTotalSec) {
-      mostUsedType = noiseType;
-      highestTotalSec = totalSec;
+  for (const session of sessions) {
+    for (const usage of session.sounds ?? [session]) {
+      const soundKind = usage.noiseType ?? usage.ambience;
+      if (soundKind === undefined) {
+        continue;
+      }
+      const totalSec = (totalsSec[soundKind] ?? 0) + usage.durationSec;
+      totalsSec[soundKind] = totalSec;
+      if (totalSec >= highestTotalSec) {
+        mostUsedSound = soundKind;
+        highestTotalSec = totalSec;
+      }
     }
   }
-  return mostUsedType;
+  return mostUsedSound;
 }

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { DateRange } from '../../utils/dateRange';
 import type { LocalDate } from '../../utils/localDate';
 import { findSuffixIndex, insertSortedRecord } from '../../utils/sortedRecords';
 import {
@@ -7,12 +9,11 @@ import {
   type JournalEntry,
 } from '../schemas/journal';
 
-/** A new entry starts mid-scale, so that yesterday's ratings do not anchor today's. */
-const DEFAULT_RATING = 5;
 const MIN_SEVERE_DISTRESS = 9;
+const MAX_VERY_LOW_MOOD = 1;
 
 /** Returns the index of the first entry on or after `date`. */
-export function findDateIndex(
+function findDateIndex(
   journal: readonly JournalEntry[],
   date: LocalDate,
 ): number {
@@ -27,12 +28,22 @@ export function findJournalEntry(
   return entry?.date === date ? entry : undefined;
 }
 
-/** Inserts `entry` in date order, in place of an entry with the same date. */
-export function upsertJournalEntry(
+export function getEntriesInRange(
   journal: readonly JournalEntry[],
-  entry: JournalEntry,
+  { startDate, endDate }: DateRange,
 ): JournalEntry[] {
-  return insertSortedRecord(omitDate(journal, entry.date), entry, 'date');
+  return journal.slice(
+    findDateIndex(journal, startDate),
+    findSuffixIndex(journal, entry => entry.date > endDate),
+  );
+}
+
+/** Inserts `record` in date order, in place of a record with the same date. */
+export function upsertByDate<Item extends JournalDraft>(
+  records: readonly Item[],
+  record: Item,
+): Item[] {
+  return insertSortedRecord(omitDate(records, record.date), record, 'date');
 }
 
 export function omitDate<Item extends JournalDraft>(
@@ -42,10 +53,11 @@ export function omitDate<Item extends JournalDraft>(
   return records.filter(record => record.date !== date);
 }
 
-export function listEntriesNewestFirst(
-  journal: readonly JournalEntry[],
-): JournalEntry[] {
-  return journal.slice().reverse();
+export function findJournalDraft(
+  drafts: readonly JournalDraft[],
+  date: LocalDate,
+): JournalDraft | undefined {
+  return drafts.find(draft => draft.date === date);
 }
 
 /** Returns what the form for `date` shows before any edit. */
@@ -60,11 +72,11 @@ export function createInitialDraft(
   }
   return {
     date,
-    loudness: DEFAULT_RATING,
-    distress: DEFAULT_RATING,
-    sleep: DEFAULT_RATING,
-    stress: DEFAULT_RATING,
-    mood: DEFAULT_RATING,
+    loudness: null,
+    distress: null,
+    sleep: null,
+    stress: null,
+    mood: null,
     tags: [],
     customTags: [],
     note: '',
@@ -78,10 +90,28 @@ export function hasDraftChanges(
   const initialDraft = createInitialDraft(journal, draft.date);
   return (
     draft.note !== initialDraft.note ||
+    !shallow(new Set(draft.tags), new Set(initialDraft.tags)) ||
+    !shallow(new Set(draft.customTags), new Set(initialDraft.customTags)) ||
     JOURNAL_METRICS.some(metric => draft[metric] !== initialDraft[metric])
   );
 }
 
-export function isDistressSevere({ distress }: JournalDraft): boolean {
-  return distress >= MIN_SEVERE_DISTRESS;
+export function hasAnyRating(draft: JournalDraft): boolean {
+  return JOURNAL_METRICS.some(metric => draft[metric] !== null);
+}
+
+export function isDraftEmpty(draft: JournalDraft): boolean {
+  const { tags, customTags, note } = draft;
+  return (
+    !hasAnyRating(draft) &&
+    tags.length + customTags.length === 0 &&
+    note.trim() === ''
+  );
+}
+
+export function shouldOfferSupport({ distress, mood }: JournalDraft): boolean {
+  return (
+    (distress !== null && distress >= MIN_SEVERE_DISTRESS) ||
+    (mood !== null && mood <= MAX_VERY_LOW_MOOD)
+  );
 }

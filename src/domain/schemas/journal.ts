@@ -26,8 +26,10 @@ export const JOURNAL_TAGS = [
   'exercise',
   'jawOrNeck',
 ] as const;
+export type JournalTag = (typeof JOURNAL_TAGS)[number];
 
-const ratingSchema = z.int().min(0).max(MAX_RATING);
+/** Null until the user sets it. */
+const ratingSchema = z.int().min(0).max(MAX_RATING).nullable();
 
 /** The contents of the journal form for one date. */
 export const journalDraftSchema = z.object({

@@ -1,8 +1,10 @@
 import { getRedFlags, type RedFlag } from '../../domain/intake/redFlags';
 import { type Intake, intakeSchema } from '../../domain/schemas/intake';
+import type { Profile } from '../../domain/schemas/profile';
 import { getImpactLabels } from '../../i18n/intakeLabels';
 import { type Html, html } from '../html';
 import {
+  renderDatedTitle,
   renderNote,
   renderParagraph,
   renderSection,
@@ -22,7 +24,7 @@ const FIELDS_BY_RED_FLAG: Record<RedFlag, keyof Intake> = {
 
 export function renderIntakeSection(
   context: ReportContext,
-  intake: Intake | null,
+  { intake, intakeCompletedAt }: Profile,
 ): Html {
   const { t } = context;
   const title = t('report.intake.title');
@@ -40,7 +42,7 @@ export function renderIntakeSection(
       t(`intake.question.${field}`),
       html`${flaggedFields.includes(field) ? flagLabel : null} ${answers[field]}`,
     ]);
-  return renderSection(title, [
+  return renderSection(renderDatedTitle(context, title, intakeCompletedAt), [
     renderValueTable(rows),
     renderNote(
       flaggedFields.length > 0

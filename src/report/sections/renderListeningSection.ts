@@ -1,21 +1,18 @@
-import {
-  calculateTotalDurationSec,
-  getMostUsedNoiseType,
-} from '../../domain/insights/listening';
-import type { Session } from '../../domain/schemas/session';
+import { calculateTotalDurationSec } from '../../domain/insights/listening';
+import type { PeriodSummary } from '../../domain/insights/periodSummary';
+import { getSoundKindName } from '../../i18n/insightLabels';
 import type { Html } from '../html';
 import { renderSection, renderValueTable, type ReportContext } from '../layout';
 
 export function renderListeningSection(
   { t, formatDuration, formatNumber }: ReportContext,
-  sessions: readonly Session[],
+  { sessions, mostUsedSound }: PeriodSummary,
 ): Html {
   const totalSec = calculateTotalDurationSec(sessions);
   const sleepSec = calculateTotalDurationSec(
     sessions.filter(({ mode }) => mode === 'sleep'),
   );
   const dayCount = new Set(sessions.map(({ date }) => date)).size;
-  const noiseType = getMostUsedNoiseType(sessions);
   return renderSection(
     t('report.listening.title'),
     renderValueTable([
@@ -25,7 +22,7 @@ export function renderListeningSection(
       [t('report.listening.days'), formatNumber(dayCount)],
       [
         t('insights.mostUsed'),
-        noiseType ? t(`sound.noiseName.${noiseType}`) : t('report.noData'),
+        mostUsedSound ? getSoundKindName(t, mostUsedSound) : t('report.noData'),
       ],
     ]),
   );

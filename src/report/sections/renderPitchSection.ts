@@ -1,23 +1,49 @@
+import { DEFAULT_FREQUENCY_HZ } from '../../domain/hearing/frequency';
 import type { Profile } from '../../domain/schemas/profile';
 import type { Html } from '../html';
-import { renderSection, renderValueTable, type ReportContext } from '../layout';
+import {
+  renderDatedTitle,
+  renderNote,
+  renderParagraph,
+  renderSection,
+  renderValueTable,
+  type ReportContext,
+} from '../layout';
 
 export function renderPitchSection(
-  { t, formatFrequency }: ReportContext,
-  profile: Profile,
+  context: ReportContext,
+  { matchedAt, matchedFreqHz, leftMatchedFreqHz, rightMatchedFreqHz }: Profile,
 ): Html {
-  function formatPitch(earFrequencyHz: number | null): string {
-    const frequencyHz = earFrequencyHz ?? profile.matchedFreqHz;
+  const { t, formatFrequency } = context;
+  const title = t('report.pitch.title');
+  const datedTitle = renderDatedTitle(context, title, matchedAt);
+  const isFromFormat1 = matchedAt === null;
+
+  function formatPitch(frequencyHz: number | null): string {
     return frequencyHz === null
-      ? t('report.noData')
+      ? t('report.pitch.notMatched')
       : formatFrequency(frequencyHz);
   }
 
-  return renderSection(
-    t('report.pitch'),
-    renderValueTable([
-      [t('intake.side.left'), formatPitch(profile.leftMatchedFreqHz)],
-      [t('intake.side.right'), formatPitch(profile.rightMatchedFreqHz)],
-    ]),
-  );
+  if (leftMatchedFreqHz !== null || rightMatchedFreqHz !== null) {
+    // Format 1 filled in a shared pitch whenever one ear was matched.
+    const sharedHz = isFromFormat1 ? null : matchedFreqHz;
+    return renderSection(
+      datedTitle,
+      renderValueTable([
+        [t('intake.side.left'), formatPitch(leftMatchedFreqHz ?? sharedHz)],
+        [t('intake.side.right'), formatPitch(rightMatchedFreqHz ?? sharedHz)],
+      ]),
+    );
+  }
+  if (matchedFreqHz === null) {
+    return renderSection(title, renderParagraph(t('report.pitch.notMatched')));
+  }
+  // Format 1 also saved a slider that was never moved.
+  const mayBeUnmatched =
+    isFromFormat1 && matchedFreqHz === DEFAULT_FREQUENCY_HZ;
+  return renderSection(datedTitle, [
+    renderValueTable([[t('report.pitch.shared'), formatPitch(matchedFreqHz)]]),
+    mayBeUnmatched ? renderNote(t('report.pitch.defaultNote')) : null,
+  ]);
 }

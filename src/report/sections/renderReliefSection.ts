@@ -9,6 +9,7 @@ import { type Html, html } from '../html';
 import {
   renderParagraph,
   renderSection,
+  renderTitle,
   renderValueTable,
   type ReportContext,
   type ValueRow,
@@ -40,7 +41,7 @@ export function renderReliefSection(
   if (rankedRows.length + excludedNames.length === 0) {
     return renderSection(title, renderParagraph(t('report.noData')));
   }
-  return renderSection(title, [
+  return renderSection(renderTitle(title, t('insights.period.all.name')), [
     renderValueTable(rankedRows),
     excludedNames.length > 0
       ? html`<p>

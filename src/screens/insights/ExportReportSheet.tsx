@@ -1,19 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
+import { ChipGroup } from '../../components/controls/ChipGroup';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import { AppText } from '../../components/text/AppText';
+import { DEFAULT_PERIOD } from '../../domain/insights/periodSummary';
 import { LANGUAGE_CODES, LANGUAGES } from '../../domain/language';
 import { showToast } from '../../hooks/showToast';
+import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppData } from '../../hooks/useAppData';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLanguage } from '../../hooks/useLocale';
-import { exportReport } from '../../state/reportActions';
+import { exportReport, saveVisitQuestions } from '../../state/reportActions';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/layout';
+import { PeriodControl } from './PeriodControl';
+import { VisitQuestionFields } from './VisitQuestionFields';
 
 const BUTTON_LABEL_KEYS = {
   idle: 'insights.export.share',
@@ -28,17 +33,21 @@ export function ExportReportSheet({
 }: OverlayControlProps) {
   const { t } = useTranslation();
   const [language, setLanguage] = useState(useLanguage());
+  const [period, setPeriod] = useState(DEFAULT_PERIOD);
+  const [questions, setQuestions] = useState(
+    useAppData(data => data.visitQuestions),
+  );
+  const runSaveVisitQuestions = useAction(saveVisitQuestions);
   const [status, setStatus] = useState<ExportStatus>('idle');
   const isExporting = status === 'exporting';
   useAnnouncement(isExporting ? t('insights.export.creating') : null);
 
   const { startAction: runExportReport } = useAsyncAction(exportReport, {
     operation: 'report.export',
-    onSuccess(outcome) {
+    // Android cannot tell a shared file from a canceled share, so the sheet closes after both.
+    onSuccess() {
       setStatus('idle');
-      if (outcome === 'shared') {
-        onDismiss();
-      }
+      onDismiss();
     },
     onError() {
       setStatus('failed');
@@ -47,9 +56,14 @@ export function ExportReportSheet({
     },
   });
 
+  function changeQuestions(nextQuestions: string[]) {
+    setQuestions(nextQuestions);
+    runSaveVisitQuestions(nextQuestions);
+  }
+
   function shareReport() {
     setStatus('exporting');
-    runExportReport(language);
+    runExportReport({ period, language, questions });
   }
 
   return (
@@ -73,42 +87,33 @@ export function ExportReportSheet({
       }
       onDismiss={onDismiss}
     >
-      <AppText align="center" color={colors.textBody}>
+      <AppText
+        variant="label"
+        weight="regular"
+        align="center"
+        color={colors.textSecondary}
+      >
         {t('insights.export.description')}
       </AppText>
+      <PeriodControl period={period} onSelect={setPeriod} />
+      <VisitQuestionFields questions={questions} onChange={changeQuestions} />
       <View>
         <AppText aria-hidden variant="label">
           {t('insights.export.language')}
         </AppText>
-        <View
-          role="radiogroup"
-          aria-label={t('insights.export.language')}
-          style={styles.languages}
-        >
+        <ChipGroup role="radiogroup" aria-label={t('insights.export.language')}>
           {LANGUAGE_CODES.map(code => (
-            <View key={code} style={styles.language}>
-              <Chip
-                role="radio"
-                label={LANGUAGES[code].nativeName}
-                language={code}
-                isSelected={code === language}
-                onPress={() => setLanguage(code)}
-              />
-            </View>
+            <Chip
+              key={code}
+              role="radio"
+              label={LANGUAGES[code].nativeName}
+              language={code}
+              isSelected={code === language}
+              onPress={() => setLanguage(code)}
+            />
           ))}
-        </View>
+        </ChipGroup>
       </View>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  language: { flexGrow: 1, minWidth: '30%' },
-  languages: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-});

@@ -10,7 +10,7 @@ import {
   type HistoryItem,
   listHistoryItems,
 } from '../../domain/insights/sessionHistory';
-import { useAppData } from '../../hooks/useAppData';
+import { useSessions } from '../../hooks/useSessions';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';
 import { HistoryDayHeader } from './HistoryDayHeader';
@@ -32,7 +32,7 @@ export function SessionHistoryScreen({
   navigation,
 }: StackScreenProps<'SessionHistory'>) {
   const { t } = useTranslation();
-  const sessions = useAppData(data => data.sessions);
+  const sessions = useSessions();
   const items = useMemo(() => listHistoryItems(sessions), [sessions]);
   const header = <ScreenHeader title={t('insights.history.title')} />;
 

@@ -4,10 +4,14 @@ import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
-import type { Session } from '../../domain/schemas/session';
+import { isListeningSession } from '../../domain/insights/listening';
+import { getStartTimeOfDay } from '../../domain/insights/sessionHistory';
+import type { Session, SoundUsage } from '../../domain/schemas/session';
 import { useAppData } from '../../hooks/useAppData';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
+import { getPresetName } from '../../i18n/getPresetName';
+import { getSoundKindName } from '../../i18n/insightLabels';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 
@@ -23,14 +27,23 @@ export function SessionRow({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { formatDuration, formatTime, joinDetails } = useFormatters();
   const isLargeText = useIsLargeText();
-  const { mode, noiseType, presetId, startedAt, durationSec } = session;
-  const presetName = useAppData(
-    data => data.presets.find(({ id }) => id === presetId)?.name,
-  );
+  const presets = useAppData(data => data.presets);
+  const { mode, noiseType, ambience, sounds, durationSec } = session;
+  const isListening = isListeningSession(session);
   const modeLabel = t(MODE_LABEL_KEYS[mode]);
-  const soundName =
-    presetName ?? (noiseType && t(`sound.noiseName.${noiseType}`));
-  const subject = noiseType ?? (mode === 'music' ? 'music' : 'narrowband');
+  const soundName = getSoundName(session);
+  const subject =
+    ambience ?? noiseType ?? (mode === 'music' ? 'music' : 'narrowband');
+
+  function getSoundName(usage: SoundUsage): string | undefined {
+    const layerNames = [usage.noiseType, usage.ambience].flatMap(soundKind =>
+      soundKind ? getSoundKindName(t, soundKind) : [],
+    );
+    return (
+      getPresetName(t, presets, usage.presetId) ??
+      (layerNames.length > 0 ? joinDetails(layerNames) : undefined)
+    );
+  }
 
   return (
     <Card accessible style={styles.card}>
@@ -40,16 +53,28 @@ export function SessionRow({ session }: { session: Session }) {
           <AppText weight="bold" style={styles.title}>
             {soundName ?? modeLabel}
           </AppText>
-          <AppText variant="label" color={colors.accent}>
+          <AppText
+            variant="label"
+            color={isListening ? colors.accent : colors.textSecondary}
+          >
             {formatDuration(durationSec)}
           </AppText>
         </Row>
         <AppText variant="caption" color={colors.textSecondary}>
           {joinDetails([
-            formatTime(new Date(startedAt)),
+            formatTime(getStartTimeOfDay(session)),
             soundName ? modeLabel : null,
+            isListening ? null : t('insights.history.notCounted'),
           ])}
         </AppText>
+        {sounds?.map((usage, index) => (
+          <AppText key={index} variant="caption" color={colors.textSecondary}>
+            {joinDetails([
+              getSoundName(usage) ?? modeLabel,
+              formatDuration(usage.durationSec),
+            ])}
+          </AppText>
+        ))}
       </View>
     </Card>
   );

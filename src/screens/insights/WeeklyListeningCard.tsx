@@ -10,7 +10,7 @@ import {
   calculateTotalDurationSec,
   type DailyListening,
 } from '../../domain/insights/listening';
-import { useAppData } from '../../hooks/useAppData';
+import type { Session } from '../../domain/schemas/session';
 import { useToday } from '../../hooks/useClockValue';
 import { useFormatters } from '../../hooks/useLocale';
 import { colors } from '../../theme/colors';
@@ -22,12 +22,15 @@ const BAR_RADIUS = 5;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 62;
 
-export function WeeklyListeningCard() {
+export function WeeklyListeningCard({
+  sessions,
+}: {
+  sessions: readonly Session[];
+}) {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatNumber, joinDetails } =
     useFormatters();
   const today = useToday();
-  const sessions = useAppData(data => data.sessions);
   const days = calculateDailyListening(sessions, getWeekRange(today));
   const totalMin = Math.round(
     calculateTotalDurationSec(days) / secondsInMinute,

@@ -1,2 +1,3 @@
+export { ExampleChart } from './chart/ExampleChart';
 export { InsightsScreen } from './InsightsScreen';
 export { SessionHistoryScreen } from './SessionHistoryScreen';

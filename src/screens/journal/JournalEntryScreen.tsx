@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -11,14 +10,10 @@ import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
 import { useDayLabel } from '../../hooks/useDayLabel';
 import type { StackScreenProps } from '../../navigation/routes';
-import {
-  deleteJournalEntry,
-  discardJournalDraft,
-} from '../../state/journalActions';
-import { spacing } from '../../theme/layout';
-import { JournalForm } from './JournalForm';
-import { useFormAutoScroll } from './useFormAutoScroll';
-import { useJournalForm } from './useJournalForm';
+import { deleteJournalEntry } from '../../state/journalActions';
+import { DiscardDialog } from './form/DiscardDialog';
+import { JournalForm } from './form/JournalForm';
+import { useJournalForm } from './form/useJournalForm';
 
 type Status = 'editing' | 'confirmingDelete' | 'confirmingDiscard' | 'closing';
 
@@ -31,12 +26,7 @@ export function JournalEntryScreen({
   const dayLabel = useDayLabel(date);
   const form = useJournalForm(date);
   const runDeleteJournalEntry = useAction(deleteJournalEntry);
-  const runDiscardJournalDraft = useAction(discardJournalDraft);
   const [status, setStatus] = useState<Status>('editing');
-  const scrollViewRef = useRef<ScrollView>(null);
-  const { handleViewportLayout, scrollHandlers } = useFormAutoScroll(y =>
-    scrollViewRef.current?.scrollTo({ y }),
-  );
 
   const isClosing = status === 'closing';
   usePreventRemove(form.hasUnstoredChanges && !isClosing, () =>
@@ -64,7 +54,7 @@ export function JournalEntryScreen({
 
   function handleDiscard() {
     // Closes even if the write fails, so that full storage cannot block leaving.
-    runDiscardJournalDraft(date);
+    form.discardDraft();
     setStatus('closing');
   }
 
@@ -78,30 +68,17 @@ export function JournalEntryScreen({
 
   return (
     <Screen
-      isScrollable={false}
       header={<ScreenHeader title={dayLabel} trailing={deleteButton} />}
+      footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        onLayout={handleViewportLayout}
-      >
-        <JournalForm
-          draft={form.draft}
-          scrollHandlers={scrollHandlers}
-          onChange={form.updateDraft}
-        >
-          <Button label={t('common.save')} onPress={handleSave} />
-        </JournalForm>
-        {form.hasChanges && (
-          <Button
-            variant="text"
-            label={t('journal.discard')}
-            onPress={() => setStatus('confirmingDiscard')}
-          />
-        )}
-      </ScrollView>
+      <JournalForm form={form} />
+      {form.hasChanges && (
+        <Button
+          variant="text"
+          label={t('journal.discard')}
+          onPress={() => setStatus('confirmingDiscard')}
+        />
+      )}
       <ConfirmDialog
         isDestructive
         isVisible={status === 'confirmingDelete'}
@@ -111,25 +88,11 @@ export function JournalEntryScreen({
         onConfirm={handleDelete}
         onDismiss={() => setStatus('editing')}
       />
-      <ConfirmDialog
-        isDestructive
+      <DiscardDialog
         isVisible={status === 'confirmingDiscard'}
-        title={t('journal.discardTitle')}
-        message={t('journal.irreversible')}
-        confirmLabel={t('journal.discard')}
-        cancelLabel={t('journal.keepEditing')}
         onConfirm={handleDiscard}
         onDismiss={() => setStatus('editing')}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-});

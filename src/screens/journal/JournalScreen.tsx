@@ -1,53 +1,58 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/layout/Screen';
-import { listEntriesNewestFirst } from '../../domain/journal/journal';
-import type { JournalEntry } from '../../domain/schemas/journal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { PageTitle } from '../../components/text/PageTitle';
 import { useAppData } from '../../hooks/useAppData';
-import { spacing } from '../../theme/layout';
-import { JournalEntryRow } from './JournalEntryRow';
-import { JournalListHeader } from './JournalListHeader';
-import { useFormAutoScroll } from './useFormAutoScroll';
+import { useToday } from '../../hooks/useClockValue';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useFormatters } from '../../hooks/useLocale';
+import { useJournalForm } from './form/useJournalForm';
+import { PastEntriesView } from './pastEntries/PastEntriesView';
+import { TodayView } from './TodayView';
 
-function renderEntry({ item }: ListRenderItemInfo<JournalEntry>) {
-  return <JournalEntryRow entry={item} />;
-}
+const VIEWS = ['today', 'pastEntries'] as const;
+type JournalView = (typeof VIEWS)[number];
 
+/** It holds the form's state, so that a draft that could not be stored survives a change of view. */
 export function JournalScreen() {
-  const journal = useAppData(data => data.journal);
-  const entries = useMemo(() => listEntriesNewestFirst(journal), [journal]);
-  const listRef = useRef<FlashListRef<JournalEntry>>(null);
-  const { handleViewportLayout, scrollHandlers } = useFormAutoScroll(offset =>
-    listRef.current?.scrollToOffset({ offset, animated: true }),
-  );
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const isVisible = useIsScreenVisible();
+  const entryCount = useAppData(data => data.journal.length);
+  const [view, setView] = useState<JournalView>('today');
+  const [date, setDate] = useState(today);
+  const form = useJournalForm(date);
+  const isFormShown = view === 'today';
 
-  return (
-    <Screen isScrollable={false}>
-      <View style={styles.viewport} onLayout={handleViewportLayout}>
-        <FlashList
-          ref={listRef}
-          data={entries}
-          keyExtractor={entry => entry.id}
-          renderItem={renderEntry}
-          ListHeaderComponent={
-            <JournalListHeader scrollHandlers={scrollHandlers} />
-          }
-          // Anchoring to a row would move the form whenever its height changes.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        />
-      </View>
-    </Screen>
+  // Midnight must not replace the form while it is being filled in.
+  const shouldKeepDate =
+    form.hasUnstoredChanges || (form.hasChanges && isVisible && isFormShown);
+  if (date !== today && !shouldKeepDate) {
+    setDate(today);
+  }
+
+  const header = (
+    <>
+      <PageTitle
+        title={t('tabs.Journal')}
+        subtitle={
+          isFormShown
+            ? formatDate(date, 'long')
+            : t('journal.entryCount', { count: entryCount })
+        }
+      />
+      <SegmentedControl<JournalView>
+        label={t('tabs.Journal')}
+        options={VIEWS.map(value => ({ value, label: t(`journal.${value}`) }))}
+        selectedValue={view}
+        onSelect={setView}
+      />
+    </>
+  );
+  return isFormShown ? (
+    <TodayView header={header} form={form} />
+  ) : (
+    <PastEntriesView header={header} />
   );
 }
-
-const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  content: { paddingHorizontal: spacing.gutter },
-});

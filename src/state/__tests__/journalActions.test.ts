@@ -6,9 +6,11 @@ import {
 } from '../../../dev/testing/historyFixtures';
 import { setTimeZone } from '../../../dev/testing/setTimeZone';
 import { createPlan } from '../../domain/intake/plan';
+import { createInitialDraft } from '../../domain/journal/journal';
 import {
   deleteJournalEntry,
   discardJournalDraft,
+  moveJournalDraft,
   saveJournalDraft,
   saveJournalEntry,
 } from '../journalActions';
@@ -83,6 +85,14 @@ describe('saveJournalEntry', () => {
       { kind: 'tune', done: false },
       { kind: 'journal', done: true },
     ]);
+  });
+
+  it('stores nothing for a form with only a blank note', () => {
+    const context = createTestContext();
+
+    saveJournalEntry(context, { ...createInitialDraft([], TODAY), note: ' ' });
+
+    expect(context.store.getState().journal).toEqual([]);
   });
 
   it('stores nothing for a future date', () => {
@@ -170,5 +180,29 @@ describe('discardJournalDraft', () => {
       journal: [{ date: '2027-01-06' }, { date: '2027-01-08' }],
       journalDrafts: [],
     });
+  });
+});
+
+describe('moveJournalDraft', () => {
+  it('does not move the edit of a saved entry', () => {
+    const context = createContextWithDraft();
+
+    moveJournalDraft(context, TODAY, '2027-01-07');
+
+    expect(context.store.getState().journalDrafts).toMatchObject([
+      { date: TODAY },
+    ]);
+  });
+
+  it('does not replace another draft', () => {
+    const journalDrafts = [
+      createTestDraft('2027-01-07'),
+      createTestDraft(TODAY),
+    ];
+    const context = createTestContext({ data: { journalDrafts } });
+
+    moveJournalDraft(context, TODAY, '2027-01-07');
+
+    expect(context.store.getState().journalDrafts).toEqual(journalDrafts);
   });
 });

@@ -1,73 +1,113 @@
 import { createTestEntry } from '../../../../dev/testing/historyFixtures';
 import { setTimeZone } from '../../../../dev/testing/setTimeZone';
-import { summarizeJournal } from '../journalTrends';
+import { simulateTrend } from '../../../../dev/testing/simulatedJournals';
+import { measureSuccessRate } from '../../../../dev/testing/simulatedListeners';
+import { calculateTrend, summarizeMetric } from '../journalTrends';
 
-const TODAY = '2027-01-08';
+const RUN_COUNT = 2000;
 
-function summarizeLoudness(ratings: number[]) {
-  const journal = ratings.map((loudness, index) =>
-    createTestEntry(`2027-01-0${index + 1}`, { loudness }),
-  );
-  return summarizeJournal(journal, TODAY).metrics[0];
+function repeatRatings(ratings: number[], repeatCount: number): number[] {
+  return Array.from({ length: repeatCount }, () => ratings).flat();
 }
 
-describe('summarizeJournal', () => {
-  it('has no metrics without entries', () => {
-    expect(summarizeJournal([], TODAY)).toEqual({
-      range: { startDate: '2026-12-10', endDate: '2027-01-08' },
-      entryCount: 0,
-      metrics: [],
-    });
+describe('summarizeMetric', () => {
+  const entries = [
+    createTestEntry('2027-01-02', { loudness: 0, mood: null }),
+    createTestEntry('2027-01-03', { loudness: null, mood: null }),
+    createTestEntry('2027-01-05', { loudness: 7, mood: null }),
+  ];
+
+  it('has a point for a rating of 0, but none for a missing rating', () => {
+    expect(summarizeMetric(entries, 'loudness', '2027-01-01').points).toEqual([
+      { dayIndex: 1, rating: 0 },
+      { dayIndex: 4, rating: 7 },
+    ]);
   });
 
-  it.each([
-    ['2026-12-09', 0],
-    ['2026-12-10', 1],
-    ['2027-01-08', 1],
-    ['2027-01-09', 0],
-  ])('counts an entry on %s as %i', (date, expectedCount) => {
-    expect(summarizeJournal([createTestEntry(date)], TODAY).entryCount).toBe(
-      expectedCount,
-    );
+  it('averages only the entries that rate the metric', () => {
+    expect(summarizeMetric(entries, 'loudness', '2027-01-01').mean).toBe(3.5);
   });
 
-  it('distinguishes a rating of 0 from a day without an entry', () => {
-    const journal = [
-      createTestEntry('2027-01-06', { loudness: 0 }),
-      createTestEntry(TODAY, { loudness: 7 }),
-    ];
-
-    const [loudness] = summarizeJournal(journal, TODAY).metrics;
-
-    expect(loudness?.dailyRatings.slice(26)).toEqual([null, 0, null, 7]);
+  it('has no mean for a metric that was never rated', () => {
+    expect(summarizeMetric(entries, 'mood', '2027-01-01').mean).toBeNull();
   });
 
   it.each([
     ['starts', '2027-03-13', '2027-03-15'],
     ['ends', '2027-11-06', '2027-11-08'],
-  ])('keeps one value per day when DST %s', (_, saturday, monday) => {
+  ])('counts whole days when DST %s', (_, saturday, monday) => {
     setTimeZone('America/New_York');
-    const journal = [createTestEntry(saturday), createTestEntry(monday)];
 
-    const [loudness] = summarizeJournal(journal, monday).metrics;
+    const { points } = summarizeMetric(
+      [createTestEntry(monday)],
+      'mood',
+      saturday,
+    );
 
-    expect(loudness?.dailyRatings.slice(27)).toEqual([5, null, 5]);
+    expect(points).toMatchObject([{ dayIndex: 2 }]);
+  });
+});
+
+describe('calculateTrend', () => {
+  it('counts the ratings that are missing from ten', () => {
+    expect(calculateTrend([9, 9, 1, 1])).toEqual({
+      kind: 'insufficient',
+      missingCount: 6,
+    });
   });
 
-  it('averages only the days with an entry', () => {
-    expect(summarizeLoudness([2, 7])?.mean).toBe(4.5);
+  it('reports a clear fall with both means', () => {
+    expect(calculateTrend([8, 7, 8, 7, 8, 3, 4, 3, 4, 3])).toEqual({
+      kind: 'falling',
+      earlierMean: 7.6,
+      laterMean: 3.4,
+    });
   });
 
-  it.each([
-    [[9, 5, 1], null],
-    [[8, 6, 4, 2], { direction: 'falling', earlierMean: 7, laterMean: 3 }],
-    [[1, 1, 2, 3, 4], { direction: 'rising', earlierMean: 1, laterMean: 3 }],
-    [[5, 5, 5, 6], { direction: 'rising', earlierMean: 5, laterMean: 5.5 }],
-    [
-      [5, 5, 5, 5, 5, 5, 5, 6],
-      { direction: 'steady', earlierMean: 5, laterMean: 5.25 },
-    ],
-  ])('gives the ratings %j the trend %j', (ratings, expectedTrend) => {
-    expect(summarizeLoudness(ratings)?.trend).toEqual(expectedTrend);
+  it('reports no change for a large difference between scattered ratings', () => {
+    expect(calculateTrend([9, 2, 8, 5, 9, 1, 8, 2, 7, 3]).kind).toBe('unclear');
+  });
+
+  it('reports no change for a certain difference under 1 point', () => {
+    const ratings = [
+      ...repeatRatings([4, 4], 50),
+      ...repeatRatings([4, 5], 50),
+    ];
+
+    expect(calculateTrend(ratings).kind).toBe('unclear');
+  });
+
+  it('reports a rise of exactly 1 point, from 3.6 to 4.6', () => {
+    const ratings = [
+      ...repeatRatings([3, 4, 3, 4, 4], 4),
+      ...repeatRatings([4, 5, 4, 5, 5], 4),
+    ];
+
+    expect(calculateTrend(ratings).kind).toBe('rising');
+  });
+
+  it('reports a change between two constant halves', () => {
+    expect(calculateTrend([7, 7, 7, 7, 7, 4, 4, 4, 4, 4]).kind).toBe('falling');
+  });
+
+  it.each([10, 30, 90])(
+    'mistakes chance for change in at most 6%% of runs with %i entries',
+    entryCount => {
+      const falseTrendRate = measureSuccessRate(
+        random => simulateTrend(random, entryCount, 0).kind !== 'unclear',
+        RUN_COUNT,
+      );
+
+      expect(falseTrendRate).toBeLessThanOrEqual(0.06);
+    },
+  );
+
+  it('finds a 2-point change in at least 70% of runs with 30 entries', () => {
+    const detectionRate = measureSuccessRate(
+      random => simulateTrend(random, 30, -2).kind === 'falling',
+      RUN_COUNT,
+    );
+
+    expect(detectionRate).toBeGreaterThanOrEqual(0.7);
   });
 });

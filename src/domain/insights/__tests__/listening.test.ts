@@ -4,7 +4,7 @@ import { getWeekRange } from '../../../utils/dateRange';
 import {
   calculateDailyListening,
   calculateWeeklyListeningSec,
-  getMostUsedNoiseType,
+  getMostUsedSound,
 } from '../listening';
 
 describe('calculateWeeklyListeningSec', () => {
@@ -50,6 +50,14 @@ describe('calculateWeeklyListeningSec', () => {
     ];
 
     expect(calculateWeeklyListeningSec(sessions, monday)).toBe(60);
+  });
+
+  it('omits test tones', () => {
+    const sessions = [
+      createTestSession('2027-01-04T08:00:00Z', { mode: 'tune' }),
+    ];
+
+    expect(calculateWeeklyListeningSec(sessions, '2027-01-08')).toBe(0);
   });
 
   it('includes Monday until the end of Sunday', () => {
@@ -103,7 +111,7 @@ describe('calculateDailyListening', () => {
   });
 });
 
-describe('getMostUsedNoiseType', () => {
+describe('getMostUsedSound', () => {
   const startedAt = '2027-01-04T08:00:00Z';
   const pinkSession = createTestSession(startedAt);
 
@@ -113,20 +121,44 @@ describe('getMostUsedNoiseType', () => {
       durationSec: 1201,
     });
 
-    expect(getMostUsedNoiseType([pinkSession, brownSession, pinkSession])).toBe(
+    expect(getMostUsedSound([pinkSession, brownSession, pinkSession])).toBe(
       'brown',
     );
+  });
+
+  it('credits each sound of a session with its own time', () => {
+    const sessions = (['white', 'pink'] as const).map(noiseType =>
+      createTestSession(startedAt, {
+        noiseType,
+        durationSec: 65,
+        sounds: [
+          { noiseType, presetId: null, durationSec: 35 },
+          { noiseType: 'brown', presetId: null, durationSec: 30 },
+        ],
+      }),
+    );
+
+    expect(getMostUsedSound(sessions)).toBe('brown');
+  });
+
+  it('credits the ambience of a mix whose noise is silent', () => {
+    const session = createTestSession(startedAt, {
+      noiseType: null,
+      ambience: 'rain',
+    });
+
+    expect(getMostUsedSound([session])).toBe('rain');
   });
 
   it('breaks a tie by most recent use', () => {
     const whiteSession = createTestSession(startedAt, { noiseType: 'white' });
 
-    expect(getMostUsedNoiseType([pinkSession, whiteSession])).toBe('white');
+    expect(getMostUsedSound([pinkSession, whiteSession])).toBe('white');
   });
 
   it('ignores tones and music', () => {
     expect(
-      getMostUsedNoiseType([createTestSession(startedAt, { noiseType: null })]),
+      getMostUsedSound([createTestSession(startedAt, { noiseType: null })]),
     ).toBeNull();
   });
 });

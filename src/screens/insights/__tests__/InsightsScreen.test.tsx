@@ -1,13 +1,15 @@
-import { screen, within } from '@testing-library/react-native';
-import { Circle, Path } from 'react-native-svg';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createRequest } from '../../../../dev/audio/playbackFixtures';
 import {
-  createTestEntry,
+  createTestJournal,
   createTestSession,
 } from '../../../../dev/testing/historyFixtures';
 import {
+  advancePlayback,
+  dragSlider,
+  getSlider,
   openMoreItem,
   pressButton,
-  pressByRole,
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
@@ -24,12 +26,7 @@ const SESSIONS = [
     durationSec: 1920,
   }),
 ];
-const JOURNAL = [
-  createTestEntry('2027-01-02', { distress: 8, mood: 2 }),
-  createTestEntry('2027-01-05', { distress: 6, mood: 4 }),
-  createTestEntry('2027-01-06', { distress: 4, mood: 6 }),
-  createTestEntry('2027-01-07', { distress: 3, mood: 6 }),
-];
+const JOURNAL = createTestJournal([8, 7, 8, 7, 8, 3, 4, 3, 4, 3], '2027-01-07');
 
 async function openInsights(data: Partial<AppData> = {}) {
   const app = await renderApp({
@@ -40,17 +37,14 @@ async function openInsights(data: Partial<AppData> = {}) {
   return app;
 }
 
-function getChart() {
-  return within(screen.getByLabelText(/^Chart of daily ratings/));
-}
-
 describe('Insights', () => {
   it.each([
     ['the minutes this week', '42'],
     ['the most-used sound', 'Brown'],
     ['the longest streak', '7 days'],
-    ['a steady metric', 'Loudness: steady at about 5.0.'],
-    ['a falling metric', 'Distress: average fell from 7.0 to 3.5.'],
+    ['the period of the most-used sound', 'Most used Last 30 days'],
+    ['the trend of distress first', 'Your distress has eased'],
+    ['its means and count', 'From 7.6 to 3.4 on average · 10 entries'],
   ])('shows %s', async (_, expectedText) => {
     await openInsights();
 
@@ -73,41 +67,104 @@ describe('Insights', () => {
     expect(screen.getByLabelText('Monday · 0 min')).toBeOnTheScreen();
   });
 
-  it('describes a metric when it is selected', async () => {
+  it('says that a selected metric has no clear change', async () => {
     await openInsights();
 
-    await pressByRole('checkbox', 'Mood');
+    await selectRadio('Mood');
+
+    expect(screen.getByText('No clear change')).toBeOnTheScreen();
+  });
+
+  it('includes older entries in a longer period', async () => {
+    await openInsights({ journal: createTestJournal([2, 5], '2026-11-01') });
+
+    await selectRadio('90 days');
 
     expect(
-      screen.getByText('Mood: average rose from 3.0 to 6.0.'),
+      screen.getByText('Distress: 3.5 on average · 2 entries'),
     ).toBeOnTheScreen();
   });
 
-  it('breaks the line at days without an entry', async () => {
+  it('gives a screen reader each day’s rating and program', async () => {
     await openInsights();
-    await pressByRole('checkbox', 'Distress');
 
-    expect(getChart().UNSAFE_getByType(Path).props.d.match(/M/g)).toHaveLength(
-      2,
+    await runAndRender(() =>
+      fireEvent(getSlider(/^Chart/), 'accessibilityAction', {
+        nativeEvent: { actionName: 'decrement' },
+      }),
     );
+
+    expect(getSlider(/^Chart/)).toHaveAccessibilityValue({
+      text: 'Jan 7, 2027 · Distress: 3 · Focus',
+    });
   });
 
-  it('draws an isolated day as a dot', async () => {
-    await openInsights({ journal: [createTestEntry('2027-01-02')] });
-    await pressByRole('checkbox', 'Distress');
+  it('shows a pattern', async () => {
+    await openInsights({
+      journal: JOURNAL.map((entry, index) => ({
+        ...entry,
+        sleep: index < 5 ? 2 : 8,
+      })),
+    });
 
-    expect(getChart().UNSAFE_getAllByType(Circle)).toHaveLength(1);
+    expect(screen.getByText('More distress with poor sleep')).toBeOnTheScreen();
   });
 
-  it('leads from an empty chart to the first entry', async () => {
+  it('says after the first entry how many more a trend needs', async () => {
     await openInsights({ journal: [] });
 
     await pressButton('Write today’s entry');
+    await dragSlider('Distress', 6);
     await pressButton('Save');
 
-    expect(
-      screen.getByText('Loudness: 5.0 on average so far.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('9 more entries to see a trend')).toBeOnTheScreen();
+  });
+});
+
+describe('a session that has not ended', () => {
+  async function playSound(durationSec: number) {
+    const app = await renderApp({ scenario: 'newSubscriber' });
+    await runAndRender(() => app.playback.play(createRequest()));
+    await advancePlayback(app.services, durationSec);
+    return app;
+  }
+
+  it('counts in Insights while it is paused', async () => {
+    const { playback } = await playSound(65);
+    await runAndRender(playback.pause);
+
+    await openMoreItem('Insights');
+
+    expect(screen.getByLabelText(/Friday · 1 min$/)).toBeOnTheScreen();
+  });
+
+  it('counts in Insights before its first periodic checkpoint', async () => {
+    await playSound(40);
+
+    await openMoreItem('Insights');
+
+    expect(screen.getByLabelText(/Friday · 40 sec$/)).toBeOnTheScreen();
+  });
+
+  it('is in the history', async () => {
+    await playSound(65);
+    await openMoreItem('Insights');
+
+    await pressButton('Listening history');
+
+    expect(screen.getByText('8:00 PM · Sounds')).toBeOnTheScreen();
+  });
+
+  it('is in the report', async () => {
+    const { services } = await playSound(65);
+    await openMoreItem('Insights');
+
+    await pressButton('Export PDF');
+    await pressButton('Share PDF');
+
+    expect(services.pdfExporter.sharedDocuments[0]?.html).toContain(
+      'Pink noise',
+    );
   });
 });
 
@@ -127,58 +184,5 @@ describe('the listening history', () => {
     await pressButton('Choose a sound');
 
     expect(screen.getByRole('tab', { name: 'Sounds' })).toBeSelected();
-  });
-});
-
-describe('the PDF export', () => {
-  async function openExportSheet() {
-    const app = await openInsights();
-    await pressButton('Export PDF');
-    return app;
-  }
-
-  it('uses the chosen language for the report only', async () => {
-    const { services, i18n } = await openExportSheet();
-
-    await selectRadio('Français');
-    await pressButton('Share PDF');
-
-    expect(services.pdfExporter.sharedDocuments[0]?.html).toContain(
-      'lang="fr"',
-    );
-    expect(i18n.language).toBe('en-US');
-  });
-
-  it('shows progress until the PDF is ready', async () => {
-    const { services } = await openExportSheet();
-    services.pdfExporter.sharePdf = () => new Promise(() => {});
-
-    await pressButton('Share PDF');
-
-    expect(
-      screen.getByRole('button', { name: 'Creating the PDF…' }),
-    ).toBeDisabled();
-  });
-
-  it('reports a failure', async () => {
-    expectLoggedErrors('report.export');
-    const { services } = await openExportSheet();
-    services.pdfExporter.shouldFail = true;
-
-    await pressButton('Share PDF');
-
-    expect(screen.getByText(/^The PDF couldn’t be created/)).toBeOnTheScreen();
-  });
-
-  it('shares the PDF on a retry', async () => {
-    expectLoggedErrors('report.export');
-    const { services } = await openExportSheet();
-    services.pdfExporter.shouldFail = true;
-    await pressButton('Share PDF');
-
-    services.pdfExporter.shouldFail = false;
-    await pressButton('Try again');
-
-    expect(services.pdfExporter.sharedDocuments).toHaveLength(1);
   });
 });

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import {
   openTab,
-  pickDateTime,
   pressButton,
   runAndRender,
+  selectRadio,
   typeText,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
@@ -20,8 +20,9 @@ async function openJournal() {
 
 async function openPastDay() {
   const app = await openJournal();
-  await pressButton('Add a day');
-  await pickDateTime(new Date('2027-01-05T12:00:00Z'));
+  await selectRadio('Past entries');
+  await pressButton('Tuesday, January 5');
+  await pressButton('Add an entry for this day');
   return app;
 }
 
@@ -46,6 +47,27 @@ describe('a typed note', () => {
 
     await restartApp(services);
     await openTab('Journal');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
+  });
+
+  it('can be discarded from today’s form', async () => {
+    await openJournal();
+    await typeText('Note', NOTE);
+
+    await pressButton('Discard changes');
+    await pressButton('Discard changes');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('survives a change of view on a full disk', async () => {
+    const { services } = await openJournal();
+    setDiskFull(services, true);
+    await typeText('Note', NOTE);
+
+    await selectRadio('Past entries');
+    await selectRadio('Today');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue(NOTE);
   });
@@ -117,6 +139,7 @@ describe('at midnight', () => {
 
     await advancePastMidnight(services);
     await openTab('Journal');
+    await selectRadio('Past entries');
 
     expect(screen.getByRole('button', { name: 'Yesterday' })).toHaveTextContent(
       /Draft.*Louder after the concert/,

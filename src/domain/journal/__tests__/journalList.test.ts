@@ -1,0 +1,45 @@
+import {
+  createTestDraft,
+  createTestEntry,
+} from '../../../../dev/testing/historyFixtures';
+import { listJournalRecords, searchNotes } from '../journalList';
+
+describe('listJournalRecords', () => {
+  it('orders entries and drafts together, newest first', () => {
+    const records = listJournalRecords(
+      [createTestEntry('2027-01-02'), createTestEntry('2027-01-06')],
+      [createTestDraft('2027-01-04')],
+    );
+
+    expect(records.map(({ date }) => date)).toEqual([
+      '2027-01-06',
+      '2027-01-04',
+      '2027-01-02',
+    ]);
+  });
+
+  it('lists a draft in place of the entry that it edits', () => {
+    const draft = createTestDraft('2027-01-02', { mood: 9 });
+
+    expect(
+      listJournalRecords([createTestEntry('2027-01-02')], [draft]),
+    ).toEqual([draft]);
+  });
+});
+
+describe('searchNotes', () => {
+  const records = [
+    createTestEntry('2027-01-02', { note: 'Rain helped (a bit). Été 耳鳴り' }),
+  ];
+
+  it.each(['RAIN', ' helped  rain ', '(a', 'été', '耳鳴'])(
+    'finds a note by %j',
+    query => {
+      expect(searchNotes(records, query)).toEqual(records);
+    },
+  );
+
+  it.each(['rain wind', '.*'])('finds nothing for %j', query => {
+    expect(searchNotes(records, query)).toEqual([]);
+  });
+});

@@ -1,0 +1,30 @@
+import type { JournalDraft, JournalEntry } from '../schemas/journal';
+import { upsertByDate } from './journal';
+
+export type JournalRecord = JournalEntry | JournalDraft;
+
+export function isDraft(record: JournalRecord): boolean {
+  return !('id' in record);
+}
+
+/** Lists one record per date, newest first. A draft takes the place of its date's entry. */
+export function listJournalRecords(
+  journal: readonly JournalEntry[],
+  drafts: readonly JournalDraft[],
+): JournalRecord[] {
+  return drafts
+    .reduce<JournalRecord[]>(upsertByDate, journal.slice())
+    .reverse();
+}
+
+/** Returns the records whose note contains every word of `query`, in any case. */
+export function searchNotes(
+  records: readonly JournalRecord[],
+  query: string,
+): JournalRecord[] {
+  const words = query.toLowerCase().trim().split(/\s+/);
+  return records.filter(({ note }) => {
+    const lowerCaseNote = note.toLowerCase();
+    return words.every(word => lowerCaseNote.includes(word));
+  });
+}
