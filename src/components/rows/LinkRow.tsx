@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { spacing } from '../../theme/layout';
 import { DisclosureIcon } from '../icons/DisclosureIcon';
 import { PressableCard } from '../layout/Card';
 import { Row } from '../layout/Row';
@@ -26,7 +28,12 @@ export function LinkRow({
 }: LinkRowProps) {
   const isLargeText = useIsLargeText();
   return (
-    <PressableCard role="button" isActive={isActive} onPress={onPress}>
+    <PressableCard
+      role="button"
+      isActive={isActive}
+      style={styles.card}
+      onPress={onPress}
+    >
       <Row>
         {!isLargeText && leading}
         <RowText {...textProps} />
@@ -35,3 +42,7 @@ export function LinkRow({
     </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+});

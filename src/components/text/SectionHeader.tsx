@@ -22,6 +22,10 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexWrap: 'wrap', minHeight: sizes.touchTarget },
+  header: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
   title: { flexShrink: 1, paddingEnd: spacing.sm },
 });
