@@ -40,6 +40,10 @@ export function FlareUpPlanScreen() {
         subtitle={t('flareUpPlan.intro')}
       />
       <UnsavedAnswersGuard autosave={plan} />
+      <PlanSoundField
+        soundKey={plan.value.soundKey}
+        onChange={soundKey => plan.setValue({ ...plan.value, soundKey })}
+      />
       {PLAN_TEXT_FIELDS.map(field => (
         <TextField
           key={field}
@@ -52,10 +56,6 @@ export function FlareUpPlanScreen() {
           onChangeText={text => plan.setValue({ ...plan.value, [field]: text })}
         />
       ))}
-      <PlanSoundField
-        soundKey={plan.value.soundKey}
-        onChange={soundKey => plan.setValue({ ...plan.value, soundKey })}
-      />
     </HeroScreen>
   );
 }

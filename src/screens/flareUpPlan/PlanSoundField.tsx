@@ -66,5 +66,5 @@ export function PlanSoundField({ soundKey, onChange }: PlanSoundFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  removeButton: { alignSelf: 'flex-end' },
+  removeButton: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/icons/Icon';
 import { Row } from '../../components/layout/Row';
 import { PlayButton } from '../../components/playback/PlayButton';
@@ -10,6 +10,7 @@ import { getSoundKey } from '../../domain/sound/soundCatalog';
 import {
   isCurrentOrigin,
   usePlayback,
+  usePlaybackState,
   usePlayingValue,
 } from '../../hooks/playback/usePlayback';
 import { useVolume } from '../../hooks/playback/useVolume';
@@ -37,6 +38,7 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
   const playingSoundKey = usePlayingValue(origin, source =>
     source.kind === 'noise' ? getSoundKey(source) : null,
   );
+  const hasOtherSound = usePlaybackState(({ request }) => request !== null && request.origin !== origin);
   const isPlaying = playingSoundKey === soundKey;
 
   /** Within a session of `origin`, changes the sound and keeps the timer. */
@@ -61,9 +63,9 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
   return (
     <Row style={styles.row}>
       <Icon name="musical-notes-outline" />
-      <AppText style={styles.name}>
-        {joinDetails([name, formatVolume(volume)])}
-      </AppText>
+<View style={styles.name}><AppText>{joinDetails([name, formatVolume(volume)])}</AppText>
+{hasOtherSound && (<AppText variant="caption" color={colors.textSecondary}>{t('help.sound.replaces')}</AppText>)}
+</View>
       <PlayButton
         label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
           name,

@@ -62,6 +62,15 @@ describe('the card', () => {
     expect(playback.stateStore.getState().status).toBe('paused');
   });
 
+  it('says that its sound would replace Sleep Mode’s', async () => {
+    await renderApp({ scenario: 'premium', data: { flareUpPlan: PLAN } });
+    await pressButton(/Sleep Mode/);
+    await pressButton('Help');
+
+    // Help's own soft sound has the same note.
+    expect(screen.getAllByText('Replaces the current sound')).toHaveLength(2);
+  });
+
   it('keeps the running timer of Quick Relief', async () => {
     const { playback, services } = await renderApp({
       scenario: 'premium',

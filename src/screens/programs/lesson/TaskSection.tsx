@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
+import { PlaybackNotice } from '../../../components/playback/PlaybackNotice';
 import { AppText } from '../../../components/text/AppText';
 import { getLesson, hasQuestion } from '../../../domain/programs/curriculum';
 import type { DayStatus, ProgramDay } from '../../../domain/programs/program';
@@ -77,6 +78,7 @@ export function TaskSection({ day, status, onCompleted }: TaskSectionProps) {
         <>
           {/* With the `program` origin, the sound would inherit another lesson's timer. */}
           <FlareUpPlanCard origin="help" />
+          <PlaybackNotice origin="help" />
           <UrgentSigns />
         </>
       )}
