@@ -38,7 +38,9 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
   const playingSoundKey = usePlayingValue(origin, source =>
     source.kind === 'noise' ? getSoundKey(source) : null,
   );
-  const hasOtherSound = usePlaybackState(({ request }) => request !== null && request.origin !== origin);
+  const hasOtherSound = usePlaybackState(
+    ({ request }) => request !== null && request.origin !== origin,
+  );
   const isPlaying = playingSoundKey === soundKey;
 
   /** Within a session of `origin`, changes the sound and keeps the timer. */
@@ -63,9 +65,14 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
   return (
     <Row style={styles.row}>
       <Icon name="musical-notes-outline" />
-<View style={styles.name}><AppText>{joinDetails([name, formatVolume(volume)])}</AppText>
-{hasOtherSound && (<AppText variant="caption" color={colors.textSecondary}>{t('help.sound.replaces')}</AppText>)}
-</View>
+      <View style={styles.name}>
+        <AppText>{joinDetails([name, formatVolume(volume)])}</AppText>
+        {hasOtherSound && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t('help.sound.replaces')}
+          </AppText>
+        )}
+      </View>
       <PlayButton
         label={t(isPlaying ? 'common.pauseNamed' : 'common.playNamed', {
           name,
