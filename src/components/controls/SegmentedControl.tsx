@@ -30,7 +30,7 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       gap={0}
       isAlwaysLtr={isAlwaysLtr}
-      style={[styles.track, isLargeText && styles.stackedTrack]}
+      style={[styles.track, isLargeText && styles.wrappingTrack]}
     >
       {options.map(option => {
         const isSelected = option.value === selectedValue;
@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             style={[
               styles.segment,
-              !isLargeText && styles.equalWidth,
+              isLargeText ? styles.wrappingSegment : styles.equalWidth,
               isSelected && styles.selected,
             ]}
             onPress={() => onSelect(option.value)}
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.surface,
   },
-  stackedTrack: { flexDirection: 'column' },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -82,6 +82,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   equalWidth: { flex: 1 },
+  wrappingSegment: {
+    flexGrow: 1,
+    minWidth: '50%',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+  },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });
