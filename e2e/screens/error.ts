@@ -6,6 +6,8 @@ export const errorFlows: ScreenFlow[] = [
     options: { scenario: 'newSubscriber' },
     async visitStates(app, captureState) {
       app.allowLoggedErrors('render');
+      await app.pressButton(app.t('relief.quick.title'));
+      await app.pressButton(app.t('common.close'));
       // The Journal tab then throws while it formats today's date.
       await app.page.evaluate(() =>
         Reflect.deleteProperty(Intl, 'DateTimeFormat'),

@@ -12,26 +12,34 @@ async function disableAudio({ page }: AppDriver) {
   });
 }
 
+function openSleepSoundPicker(app: AppDriver) {
+  const name = app.t('sound.noiseName.pink');
+  return app.pressButton(app.t('sleep.changeSound', { name }));
+}
+
 export const playerFlows: ScreenFlow[] = [
   {
     name: 'player',
     options: { scenario: 'premium' },
     async visitStates(app, captureState) {
       const { t } = app;
+      await app.pressButton(t('sound.soundscapeName.blossomGarden'));
+      await app.pressButton(t('player.untilStopped'));
+      await captureState('playing');
+      await app.pressButton(t('player.timer.title'));
+      await app.selectRadio(t('units.minutes', { count: 45 }));
+      await captureState('timer');
+      await app.pressButton(t('common.done'));
+      await app.pressButton(t('common.close'));
       await app.openTab('Sounds');
-      await app.pressButton(t('sounds.ambience'));
-      await app.selectRadio(t('sound.ambienceName.rain'));
-      await app.pressButton(t('common.play'));
+      await app.pressButton(t('sounds.binaural'));
+      await app.selectRadio(t('sound.binauralName.relax'));
       await app.pressButton(t('common.done'));
       await app.openTab('Home');
       await app.pressButton(t('common.pause'));
       await captureState('mini-paused');
-      await app.pressButton(t('sound.noiseName.notched'));
-      await captureState('paused');
-      await app.pressButton(t('common.play'));
-      await captureState('playing');
-      await app.pressButton(t('player.timer.title'));
-      await captureState('timer');
+      await app.page.getByRole('button').filter({ hasText: t('lockScreen.reason.user') }).last().click();
+      await captureState('five-layers');
     },
   },
   {
@@ -56,18 +64,17 @@ export const playerFlows: ScreenFlow[] = [
   },
   {
     name: 'sleep',
-    options: { scenario: 'premium' },
+    options: { scenario: 'free' },
     async visitStates(app, captureState) {
       const { t } = app;
       await app.pressButton(t('sleep.title'));
       await captureState('playing');
-      await app.pressButton(
-        t('sleep.changeSound', { name: t('sound.noiseName.pink') }),
-      );
-      await app.selectRadio('Night rain');
+      await openSleepSoundPicker(app);
       await captureState('sounds');
       await app.pressButton(t('common.done'));
       await app.selectRadio(t('sleep.allNight'));
+      await app.setSlider(t('common.volume'), 0.04);
+      await app.pressButton(t('player.quieter'));
       await captureState('all-night');
       await app.setSlider(t('common.volume'), 1);
       await captureState('volume-warning');

@@ -15,6 +15,7 @@ export const reliefFlows: ScreenFlow[] = [
         t('relief.candidate.a', { name: t('sound.noiseName.narrowband') }),
       );
       await captureState('ranking');
+      await app.pressButton(t('relief.worse'));
       await app.pressButton(t('relief.change.b'));
       await captureState('swap');
     },
@@ -26,10 +27,18 @@ export const reliefFlows: ScreenFlow[] = [
       const { t } = app;
       await app.openMoreItem(t('more.ReliefEngine.title'));
       await captureState('empty');
-      for (let excludedCount = 0; excludedCount < 4; excludedCount++) {
+      for (let excludedCount = 0; excludedCount < 5; excludedCount++) {
+        await app.pressButton(t('relief.worse'));
+      }
+      await captureState('soundscapes');
+      for (let excludedCount = 0; excludedCount < 3; excludedCount++) {
         await app.pressButton(t('relief.worse'));
       }
       await captureState('excluded');
+      await app.pressButton(t('common.back'));
+      await app.pressButton(t('common.back'));
+      await app.pressButton(t('sleep.title'));
+      await captureState('sleep');
     },
   },
 ];
