@@ -17,8 +17,7 @@ import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 import type { ReliefComparison } from './useReliefComparison';
 
-const CARD_HEIGHT = 196;
-const PLAY_DISC_OFFSET = 72;
+const PLAY_DISC_OFFSET = 96;
 
 interface CandidateProps {
   side: 'a' | 'b';
@@ -67,7 +66,7 @@ export function CandidateCard({
         onPress={() => comparison.toggleSound(choice)}
       />
       <View style={styles.playDisc}>
-        <PlayDisc isPlaying={isPlaying} size={sizes.button} />
+        <PlayDisc isPlaying={isPlaying} />
       </View>
       <View style={styles.swapButton}>
         <IconButton
@@ -112,14 +111,13 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1 },
   card: {
     flexGrow: 1,
-    minHeight: CARD_HEIGHT,
     marginBottom: spacing.md,
-    paddingTop: PLAY_DISC_OFFSET + sizes.button + spacing.sm,
+    paddingTop: PLAY_DISC_OFFSET + sizes.touchTarget + spacing.sm,
   },
   playDisc: {
     position: 'absolute',
     top: PLAY_DISC_OFFSET,
-    alignSelf: 'center',
+    start: spacing.md,
     pointerEvents: 'none',
   },
   swapButton: { position: 'absolute', top: spacing.sm, start: spacing.sm },

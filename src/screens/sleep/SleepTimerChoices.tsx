@@ -45,7 +45,7 @@ export function SleepTimerChoices() {
             style={[styles.choice, isSelected && styles.selected]}
             onPress={() => selectTimer(timerMin)}
           >
-            <AppText variant="label" align="center">
+            <AppText variant="label" weight={isSelected ? 'bold' : 'regular'} align="center">
               {timerMin === null ? t('sleep.allNight') : formatNumber(timerMin)}
             </AppText>
           </PressableScale>
@@ -56,7 +56,7 @@ export function SleepTimerChoices() {
 }
 
 const styles = StyleSheet.create({
-  group: { flexWrap: 'wrap' },
+  group: { flexWrap: 'wrap', marginBottom: spacing.sm },
   choice: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -44,6 +44,7 @@ export function PlayerFrame({
   };
   const artworkBounds = { height, bottom: pictureSize.maxHeight - height };
   const paddingBottom = insets.bottom + spacing.md;
+  const fade = <BottomFade color={backgroundColor} startOffset={0} />;
 
   return (
     <View style={[styles.screen, { backgroundColor }]}>
@@ -59,34 +60,17 @@ export function PlayerFrame({
             <AnimatedArtwork subject={subject} />
           </View>
           <View style={{ paddingTop: insets.top }}>
-            <Scrim color={backgroundColor} isFlipped />
+            <View style={[styles.scrim, styles.headerScrim]}>{fade}</View>
             <IconButtonFillContext value={colors.scrim}>
               <ScreenHeader title={title} backIcon="chevron-down" />
             </IconButtonFillContext>
           </View>
         </View>
         <View style={styles.content}>
-          <Scrim color={backgroundColor} />
+          <View style={[styles.scrim, { backgroundColor }]}><View style={styles.scrimFade}>{fade}</View></View>
           {children}
         </View>
       </ScrollFrame>
-    </View>
-  );
-}
-
-/** Covers its parent, and fades out above it, or below it if `isFlipped`. */
-function Scrim({ color, isFlipped }: { color: string; isFlipped?: boolean }) {
-  return (
-    <View
-      style={[
-        styles.scrim,
-        isFlipped && styles.flipped,
-        { backgroundColor: color },
-      ]}
-    >
-      <View style={styles.scrimFade}>
-        <BottomFade color={color} startOffset={0} />
-      </View>
     </View>
   );
 }
@@ -101,7 +85,7 @@ const styles = StyleSheet.create({
   picture: { flexGrow: 1 },
   artwork: { position: 'absolute', start: 0, end: 0 },
   scrim: { ...StyleSheet.absoluteFill, opacity: SCRIM_OPACITY },
-  flipped: { opacity: SCRIM_OPACITY / 2, transform: [{ scaleY: -1 }] },
+  headerScrim: { bottom: -SCRIM_FADE_HEIGHT, transform: [{ scaleY: -1 }] },
   scrimFade: { height: SCRIM_FADE_HEIGHT, marginTop: -SCRIM_FADE_HEIGHT },
   content: {
     gap: spacing.md,
