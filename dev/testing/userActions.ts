@@ -1,3 +1,5 @@
+import type { ListenTask } from '../../src/domain/programs/curriculum';
+import { createTaskSound } from '../../src/domain/programs/listenTask';
 import {
   findFallbackNoise,
   isSoundExcluded,
@@ -125,6 +127,17 @@ export const USER_ACTIONS = {
   startSleepMode: runtime => playSelection(runtime, 'sleep'),
   selectSleepSound: createItemAction(listPickerChoices, selectSleepSound),
   startQuickRelief,
+  playListenTask: createItemAction(
+    () => NOISE_TYPES,
+    (runtime, noiseType) => {
+      const { profile, relief } = runtime.store.getState();
+      const task: ListenTask = { kind: 'listen', noiseType, durationMin: 5, ambience: 'rain' };
+      const sound = createTaskSound(task, profile, relief);
+      if (sound) {
+        playSound(runtime, 'program', { sound, presetId: null, timerMin: task.durationMin });
+      }
+    },
+  ),
   playHelpSound(runtime) {
     const choice = findFallbackNoise(runtime.store.getState());
     if (choice) {

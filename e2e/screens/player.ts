@@ -12,6 +12,11 @@ async function disableAudio({ page }: AppDriver) {
   });
 }
 
+/** Other buttons can show `text` too, but the mini player follows them. */
+function pressMiniPlayer({ page }: AppDriver, text: string) {
+  return page.getByRole('button', { name: text }).last().click();
+}
+
 function openSleepSoundPicker(app: AppDriver) {
   const name = app.t('sound.noiseName.pink');
   return app.pressButton(app.t('sleep.changeSound', { name }));
@@ -24,10 +29,10 @@ export const playerFlows: ScreenFlow[] = [
     async visitStates(app, captureState) {
       const { t } = app;
       await app.pressButton(t('sound.soundscapeName.blossomGarden'));
-      await app.pressButton(t('player.untilStopped'));
+      await pressMiniPlayer(app, t('sound.soundscapeName.blossomGarden'));
       await captureState('playing');
       await app.pressButton(t('player.timer.title'));
-      await app.selectRadio(t('units.minutes', { count: 45 }));
+      await app.selectRadio(t('units.minutes', { count: 60 }));
       await captureState('timer');
       await app.pressButton(t('common.done'));
       await app.pressButton(t('common.close'));
@@ -38,7 +43,7 @@ export const playerFlows: ScreenFlow[] = [
       await app.openTab('Home');
       await app.pressButton(t('common.pause'));
       await captureState('mini-paused');
-      await app.page.getByRole('button').filter({ hasText: t('lockScreen.reason.user') }).last().click();
+      await pressMiniPlayer(app, t('lockScreen.reason.user'));
       await captureState('five-layers');
     },
   },

@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import type { PlaybackOrigin } from '../../domain/sound/origins';
 import { useVolume } from '../../hooks/playback/useVolume';
-import { usePalette } from '../../hooks/usePalette';
-import { colors, sleepColors } from '../../theme/colors';
 import { VolumeSlider } from './VolumeSlider';
 import { VolumeStepper } from './VolumeStepper';
 
 /** The slider and the step buttons of an origin that has one volume. */
 export function VolumeControl({ origin }: { origin: PlaybackOrigin }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const volumeProps = useVolume(origin);
   return (
     <VolumeStepper origin={origin}>
       <VolumeSlider
         {...volumeProps}
         label={t('common.volume')}
-        palette={palette}
-        color={palette === 'sleep' ? sleepColors.textSecondary : colors.accent}
       />
     </VolumeStepper>
   );

@@ -11,13 +11,12 @@ const ACCESSIBILITY_STEP = 0.05;
 
 type VolumeSliderProps = Pick<
   SliderProps,
-  'label' | 'value' | 'color' | 'palette' | 'onChange' | 'onCommit'
+  'label' | 'value' | 'color' | 'onChange' | 'onCommit'
 >;
 
 /** A slider that stops at the volume cap, and offers to lift the cap when pushed past it. */
 export function VolumeSlider({
   value,
-  palette,
   onChange,
   onCommit,
   ...sliderProps
@@ -39,7 +38,6 @@ export function VolumeSlider({
     <>
       <LabeledSlider
         {...sliderProps}
-        palette={palette}
         value={capVolume(value)}
         step={VOLUME_STEP}
         accessibilityStep={ACCESSIBILITY_STEP}

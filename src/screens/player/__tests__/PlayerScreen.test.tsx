@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createSong } from '../../../../dev/audio/playlistFixtures';
 import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
 import {
   advancePlayback,
@@ -10,6 +11,7 @@ import {
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
+import { playMusic } from '../../../playback/musicPlayback';
 import type {
   NoiseSource,
   PlaybackRequest,
@@ -130,6 +132,17 @@ describe('the player', () => {
       music: { volume: 0.2 },
     });
     expect(store.getState().settings.musicVolume).toBe(0.2);
+  });
+
+  it('skips to the next song', async () => {
+    const songs = ['Dawn', 'Harbour'].map(createSong);
+    const app = await renderApp({ scenario: 'newSubscriber', data: { songs } });
+    await runAndRender(() => playMusic(app));
+    await pressButton('Dawn');
+
+    await pressButton(/^Next/);
+
+    expect(screen.getByRole('heading', { name: 'Harbour' })).toBeOnTheScreen();
   });
 
   it('links music to its screen', async () => {
