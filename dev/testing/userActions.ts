@@ -131,10 +131,19 @@ export const USER_ACTIONS = {
     () => NOISE_TYPES,
     (runtime, noiseType) => {
       const { profile, relief } = runtime.store.getState();
-      const task: ListenTask = { kind: 'listen', noiseType, durationMin: 5, ambience: 'rain' };
+      const task: ListenTask = {
+        kind: 'listen',
+        noiseType,
+        durationMin: 5,
+        ambience: 'rain',
+      };
       const sound = createTaskSound(task, profile, relief);
       if (sound) {
-        playSound(runtime, 'program', { sound, presetId: null, timerMin: task.durationMin });
+        playSound(runtime, 'program', {
+          sound,
+          presetId: null,
+          timerMin: task.durationMin,
+        });
       }
     },
   ),

@@ -14,7 +14,9 @@ export function PlaybackNotice({ origin }: { origin: PlaybackOrigin }) {
   const playback = usePlayback();
   const reasonText = useReasonText();
   const isActive = useIsCurrentOrigin(origin);
-  const isPausedByUser = usePlaybackState(state => state.status === 'paused' && state.reason === 'user');
+  const isPausedByUser = usePlaybackState(
+    state => state.status === 'paused' && state.reason === 'user',
+  );
   if (!isActive || isPausedByUser || reasonText === null) {
     return null;
   }

@@ -10,10 +10,7 @@ export function VolumeControl({ origin }: { origin: PlaybackOrigin }) {
   const volumeProps = useVolume(origin);
   return (
     <VolumeStepper origin={origin}>
-      <VolumeSlider
-        {...volumeProps}
-        label={t('common.volume')}
-      />
+      <VolumeSlider {...volumeProps} label={t('common.volume')} />
     </VolumeStepper>
   );
 }

@@ -26,7 +26,13 @@ import { getOutputSound } from '../sourceVolume';
 jest.useFakeTimers();
 
 const VOLUME_TOLERANCE = 1e-9;
-const ORIGINS_UNDER_TEST = ['sounds', 'sleep', 'quickRelief', 'program', 'help'] as const;
+const ORIGINS_UNDER_TEST = [
+  'sounds',
+  'sleep',
+  'quickRelief',
+  'program',
+  'help',
+] as const;
 const { getSoundName } = createSoundLabels(createI18n('en', 'US').t);
 
 const stepsArbitrary = fc.array(
@@ -100,13 +106,18 @@ function expectNamedSound(transition: Transition) {
   const shownChoice = getShownChoice(transition);
   if (shownChoice) {
     expect(source?.sound).toEqual(shownChoice.sound);
-    expect(getSoundName(source!, data.presets)).toBe(getSoundName(shownChoice, data.presets));
+    expect(getSoundName(source!, data.presets)).toBe(
+      getSoundName(shownChoice, data.presets),
+    );
   }
 }
 
 function expectShownLevel({ after }: Transition) {
   if (after.origin && after.source) {
-    expect(getEffectiveVolume(getOutputSound(after.source))).toBeCloseTo(getShownVolume(after, after.origin), 9);
+    expect(getEffectiveVolume(getOutputSound(after.source))).toBeCloseTo(
+      getShownVolume(after, after.origin),
+      9,
+    );
   }
 }
 
@@ -115,7 +126,9 @@ function expectNoUnrequestedExcludedSound(transition: Transition) {
   // Saving over an excluded preset renames the playing sound without starting one.
   if (hasExcludedSource(after) && actionName !== 'updatePreset') {
     expect(after.origin).toBe('sounds');
-    expect(hasExcludedSource(before) || getEditedOrigin(transition) === 'sounds').toBe(true);
+    expect(
+      hasExcludedSource(before) || getEditedOrigin(transition) === 'sounds',
+    ).toBe(true);
   }
 }
 
@@ -124,7 +137,8 @@ function expectNoUnrequestedLevelRise(transition: Transition) {
   const raisedOrigins = ORIGINS_UNDER_TEST.filter(
     origin =>
       origin !== getEditedOrigin(transition) &&
-      getShownVolume(after, origin) > getShownVolume(before, origin) + VOLUME_TOLERANCE,
+      getShownVolume(after, origin) >
+        getShownVolume(before, origin) + VOLUME_TOLERANCE,
   );
   expect(raisedOrigins).toEqual([]);
 }

@@ -8,7 +8,10 @@ import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { useAction } from '../../hooks/useAction';
 import { useIsPremium } from '../../hooks/useSubscription';
 import type { StackScreenProps } from '../../navigation/routes';
-import { skipToNextSong, skipToPreviousSong } from '../../playback/musicPlayback';
+import {
+  skipToNextSong,
+  skipToPreviousSong,
+} from '../../playback/musicPlayback';
 
 export function PlayerScreen({ navigation }: StackScreenProps<'Player'>) {
   const { t } = useTranslation();
@@ -20,7 +23,11 @@ export function PlayerScreen({ navigation }: StackScreenProps<'Player'>) {
     <PlayerView title={t('player.title')}>
       {isMusic && (
         <Row isAlwaysLtr>
-          <IconButton icon="play-skip-back" label={t('music.previous')} onPress={runSkipToPreviousSong} />
+          <IconButton
+            icon="play-skip-back"
+            label={t('music.previous')}
+            onPress={runSkipToPreviousSong}
+          />
           <Button
             variant="secondary"
             label={t('player.openMusic')}
@@ -28,7 +35,11 @@ export function PlayerScreen({ navigation }: StackScreenProps<'Player'>) {
             style={styles.musicButton}
             onPress={() => navigation.replace('NotchedMusic')}
           />
-          <IconButton icon="play-skip-forward" label={t('music.next')} onPress={runSkipToNextSong} />
+          <IconButton
+            icon="play-skip-forward"
+            label={t('music.next')}
+            onPress={runSkipToNextSong}
+          />
         </Row>
       )}
     </PlayerView>

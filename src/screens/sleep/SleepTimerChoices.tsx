@@ -45,7 +45,11 @@ export function SleepTimerChoices() {
             style={[styles.choice, isSelected && styles.selected]}
             onPress={() => selectTimer(timerMin)}
           >
-            <AppText variant="label" weight={isSelected ? 'bold' : 'regular'} align="center">
+            <AppText
+              variant="label"
+              weight={isSelected ? 'bold' : 'regular'}
+              align="center"
+            >
               {timerMin === null ? t('sleep.allNight') : formatNumber(timerMin)}
             </AppText>
           </PressableScale>

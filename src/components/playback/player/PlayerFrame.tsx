@@ -15,8 +15,8 @@ import { AnimatedArtwork } from './AnimatedArtwork';
 
 /** The fraction of the artwork's height that holds its picture. The rest is plain. */
 const PICTURE_HEIGHT_RATIO = 0.46;
-/** The fraction of the window that the picture keeps, however long the content is. */
-const MIN_PICTURE_HEIGHT_RATIO = 0.33;
+/** Keeps the picture's subject below the header, however long the content is. */
+const MIN_PICTURE_HEIGHT = 280;
 /** Keeps white text at 4.5:1 over the brightest part of any artwork. */
 const SCRIM_OPACITY = 0.64;
 const SCRIM_FADE_HEIGHT = 64;
@@ -39,7 +39,7 @@ export function PlayerFrame({
   const { height } = useWindowDimensions();
   const backgroundColor = getArtworkBaseColor(subject);
   const pictureSize = {
-    minHeight: height * MIN_PICTURE_HEIGHT_RATIO,
+    minHeight: Math.min(MIN_PICTURE_HEIGHT, height * PICTURE_HEIGHT_RATIO),
     maxHeight: height * PICTURE_HEIGHT_RATIO,
   };
   const artworkBounds = { height, bottom: pictureSize.maxHeight - height };
@@ -67,7 +67,9 @@ export function PlayerFrame({
           </View>
         </View>
         <View style={styles.content}>
-          <View style={[styles.scrim, { backgroundColor }]}><View style={styles.scrimFade}>{fade}</View></View>
+          <View style={[styles.scrim, { backgroundColor }]}>
+            <View style={styles.scrimFade}>{fade}</View>
+          </View>
           {children}
         </View>
       </ScrollFrame>

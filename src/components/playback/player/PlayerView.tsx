@@ -10,6 +10,7 @@ import {
   usePlayback,
   usePlaybackState,
 } from '../../../hooks/playback/usePlayback';
+import { useIsShortScreen } from '../../../hooks/useBreakpoints';
 import {
   getArtworkSubject,
   getNoiseSound,
@@ -31,7 +32,7 @@ interface PlayerViewProps extends PropsWithChildren {
   title: string;
   /** Maps the artwork of the current sound to the one that is shown. */
   getSubject?(soundSubject: ArtworkSubject): ArtworkSubject;
-  /** Appears between the name and the mixer. */
+  /** Appears above the mixer, or under it where it would push the mixer out of view. */
   card?: ReactNode;
 }
 
@@ -43,6 +44,7 @@ export function PlayerView({
   children,
 }: PlayerViewProps) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   const stateBeforeStop = useStateBeforeStop();
   const sourceSubject = usePlaybackState(getArtworkSubject);
   const binaural = usePlaybackState(
@@ -73,8 +75,9 @@ export function PlayerView({
       footer={<PlayerControls origin={origin} />}
     >
       <PlayerHeading />
-      {card}
+      {!isShortScreen && card}
       <PlayerMixer origin={origin} />
+      {isShortScreen && card}
       {binaural !== 'none' && <HeadphoneHint />}
       {children}
     </PlayerFrame>
