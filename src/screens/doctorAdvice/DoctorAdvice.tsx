@@ -46,7 +46,7 @@ export function DoctorAdvice({ intake }: { intake: Intake | null }) {
         }
       />
       <TierCard isIndicated tiers={indicatedTiers} />
-      {hasFlags && (
+      {hasFlags ? (
         <Card style={styles.flagCard}>
           <AppText role="heading" weight="bold" color={colors.warning}>
             {t('doctorAdvice.flagsTitle')}
@@ -59,21 +59,30 @@ export function DoctorAdvice({ intake }: { intake: Intake | null }) {
             }))}
           />
         </Card>
+      ) : (
+        <GeneralAdviceCard />
       )}
-      <Card style={styles.generalCard}>
-        <CardHeading
-          icon="chatbubbles-outline"
-          title={t('doctorAdvice.generalTitle')}
-          color={colors.warning}
-        />
-        <AppText variant="label" weight="regular" color={colors.textBody}>
-          {t('doctorAdvice.general')}
-        </AppText>
-      </Card>
       <UrgentSigns
         tiers={URGENCY_TIERS.filter(tier => !indicatedTiers.includes(tier))}
       />
+      {hasFlags && <GeneralAdviceCard />}
     </>
+  );
+}
+
+function GeneralAdviceCard() {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.generalCard}>
+      <CardHeading
+        icon="chatbubbles-outline"
+        title={t('doctorAdvice.generalTitle')}
+        color={colors.warning}
+      />
+      <AppText variant="label" weight="regular" color={colors.textBody}>
+        {t('doctorAdvice.general')}
+      </AppText>
+    </Card>
   );
 }
 

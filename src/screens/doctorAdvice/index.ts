@@ -1,4 +1,3 @@
-export { CardHeading } from './CardHeading';
 export { DoctorAdvice } from './DoctorAdvice';
 export { DoctorAdviceHeader } from './DoctorAdviceHeader';
 export { DoctorAdviceScreen } from './DoctorAdviceScreen';

@@ -4,7 +4,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
-import { CardHeading } from '../doctorAdvice';
 import { PhoneLineView } from './PhoneLineView';
 import { RegionRow } from './RegionRow';
 import { useHelplines } from './useHelplines';
@@ -21,24 +20,44 @@ export function TalkToSomeoneScreen() {
       </AppText>
       <RegionRow region={region} />
       <Card isActive>
-        <CardHeading icon="heart-outline" title={t('talk.crisisTitle')} />
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          color={colors.accent}
+        >
+          {t('talk.crisisTitle')}
+        </AppText>
         {crisisLines.map(line => (
           <PhoneLineView key={line.number} line={line} variant="primary" />
         ))}
-        <AppText variant="label" weight="regular" color={colors.textBody}>
+        <AppText
+          variant="label"
+          weight="regular"
+          align="center"
+          color={colors.textBody}
+        >
           {t(crisisLines.length > 0 ? 'talk.firstWords' : 'talk.noCrisisLine')}
         </AppText>
       </Card>
       <Card>
-        <CardHeading
-          icon="medkit-outline"
-          title={t('talk.emergencyTitle')}
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
           color={colors.error}
-        />
+        >
+          {t('talk.emergencyTitle')}
+        </AppText>
         {emergencyLine ? (
           <PhoneLineView line={emergencyLine} variant="destructive" />
         ) : (
-          <AppText variant="label" weight="regular" color={colors.textBody}>
+          <AppText
+            variant="label"
+            weight="regular"
+            align="center"
+            color={colors.textBody}
+          >
             {t('talk.noEmergencyLine')}
           </AppText>
         )}

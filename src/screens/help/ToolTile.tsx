@@ -7,7 +7,7 @@ import { AppText } from '../../components/text/AppText';
 import { usePalette } from '../../hooks/usePalette';
 import type { ArtworkSubject } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/layout';
+import { iconSizes, sizes, spacing } from '../../theme/layout';
 
 const PICTURE_SIZE = sizes.touchTarget;
 
@@ -33,16 +33,16 @@ export function ToolTile({
   note,
   ...cardProps
 }: ToolTileProps) {
-  const hasIcon = usePalette() === 'sleep' || isIconOverArtwork;
+  const isSleepPalette = usePalette() === 'sleep';
   return (
     <PressableCard {...cardProps} role="button" style={styles.tile}>
       <View style={styles.picture}>
         <Thumbnail isRound subject={subject} size={PICTURE_SIZE} />
-        {hasIcon && (
-          <View style={StyleSheet.absoluteFill}>
+        {(isSleepPalette || isIconOverArtwork) && (
+          <View style={styles.icon}>
             <IconDisc
               name={icon}
-              size={PICTURE_SIZE}
+              size={isSleepPalette ? PICTURE_SIZE : iconSizes.lg}
               color={colors.textPrimary}
               backgroundColor={colors.scrim}
             />
@@ -66,6 +66,11 @@ export function ToolTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 0, padding: spacing.md },
+  icon: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   picture: {
     alignSelf: 'center',
     width: PICTURE_SIZE,

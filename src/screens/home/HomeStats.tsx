@@ -45,8 +45,10 @@ export function HomeStats() {
             <LockIcon size={iconSizes.md} />
           )
         }
-        value={t('units.minutes', { count: weeklyMinutes })}
-        label={t('home.seeInsights')}
+        value={t('more.Insights.title')}
+        label={t('home.weeklyListening', {
+          duration: t('units.minutes', { count: weeklyMinutes }),
+        })}
         onPress={() => navigation.navigate('Insights')}
       />
     </Columns>

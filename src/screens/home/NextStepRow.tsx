@@ -34,12 +34,6 @@ export function NextStepRow() {
         step={planStep}
         title={t(`plan.step.${planStep.kind}.title`)}
         subtitle={t('home.planStep')}
-        leading={
-          <CountRing
-            doneCount={plan.filter(step => step.done).length}
-            totalCount={plan.length}
-          />
-        }
       />
     );
   }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { Button } from '../../components/controls/Button';
 import { LabeledIcon } from '../../components/icons/LabeledIcon';
 import { HeroScreen } from '../../components/layout/HeroScreen';
@@ -11,14 +10,6 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { colors } from '../../theme/colors';
 import { PlanStepRow } from './PlanStepRow';
 import { useOpenPlanStep } from './useOpenPlanStep';
-
-const STEP_SUBJECTS = {
-  tune: 'chimes',
-  sleep: 'sleepReset',
-  program: 'focus',
-  journal: 'reframing',
-  cbt: 'thoughtRecord',
-} as const;
 
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
   const { t } = useTranslation();
@@ -37,6 +28,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
 
   return (
     <HeroScreen
+      isCompact
       subject="stream"
       header={!isNew && <ScreenHeader />}
       footer={
@@ -78,7 +70,6 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
               ? t('plan.skipped')
               : t(`plan.step.${step.kind}.description`)
           }
-          leading={<Thumbnail subject={STEP_SUBJECTS[step.kind]} />}
           trailing={step.done ? doneIcon : undefined}
           isActive={step === nextStep}
         />

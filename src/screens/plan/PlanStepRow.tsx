@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { LinkRow } from '../../components/rows/LinkRow';
@@ -12,11 +13,18 @@ import { useIsPremium } from '../../hooks/useSubscription';
 import { setPlanStepSkipped } from '../../state/intakeActions';
 import { useOpenPlanStep } from './useOpenPlanStep';
 
+const STEP_SUBJECTS = {
+  tune: 'chimes',
+  sleep: 'sleepReset',
+  program: 'focus',
+  journal: 'reframing',
+  cbt: 'thoughtRecord',
+} as const;
+
 interface PlanStepRowProps {
   step: PlanStep;
   title: string;
   subtitle: string;
-  leading: ReactNode;
   trailing?: ReactNode;
   isActive?: boolean;
 }
@@ -40,7 +48,12 @@ export function PlanStepRow({ step, ...rowProps }: PlanStepRowProps) {
   }
 
   const row = (
-    <LinkRow {...rowProps} isLocked={isLocked} onPress={() => openStep(step)} />
+    <LinkRow
+      {...rowProps}
+      leading={<Thumbnail subject={STEP_SUBJECTS[step.kind]} />}
+      isLocked={isLocked}
+      onPress={() => openStep(step)}
+    />
   );
   return canSkip ? (
     <Card style={styles.group}>

@@ -24,12 +24,21 @@ describe('getIndicatedTiers', () => {
   it.each<[Partial<Intake>, string[]]>([
     [{ suddenOnset: true }, []],
     [{ hearingLoss: true, dizziness: true }, []],
-    [{ suddenOnset: true, hearingLoss: true }, ['today']],
+    [
+      { suddenOnset: true, hearingLoss: true, duration: 'under3Months' },
+      ['today', 'twoWeeks'],
+    ],
+    [
+      { suddenOnset: true, hearingLoss: true, duration: 'from3To12Months' },
+      ['twoWeeks'],
+    ],
+    [{ suddenOnset: true, dizziness: true, duration: 'overOneYear' }, []],
+    [{ suddenOnset: true, character: 'pulsing', duration: 'overOneYear' }, []],
     [{ suddenOnset: true, dizziness: true }, ['emergency']],
     [{ suddenOnset: true, character: 'pulsing' }, ['emergency']],
     [
       { suddenOnset: true, hearingLoss: true, dizziness: true },
-      ['emergency', 'today'],
+      ['emergency', 'twoWeeks'],
     ],
   ])('maps %j to %j', (answers, expectedTiers) => {
     expect(getIndicatedTiers({ ...SAMPLE_INTAKE, ...answers })).toEqual(

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { SAMPLE_INTAKE } from '../../../../dev/scenarios/createScenarioData';
 import {
-  openTab,
+  openMoreItem,
   pressButton,
   runAndRender,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  createPlan,
+  isPremiumPlanStep,
+  markPlanStepDone,
+} from '../../../domain/intake/plan';
 
 describe('HomeScreen', () => {
   it.each([
@@ -20,15 +26,34 @@ describe('HomeScreen', () => {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
-  it('suggests the next plan step once the user has done one', async () => {
-    await renderApp({ scenario: 'free' });
-    await pressButton('Find your pitch');
-    await pressButton('Save match');
-
-    await openTab('Home');
+  it('suggests the first unfinished plan step', async () => {
+    const plan = markPlanStepDone(createPlan(SAMPLE_INTAKE), 'tune');
+    await renderApp({ data: { plan } });
 
     expect(
       screen.getByRole('button', { name: 'Try Sleep Mode' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['free', /Sleep Mode/],
+    ['premium', /Quick Relief/],
+  ] as const)('gives a %s user %s first', async (scenario, expectedText) => {
+    await renderApp({ scenario });
+
+    const [firstCard] = screen.getAllByRole('button', {
+      name: /^(Sleep Mode|Quick Relief)$/,
+    });
+    expect(firstCard).toHaveTextContent(expectedText);
+  });
+
+  it('suggests a new program to a subscriber after the plan', async () => {
+    await renderApp({ scenario: 'newSubscriber', data: { plan: [] } });
+
+    await pressButton('Next: Sleep reset');
+
+    expect(
+      screen.getByRole('heading', { name: 'Sleep reset' }),
     ).toBeOnTheScreen();
   });
 
@@ -54,5 +79,37 @@ describe('HomeScreen', () => {
     expect(
       screen.getByRole('button', { name: 'Current streak' }),
     ).toHaveTextContent(/3 days/);
+  });
+});
+
+describe('a locked plan step', () => {
+  const plan = createPlan(SAMPLE_INTAKE).filter(isPremiumPlanStep);
+
+  it('leaves Home when it is skipped', async () => {
+    await renderApp({ data: { plan } });
+
+    await pressButton('Skip this step');
+
+    expect(screen.queryByText('Focus program')).not.toBeOnTheScreen();
+  });
+
+  it('returns on Undo', async () => {
+    await renderApp({ data: { plan } });
+    await pressButton('Skip this step');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Focus program')).toBeOnTheScreen();
+  });
+
+  it('stays in the plan, marked as skipped', async () => {
+    await renderApp({ data: { plan } });
+    await pressButton('Skip this step');
+
+    await openMoreItem('Your plan');
+
+    expect(
+      screen.getByRole('button', { name: /Focus program/ }),
+    ).toHaveTextContent(/Step skipped/);
   });
 });
