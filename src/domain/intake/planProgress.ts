@@ -1,13 +1,14 @@
 import type { AppData } from '../schemas/appData';
 import type { Intake } from '../schemas/intake';
 import type { PlanStep } from '../schemas/plan';
+import { hasMatchedPitch } from '../sound/tuning';
 import { createPlan } from './plan';
 
 /** Returns whether the user's records show `step` done, whether or not a plan listed it then. */
 function hasStepRecord(data: AppData, { kind, targetId }: PlanStep): boolean {
   switch (kind) {
     case 'tune':
-      return data.profile.matchedLevel !== null;
+      return hasMatchedPitch(data.profile);
     case 'sleep':
       return [...data.sessions, data.activeSession].some(
         session => session?.mode === 'sleep',

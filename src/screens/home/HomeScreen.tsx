@@ -1,3 +1,4 @@
+import { SoundStoppedNotice } from '../../components/feedback/SoundStoppedNotice';
 import { Screen } from '../../components/layout/Screen';
 import { useIsPremium } from '../../hooks/useSubscription';
 import { LockedQuickReliefRow, QuickReliefCard } from '../relief';
@@ -21,6 +22,7 @@ export function HomeScreen() {
       ) : (
         <SleepModeCard />
       )}
+      <SoundStoppedNotice />
       {/* It stays mounted through a purchase, after which it starts Quick Relief. */}
       <LockedQuickReliefRow />
       <NextStepRow />
