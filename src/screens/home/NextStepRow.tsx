@@ -81,7 +81,7 @@ export function NextStepRow() {
     <LinkRow
       title={t('home.soundTitle')}
       subtitle={t('home.soundStep')}
-      leading={<Thumbnail subject="wind" />}
+      leading={<Thumbnail subject="crickets" />}
       onPress={() => navigation.navigate('Tabs', { screen: 'Sounds' })}
     />
   );

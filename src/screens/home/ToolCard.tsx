@@ -11,7 +11,7 @@ import { radii, spacing } from '../../theme/layout';
 const TOOL_SCENES = {
   ReliefEngine: 'ocean',
   NotchedMusic: 'music',
-  Calibration: 'muscleRelaxation',
+  Calibration: 'wind',
   Exercises: 'attentionShift',
   Insights: 'reframing',
 } as const;
