@@ -2,12 +2,12 @@ import type { Preset } from '../domain/schemas/preset';
 import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
 import { setNoiseType } from '../domain/sound/mixer';
 import { SELECTION_KEYS, type SelectionOrigin } from '../domain/sound/origins';
-import { createEditorSelection, getPresetSound } from '../domain/sound/presets';
+import { createEditorSelection } from '../domain/sound/presets';
 import {
   createSoundscapeSound,
   type Soundscape,
 } from '../domain/sound/soundscapes';
-import { createTunedSound, getProfileTuning } from '../domain/sound/tuning';
+import { getProfileTuning } from '../domain/sound/tuning';
 import { getMaxVolume } from '../domain/sound/volume';
 import { updateSettings } from './settingsActions';
 import type { StateContext } from './StateContext';
@@ -83,31 +83,6 @@ export function selectEditorPreset(
       preset,
       context.store.getState().settings,
     ),
-    lastPresetId: preset.id,
-  });
-}
-
-/** Switches to `noiseType` without layers, keeping the volume and the timer. */
-export function selectSleepNoiseType(
-  context: StateContext,
-  noiseType: NoiseType,
-): void {
-  const sound = createTunedSound(noiseType, context.store.getState().profile);
-  updateSelection(context, 'sleep', {
-    sound,
-    presetId: null,
-  });
-}
-
-/** Keeps the volume and the timer. */
-export function selectSleepPreset(context: StateContext, preset: Preset): void {
-  const { timerMin } = getSelection(context, 'sleep');
-  updateSettings(context, {
-    sleepSelection: {
-      sound: getPresetSound(preset),
-      presetId: preset.id,
-      timerMin,
-    },
     lastPresetId: preset.id,
   });
 }

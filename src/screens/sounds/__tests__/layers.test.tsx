@@ -118,7 +118,7 @@ describe('binaural beats', () => {
 
     await pressButton('Play Deep ocean');
 
-    expect(screen.getByText(HEADPHONE_HINT)).toBeOnTheScreen();
+    expect(screen.getByLabelText(HEADPHONE_HINT)).toBeOnTheScreen();
   });
 
   it('stop asking once headphones are connected', async () => {
@@ -127,7 +127,7 @@ describe('binaural beats', () => {
 
     await runAndRender(() => services.audioRoute.connectHeadphones());
 
-    expect(screen.queryByText(HEADPHONE_HINT)).toBeNull();
+    expect(screen.queryByLabelText(HEADPHONE_HINT)).toBeNull();
   });
 });
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmbienceSlider } from '../../../components/playback/AmbienceSlider';
+import { LayerSlider } from '../../../components/playback/LayerSlider';
 import { AppText } from '../../../components/text/AppText';
 import {
   type AmbienceId,
@@ -25,7 +25,7 @@ export function AmbienceMixer({
   return (
     <View style={[styles.mixer, { minHeight }]}>
       {selectedIds.map(id => (
-        <AmbienceSlider key={id} id={id} />
+        <LayerSlider key={id} layerId={id} />
       ))}
       {selectedIds.length < MAX_AMBIENCE_COUNT && (
         <View style={styles.hint}>
