@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../components/text/SectionHeader';
@@ -11,28 +11,30 @@ import {
 import { useAppData } from '../../hooks/useAppData';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { spacing } from '../../theme/layout';
-import { NoiseCard } from './NoiseCard';
-import { NoiseTypePicker } from './NoiseTypePicker';
 import { FolderMenu } from './presets/FolderMenu';
 import { FolderRow } from './presets/FolderRow';
 import { PresetListFooter } from './presets/PresetListFooter';
-import { PresetListHeader } from './presets/PresetListHeader';
 import { PresetMenu } from './presets/PresetMenu';
 import { PresetRow } from './presets/PresetRow';
 import { useMenu } from './presets/useMenu';
-import { SoundOptions } from './SoundOptions';
+import { SoundEditor } from './SoundEditor';
 import {
   SOUNDSCAPE_ROW_INDICES,
   SoundscapeRow,
 } from './soundscapes/SoundscapeRow';
 import { useSoundscapePlayback } from './soundscapes/useSoundscapePlayback';
-import { SoundsTitle } from './SoundsTitle';
 
 type ListItem =
   | PresetListItem
+  | { kind: 'editor' }
   | { kind: 'sectionBreak' }
   | { kind: 'soundscapeRow'; rowIndex: number };
 
+/** How far beyond the viewport rows are rendered. Few are until the user scrolls, so that the tab opens quickly. */
+const DRAW_DISTANCES = { initial: 40, scrolled: 300 };
+
+/** As the list's header, the editor's height would be added to the draw distance. */
+const EDITOR_ITEM: ListItem = { kind: 'editor' };
 const TRAILING_ITEMS: ListItem[] = [
   { kind: 'sectionBreak' },
   ...SOUNDSCAPE_ROW_INDICES.map((rowIndex): ListItem => ({
@@ -47,6 +49,7 @@ function getItemKey(item: ListItem): string {
       return `preset:${item.preset.id}`;
     case 'folder':
       return `folder:${item.folder.id}`;
+    case 'editor':
     case 'sectionBreak':
       return item.kind;
     case 'soundscapeRow':
@@ -62,14 +65,21 @@ export function SoundsList({ bottomInset }: { bottomInset: number }) {
   const presets = useAppData(data => data.presets);
   const folders = useAppData(data => data.folders);
   const items = useMemo(
-    () => [...createPresetListItems(presets, folders), ...TRAILING_ITEMS],
+    () => [
+      EDITOR_ITEM,
+      ...createPresetListItems(presets, folders),
+      ...TRAILING_ITEMS,
+    ],
     [presets, folders],
   );
+  const [hasScrolled, setHasScrolled] = useState(false);
   const presetMenu = useMenu<Preset>();
   const folderMenu = useMenu<Folder>();
 
   function renderItem({ item }: { item: ListItem }) {
     switch (item.kind) {
+      case 'editor':
+        return <SoundEditor />;
       case 'preset':
         return (
           <PresetRow preset={item.preset} onOpenOptions={presetMenu.openMenu} />
@@ -107,10 +117,11 @@ export function SoundsList({ bottomInset }: { bottomInset: number }) {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={item => item.kind}
-        // Anchoring to the first row would move the editor when a preset is saved above that row.
+        // Anchoring to a row would scroll the list when that row moves to a folder.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
-        ListHeaderComponent={SoundEditor}
+        drawDistance={DRAW_DISTANCES[hasScrolled ? 'scrolled' : 'initial']}
+        onScroll={() => setHasScrolled(true)}
       />
       {presetMenu.target && (
         <PresetMenu preset={presetMenu.target} menu={presetMenu} />
@@ -122,23 +133,7 @@ export function SoundsList({ bottomInset }: { bottomInset: number }) {
   );
 }
 
-/** A tap in the list changes the shown sound, so no part's height may depend on the sound. */
-function SoundEditor() {
-  return (
-    <>
-      <View style={styles.editor}>
-        <SoundsTitle />
-        <NoiseTypePicker />
-        <NoiseCard />
-        <SoundOptions />
-      </View>
-      <PresetListHeader />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
-  editor: { gap: spacing.md, paddingBottom: spacing.xs },
   soundscapeRow: { paddingBottom: spacing.md },
 });
