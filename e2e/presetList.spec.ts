@@ -45,6 +45,7 @@ for (const fontScale of [1, 2]) {
 test('leaving an edited preset moves no row', async ({ app }) => {
   await app.openPreview({ scenario: 'premium' });
   await app.openTab('Sounds');
+  await scrollToButton(app, 'Play Quiet evening');
   await app.pressButton('Play Quiet evening');
   await app.selectRadio('Brown');
 

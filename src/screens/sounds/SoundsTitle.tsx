@@ -5,28 +5,36 @@ import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/text/AppText';
 import { PageTitle } from '../../components/text/PageTitle';
 import type { AppData } from '../../domain/schemas/appData';
-import { isTunedNoiseType } from '../../domain/sound/tuning';
+import {
+  getProfileTuning,
+  hasMatchedPitch,
+  isTunedNoiseType,
+  needsRetuning,
+} from '../../domain/sound/tuning';
 import { useAppData } from '../../hooks/useAppData';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { TEXT_VARIANTS } from '../../theme/typography';
 import { IndexedStack } from './IndexedStack';
 
 function getSubtitleKey({ profile, settings }: AppData) {
-  const { noiseType, centerHz } = settings.editorSelection.sound;
-  if (!isTunedNoiseType(noiseType)) {
+  const { sound } = settings.editorSelection;
+  if (!isTunedNoiseType(sound.noiseType)) {
     return 'default';
   }
-  if (profile.matchedFreqHz === null) {
+  if (!hasMatchedPitch(profile)) {
     return 'unmatched';
   }
-  return centerHz === profile.matchedFreqHz ? 'matched' : 'default';
+  return needsRetuning(sound, getProfileTuning(profile))
+    ? 'default'
+    : 'matched';
 }
 
 /** The title, above a line that links to Tune while a tuned noise uses the default pitch. */
 export function SoundsTitle() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasMatch = useAppData(data => data.profile.matchedFreqHz !== null);
+  const hasMatch = useAppData(data => hasMatchedPitch(data.profile));
   const subtitleKey = useAppData(getSubtitleKey);
   return (
     <View>
@@ -56,6 +64,7 @@ function Subtitle({ text }: { text: string }) {
     <AppText
       variant="label"
       weight="regular"
+      maxScale={TEXT_VARIANTS.title.maxScale}
       align="center"
       color={colors.textSecondary}
     >
