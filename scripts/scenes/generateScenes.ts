@@ -11,7 +11,7 @@ const SVG_DENSITY_DPI = 72;
 /** Regions of the 400 × 860 canvas. Each is its own file, so a list never decodes a full-screen image. */
 const CROPS = {
   fullScreen: { left: 0, top: 0, width: 400, height: 860, scale: 3 },
-  banner: { left: 0, top: 110, width: 400, height: 300, scale: 3 },
+  banner: { left: 0, top: 60, width: 400, height: 400, scale: 3 },
   square: { left: 65, top: 125, width: 270, height: 270, scale: 1.6 },
 };
 

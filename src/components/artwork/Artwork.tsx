@@ -25,18 +25,20 @@ export function Artwork({ subject, composition }: ArtworkProps) {
   return (
     <View aria-hidden style={styles.container}>
       {isSceneName(subject) ? (
-        <Image
-          source={SCENE_IMAGES[SCENE_CROPS[composition]][subject]}
-          fadeDuration={0}
-          accessibilityIgnoresInvertColors
-          style={styles.image}
-        />
+        <View style={styles.imageFrame}>
+          <Image
+            source={SCENE_IMAGES[SCENE_CROPS[composition]][subject]}
+            fadeDuration={0}
+            accessibilityIgnoresInvertColors
+            style={composition === 'header' ? styles.headerImage : styles.image}
+          />
+        </View>
       ) : (
         <WaveArtwork noiseType={subject} composition={composition} />
       )}
       {composition === 'header' && (
         <View style={styles.fade}>
-          <BottomFade color={colors.background} startOffset={0.6} />
+          <BottomFade color={colors.background} startOffset={0.68} />
         </View>
       )}
     </View>
@@ -45,6 +47,14 @@ export function Artwork({ subject, composition }: ArtworkProps) {
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  imageFrame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  // Shifted down, so that the header's buttons lie over the sky.
+  headerImage: {
+    width: '100%',
+    height: 'auto',
+    aspectRatio: 1,
+    marginTop: '20%',
+  },
   image: { width: '100%', height: '100%' },
   // Overlaps the bottom edge, which would otherwise show as a line after rounding.
   fade: { ...StyleSheet.absoluteFill, bottom: -1 },

@@ -18,9 +18,9 @@ import { IconButtonFillContext } from '../controls/IconButton';
 import { Screen, type ScreenProps } from './Screen';
 
 /** The artwork's height as a fraction of the window's width. */
-const ARTWORK_ASPECT_RATIOS = { full: 0.72, compact: 0.5 };
+const ARTWORK_ASPECT_RATIOS = { full: 0.77, compact: 0.52 };
 /** The content starts where the artwork has faded enough to be read over. */
-const CONTENT_OVERLAP = 44;
+const CONTENT_OVERLAP = 52;
 /** The scroll distance over which the header becomes opaque. */
 const HEADER_FADE_DISTANCE = 72;
 
