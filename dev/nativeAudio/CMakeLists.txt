@@ -27,7 +27,7 @@ set(SPEED_PATCH ${CMAKE_SOURCE_DIR}/../../patches/react-native-audio-api+0.13.6+
 set(REFERENCE_DIR ${CMAKE_BINARY_DIR}/node_modules/react-native-audio-api/common/cpp/audioapi/core)
 add_executable(render_graph_reference render_graph.cpp)
 target_link_libraries(render_graph_reference audio_core pthread dl m)
-foreach(SOURCE AudioParam.cpp effects/IIRFilterNode.cpp sources/AudioBufferSourceNode.cpp)
+foreach(SOURCE AudioParam.cpp effects/IIRFilterNode.cpp effects/StereoPannerNode.cpp sources/AudioBufferSourceNode.cpp)
   # An unused --git-dir makes git resolve the patch's paths against the build directory.
   add_custom_command(OUTPUT ${REFERENCE_DIR}/${SOURCE}
     COMMAND ${CMAKE_COMMAND} -E copy ${CORE_DIR}/audioapi/core/${SOURCE} ${REFERENCE_DIR}/${SOURCE}

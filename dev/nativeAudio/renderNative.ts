@@ -27,8 +27,9 @@ export function startNativeNoise(
 export function renderNativeNoise(
   overrides: Partial<Sound>,
   durationSec: number,
+  sampleRate?: number,
 ): StereoSignal {
-  const context = new NativeAudioContext();
+  const context = new NativeAudioContext(sampleRate);
   startNativeNoise(context, overrides);
   // Lets the filters settle.
   context.advanceTime(1, { isCaptured: false });

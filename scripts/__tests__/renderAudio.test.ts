@@ -3,7 +3,11 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { measureLevelDb } from '../../dev/testing/audio/levels';
-import { type Signal, sliceSignal } from '../../dev/testing/audio/Signal';
+import {
+  deinterleaveStereo,
+  type Signal,
+  sliceSignal,
+} from '../../dev/testing/audio/Signal';
 
 const SAMPLE_RATE = 16_000;
 const WAV_HEADER_BYTES = 44;
@@ -26,6 +30,14 @@ function runRenderAudio(args: string[]) {
   );
 }
 
+function decodeWav(file: Buffer) {
+  const interleaved = new Float32Array(
+    new Uint8Array(file).buffer,
+    WAV_HEADER_BYTES,
+  );
+  return deinterleaveStereo(interleaved, SAMPLE_RATE);
+}
+
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
 describe('rendering white noise with a two-minute timer', () => {
@@ -44,14 +56,7 @@ describe('rendering white noise with a two-minute timer', () => {
       `--sample-rate=${SAMPLE_RATE}`,
     ]);
     file = readFileSync(outputPath);
-    const interleaved = new Float32Array(
-      new Uint8Array(file).buffer,
-      WAV_HEADER_BYTES,
-    );
-    left = {
-      samples: interleaved.filter((_, index) => index % 2 === 0),
-      sampleRate: SAMPLE_RATE,
-    };
+    left = decodeWav(file).left;
   });
 
   it('writes 32-bit float stereo of the requested length', () => {
@@ -77,6 +82,29 @@ describe('rendering white noise with a two-minute timer', () => {
   it('is at half amplitude 30 s before the timer ends', () => {
     expect(measureRelativeLevelDb(90)).toBeCloseTo(-6, 0);
   });
+});
+
+it('renders a mix with every layer and shape field', () => {
+  const preset = {
+    noiseType: 'notched',
+    notchBase: 'pink',
+    bassDb: -6,
+    trebleDb: 3,
+    balance: 0.5,
+    ambience: 'stream',
+    extraLayers: [{ ambience: 'crickets', ambienceVolume: 0.2 }],
+    binaural: 'relax',
+    binauralVolume: 0.2,
+  };
+
+  runRenderAudio([
+    `--preset-json=${JSON.stringify(preset)}`,
+    '--duration-sec=4',
+    `--sample-rate=${SAMPLE_RATE}`,
+  ]);
+
+  const { left, right } = decodeWav(readFileSync(outputPath));
+  expect(measureLevelDb(left) - measureLevelDb(right)).toBeCloseTo(-6, 0);
 });
 
 it.each([

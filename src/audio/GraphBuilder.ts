@@ -122,6 +122,19 @@ export class GraphBuilder {
     }, input);
   }
 
+  /** Like `addFilter`, times `gain`. The first section applies it, which saves a node. */
+  addScaledFilter(input: AudioNode, filter: Filter, gain: number): AudioNode {
+    const [firstSection, ...otherSections] = filter;
+    if (!firstSection) {
+      return this.addGain([input], gain);
+    }
+    const { b0, b1, b2 } = firstSection;
+    return this.addFilter(input, [
+      { ...firstSection, b0: gain * b0, b1: gain * b1, b2: gain * b2 },
+      ...otherSections,
+    ]);
+  }
+
   /** Adds a filter whose parameters can be modulated. */
   addBiquad(
     input: AudioNode,

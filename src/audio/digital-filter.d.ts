@@ -43,16 +43,6 @@ declare module 'digital-filter/iir/elliptic.js' {
   ): FilterSection[];
 }
 
-declare module 'digital-filter/core/freqz.js' {
-  import type { FilterSection } from 'digital-filter/iir/biquad.js';
-
-  export default function freqz(
-    sections: readonly FilterSection[],
-    frequenciesHz: readonly number[],
-    sampleRate: number,
-  ): { magnitude: Float64Array };
-}
-
 declare module 'digital-filter/core/filter.js' {
   import type { FilterSection } from 'digital-filter/iir/biquad.js';
 

@@ -1,10 +1,8 @@
 import FFT from 'fft.js';
+import type { PowerSpectrum } from '../../../src/audio/filters/PowerSpectrum';
 import { calculateSum, createRange } from '../../../src/utils/math';
 import { convertPowerToDb } from './levels';
 import type { Signal } from './Signal';
-
-/** The powers of all bins add up to the mean power of the signal. */
-type Spectrum = { frequencyHz: number; power: number }[];
 
 export type Band = readonly [lowHz: number, highHz: number];
 
@@ -17,18 +15,29 @@ function createWindow(size: number): number[] {
   return createRange(size).map(index => sin((PI * index) / size) ** 4);
 }
 
+const analyzersBySize = new Map<number, { fft: FFT; window: number[] }>();
+
+/** Creating the tables takes longer than analyzing a short signal, so they are cached. */
+function getAnalyzer(fftSize: number) {
+  const analyzer = analyzersBySize.get(fftSize) ?? {
+    fft: new FFT(fftSize),
+    window: createWindow(fftSize),
+  };
+  analyzersBySize.set(fftSize, analyzer);
+  return analyzer;
+}
+
 /** Estimates the power spectrum by Welch's method. */
 export function measureSpectrum(
   { samples, sampleRate }: Signal,
   fftSize = DEFAULT_FFT_SIZE,
-): Spectrum {
+): PowerSpectrum {
   if (samples.length < fftSize) {
     throw new RangeError(
       `signal must have at least ${fftSize} frames, received ${samples.length}`,
     );
   }
-  const fft = new FFT(fftSize);
-  const window = createWindow(fftSize);
+  const { fft, window } = getAnalyzer(fftSize);
   const hopSize = Math.floor(fftSize / SEGMENT_OVERLAP_FACTOR);
   const segmentCount = Math.floor((samples.length - fftSize) / hopSize) + 1;
   const segment = new Float64Array(fftSize);
@@ -59,28 +68,34 @@ export function createBand(centerHz: number, widthOct: number): Band {
   return [centerHz / 2 ** (widthOct / 2), centerHz * 2 ** (widthOct / 2)];
 }
 
-function sliceSpectrum(spectrum: Spectrum, [lowHz, highHz]: Band): Spectrum {
+function sliceSpectrum(
+  spectrum: PowerSpectrum,
+  [lowHz, highHz]: Band,
+): PowerSpectrum {
   return spectrum.filter(
     ({ frequencyHz }) => frequencyHz >= lowHz && frequencyHz < highHz,
   );
 }
 
-export function getBinPowers(spectrum: Spectrum, band: Band): number[] {
+export function getBinPowers(spectrum: PowerSpectrum, band: Band): number[] {
   return sliceSpectrum(spectrum, band).map(({ power }) => power);
 }
 
-export function getBandLevelDb(spectrum: Spectrum, band: Band): number {
+export function getBandLevelDb(spectrum: PowerSpectrum, band: Band): number {
   return convertPowerToDb(calculateSum(getBinPowers(spectrum, band)));
 }
 
-export function getBandPowerFraction(spectrum: Spectrum, band: Band): number {
+export function getBandPowerFraction(
+  spectrum: PowerSpectrum,
+  band: Band,
+): number {
   const totalPower = calculateSum(spectrum.map(({ power }) => power));
   return calculateSum(getBinPowers(spectrum, band)) / totalPower;
 }
 
 /** Returns the power-weighted mean frequency; for a pure tone, its frequency. */
 export function getCentroidHz(
-  spectrum: Spectrum,
+  spectrum: PowerSpectrum,
   band: Band = [0, Infinity],
 ): number {
   const bins = sliceSpectrum(spectrum, band);

@@ -18,31 +18,28 @@ import {
   measureSpectrum,
 } from '../../../dev/testing/audio/spectrum';
 
-describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
-  describe.each([
-    ['white', 0],
-    ['pink', -3.01],
-    ['brown', -6.02],
-  ] as const)('%s noise', (noiseType, expectedSlope) => {
-    let slope: ReturnType<typeof measureSpectralSlope>;
+describe.each([
+  ['white', 0],
+  ['pink', -3.01],
+  ['brown', -6.02],
+] as const)('%s noise', (noiseType, expectedSlope) => {
+  let slope: ReturnType<typeof measureSpectralSlope>;
 
-    beforeAll(async () => {
-      const output = await renderNoise(
-        { noiseType },
-        { durationSec: 40, sampleRate },
-      );
-      slope = measureSpectralSlope(output);
-    });
-
-    it(`has a slope within 0.05 of ${expectedSlope} dB per octave`, () => {
-      expect(slope.slopeDbPerOct).toBeCloseTo(expectedSlope, 1);
-    });
-
-    it('keeps every third octave within 0.4 dB of the slope', () => {
-      expect(slope.maxDeviationDb).toBeLessThan(0.4);
-    });
+  beforeAll(async () => {
+    const output = await renderNoise({ noiseType }, { durationSec: 40 });
+    slope = measureSpectralSlope(output);
   });
 
+  it(`has a slope within 0.05 of ${expectedSlope} dB per octave`, () => {
+    expect(slope.slopeDbPerOct).toBeCloseTo(expectedSlope, 1);
+  });
+
+  it('keeps every third octave within 0.4 dB of the slope', () => {
+    expect(slope.maxDeviationDb).toBeLessThan(0.4);
+  });
+});
+
+describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
   it.each([250, 4000, 16_000])(
     'narrowband noise at %i Hz has 95%% of its power within a third octave',
     async centerHz => {

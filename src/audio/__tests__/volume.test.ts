@@ -56,7 +56,7 @@ async function measureGain(
 describe('a volume change', () => {
   it.each([
     ['noise', 0.2],
-    ['noise', 0],
+    ['rain', 0],
     ['rain', 0.9],
     ['binaural', 0.9],
   ] as const)(

@@ -50,6 +50,8 @@ const BREEZE = { centerHz: 400, q: 0.5, gain: 0.05 };
 const RIGHT_EAR_DETUNE_RATIO = 1.0006;
 /** Makes each zero crossing of the clapper's curve a step within one frame. */
 const COMPARATOR_GAIN = 1e6;
+/** The gain of a resonator grows without bound toward the Nyquist frequency. */
+const MAX_OVERTONE_TO_SAMPLE_RATE_RATIO = 1 / 3;
 const NOTCH_MARGIN_OCT = 1 / 24;
 
 function isInsideNotch(frequencyHz: number, notch: Notch | null): boolean {
@@ -81,7 +83,7 @@ function designTubeVoice(
     decaySec,
   })).filter(
     mode =>
-      mode.frequencyHz < sampleRate / 2 &&
+      mode.frequencyHz < MAX_OVERTONE_TO_SAMPLE_RATE_RATIO * sampleRate &&
       !isInsideNotch(mode.frequencyHz, notch),
   );
   const modes = [fundamental, ...overtones];

@@ -13,10 +13,13 @@ export interface DropletVoice {
 }
 
 /**
- * Adds impulses of random time and height in (0, 1]. The mean of two uniform
- * loops reaches the last of n curve segments with probability 2 / n².
+ * Adds impulses of random time and height. The mean of two uniform loops
+ * reaches the last of n curve segments with probability 2 / n².
  */
-function addImpulses(builder: GraphBuilder, ratePerSec: number): AudioNode {
+function addImpulses(
+  builder: GraphBuilder,
+  { ratePerSec, impulseArea }: DropletVoice,
+): AudioNode {
   const loops = [
     builder.addLoop('firstTrigger'),
     builder.addLoop('secondTrigger'),
@@ -24,7 +27,8 @@ function addImpulses(builder: GraphBuilder, ratePerSec: number): AudioNode {
   const segmentCount = Math.round(
     Math.sqrt((2 * builder.sampleRate) / ratePerSec),
   );
-  const curve = [...createRange(segmentCount).fill(0), 1];
+  const maxHeight = impulseArea * builder.sampleRate;
+  const curve = [...createRange(segmentCount).fill(0), maxHeight];
   return builder.addWaveShaper(builder.addGain(loops, 1 / loops.length), curve);
 }
 
@@ -34,7 +38,7 @@ export function addDroplets(
   voice: DropletVoice,
   addSweep: (builder: GraphBuilder, rateHz: number) => AudioNode,
 ): AudioNode {
-  const impulses = addImpulses(builder, voice.ratePerSec);
+  const impulses = addImpulses(builder, voice);
   const resonator = builder.addBiquad(impulses, 'bandpass', voice.centerHz);
   resonator.Q.value = voice.q;
   const sweep = addSweep(builder, voice.sweep.rateHz);
@@ -42,5 +46,5 @@ export function addDroplets(
     resonator.frequency,
     builder.addGain([sweep], voice.sweep.depthHz),
   );
-  return builder.addGain([resonator], voice.impulseArea * builder.sampleRate);
+  return resonator;
 }

@@ -3,7 +3,7 @@ import type { AudioNode } from '../../services/AudioNodeFactory';
 import { designOnePoleLowPass } from '../filters/colorFilters';
 import type { GraphBuilder } from '../GraphBuilder';
 import type { Ambience } from './Ambience';
-import { addBackgroundNoise, addBinaryNoise, addSlowSine } from './signals';
+import { addBackgroundNoise, addRandomCurve, addSlowSine } from './signals';
 
 /** A high shelf whose gain rises and falls with each wave. */
 interface ModulatedShelf {
@@ -40,7 +40,8 @@ const WAVE_RATE_MODULATION = { rateHz: 0.02763, depthHz: 0.028 };
 /** Passes the top of each sine cycle as a pulse. */
 const PULSE_CURVE = [0, 0, 0, 0, 1];
 
-const GAIN_JITTER = { cornerHz: 3, deviationDb: 0.8 };
+/** Roughens the envelope. */
+const GAIN_JITTER = { rateHz: 12, depthDb: 2 };
 
 function addWavePulses(builder: GraphBuilder): AudioNode {
   const { rateHz, depthHz } = WAVE_RATE_MODULATION;
@@ -49,19 +50,6 @@ function addWavePulses(builder: GraphBuilder): AudioNode {
     depthHz,
   });
   return builder.addWaveShaper(wave, PULSE_CURVE);
-}
-
-/** Adds a slow random signal, in dB, that roughens the envelope. */
-function addGainJitter(builder: GraphBuilder): AudioNode {
-  const { sampleRate } = builder;
-  // The standard deviation of unit uniform noise after a one-pole low-pass.
-  const deviation = Math.sqrt(
-    (Math.PI * GAIN_JITTER.cornerHz) / (3 * sampleRate),
-  );
-  const noise = addBinaryNoise(builder, GAIN_JITTER.deviationDb / deviation);
-  return builder.addFilter(noise, [
-    designOnePoleLowPass(GAIN_JITTER.cornerHz, sampleRate),
-  ]);
 }
 
 function addModulatedShelf(
@@ -102,7 +90,11 @@ function addOcean(builder: GraphBuilder): AudioNode {
     BASE_NOISE.gain,
   );
   const broadbandShelf = addModulatedShelf(builder, baseNoise, BROADBAND_SHELF);
-  builder.modulateParam(broadbandShelf.gain, addGainJitter(builder));
+  const jitter = addRandomCurve(builder, GAIN_JITTER.rateHz);
+  builder.modulateParam(
+    broadbandShelf.gain,
+    builder.addGain([jitter], GAIN_JITTER.depthDb),
+  );
   return addModulatedShelf(builder, broadbandShelf, TREBLE_SHELF);
 }
 

@@ -9,22 +9,28 @@ import { SINE_FRAME_COUNT } from '../LoopCache';
 const UNIFORM_DEVIATION = Math.sqrt(1 / 3);
 
 /**
- * Adds white noise of random signs, with the power of uniform noise on
- * [−amplitude, amplitude]. The native engine copies a buffer for each source,
+ * Adds white noise of ±1. The native engine copies a buffer for each source,
  * and three short loops take a twelfth of the masking noise's memory.
  */
-export function addBinaryNoise(
-  builder: GraphBuilder,
-  amplitude: number,
-): AudioNode {
-  const noise = builder.addMultiplier(
+export function addBinaryNoise(builder: GraphBuilder): AudioNode {
+  return builder.addMultiplier(
     builder.addMultiplier(
       builder.addLoop('firstShortSign'),
       builder.addLoop('secondShortSign'),
     ),
     builder.addLoop('thirdShortSign'),
   );
-  return builder.addGain([noise], amplitude * UNIFORM_DEVIATION);
+}
+
+/** Returns the gain that brings binary noise through `filter` to full-volume loudness. */
+export function calculateBinaryNoiseGain(
+  filter: Filter,
+  sampleRate: number,
+): number {
+  return (
+    UNIFORM_DEVIATION *
+    calculateNoiseLoudnessGain(filter, sampleRate, COARSE_BIN_WIDTH_OCT)
+  );
 }
 
 /** Adds noise with the spectrum of `filter`, at `gain` times the full-volume level. */
@@ -33,14 +39,10 @@ export function addBackgroundNoise(
   filter: Filter,
   gain: number,
 ): AudioNode {
-  const loudnessGain = calculateNoiseLoudnessGain(
+  return builder.addScaledFilter(
+    addBinaryNoise(builder),
     filter,
-    builder.sampleRate,
-    COARSE_BIN_WIDTH_OCT,
-  );
-  return builder.addFilter(
-    addBinaryNoise(builder, gain * loudnessGain),
-    filter,
+    gain * calculateBinaryNoiseGain(filter, builder.sampleRate),
   );
 }
 

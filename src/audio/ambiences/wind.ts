@@ -1,8 +1,6 @@
 import { bandpass2, highpass, lowpass } from 'digital-filter/iir/biquad.js';
 import type { AudioNode } from '../../services/AudioNodeFactory';
 import { convertDbToGain } from '../../utils/math';
-import { calculateNoiseLoudnessGain } from '../filters/loudness';
-import { COARSE_BIN_WIDTH_OCT } from '../filters/PowerSpectrum';
 import type { GraphBuilder } from '../GraphBuilder';
 import type { Ambience } from './Ambience';
 import {
@@ -10,6 +8,7 @@ import {
   addBinaryNoise,
   addRandomCurve,
   addSharedCurve,
+  calculateBinaryNoiseGain,
 } from './signals';
 
 /** One random curve moves the pitch and the level in both ears. */
@@ -46,12 +45,11 @@ function addFlutter(
 function addWhistle(builder: GraphBuilder): AudioNode {
   const { sampleRate } = builder;
   const { centerHz, q, gain } = WHISTLE;
-  const loudnessGain = calculateNoiseLoudnessGain(
+  const loudnessGain = calculateBinaryNoiseGain(
     [bandpass2(centerHz, q, sampleRate)],
     sampleRate,
-    COARSE_BIN_WIDTH_OCT,
   );
-  const noise = addBinaryNoise(builder, gain * loudnessGain);
+  const noise = builder.addGain([addBinaryNoise(builder)], gain * loudnessGain);
   const resonator = builder.addBiquad(noise, 'bandpass', centerHz);
   resonator.Q.value = q;
   const offsetsHz = CURVE_POSITIONS.map(
@@ -80,10 +78,10 @@ function addRumble(builder: GraphBuilder): AudioNode {
 /**
  * Adds mono wind.
  *
- *     noise ─► low-pass ─► flutter ─┐
- *     noise ─► band-pass ───────────┴─► level ─► output
- *                  ▲                      ▲
- *                gusts                  gusts
+ *     noise ─► low-pass ──► flutter ─┐
+ *     noise ─► band-pass ─► flutter ─┴─► level ─► output
+ *                  ▲                       ▲
+ *                gusts                   gusts
  */
 function addWind(builder: GraphBuilder): AudioNode {
   const air = builder.addGain([addWhistle(builder), addRumble(builder)]);

@@ -33,7 +33,8 @@ export function interpolateOctaveLevels(
   function getDensity(frequencyHz: number): number {
     const position = Math.log2(frequencyHz / FIRST_OCTAVE_CENTER_HZ);
     const index = clamp(Math.floor(position), 0, levelsDb.length - 2);
-    const [lowerDb = 0, upperDb = 0] = levelsDb.slice(index);
+    const lowerDb = levelsDb[index] ?? 0;
+    const upperDb = levelsDb[index + 1] ?? 0;
     const levelDb = lowerDb + (upperDb - lowerDb) * (position - index);
     return convertDbToGain(levelDb) ** 2 / (frequencyHz * Math.LN2);
   }

@@ -12,7 +12,7 @@ import type { NoiseFilters } from '../filters/noiseFilter';
 import { interpolateOctaveLevels } from '../filters/PowerSpectrum';
 import type { GraphBuilder } from '../GraphBuilder';
 
-export const AMBIENCES: Record<AmbienceId, Ambience> = {
+const AMBIENCES: Record<AmbienceId, Ambience> = {
   rain: RAIN,
   ocean: OCEAN,
   stream: STREAM,

@@ -21,5 +21,5 @@ export function addFilteredNoise(
     [...filter, ...laterFilter],
     builder.sampleRate,
   );
-  return builder.addFilter(builder.addGain([noise], gain), filter);
+  return builder.addScaledFilter(noise, filter, gain);
 }
