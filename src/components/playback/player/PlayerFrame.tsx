@@ -6,11 +6,12 @@ import {
   getArtworkBaseColor,
 } from '../../../theme/artwork';
 import { colors } from '../../../theme/colors';
-import { spacing } from '../../../theme/layout';
+import { radii, spacing } from '../../../theme/layout';
 import { BottomFade } from '../../artwork/BottomFade';
 import { IconButtonFillContext } from '../../controls/IconButton';
-import { ScreenHeader } from '../../layout/ScreenHeader';
+import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '../../layout/ScreenHeader';
 import { ScrollFrame } from '../../layout/ScrollFrame';
+import { AppText } from '../../text/AppText';
 import { AnimatedArtwork } from './AnimatedArtwork';
 
 /** The fraction of the artwork's height that holds its picture. The rest is plain. */
@@ -49,7 +50,7 @@ export function PlayerFrame({
   return (
     <View style={[styles.screen, { backgroundColor }]}>
       <ScrollFrame
-        fadeColor={backgroundColor}
+        fadeColor={backgroundColor} arrowColor={colors.textSecondary}
         contentStyle={styles.scrollContent}
         footer={
           <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
@@ -62,7 +63,7 @@ export function PlayerFrame({
           <View style={{ paddingTop: insets.top }}>
             <View style={[styles.scrim, styles.headerScrim]}>{fade}</View>
             <IconButtonFillContext value={colors.scrim}>
-              <ScreenHeader title={title} backIcon="chevron-down" />
+              <ScreenHeader center={<TitlePill title={title} />} backIcon="chevron-down" />
             </IconButtonFillContext>
           </View>
         </View>
@@ -73,6 +74,17 @@ export function PlayerFrame({
           {children}
         </View>
       </ScrollFrame>
+    </View>
+  );
+}
+
+/** Some scenes have bright details behind the title. */
+function TitlePill({ title }: { title: string }) {
+  return (
+    <View style={styles.titlePill}>
+      <AppText role="heading" weight="bold" align="center" maxScale={MAX_HEADER_TEXT_SCALE}>
+        {title}
+      </AppText>
     </View>
   );
 }
@@ -89,6 +101,13 @@ const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, opacity: SCRIM_OPACITY },
   headerScrim: { bottom: -SCRIM_FADE_HEIGHT, transform: [{ scaleY: -1 }] },
   scrimFade: { height: SCRIM_FADE_HEIGHT, marginTop: -SCRIM_FADE_HEIGHT },
+  titlePill: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+  },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -20,14 +20,14 @@ export function PlayerMixer({ origin }: { origin: PlaybackOrigin }) {
   }
   return (
     <>
-      {layerIds.map(layerId => (
-        <LayerSlider key={layerId} layerId={layerId} />
-      ))}
       <VolumeStepper origin={origin}>
         <AppText variant="label" align="center" color={colors.textBody}>
           {t('player.allLayers')}
         </AppText>
       </VolumeStepper>
+      {layerIds.map(layerId => (
+        <LayerSlider key={layerId} layerId={layerId} />
+      ))}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { createExclusions } from '../../../../dev/testing/createExclusions';
 import type { TestOptions } from '../../../../dev/testing/createTestServices';
 import {
