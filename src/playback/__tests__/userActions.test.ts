@@ -159,6 +159,7 @@ it('plays only what the user asked for, after any sequence of actions', () => {
       expectNoUnrequestedExcludedSound(transition);
       expectNoUnrequestedLevelRise(transition);
     }
+    runtime.playback.stop();
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -17,7 +17,12 @@ const PRESET: Preset = {
 
 function renderOption(presets: Preset[]) {
   return renderComponent(
-    <SoundOption choice={createPresetChoice(PRESET)} isSelected={false} isLocked={false} onPress={jest.fn()} />,
+    <SoundOption
+      choice={createPresetChoice(PRESET)}
+      isSelected={false}
+      isLocked={false}
+      onPress={jest.fn()}
+    />,
     { data: { presets } },
   );
 }

@@ -50,7 +50,8 @@ export function PlayerFrame({
   return (
     <View style={[styles.screen, { backgroundColor }]}>
       <ScrollFrame
-        fadeColor={backgroundColor} arrowColor={colors.textSecondary}
+        fadeColor={backgroundColor}
+        arrowColor={colors.textSecondary}
         contentStyle={styles.scrollContent}
         footer={
           <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
@@ -63,7 +64,10 @@ export function PlayerFrame({
           <View style={{ paddingTop: insets.top }}>
             <View style={[styles.scrim, styles.headerScrim]}>{fade}</View>
             <IconButtonFillContext value={colors.scrim}>
-              <ScreenHeader center={<TitlePill title={title} />} backIcon="chevron-down" />
+              <ScreenHeader
+                center={<TitlePill title={title} />}
+                backIcon="chevron-down"
+              />
             </IconButtonFillContext>
           </View>
         </View>
@@ -82,7 +86,12 @@ export function PlayerFrame({
 function TitlePill({ title }: { title: string }) {
   return (
     <View style={styles.titlePill}>
-      <AppText role="heading" weight="bold" align="center" maxScale={MAX_HEADER_TEXT_SCALE}>
+      <AppText
+        role="heading"
+        weight="bold"
+        align="center"
+        maxScale={MAX_HEADER_TEXT_SCALE}
+      >
         {title}
       </AppText>
     </View>
