@@ -72,6 +72,33 @@ export const musicFlows: ScreenFlow[] = [
       await app.pressButton(t('common.play'));
       await page.getByText(t('music.allFailed')).waitFor();
       await captureState('truncated');
+      // A copy that never finishes keeps the progress on screen.
+      await page.evaluate(() => {
+        Cache.prototype.put = () => new Promise(() => {});
+      });
+      await addMusic(app, [
+        { name: '1.wav', buffer: Buffer.alloc(0) },
+        createMusicFile('2.wav'),
+      ]);
+      await page.getByRole('button', { name: t('common.cancel') }).waitFor();
+      await captureState('importing');
+    },
+  },
+  {
+    name: 'sound-stopped',
+    options: { scenario: 'premium' },
+    async visitStates(app, captureState) {
+      const { page, t } = app;
+      await app.pressButton(t('sleep.title'));
+      await page
+        .getByRole('button', { name: t('common.stop'), exact: true })
+        .waitFor();
+      // Reloading ends the process while the sound plays.
+      await app.openPreview();
+      await page
+        .getByRole('button', { name: t('common.close'), exact: true })
+        .waitFor();
+      await captureState('notice');
     },
   },
 ];

@@ -143,18 +143,6 @@ export function setMusicShuffled(
   reshuffleSongs(runtime, song?.fileName);
 }
 
-export function setMusicTimer(
-  runtime: Runtime,
-  musicTimerMin: number | null,
-): void {
-  const { playback } = runtime;
-  const { request } = playback.stateStore.getState();
-  if (isMusicActive(runtime) && request?.timerMin !== musicTimerMin) {
-    playback.setTimer(musicTimerMin);
-  }
-  updateSettings(runtime, { musicTimerMin });
-}
-
 /** Deletes `song`. If it is active, the next one takes its place. */
 export function removeSong(runtime: Runtime, song: Song): Promise<void> {
   const { playback, store } = runtime;

@@ -17,19 +17,33 @@ export function createBrowserMusicStream(
   element: HTMLAudioElement,
 ): MusicStream {
   const output = context.createMediaElementSource(element);
+  // Chromium jumps to the declared duration at the end, even that of a truncated file.
+  let lastPositionSec = 0;
+
+  function getPositionSec(): number {
+    if (!element.ended) {
+      lastPositionSec = element.currentTime;
+    }
+    return lastPositionSec;
+  }
+
+  element.ontimeupdate = getPositionSec;
   return {
     output,
     start(onEnded) {
       element.onended = onEnded;
+      element.onerror = onEnded;
       // play() rejects when close() pauses the element before it has started.
       element.play().catch(() => {});
     },
     stop() {
       // An element cannot be scheduled. It plays into a silent output until close().
       element.onended = null;
+      element.onerror = null;
     },
-    getPositionSec: () => element.currentTime,
+    getPositionSec,
     seek(positionSec) {
+      lastPositionSec = positionSec;
       element.currentTime = positionSec;
     },
     setLooping(isLooping) {
@@ -37,6 +51,7 @@ export function createBrowserMusicStream(
     },
     close() {
       element.onended = null;
+      element.onerror = null;
       element.pause();
       output.disconnect();
     },

@@ -1,5 +1,6 @@
-import { DEFAULT_FREQUENCY_HZ } from '../hearing/frequency';
+import { EARS } from '../schemas/calibration';
 import type { Profile } from '../schemas/profile';
+import { getEarCenterHz, getProfileTuning } from '../sound/tuning';
 
 /** The bands that are removed from both channels of the music. */
 export interface MusicNotch {
@@ -9,16 +10,14 @@ export interface MusicNotch {
   notchWidthOct: number;
 }
 
-/** Uses the default pitch only when neither ear has a matched one. */
 export function getMusicNotch(
-  { matchedFreqHz, leftMatchedFreqHz, rightMatchedFreqHz }: Profile,
+  profile: Profile,
   notchWidthOct: number,
 ): MusicNotch {
-  const pitchesHz = [leftMatchedFreqHz, rightMatchedFreqHz]
-    .map(earFreqHz => earFreqHz ?? matchedFreqHz)
-    .filter(freqHz => freqHz !== null)
-    .sort((first, second) => first - second);
-  const [centerHz = DEFAULT_FREQUENCY_HZ, secondCenterHz] = new Set(pitchesHz);
+  const tuning = getProfileTuning(profile);
+  const pitchesHz = EARS.map(ear => getEarCenterHz(tuning, ear));
+  const centerHz = Math.min(...pitchesHz);
+  const secondCenterHz = pitchesHz.find(pitchHz => pitchHz > centerHz);
   return { centerHz, secondCenterHz, notchWidthOct };
 }
 

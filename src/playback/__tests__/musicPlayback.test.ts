@@ -9,11 +9,11 @@ import {
   playMusic,
   playSong,
   removeSong,
-  setMusicTimer,
   skipToNextSong,
   skipToPreviousSong,
 } from '../musicPlayback';
 import { getActiveMusic } from '../musicSelectors';
+import { changeTimer } from '../soundActions';
 
 jest.useFakeTimers();
 
@@ -83,7 +83,7 @@ describe('the timer', () => {
   it('does not apply to another sound', () => {
     const fixture = createPlaylistFixture();
     fixture.playback.play(createRequest());
-    setMusicTimer(fixture, 15);
+    changeTimer(fixture, 'music', 15);
 
     expect(fixture.playback.getRemainingSec()).toBeNull();
   });

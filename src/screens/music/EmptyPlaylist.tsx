@@ -8,7 +8,7 @@ import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
 import { ImportProgress } from './ImportProgress';
 import { NotchCurve } from './NotchCurve';
-import { useAddMusicButton } from './useMusicImport';
+import { useAddMusicButton } from './useAddMusicButton';
 import { useMusicNotch } from './useMusicNotch';
 
 export function EmptyPlaylist({ header }: { header: ReactNode }) {

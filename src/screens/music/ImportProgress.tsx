@@ -6,9 +6,9 @@ import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { useAction } from '../../hooks/useAction';
+import { useMusicImport } from '../../hooks/useMusicImport';
 import { cancelMusicImport } from '../../state/musicImportActions';
 import { spacing } from '../../theme/layout';
-import { useMusicImport } from './useMusicImport';
 
 /** Shows nothing unless an import is running. */
 export function ImportProgress() {

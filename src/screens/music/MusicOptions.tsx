@@ -14,7 +14,7 @@ import { useVolume } from '../../hooks/playback/useVolume';
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
-import { setMusicTimer } from '../../playback/musicPlayback';
+import { changeTimer } from '../../playback/soundActions';
 import { NotchSheet } from './NotchSheet';
 import { useMusicNotch } from './useMusicNotch';
 
@@ -32,7 +32,7 @@ export function MusicOptions() {
   const timerMin = usePlaybackState(({ request }) =>
     request?.origin === 'music' ? request.timerMin : storedTimerMin,
   );
-  const runSetMusicTimer = useAction(setMusicTimer);
+  const runChangeTimer = useAction(changeTimer);
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null);
 
   function getSheetProps(sheetName: SheetName) {
@@ -72,7 +72,7 @@ export function MusicOptions() {
         {...getSheetProps('timer')}
         timerMin={timerMin}
         isActive={isActive}
-        onSelect={runSetMusicTimer}
+        onSelect={selectedMin => runChangeTimer('music', selectedMin)}
       />
     </>
   );

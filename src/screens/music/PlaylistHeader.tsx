@@ -9,7 +9,7 @@ import type { Song } from '../../domain/schemas/song';
 import { useFormatters } from '../../hooks/useLocale';
 import { spacing } from '../../theme/layout';
 import { ImportProgress } from './ImportProgress';
-import { useAddMusicButton } from './useMusicImport';
+import { useAddMusicButton } from './useAddMusicButton';
 
 const BYTES_IN_MEGABYTE = 1_000_000;
 const MEGABYTES_IN_GIGABYTE = 1000;

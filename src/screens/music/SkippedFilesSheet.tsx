@@ -4,9 +4,9 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { AppText } from '../../components/text/AppText';
 import { MAX_SONG_COUNT } from '../../domain/music/playlist';
 import { useAction } from '../../hooks/useAction';
+import { useMusicImport } from '../../hooks/useMusicImport';
 import { dismissMusicImport } from '../../state/musicImportActions';
 import { colors } from '../../theme/colors';
-import { useMusicImport } from './useMusicImport';
 
 /** Lists the files that the last import skipped, under the reason for each. */
 export function SkippedFilesSheet() {

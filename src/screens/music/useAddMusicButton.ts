@@ -1,14 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import type { MusicImport } from '../../domain/music/MusicImport';
 import { showToast } from '../../hooks/showToast';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useMusicImport } from '../../hooks/useMusicImport';
 import { importMusic } from '../../state/musicImportActions';
-
-export function useMusicImport(): MusicImport | null {
-  return useStore(useRuntime().musicImportStore);
-}
 
 /** Returns the props of the button that opens the file picker. */
 export function useAddMusicButton() {
