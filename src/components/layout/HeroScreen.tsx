@@ -23,6 +23,7 @@ const ARTWORK_ASPECT_RATIOS = { full: 0.77, compact: 0.52 };
 const CONTENT_OVERLAP = 52;
 /** The scroll distance over which the header becomes opaque. */
 const HEADER_FADE_DISTANCE = 72;
+const SHORT_SCREEN_HEADER_OPACITY = 0.5;
 
 interface HeroScreenProps extends Pick<
   ScreenProps,
@@ -54,9 +55,11 @@ function HeroHeader({
   children,
 }: PropsWithChildren<{ scrollOffsetY: SharedValue<number> }>) {
   const insets = useSafeAreaInsets();
+  // On a short screen the title reaches the bright part of the artwork.
+  const minOpacity = useIsShortScreen() ? SHORT_SCREEN_HEADER_OPACITY : 0;
   const fillStyle = useAnimatedStyle(() => ({
     opacity: Math.min(
-      Math.max(scrollOffsetY.get() / HEADER_FADE_DISTANCE, 0),
+      Math.max(scrollOffsetY.get() / HEADER_FADE_DISTANCE, minOpacity),
       1,
     ),
   }));
