@@ -54,6 +54,18 @@ export const journalFlows: ScreenFlow[] = [
     },
   },
   {
+    name: 'journal-late-night',
+    options: { scenario: 'newSubscriber' },
+    async visitStates(app, captureState) {
+      await app.page.clock.setSystemTime(new Date().setHours(1));
+      await app.openTab('Journal');
+      await captureState('offer');
+      await app.pressButton(app.t('journal.recordYesterday'));
+      await app.pressButton(app.t('common.save'));
+      await captureState('empty-form');
+    },
+  },
+  {
     name: 'journal-free',
     options: { scenario: 'free' },
     async visitStates(app, captureState) {

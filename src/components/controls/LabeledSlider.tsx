@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, overlayPalettes } from '../../theme/colors';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AxisLabels } from '../charts/AxisLabels';
 import { Row } from '../layout/Row';
@@ -23,6 +24,8 @@ export function LabeledSlider({
   const [dragValue, setDragValue] = useState<number | null>(null);
   const { label, color = colors.accent, formatValue } = sliderProps;
   const unsetLabel = dragValue === null ? sliderProps.unsetLabel : undefined;
+  // A wrapped `unsetLabel` keeps its line during the first drag, so that the track stays under the finger.
+  const isStacked = useIsLargeText() && sliderProps.unsetLabel !== undefined;
 
   function handleChange(nextValue: number) {
     setDragValue(nextValue);
@@ -39,8 +42,8 @@ export function LabeledSlider({
       <Row aria-hidden gap={0} justify="space-between" style={styles.labels}>
         <AppText
           variant="label"
-          color={overlayPalettes[sliderProps.palette ?? 'default'].titleColor}
-          style={styles.label}
+
+          style={[styles.label, isStacked && styles.stackedLabel]}
         >
           {label}
         </AppText>
@@ -69,6 +72,7 @@ export function LabeledSlider({
 const styles = StyleSheet.create({
   labels: { flexWrap: 'wrap' },
   label: { flexShrink: 1, paddingEnd: spacing.sm },
+  stackedLabel: { width: '100%' },
   // The touch target extends over the text above and below the track.
   slider: { zIndex: 1, marginVertical: -(spacing.sm + spacing.xxs) },
 });

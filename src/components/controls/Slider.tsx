@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 import { usePalette, usePaletteColor } from '../../hooks/usePalette';
-import { colors, type PaletteName, sleepColors } from '../../theme/colors';
+import { colors, sleepColors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
 import { clamp } from '../../utils/math';
 
@@ -35,7 +35,6 @@ export interface SliderProps {
   /** The change per screen reader gesture. Defaults to `step`. */
   accessibilityStep?: number;
   color?: string;
-  palette?: PaletteName;
   /** Marks the slider as not set yet, and replaces its value text. `value` must then be the middle of the track. */
   unsetLabel?: string;
   formatValue(value: number): string;
@@ -55,7 +54,6 @@ export function Slider({
   step,
   accessibilityStep = step,
   color = colors.accent,
-  palette: paletteProp,
   unsetLabel,
   formatValue,
   onChange,
@@ -63,8 +61,7 @@ export function Slider({
 }: SliderProps) {
   // Sending values back to the native slider during a drag makes its thumb jump.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
-  const contextPalette = usePalette();
-  const palette = paletteProp ?? contextPalette;
+  const palette = usePalette();
   const fillColor = usePaletteColor(color, 'textSecondary');
   const isUnset = unsetLabel !== undefined;
 

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
 import { ChipGroup } from '../../components/controls/ChipGroup';
+import { Notice } from '../../components/feedback/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { OverlayControlProps } from '../../components/overlays/Overlay';
 import { AppText } from '../../components/text/AppText';
 import { DEFAULT_PERIOD } from '../../domain/insights/periodSummary';
 import { LANGUAGE_CODES, LANGUAGES } from '../../domain/language';
-import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
@@ -27,6 +27,7 @@ const BUTTON_LABEL_KEYS = {
 } as const;
 type ExportStatus = keyof typeof BUTTON_LABEL_KEYS;
 
+/** While the sheet is closed, the failure of an export shows at this component's position. */
 export function ExportReportSheet({
   isVisible,
   onDismiss,
@@ -49,11 +50,7 @@ export function ExportReportSheet({
       setStatus('idle');
       onDismiss();
     },
-    onError() {
-      setStatus('failed');
-      // A toast is also seen when the sheet was closed during the export.
-      showToast(t('insights.export.failed'), 'error');
-    },
+    onError: () => setStatus('failed'),
   });
 
   function changeQuestions(nextQuestions: string[]) {
@@ -66,54 +63,65 @@ export function ExportReportSheet({
     runExportReport({ period, language, questions });
   }
 
+  const failureNotice = status === 'failed' && (
+    <Notice variant="error" message={t('insights.export.failed')} />
+  );
+
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={t('insights.export.title')}
-      footer={
-        <>
-          <Button
-            icon="share-outline"
-            label={t(BUTTON_LABEL_KEYS[status])}
-            isLoading={isExporting}
-            onPress={shareReport}
-          />
-          <Button
-            variant="text"
-            label={t('common.close')}
-            onPress={onDismiss}
-          />
-        </>
-      }
-      onDismiss={onDismiss}
-    >
-      <AppText
-        variant="label"
-        weight="regular"
-        align="center"
-        color={colors.textSecondary}
-      >
-        {t('insights.export.description')}
-      </AppText>
-      <PeriodControl period={period} onSelect={setPeriod} />
-      <VisitQuestionFields questions={questions} onChange={changeQuestions} />
-      <View>
-        <AppText aria-hidden variant="label">
-          {t('insights.export.language')}
-        </AppText>
-        <ChipGroup role="radiogroup" aria-label={t('insights.export.language')}>
-          {LANGUAGE_CODES.map(code => (
-            <Chip
-              key={code}
-              role="radio"
-              label={LANGUAGES[code].nativeName}
-              language={code}
-              isSelected={code === language}
-              onPress={() => setLanguage(code)}
+    <>
+      {!isVisible && failureNotice}
+      <BottomSheet
+        isVisible={isVisible}
+        title={t('insights.export.title')}
+        footer={
+          <>
+            {isVisible && failureNotice}
+            <Button
+              icon="share-outline"
+              label={t(BUTTON_LABEL_KEYS[status])}
+              isLoading={isExporting}
+              onPress={shareReport}
             />
-          ))}
-        </ChipGroup>
-      </View>
-    </BottomSheet>
+            <Button
+              variant="text"
+              label={t('common.close')}
+              onPress={onDismiss}
+            />
+          </>
+        }
+        onDismiss={onDismiss}
+      >
+        <AppText
+          variant="label"
+          weight="regular"
+          align="center"
+          color={colors.textSecondary}
+        >
+          {t('insights.export.description')}
+        </AppText>
+        <PeriodControl period={period} onSelect={setPeriod} />
+        <VisitQuestionFields questions={questions} onChange={changeQuestions} />
+        <View>
+          <AppText aria-hidden variant="label">
+            {t('insights.export.language')}
+          </AppText>
+          <ChipGroup
+            role="radiogroup"
+            aria-label={t('insights.export.language')}
+          >
+            {LANGUAGE_CODES.map(code => (
+              <Chip
+                key={code}
+                role="radio"
+                label={LANGUAGES[code].nativeName}
+                language={code}
+                isSelected={code === language}
+                onPress={() => setLanguage(code)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      </BottomSheet>
+    </>
   );
 }

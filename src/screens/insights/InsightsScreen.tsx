@@ -49,6 +49,10 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
         />
       }
     >
+      <ExportReportSheet
+        isVisible={isSheetVisible}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
       <PeriodControl period={period} onSelect={setPeriod} />
       {summary.entries.length > 0 ? (
         <>
@@ -68,10 +72,6 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
         ])}
         leading={<Thumbnail subject="ocean" size={sizes.touchTarget} />}
         onPress={() => navigation.navigate('SessionHistory')}
-      />
-      <ExportReportSheet
-        isVisible={isSheetVisible}
-        onDismiss={() => setIsSheetVisible(false)}
       />
     </Screen>
   );

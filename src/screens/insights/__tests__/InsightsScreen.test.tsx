@@ -13,7 +13,6 @@ import {
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
-import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import type { AppData } from '../../../domain/schemas/appData';
 

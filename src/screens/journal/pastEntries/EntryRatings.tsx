@@ -6,6 +6,7 @@ import {
   JOURNAL_METRICS,
   type JournalMetric,
 } from '../../../domain/schemas/journal';
+import { useIsLargeText } from '../../../hooks/useBreakpoints';
 import { useFormatters } from '../../../hooks/useLocale';
 import { colors, metricColors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
@@ -18,12 +19,16 @@ interface EntryRatingsProps {
 export function EntryRatings({ ratings }: EntryRatingsProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   function renderRating(metric: JournalMetric) {
     const rating = ratings[metric];
     const color = rating === null ? colors.textSecondary : metricColors[metric];
     return (
-      <View key={metric} style={styles.rating}>
+      <View
+        key={metric}
+        style={[styles.rating, isLargeText ? styles.half : styles.fifth]}
+      >
         <AppText variant="caption" color={colors.textSecondary}>
           {t(`journal.metric.${metric}.shortName`)}
         </AppText>
@@ -53,11 +58,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs + spacing.xxs,
   },
   // Reversed, so that a screen reader says the name before the value.
-  rating: {
-    flexDirection: 'column-reverse',
-    flexGrow: 1,
-    gap: spacing.xxs,
-    minWidth: '17%',
-    maxWidth: '100%',
-  },
+  rating: { flexDirection: 'column-reverse', gap: spacing.xxs },
+  fifth: { flexGrow: 1, minWidth: '17%' },
+  half: { minWidth: '48%', maxWidth: '100%' },
 });
