@@ -24,7 +24,13 @@ export function PhoneLineView({ line, variant }: PhoneLineViewProps) {
   return (
     <>
       <View>
-        <AppText selectable variant="title" language="en" align="center">
+        <AppText
+          selectable
+          variant="title"
+          maxScale={1}
+          language="en"
+          align="center"
+        >
           {number}
         </AppText>
         {line.name ? (

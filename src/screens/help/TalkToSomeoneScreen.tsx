@@ -3,21 +3,26 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AppText } from '../../components/text/AppText';
+import { useIsLargeText } from '../../hooks/useBreakpoints';
 import { colors } from '../../theme/colors';
 import { PhoneLineView } from './PhoneLineView';
 import { RegionRow } from './RegionRow';
 import { useHelplines } from './useHelplines';
 
-/** Has no artwork, so that the numbers are in view without scrolling. */
+/** Keeps the numbers near the top: it has no artwork, and large text moves the introduction down. */
 export function TalkToSomeoneScreen() {
   const { t } = useTranslation();
   const { region, crisisLines, emergencyLine } = useHelplines();
+  const isLargeText = useIsLargeText();
+  const introduction = (
+    <AppText align="center" color={colors.textBody}>
+      {t('talk.introduction')}
+    </AppText>
+  );
 
   return (
     <Screen header={<ScreenHeader title={t('talk.title')} />}>
-      <AppText align="center" color={colors.textBody}>
-        {t('talk.introduction')}
-      </AppText>
+      {!isLargeText && introduction}
       <RegionRow region={region} />
       <Card isActive>
         <AppText
@@ -62,6 +67,7 @@ export function TalkToSomeoneScreen() {
           </AppText>
         )}
       </Card>
+      {isLargeText && introduction}
     </Screen>
   );
 }

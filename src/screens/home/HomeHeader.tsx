@@ -22,7 +22,13 @@ export function HomeHeader() {
   const isLargeText = useIsLargeText();
   const dayPeriod = useClockValue(getDayPeriod);
   const greeting = (
-    <AppText role="heading" variant="section" align="center">
+    <AppText
+      role="heading"
+      variant="section"
+      align="center"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
       {t(`home.greeting.${dayPeriod}`)}
     </AppText>
   );

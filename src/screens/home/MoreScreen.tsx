@@ -15,7 +15,7 @@ export function MoreScreen({ navigation }: StackScreenProps<'More'>) {
   const hasCalibration = useAppData(data => data.calibrations.length > 0);
   return (
     <Screen header={<ScreenHeader title={t('more.title')} />}>
-      <ToolCard routeName="ReliefEngine" isLocked={isLocked} />
+      <ToolCard isBanner routeName="ReliefEngine" isLocked={isLocked} />
       <Columns>
         <ToolCard routeName="NotchedMusic" isLocked={isLocked} />
         <ToolCard

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../components/artwork/Artwork';
+import { SceneCard } from '../../components/artwork/SceneCard';
 import { LockIcon } from '../../components/icons/LockIcon';
 import { PressableCard } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
@@ -18,45 +19,58 @@ const TOOL_SCENES = {
 
 interface ToolCardProps {
   routeName: keyof typeof TOOL_SCENES;
+  /** Puts the text over the scene. A half-width card has room for it only below. */
+  isBanner?: boolean;
   isLocked: boolean;
 }
 
-/** The text is below the scene, because a half-width card has no room for it on top. */
-export function ToolCard({ routeName, isLocked }: ToolCardProps) {
+export function ToolCard({ routeName, isBanner, isLocked }: ToolCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
-    <PressableCard
-      role="button"
-      style={styles.card}
-      onPress={() => navigation.navigate(routeName)}
-    >
+  const subject = TOOL_SCENES[routeName];
+  const title = t(`more.${routeName}.title`);
+  const description = t(`more.${routeName}.description`);
+  const badge = isLocked && (
+    <View style={styles.badge}>
+      <LockIcon />
+    </View>
+  );
+
+  function openTool() {
+    navigation.navigate(routeName);
+  }
+
+  return isBanner ? (
+    <SceneCard
+      subject={subject}
+      title={title}
+      subtitle={description}
+      badge={badge}
+      style={styles.banner}
+      onPress={openTool}
+    />
+  ) : (
+    <PressableCard role="button" style={styles.card} onPress={openTool}>
       <View style={styles.scene}>
-        <Artwork subject={TOOL_SCENES[routeName]} composition="banner" />
+        <Artwork subject={subject} composition="banner" />
+        {badge}
       </View>
       <View style={styles.text}>
-        <AppText weight="bold">{t(`more.${routeName}.title`)}</AppText>
+        <AppText weight="bold">{title}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {t(`more.${routeName}.description`)}
+          {description}
         </AppText>
       </View>
-      {isLocked && (
-        <View style={styles.badge}>
-          <LockIcon />
-        </View>
-      )}
     </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { minHeight: 156 },
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  scene: { height: 100 },
+  scene: { alignItems: 'flex-end', height: 92, padding: spacing.sm },
   text: { padding: spacing.md, paddingTop: spacing.sm },
   badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    end: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.backdrop,

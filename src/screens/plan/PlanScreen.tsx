@@ -28,7 +28,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>) {
 
   return (
     <HeroScreen
-      isCompact
+      isCompact={isNew}
       subject="stream"
       header={!isNew && <ScreenHeader />}
       footer={
