@@ -34,7 +34,7 @@ export function PracticeSoundCard({
   const isLargeText = useIsLargeText();
   const volumeProps = useVolume('program');
   const name = useSoundName(selection);
-  const { isActive, isPlaying, isPausedByUser, togglePlayback } =
+  const { isActive, isPlaying, togglePlayback } =
     usePracticePlayback(selection, lessonId);
   const { sound, timerMin } = selection;
   const durationText = getTimerLabel(timerMin) ?? t('player.untilStopped');
@@ -60,7 +60,7 @@ export function PracticeSoundCard({
           onPress={togglePlayback}
         />
       </Row>
-      {isActive && !isPausedByUser && <PlaybackNotice origin="program" />}
+      {isActive && <PlaybackNotice origin="program" />}
       <VolumeSlider {...volumeProps} label={t('common.volume')} />
     </Card>
   );

@@ -47,11 +47,5 @@ export function usePracticePlayback(
     }
   }
 
-  return {
-    isActive,
-    isPlaying,
-    isPausedByUser:
-      playbackState.status === 'paused' && playbackState.reason === 'user',
-    togglePlayback,
-  };
+  return { isActive, isPlaying, togglePlayback };
 }

@@ -34,13 +34,13 @@ export function DayCompletedView({ day }: { day: ProgramDay }) {
           doneCount={doneCount}
           dayCount={dayCount}
         />
+        <PageTitle title={title} subtitle={message} />
         <Row justify="center" style={styles.counts}>
           <AppText variant="label" color={colors.success}>
             {t('programs.doneProgress', { doneCount, dayCount })}
           </AppText>
           <StreakBadge dayCount={program.currentStreak} />
         </Row>
-        <PageTitle title={title} subtitle={message} />
         <KeySentence lessonId={getLesson(day).id} />
       </View>
     </Screen>
