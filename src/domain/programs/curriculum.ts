@@ -86,7 +86,7 @@ const LESSONS = {
   ],
 } as const;
 
-export type Lesson = (typeof LESSONS)[ProgramId][number];
+type Lesson = (typeof LESSONS)[ProgramId][number];
 export type LessonId = Lesson['id'];
 type QuestionLesson = Extract<
   Lesson,

@@ -34,8 +34,10 @@ export function PracticeSoundCard({
   const isLargeText = useIsLargeText();
   const volumeProps = useVolume('program');
   const name = useSoundName(selection);
-  const { isActive, isPlaying, togglePlayback } =
-    usePracticePlayback(selection, lessonId);
+  const { isActive, isPlaying, togglePlayback } = usePracticePlayback(
+    selection,
+    lessonId,
+  );
   const { sound, timerMin } = selection;
   const durationText = getTimerLabel(timerMin) ?? t('player.untilStopped');
 

@@ -7,13 +7,11 @@ import { colors } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/layout';
 import type { DiagramNode } from './Diagram';
 
-export const NODE_SIZE = sizes.touchTarget;
-
 export function NodeDisc({ node }: { node: DiagramNode }) {
   return (
     <IconDisc
       name={node.icon}
-      size={NODE_SIZE}
+      size={sizes.touchTarget}
       color={node.isHighlighted ? colors.textPrimary : colors.accent}
       backgroundColor={node.isHighlighted ? colors.primary : colors.control}
     />
@@ -30,7 +28,10 @@ interface NodeLabelsProps {
 export function NodeLabels({ nodes, placement }: NodeLabelsProps) {
   const { t } = useTranslation();
   return (
-    <Row gap={spacing.xs} style={styles[placement]}>
+    <Row
+      gap={spacing.xs}
+      style={placement === 'above' ? styles.above : styles.below}
+    >
       {nodes.map(({ labelId }) => (
         <AppText
           key={labelId}
