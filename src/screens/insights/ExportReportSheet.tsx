@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
 import { ChipGroup } from '../../components/controls/ChipGroup';
@@ -110,14 +110,15 @@ export function ExportReportSheet({
             aria-label={t('insights.export.language')}
           >
             {LANGUAGE_CODES.map(code => (
-              <Chip
-                key={code}
-                role="radio"
-                label={LANGUAGES[code].nativeName}
-                language={code}
-                isSelected={code === language}
-                onPress={() => setLanguage(code)}
-              />
+              <View key={code} style={styles.language}>
+                <Chip
+                  role="radio"
+                  label={LANGUAGES[code].nativeName}
+                  language={code}
+                  isSelected={code === language}
+                  onPress={() => setLanguage(code)}
+                />
+              </View>
             ))}
           </ChipGroup>
         </View>
@@ -125,3 +126,7 @@ export function ExportReportSheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  language: { flexGrow: 1, minWidth: '30%' },
+});
