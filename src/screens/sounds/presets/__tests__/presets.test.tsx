@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import {
-  dragSlider,
   pressButton,
   queryPaywall,
   selectRadio,
