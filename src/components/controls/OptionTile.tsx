@@ -7,6 +7,9 @@ import { AppText } from '../text/AppText';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 
+/** Fits the longest value in half the width of the smallest phone. */
+const MAX_VALUE_SCALE = 1.75;
+
 interface OptionTileProps {
   icon: IconName;
   label: string;
@@ -35,6 +38,7 @@ export function OptionTile({
       <AppText
         variant="label"
         align="center"
+        maxScale={MAX_VALUE_SCALE}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

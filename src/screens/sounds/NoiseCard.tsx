@@ -23,6 +23,7 @@ export function NoiseCard() {
   const { changeSound } = useSelectionControls('sounds');
   const sound = useEditorSound(editorSound => editorSound);
   const [dragWidthOct, setDragWidthOct] = useState<number | null>(null);
+  const isMuted = !hasAudibleLayer(sound, 'noise');
 
   function commitWidth(notchWidthOct: number) {
     setDragWidthOct(null);
@@ -33,13 +34,13 @@ export function NoiseCard() {
     <Card style={styles.card}>
       <ResponseCurve
         {...sound}
-        isMuted={!hasAudibleLayer(sound, 'noise')}
+        isMuted={isMuted}
         height={CURVE_HEIGHT}
         notchWidthOct={dragWidthOct ?? sound.notchWidthOct}
       />
       <NoiseVolumeSlider />
       <IndexedStack
-        visibleKey={sound.noiseType}
+        visibleKey={isMuted ? 'muted' : sound.noiseType}
         views={{
           notched: (
             <>
@@ -48,13 +49,14 @@ export function NoiseCard() {
                 onChange={setDragWidthOct}
                 onCommit={commitWidth}
               />
-              <NoiseDescription noiseType="notched" />
+              <NoiseDescription name="notched" />
             </>
           ),
-          narrowband: <NoiseDescription noiseType="narrowband" />,
-          white: <NoiseDescription noiseType="white" />,
-          pink: <NoiseDescription noiseType="pink" />,
-          brown: <NoiseDescription noiseType="brown" />,
+          narrowband: <NoiseDescription name="narrowband" />,
+          white: <NoiseDescription name="white" />,
+          pink: <NoiseDescription name="pink" />,
+          brown: <NoiseDescription name="brown" />,
+          muted: <NoiseDescription name="muted" />,
         }}
       />
     </Card>
@@ -73,13 +75,13 @@ const NoiseVolumeSlider = memo(function NoiseVolume() {
 });
 
 const NoiseDescription = memo(function Description({
-  noiseType,
+  name,
 }: {
-  noiseType: NoiseType;
+  name: NoiseType | 'muted';
 }) {
   const { t } = useTranslation();
-  const text = t(`sounds.description.${noiseType}`);
-  return noiseType === 'notched' ? (
+  const text = t(`sounds.description.${name}`);
+  return name === 'notched' ? (
     <AppText variant="caption" color={colors.textSecondary}>
       {text}
     </AppText>

@@ -18,7 +18,7 @@ export function TimerOption() {
     <>
       <OptionTile
         icon="timer-outline"
-        label={t('player.timer.title')}
+        label={t('sounds.timer')}
         value={getTimerLabel(timerMin)}
         onPress={openSheet}
       />

@@ -5,6 +5,7 @@ import {
   pressButton,
   pressByRole,
   selectRadio,
+  typePitch,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
@@ -35,6 +36,7 @@ describe('a quiet sound', () => {
   it('keeps its volume when a match is saved', async () => {
     const { getSource } = await playAtVolume(0.12);
     await openTab('Tune');
+    await typePitch('6,000');
 
     await pressButton('Save match');
 
