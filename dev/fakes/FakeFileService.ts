@@ -3,7 +3,7 @@ import type {
   AppDirectory,
   FileService,
   PickedFile,
-  ShareOutcome,
+  SaveOutcome,
 } from '../../src/services/FileService';
 
 interface ExternalFile {
@@ -25,7 +25,7 @@ export class FakeFileService implements FileService {
   nextPickedFile: ExternalFile | null = null;
   /** What `pickFiles` returns. An empty array means that the user cancels. */
   nextPickedFiles: ExternalFile[] = [];
-  shareOutcome: ShareOutcome = 'shared';
+  saveOutcome: SaveOutcome = 'saved';
   /** Makes writes and copies reject, as on a full disk. */
   isFull = false;
   /** Every file that was shared or saved, oldest first. */
@@ -89,11 +89,11 @@ export class FakeFileService implements FileService {
   async shareFile(path: string, mimeType: string) {
     const text = getText(this.textsByPath, path);
     this.sharedFiles.push({ path, name: getFileName(path), mimeType, text });
-    return this.shareOutcome;
   }
 
-  saveFile(path: string, mimeType: string) {
-    return this.shareFile(path, mimeType);
+  async saveFile(path: string, mimeType: string) {
+    await this.shareFile(path, mimeType);
+    return this.saveOutcome;
   }
 
   private addPickedFile({

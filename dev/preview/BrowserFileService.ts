@@ -3,7 +3,7 @@ import type {
   FileService,
   PickedFile,
   PickerFileType,
-  ShareOutcome,
+  SaveOutcome,
 } from '../../src/services/FileService';
 
 /** Keeps files in the browser's Cache Storage, one cache per directory. */
@@ -62,17 +62,17 @@ export class BrowserFileService implements FileService {
     return this.clearDirectory('transfer');
   }
 
-  saveFile(path: string) {
-    return this.shareFile(path);
+  async saveFile(path: string): Promise<SaveOutcome> {
+    await this.shareFile(path);
+    return 'saved';
   }
 
   /** Downloads the file. */
-  async shareFile(path: string): Promise<ShareOutcome> {
+  async shareFile(path: string) {
     const link = document.createElement('a');
     link.href = await this.getFileUrl(path);
     link.download = splitPath(path).fileName;
     link.click();
-    return 'shared';
   }
 
   async getFileUrl(path: string) {

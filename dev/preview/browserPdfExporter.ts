@@ -8,6 +8,5 @@ export const browserPdfExporter: PdfExporter = {
         new Blob([html], { type: 'text/html;charset=utf-8' }),
       ),
     );
-    return 'shared';
   },
 };

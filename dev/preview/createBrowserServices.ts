@@ -29,7 +29,8 @@ export function createBrowserServices(
   network.setIsConnected(options.network !== 'offline');
 
   const reminderScheduler = new FakeScheduler();
-  reminderScheduler.permission = options.notifications ?? 'granted';
+  reminderScheduler.permission =
+    options.notifications === 'denied' ? 'denied' : 'granted';
 
   return {
     ...createBrowserAudioServices(

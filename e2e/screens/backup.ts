@@ -8,7 +8,7 @@ export const backupFlows: ScreenFlow[] = [
     name: 'backup',
     options: { scenario: 'premium' },
     async visitStates(app, captureState) {
-      app.allowLoggedErrors('backup.read');
+      app.allowLoggedErrors('backup.read', 'backup.export');
       const { t, page } = app;
       await app.openMoreItem(t('more.settings'));
       await app.pressButton(t('data.backup.action'));
@@ -33,6 +33,17 @@ export const backupFlows: ScreenFlow[] = [
       await app.pressButton(t('common.cancel'));
       await app.pressButton(t('data.delete.action'));
       await captureState('delete');
+
+      await page.evaluate(() => {
+        const { put } = Cache.prototype;
+        Cache.prototype.put = () => {
+          Cache.prototype.put = put;
+          return Promise.reject(new Error('QuotaExceededError'));
+        };
+      });
+      await app.pressButton(t('data.delete.backUpFirst'));
+      await page.getByText(t('data.backup.failed')).waitFor();
+      await captureState('failed');
 
       await app.pressButton(t('data.delete.confirm'));
       await page.getByRole('button', { name: t('welcome.start') }).waitFor();

@@ -59,6 +59,11 @@ export const paywallFlows: ScreenFlow[] = [
       await app.openPreview({ scenario: 'free', billing: 'timeout' });
       await openPaywall(app);
       await captureState('loading');
+      await app.pressButton(app.t('paywall.restore'));
+      await app.page
+        .getByRole('button', { name: app.t('common.done') })
+        .waitFor();
+      await captureState('timeout');
     },
   },
 ];

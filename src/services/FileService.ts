@@ -10,7 +10,7 @@ export interface PickedFile {
   sizeBytes: number | null;
 }
 
-export type ShareOutcome = 'shared' | 'cancelled';
+export type SaveOutcome = 'saved' | 'cancelled';
 
 /** Every `path` comes from `getPath`. Writes create its directory and replace an existing file. */
 export interface FileService {
@@ -35,10 +35,10 @@ export interface FileService {
   /** Deletes `transfer`, and whatever an interrupted import or PDF export left elsewhere. */
   deleteTemporaryFiles(): Promise<void>;
   /**
-   * Opens the share sheet. `path` must be in the `transfer` directory.
-   * Android cannot report a cancellation, so there the outcome is always `shared`.
+   * Opens the share sheet. `path` must be in the `transfer` directory. There
+   * is no outcome, because Android reports most completed shares as canceled.
    */
-  shareFile(path: string, mimeType: string): Promise<ShareOutcome>;
-  /** Like `shareFile`, with a reliable outcome: Android opens its "Save as" dialog instead. */
-  saveFile(path: string, mimeType: string): Promise<ShareOutcome>;
+  shareFile(path: string, mimeType: string): Promise<void>;
+  /** Like `shareFile`, with an outcome: Android opens its "Save as" dialog instead. */
+  saveFile(path: string, mimeType: string): Promise<SaveOutcome>;
 }

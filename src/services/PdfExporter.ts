@@ -1,5 +1,3 @@
-import type { ShareOutcome } from './FileService';
-
 export interface PdfDocument {
   html: string;
   fileName: string;
@@ -11,5 +9,5 @@ export interface PdfDocument {
 
 export interface PdfExporter {
   /** Prints `document` to the `transfer` directory and opens the share sheet. */
-  sharePdf(document: PdfDocument): Promise<ShareOutcome>;
+  sharePdf(document: PdfDocument): Promise<void>;
 }

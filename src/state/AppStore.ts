@@ -15,8 +15,11 @@ export interface AppStore extends ReadonlyStore<AppData> {
    * controls work on a full disk. The next successful write stores it.
    */
   applySettings(settings: Settings): void;
-  /** Atomically replaces everything, leaving no old text in the storage files. */
-  replaceData(data: AppData): void;
+  /**
+   * Atomically replaces everything, leaving no old text in the storage files.
+   * The records in `validData` have been validated, and are not parsed again.
+   */
+  replaceData(data: AppData, validData?: Partial<AppData>): void;
 }
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;

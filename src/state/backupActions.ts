@@ -10,7 +10,7 @@ import { parseBackup } from '../domain/backup/parseBackup';
 import type {
   FileService,
   PickedFile,
-  ShareOutcome,
+  SaveOutcome,
 } from '../services/FileService';
 import { attemptWrite } from '../storage/storageErrors';
 import type { StateContext } from './StateContext';
@@ -18,7 +18,7 @@ import type { StateContext } from './StateContext';
 const PICKED_FILE_NAME = 'picked-backup.json';
 
 /** `tooLarge`: nothing was saved, because a restore would refuse the file. */
-export type ExportOutcome = ShareOutcome | 'tooLarge';
+export type ExportOutcome = SaveOutcome | 'tooLarge';
 
 export async function exportBackup({
   store,
@@ -33,7 +33,7 @@ export async function exportBackup({
   }
   // The file stays until the next launch, since the receiving app may read it later.
   const outcome = await files.saveFile(path, 'application/json');
-  if (outcome === 'shared') {
+  if (outcome === 'saved') {
     attemptWrite(logger, () =>
       store.commitChanges({ lastBackupAt: now.toISOString() }),
     );
@@ -71,5 +71,10 @@ function assertBackupSize(sizeBytes: number): void {
 
 /** Stop playback first, or its session would be written into the restored data. */
 export function restoreBackup({ store }: StateContext, backup: Backup): void {
-  store.replaceData(createRestoredData(backup, store.getState()));
+  const { sessions, cbt, journal } = backup.userData;
+  store.replaceData(createRestoredData(backup, store.getState()), {
+    sessions,
+    cbt,
+    journal,
+  });
 }

@@ -65,8 +65,8 @@ function createAppStore(
       setState({ settings });
       storage.saveData(readonlyStore.getState());
     },
-    replaceData(data) {
-      storage.replaceData(data);
+    replaceData(data, validData) {
+      storage.replaceData(data, validData);
       setState(data, true);
     },
   };

@@ -57,8 +57,8 @@ export class AppDataStorage {
     this.storedData = data;
   }
 
-  replaceData(data: AppData): void {
-    validateChanges(data, {});
+  replaceData(data: AppData, validData: Partial<AppData> = {}): void {
+    validateChanges(data, validData);
     this.storage.replaceEntries(
       serializeFields({ ...data, schemaVersion: SCHEMA_VERSION }),
     );

@@ -8,18 +8,14 @@ const SCHEMAS_BY_KEY: Record<string, z.ZodType> = appDataSchema.shape;
 /** Throws `DataValidationError` for a value that a later launch or restore would reject. */
 export function validateChanges(
   changes: Partial<AppData>,
-  storedData: Record<string, unknown>,
+  validData: Record<string, unknown>,
 ): void {
   for (const [key, value] of Object.entries(changes)) {
     const schema = SCHEMAS_BY_KEY[key];
     if (schema === undefined || value === undefined) {
       throw new DataValidationError(key, 'unknown key or undefined value');
     }
-    const newValue = omitStoredRecords(value, storedData[key]);
-    // `z.validate` builds no copy of a valid value, but describes no error either.
-    const error = z.validate(schema, newValue)
-      ? undefined
-      : schema.safeParse(newValue).error;
+    const { error } = schema.safeParse(omitValidRecords(value, validData[key]));
     if (error) {
       throw new DataValidationError(key, z.prettifyError(error));
     }
@@ -30,11 +26,11 @@ export function validateChanges(
   }
 }
 
-/** Stored records are immutable and already valid, so a save parses only the new ones. */
-function omitStoredRecords(value: unknown, storedValue: unknown): unknown {
-  if (!Array.isArray(value) || !Array.isArray(storedValue)) {
+/** Records are immutable, so one that was valid need not be parsed again. */
+function omitValidRecords(value: unknown, validValue: unknown): unknown {
+  if (!Array.isArray(value) || !Array.isArray(validValue)) {
     return value;
   }
-  const storedRecords = new Set<unknown>(storedValue);
-  return value.filter(record => !storedRecords.has(record));
+  const validRecords = new Set<unknown>(validValue);
+  return value.filter(record => !validRecords.has(record));
 }

@@ -64,7 +64,11 @@ export function LockedTab({
           <BottomFade color={backgroundColor} startOffset={0.6} />
           <Badge icon="lock-closed" label={t('common.premium')} />
         </View>
-        <AppText role="heading" variant="section" style={styles.headline}>
+        <AppText
+          role="heading"
+          variant="section"
+          style={[styles.headline, { backgroundColor }]}
+        >
           {headline}
         </AppText>
       </View>
@@ -79,5 +83,10 @@ export function LockedTab({
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.card, overflow: 'hidden' },
   scene: { minHeight: SCENE_HEIGHT, padding: spacing.lg },
-  headline: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  // The margin covers the scene's bottom edge, which would show as a line after rounding.
+  headline: {
+    marginTop: -1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 });

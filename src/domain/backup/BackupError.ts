@@ -1,4 +1,4 @@
-import type { RejectedRecord } from './rejectedRecords';
+import type { RejectedRecord } from './identifyRecord';
 
 type BackupErrorCode =
   | 'tooLarge'

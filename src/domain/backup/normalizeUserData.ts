@@ -9,6 +9,7 @@ import { createPlan } from '../intake/plan';
 import type { UserData } from '../schemas/appData';
 import type { PlanStep } from '../schemas/plan';
 import type { ProgramProgress } from '../schemas/program';
+import { hasMatchedPitch } from '../sound/tuning';
 
 /**
  * Establishes what the app's own writes guarantee and an edited or minimal
@@ -83,11 +84,7 @@ function derivePlan(data: UserData): PlanStep[] {
 function hasDoneStep(data: UserData, { kind, targetId }: PlanStep): boolean {
   switch (kind) {
     case 'tune':
-      return [
-        data.profile.matchedFreqHz,
-        data.profile.leftMatchedFreqHz,
-        data.profile.rightMatchedFreqHz,
-      ].some(pitchHz => pitchHz !== null);
+      return hasMatchedPitch(data.profile);
     case 'sleep':
       return data.sessions.some(({ mode }) => mode === 'sleep');
     case 'program':

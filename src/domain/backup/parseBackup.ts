@@ -1,18 +1,16 @@
 import { z } from 'zod';
 import { toLocalDate } from '../../utils/localDate';
-import { findDuplicateRecord } from '../appData/duplicateRecords';
 import {
   migrateData,
   SCHEMA_VERSION,
   versionedDataSchema,
 } from '../appData/migrations';
 import { mapRecords, type RawData } from '../appData/rawData';
-import { type UserData, userDataSchema } from '../schemas/appData';
 import { dateTimeSchema } from '../schemas/primitives';
 import type { Backup } from './backup';
 import { BackupError } from './BackupError';
 import { normalizeUserData } from './normalizeUserData';
-import { findInvalidRecord, identifyRecord } from './rejectedRecords';
+import { parseUserData } from './parseUserData';
 
 /** The fields that identify a backup of any version. */
 const headerSchema = versionedDataSchema.extend({
@@ -64,21 +62,4 @@ function addBinauralVolumes(data: RawData): RawData {
       ...preset,
     })),
   };
-}
-
-function parseUserData(data: RawData): UserData {
-  const invalidRecord = findInvalidRecord(data);
-  if (invalidRecord) {
-    throw new BackupError('invalidValue', identifyRecord(data, invalidRecord));
-  }
-  const { data: userData, error } = userDataSchema.safeParse(data);
-  if (error) {
-    const key = userDataSchema.keyof().parse(error.issues[0]?.path[0]);
-    throw new BackupError('invalidValue', { key });
-  }
-  const duplicate = findDuplicateRecord(userData);
-  if (duplicate) {
-    throw new BackupError('duplicateRecord', identifyRecord(data, duplicate));
-  }
-  return userData;
 }

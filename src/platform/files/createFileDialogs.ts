@@ -4,7 +4,7 @@ import type {
   FileService,
   PickedFile,
   PickerFileType,
-  ShareOutcome,
+  SaveOutcome,
 } from '../../services/FileService';
 import { getFileName } from './fileOperations';
 import { convertPathToFileUrl } from './fileUrls';
@@ -71,20 +71,19 @@ export function createFileDialogs({
   async function openShareSheet(
     path: string,
     mimeType: string,
-  ): Promise<ShareOutcome> {
+  ): Promise<SaveOutcome> {
     const { success } = await share.open({
       url: convertPathToFileUrl(path),
       type: mimeType,
       failOnCancel: false,
     });
-    // On Android, `success` is the result code of the receiving activity, which most apps never set.
-    return success || isAndroid ? 'shared' : 'cancelled';
+    return success ? 'saved' : 'cancelled';
   }
 
   async function openSaveDialog(
     path: string,
     mimeType: string,
-  ): Promise<ShareOutcome> {
+  ): Promise<SaveOutcome> {
     const [document] = await waitForPicker(
       documentPicker.saveDocuments({
         sourceUris: [convertPathToFileUrl(path)],
@@ -95,7 +94,7 @@ export function createFileDialogs({
     if (document?.error) {
       throw new Error('saveDocuments returned a document with an error');
     }
-    return document ? 'shared' : 'cancelled';
+    return document ? 'saved' : 'cancelled';
   }
 
   return {
@@ -104,7 +103,10 @@ export function createFileDialogs({
       return file ?? null;
     },
     pickFiles: fileType => openPicker(fileType, { allowMultiSelection: true }),
-    shareFile: openShareSheet,
+    async shareFile(path, mimeType) {
+      await openShareSheet(path, mimeType);
+    },
+    // On Android, the sheet's result is that of the receiving activity, which most apps never set.
     saveFile: isAndroid ? openSaveDialog : openShareSheet,
   };
 }

@@ -64,7 +64,7 @@ export function createPdfExporter({
       const path = files.getPath('transfer', pdf.fileName);
       await prepareDestination(fileSystem, path);
       await fileSystem.moveFile(await printToTemporaryFile(pdf), path);
-      return files.shareFile(path, 'application/pdf');
+      await files.shareFile(path, 'application/pdf');
     },
   };
 }

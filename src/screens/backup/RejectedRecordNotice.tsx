@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback/Notice';
-import type { RejectedRecord } from '../../domain/backup/rejectedRecords';
+import type { RejectedRecord } from '../../domain/backup/identifyRecord';
 import { useFormatters } from '../../hooks/useLocale';
 
 /** Names a refused record, such as "Journal entries · Jan 4, 2027". */

@@ -15,7 +15,7 @@ export function useExportBackup() {
       operation: 'backup.export',
       onSuccess(newOutcome) {
         setOutcome(newOutcome);
-        if (newOutcome === 'shared') {
+        if (newOutcome === 'saved') {
           showToast(t('data.backup.done'));
         }
       },

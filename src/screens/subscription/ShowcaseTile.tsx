@@ -4,7 +4,7 @@ import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 
-const PICTURE_HEIGHT = 112;
+const PICTURE_HEIGHT = 100;
 
 interface ShowcaseTileProps extends PropsWithChildren {
   title: string;

@@ -31,17 +31,17 @@ describe('exportBackup', () => {
     const context = createTestContext();
     setDiskFull(context.services, true);
 
-    expect(await exportBackup(context)).toBe('shared');
+    expect(await exportBackup(context)).toBe('saved');
   });
 
   it.each([
-    ['shared', '2027-01-08T20:00:00.000Z'],
+    ['saved', '2027-01-08T20:00:00.000Z'],
     ['cancelled', null],
   ] as const)(
     'with the outcome %s has lastBackupAt %s',
-    async (shareOutcome, expectedTime) => {
+    async (saveOutcome, expectedTime) => {
       const context = createTestContext();
-      context.services.files.shareOutcome = shareOutcome;
+      context.services.files.saveOutcome = saveOutcome;
 
       await exportBackup(context);
 

@@ -1,13 +1,23 @@
-import { createBackupAppData } from '../../../dev/testing/backups/backupFixtures';
+import {
+  VERSION_1_STORAGE,
+  VERSION_2_BACKUP,
+} from '../../../dev/testing/backups/backupFixtures';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import {
   readAllValues,
   setDiskFull,
 } from '../../../dev/testing/storageServices';
+import { appDataSchema } from '../../domain/schemas/appData';
 import { StorageWriteError } from '../../storage/storageErrors';
 import { deleteAllData } from '../dataActions';
 
-const data = createBackupAppData();
+const data = appDataSchema.parse({
+  ...VERSION_2_BACKUP,
+  journalDrafts: JSON.parse(VERSION_1_STORAGE.journalDrafts),
+  exerciseDrafts: JSON.parse(VERSION_1_STORAGE.exerciseDrafts),
+  songs: [{ title: 'Song', fileName: 'a.mp3', durationSec: 60, sizeBytes: 1 }],
+  musicPosition: { fileName: 'a.mp3', positionSec: 30 },
+});
 
 describe('deleteAllData', () => {
   it('leaves the data of a first launch', async () => {

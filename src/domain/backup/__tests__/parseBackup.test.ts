@@ -2,12 +2,23 @@ import {
   createBackupText,
   MINIMAL_BACKUP,
   VERSION_1_BACKUP,
+  VERSION_2_BACKUP,
 } from '../../../../dev/testing/backups/backupFixtures';
 import { parseBackup } from '../parseBackup';
 
 const text = createBackupText();
 
 describe('parseBackup', () => {
+  it('reads every field of a version 2 backup', () => {
+    const { exportedAt, userData } = parseBackup(
+      JSON.stringify(VERSION_2_BACKUP),
+    );
+
+    expect({ schemaVersion: 2, exportedAt, ...userData }).toMatchObject(
+      VERSION_2_BACKUP,
+    );
+  });
+
   it('reads every field of a version 1 backup', () => {
     const { exportedAt, userData } = parseBackup(text);
 

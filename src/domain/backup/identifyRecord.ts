@@ -1,8 +1,6 @@
-import { z } from 'zod';
 import { type LocalDate, toLocalDate } from '../../utils/localDate';
 import type { RecordLocation } from '../appData/duplicateRecords';
 import { isRecord, type RawData } from '../appData/rawData';
-import { userDataSchema } from '../schemas/appData';
 import {
   dateTimeSchema,
   localDateSchema,
@@ -13,23 +11,6 @@ import {
 export interface RejectedRecord extends RecordLocation {
   name?: string;
   date?: LocalDate;
-}
-
-/**
- * Finds the first invalid record by validating one at a time. For a whole
- * collection, zod collects an issue per invalid field, which can exhaust memory.
- */
-export function findInvalidRecord(data: RawData): RecordLocation | undefined {
-  for (const key of userDataSchema.keyof().options) {
-    const schema: z.ZodType = userDataSchema.shape[key];
-    const value = data[key];
-    const records: unknown[] = Array.isArray(value) ? value : [];
-    const index = records.findIndex(record => !z.validate(schema, [record]));
-    if (index !== -1) {
-      return { key, index };
-    }
-  }
-  return undefined;
 }
 
 export function identifyRecord(
