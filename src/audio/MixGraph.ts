@@ -73,18 +73,17 @@ export class MixGraph implements NoiseGraph {
 
   start(timeSec: number): void {
     this.builder.startSources(timeSec);
-    this.audibleLayers.forEach(({ builder }) => builder.startSources(timeSec));
+    this.listLayerBuilders().forEach(builder => builder.startSources(timeSec));
   }
 
   stop(timeSec: number, onEnded: () => void): void {
     this.isStopping = true;
     this.builder.stopSources(timeSec, onEnded);
-    this.audibleLayers.forEach(({ builder }) => builder.stopSources(timeSec));
+    this.listLayerBuilders().forEach(builder => builder.stopSources(timeSec));
   }
 
   disconnect(): void {
-    this.audibleLayers.forEach(({ builder }) => builder.disconnectNodes());
-    this.releasedBuilders.forEach(builder => builder.disconnectNodes());
+    this.listLayerBuilders().forEach(builder => builder.disconnectNodes());
     this.builder.disconnectNodes();
   }
 
@@ -102,6 +101,13 @@ export class MixGraph implements NoiseGraph {
     for (const { ear, earControl } of this.channels) {
       earControl.setVolume(getEarVolume(ear, this.earGains, balance));
     }
+  }
+
+  private listLayerBuilders(): GraphBuilder[] {
+    return [
+      ...Array.from(this.audibleLayers.values(), ({ builder }) => builder),
+      ...this.releasedBuilders,
+    ];
   }
 
   private addLayer(layer: SoundLayer): LayerGraph {

@@ -119,6 +119,19 @@ describe('a layer at volume 0', () => {
     expect(audioOutput.countConnectedNodes()).toBe(0);
   });
 
+  it('ends with the graph while it still fades', async () => {
+    const { context, graph } = await startGraph(mix);
+
+    graph.setLayerVolume('ocean', 0);
+    graph.stop(0.1, jest.fn());
+
+    const stopTimesSec = context
+      .getConnectedNodes()
+      .filter(node => node.buffer)
+      .map(node => node.stopTimeSec);
+    expect(new Set(stopTimesSec)).toEqual(new Set([0.1]));
+  });
+
   it('does not start in a graph that is stopping', async () => {
     const { graph, getLoops } = await startGraph({ volume: 0 });
 

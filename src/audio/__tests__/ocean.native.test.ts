@@ -2,7 +2,6 @@ import { renderNativeNoise } from '../../../dev/nativeAudio/renderNative';
 import {
   calculateSpread,
   measureEnvelopeDb,
-  measureLevelDb,
 } from '../../../dev/testing/audio/levels';
 import { STANDARD_SAMPLE_RATES } from '../../../dev/testing/audio/renderGraphs';
 import {
