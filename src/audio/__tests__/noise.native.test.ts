@@ -18,6 +18,7 @@ import {
 } from '../../../dev/testing/audio/spectrum';
 import type { Sound } from '../../domain/schemas/sound';
 import { createRange } from '../../utils/math';
+import type { PowerSpectrum } from '../filters/PowerSpectrum';
 import { LOOPS } from '../LoopCache';
 
 const NOTCHES = [250, 1000, 6000, 16_000].flatMap(centerHz =>
@@ -33,6 +34,12 @@ describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
     return measureSpectrum(renderNativeNoise(sound, 5, sampleRate).left);
   }
 
+  let white: PowerSpectrum;
+
+  beforeAll(() => {
+    white = measureNoiseSpectrum({ noiseType: 'white' });
+  });
+
   describe.each(NOTCHES)(
     'a $notchWidthOct octave notch at $centerHz Hz',
     notch => {
@@ -45,7 +52,6 @@ describe.each(STANDARD_SAMPLE_RATES)('at %i Hz', sampleRate => {
       });
 
       it('leaves the third octaves of its pass band flat within ±0.1 dB', () => {
-        const white = measureNoiseSpectrum({ noiseType: 'white' });
         const notched = measureNoiseSpectrum(sound);
 
         const gainsDb = THIRD_OCTAVE_CENTERS_HZ.filter(
