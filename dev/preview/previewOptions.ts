@@ -12,7 +12,7 @@ const previewOptionsSchema = z
     fontScale: z.coerce.number(),
     billing: z.enum(BILLING_BEHAVIORS),
     network: z.literal('offline'),
-    notifications: z.literal('denied'),
+    notifications: z.enum(['denied', 'fail']),
     output: z.literal('speaker'),
     /** Needs `scenario`. */
     storage: z.enum(['full', 'corrupt']),
