@@ -31,6 +31,7 @@ export function createBrowserServices(
   const reminderScheduler = new FakeScheduler();
   reminderScheduler.permission =
     options.notifications === 'denied' ? 'denied' : 'granted';
+  reminderScheduler.shouldFail = options.notifications === 'fail';
 
   return {
     ...createBrowserAudioServices(

@@ -45,6 +45,20 @@ export const settingsFlows: ScreenFlow[] = [
     },
   },
   {
+    name: 'reminder-failure',
+    options: { scenario: 'newSubscriber', notifications: 'fail' },
+    async visitStates(app, captureState) {
+      app.allowLoggedErrors('reminders.sync');
+      const { t } = app;
+      await openSettings(app);
+      await app.pressButton(t('reminders.bedtime.label'));
+      await app.pressByRole('switch', t('reminders.bedtime.label'));
+      await captureState('reminders');
+      await app.pressButton(t('common.back'));
+      await captureState('settings');
+    },
+  },
+  {
     name: 'legal',
     options: { scenario: 'free' },
     async visitStates(app, captureState) {

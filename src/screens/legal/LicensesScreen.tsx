@@ -13,6 +13,9 @@ import { spacing } from '../../theme/layout';
 import type { LicensedPackage } from './LicenseData';
 import { LicenseSheet } from './LicenseSheet';
 
+/** The zero-width space lets a long package name wrap after its scope. */
+const BREAKABLE_SLASH = '/\u200b';
+
 export function LicensesScreen() {
   const { t } = useTranslation();
   const { isolateText, joinDetails } = useFormatters();
@@ -23,7 +26,7 @@ export function LicensesScreen() {
     return (
       <View style={styles.item}>
         <LinkRow
-          title={isolateText(item.name)}
+          title={isolateText(item.name.replace('/', BREAKABLE_SLASH))}
           subtitle={joinDetails(item.licenseIds)}
           titleLanguage="en"
           onPress={() => setSelectedPackage(item)}

@@ -13,9 +13,9 @@ import {
 import type { Reminder, ReminderKind } from '../../domain/schemas/reminder';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
+import { useHasScheduleFailed } from '../../hooks/useHasScheduleFailed';
 import { useFormatters } from '../../hooks/useLocale';
 import { saveReminder, syncReminders } from '../../state/reminderActions';
-import { useHasScheduleFailed } from './useHasScheduleFailed';
 
 interface ReminderCardProps {
   kind: ReminderKind;

@@ -5,11 +5,11 @@ import { SettingsRow } from '../../components/rows/SettingsRow';
 import { getReminder, parseReminderTime } from '../../domain/reminders';
 import type { ReminderKind } from '../../domain/schemas/reminder';
 import { useAppData } from '../../hooks/useAppData';
+import { useHasScheduleFailed } from '../../hooks/useHasScheduleFailed';
 import { useFormatters } from '../../hooks/useLocale';
 import { useIsPremium } from '../../hooks/useSubscription';
 import { colors } from '../../theme/colors';
 import { REMINDER_ICONS } from './ReminderCard';
-import { useHasScheduleFailed } from './useHasScheduleFailed';
 import { useNotificationPermission } from './useNotificationPermission';
 
 export function ReminderSettingsRow({ kind }: { kind: ReminderKind }) {

@@ -1,6 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { ProductId } from '../../domain/schemas/entitlement';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useBoundAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
 import { createErrorHandler } from '../../services/Logger';
 import {
   type BillingResult,
@@ -24,8 +25,9 @@ interface BillingRequest {
  * replies or times out, and a late reply replaces the timeout.
  */
 export function useBillingRequest() {
-  const runtime = useRuntime();
-  const { appLifecycle, logger } = runtime.services;
+  const { appLifecycle, logger } = useServices();
+  const runPurchaseProduct = useBoundAction(purchaseProduct);
+  const runRestorePurchases = useBoundAction(restorePurchases);
   const [request, setRequest] = useState<BillingRequest | null>(null);
   const [result, setResult] = useState<BillingResult | null>(null);
   const [dismissedResult, setDismissedResult] = useState(result);
@@ -72,9 +74,9 @@ export function useBillingRequest() {
     startPurchase: (productId: ProductId) =>
       startRequest({
         type: 'purchase',
-        reply: purchaseProduct(runtime, productId),
+        reply: runPurchaseProduct(productId),
       }),
     startRestore: () =>
-      startRequest({ type: 'restore', reply: restorePurchases(runtime) }),
+      startRequest({ type: 'restore', reply: runRestorePurchases() }),
   };
 }
