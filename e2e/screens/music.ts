@@ -1,5 +1,6 @@
 import { createFlacFile } from '../../dev/audio/createFlacFile';
 import type { AppDriver } from '../support/AppDriver';
+import { completeIntake } from '../support/completeIntake';
 import { createMusicFile } from '../support/createMusicFile';
 import type { ScreenFlow } from './ScreenFlow';
 
@@ -86,9 +87,12 @@ export const musicFlows: ScreenFlow[] = [
   },
   {
     name: 'sound-stopped',
-    options: { scenario: 'premium' },
+    // Without a scenario, the data survives a reload.
+    options: {},
     async visitStates(app, captureState) {
       const { page, t } = app;
+      await completeIntake(app);
+      await app.pressButton(t('plan.goHome'));
       await app.pressButton(t('sleep.title'));
       await page
         .getByRole('button', { name: t('common.stop'), exact: true })

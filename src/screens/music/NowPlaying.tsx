@@ -36,7 +36,7 @@ function useProblemText(song: Song): string | null {
 /** The current song's name, its notch and its position. */
 export function NowPlaying({ song }: { song: Song }) {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
+  const { isolateText, joinDetails } = useFormatters();
   const { pitchText, widthText } = useMusicNotch();
   const playback = usePlayback();
   const isActive = useIsCurrentOrigin('music');
@@ -55,7 +55,7 @@ export function NowPlaying({ song }: { song: Song }) {
         align="center"
         numberOfLines={1}
       >
-        {song.title}
+        {isolateText(song.title)}
       </AppText>
       <AppText
         variant="label"

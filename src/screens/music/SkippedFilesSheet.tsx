@@ -4,6 +4,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { AppText } from '../../components/text/AppText';
 import { MAX_SONG_COUNT } from '../../domain/music/playlist';
 import { useAction } from '../../hooks/useAction';
+import { useFormatters } from '../../hooks/useLocale';
 import { useMusicImport } from '../../hooks/useMusicImport';
 import { dismissMusicImport } from '../../state/musicImportActions';
 import { colors } from '../../theme/colors';
@@ -11,6 +12,7 @@ import { colors } from '../../theme/colors';
 /** Lists the files that the last import skipped, under the reason for each. */
 export function SkippedFilesSheet() {
   const { t } = useTranslation();
+  const { isolateText } = useFormatters();
   const { status, addedCount = 0, skippedFiles = [] } = useMusicImport() ?? {};
   const runDismissMusicImport = useAction(dismissMusicImport);
   const reasons = [...new Set(skippedFiles.map(({ reason }) => reason))];
@@ -33,7 +35,7 @@ export function SkippedFilesSheet() {
           title={t(`music.skipReason.${reason}`, { maxCount: MAX_SONG_COUNT })}
           message={skippedFiles
             .filter(file => file.reason === reason)
-            .map(({ name }) => name)
+            .map(({ name }) => isolateText(name))
             .join('\n')}
         />
       ))}

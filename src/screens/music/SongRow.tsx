@@ -46,7 +46,7 @@ export const SongRow = memo(function PlaylistRow({
   onEdit,
 }: SongRowProps) {
   const { t } = useTranslation();
-  const { formatTimecode, joinDetails } = useFormatters();
+  const { formatTimecode, isolateText, joinDetails } = useFormatters();
   const isLargeText = useIsLargeText();
   const runPlayMusic = useAction(playMusic);
   const runPlaySong = useAction(playSong);
@@ -73,7 +73,7 @@ export const SongRow = memo(function PlaylistRow({
           <SongIcon song={song} isCurrent={isCurrent} />
           <View style={styles.text}>
             <AppText color={isCurrent ? colors.accent : colors.textPrimary}>
-              {song.title}
+              {isolateText(song.title)}
             </AppText>
             {failureText && (
               <AppText variant="caption" color={colors.warning}>

@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppData } from '../../hooks/useAppData';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useLocale';
 import { removeSong } from '../../playback/musicPlayback';
 import { moveSong } from '../../state/musicActions';
 
@@ -29,6 +30,7 @@ interface SongSheetProps {
 /** Moves or removes one song. It stays open after a move, which is often repeated. */
 export function SongSheet({ fileName, onDismiss }: SongSheetProps) {
   const { t } = useTranslation();
+  const { isolateText } = useFormatters();
   const songs = useAppData(data => data.songs);
   const [songToRemove, setSongToRemove] = useState<Song>();
   const runMoveSong = useAction(moveSong);
@@ -75,7 +77,7 @@ export function SongSheet({ fileName, onDismiss }: SongSheetProps) {
     <>
       <BottomSheet
         isVisible={song !== undefined}
-        title={song?.title ?? ''}
+        title={isolateText(song?.title ?? '')}
         subtitle={positionText}
         onDismiss={onDismiss}
       >
@@ -97,7 +99,7 @@ export function SongSheet({ fileName, onDismiss }: SongSheetProps) {
       <ConfirmDialog
         isDestructive
         isVisible={songToRemove !== undefined}
-        title={t('music.remove.title', { name: songToRemove?.title ?? '' })}
+        title={t('music.remove.title', { name: isolateText(songToRemove?.title ?? '') })}
         message={t('music.remove.message')}
         confirmLabel={t('music.remove.confirm')}
         onConfirm={confirmRemoval}
