@@ -30,7 +30,7 @@ export function SoundStoppedNotice() {
 
 function NoticeCard({ stoppedAt }: { stoppedAt: Date }) {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime, joinDetails } = useFormatters();
   const { openBatterySettings } = useServices().systemLinks;
   const dayLabel = useDayLabel(toLocalDate(stoppedAt));
   const runClearLastPlayingAt = useAction(clearLastPlayingAt);
@@ -38,8 +38,11 @@ function NoticeCard({ stoppedAt }: { stoppedAt: Date }) {
     <Card style={styles.card}>
       <Row>
         <RowText
-          title={t('soundStopped.title', { time: formatTime(stoppedAt) })}
-          subtitle={dayLabel}
+          title={t('soundStopped.title')}
+          subtitle={joinDetails([
+            dayLabel,
+            t('soundStopped.time', { time: formatTime(stoppedAt) }),
+          ])}
         />
         <IconButton
           icon="close"

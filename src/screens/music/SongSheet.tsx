@@ -99,7 +99,9 @@ export function SongSheet({ fileName, onDismiss }: SongSheetProps) {
       <ConfirmDialog
         isDestructive
         isVisible={songToRemove !== undefined}
-        title={t('music.remove.title', { name: isolateText(songToRemove?.title ?? '') })}
+        title={t('music.remove.title', {
+          name: isolateText(songToRemove?.title ?? ''),
+        })}
         message={t('music.remove.message')}
         confirmLabel={t('music.remove.confirm')}
         onConfirm={confirmRemoval}

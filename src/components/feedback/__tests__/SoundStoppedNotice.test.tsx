@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 
-const NOTICE_TITLE = /^Sound stopped around 3:12\sAM$/;
+const STOP_TIME_TEXT = /Around 3:12\sAM$/;
 
 function launchAfterKill() {
   const lastPlayingAt = new Date(2027, 0, 8, 3, 12).toISOString();
@@ -13,7 +13,7 @@ describe('after the process ended during playback', () => {
   it('Home says when the sound stopped', async () => {
     await launchAfterKill();
 
-    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(STOP_TIME_TEXT)).toBeOnTheScreen();
   });
 
   it('the notice opens the battery settings on Android', async () => {
@@ -39,6 +39,6 @@ describe('after the process ended during playback', () => {
     await pressButton('Close');
     await restartApp(services);
 
-    expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+    expect(screen.queryByText(STOP_TIME_TEXT)).toBeNull();
   });
 });
