@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
-import type { AppDriver } from './support/AppDriver';
 import {
   attachOutputAnalyser,
   measureBandLevelDb,
 } from './support/audioOutput';
+import { completeIntake } from './support/completeIntake';
 import { test } from './support/test';
 
 /** A one-octave notch at 6,000 Hz stops 4,243–8,485 Hz. */
@@ -14,25 +14,6 @@ const ABOVE_NOTCH = { lowHz: 10_000, highHz: 14_000 };
 /** A little under the level per bin of noise at the default volume. */
 const AUDIBLE_LEVEL_DB = -100;
 const MIN_NOTCH_DEPTH_DB = 80;
-
-async function completeIntake(app: AppDriver) {
-  const { t } = app;
-  const answers = [
-    t('intake.duration.overOneYear'),
-    t('intake.character.tone'),
-    t('intake.side.both'),
-    t('intake.impact.2'),
-    t('intake.impact.1'),
-    t('intake.no'),
-    t('intake.no'),
-    t('intake.no'),
-  ];
-  await app.pressButton(t('welcome.start'));
-  for (const answer of answers) {
-    await app.selectRadio(answer);
-    await app.pressButton(t('common.continue'));
-  }
-}
 
 test('a first launch leads to audible noise with a notch at the matched pitch', async ({
   app,
