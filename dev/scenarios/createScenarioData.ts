@@ -18,6 +18,7 @@ export const SCENARIO_NAMES = [
   'premium',
   'lapsed',
   'newSubscriber',
+  'oneYearHistory',
   'tenYearHistory',
 ] as const;
 export type ScenarioName = (typeof SCENARIO_NAMES)[number];
@@ -51,6 +52,11 @@ export function createScenarioData(scenario: ScenarioName, now: Date): AppData {
       return {
         ...createPremiumData(now),
         entitlement: createEntitlement(now, -10),
+      };
+    case 'oneYearHistory':
+      return {
+        ...createPremiumData(now),
+        ...createHistory({ now, dayCount: 365 }),
       };
     case 'tenYearHistory':
       return {
