@@ -13,6 +13,7 @@ const previewOptionsSchema = z
     billing: z.enum(BILLING_BEHAVIORS),
     network: z.literal('offline'),
     notifications: z.enum(['denied', 'fail']),
+    links: z.literal('fail'),
     output: z.literal('speaker'),
     /** Needs `scenario`. */
     storage: z.enum(['full', 'corrupt']),

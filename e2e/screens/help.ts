@@ -61,6 +61,9 @@ export const helpFlows: ScreenFlow[] = [
       await app.pressButton(t('sleep.title'));
       await app.pressButton(t('help.title'));
       await captureState('default');
+      await app.pressButton(t('help.breathe'));
+      await captureState('breathing');
+      await app.pressButton(t('common.close'));
       await app.pressButton(t('learn.open'));
       await captureState('learn');
       await app.pressButton(t('learn.article.sleep'));

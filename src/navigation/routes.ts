@@ -4,7 +4,8 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { EarSelection, Tone } from '../domain/hearing/tone';
+import type { Pitches } from '../domain/hearing/pitchMatch';
+import type { Tone } from '../domain/hearing/tone';
 import type { ArticleId } from '../domain/help/articles';
 import type { ExerciseId } from '../domain/schemas/cbt';
 import type { Intake } from '../domain/schemas/intake';
@@ -28,7 +29,7 @@ export type RootStackParamList = {
   /** `isNew` is set right after the intake. */
   Plan: { isNew: true } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  GuidedMatch: { tone: Tone; pitches?: Record<EarSelection, number | null> };
+  GuidedMatch: { tone: Tone; pitches: Pitches };
   Player: undefined;
   SleepMode: undefined;
   More: undefined;

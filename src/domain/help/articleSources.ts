@@ -18,17 +18,17 @@ const AAO_GUIDELINE = {
   citation: 'AAO-HNS, tinnitus guideline, 2014 (summary)',
   url: 'https://eguideline.guidelinecentral.com/i/397297/2',
 };
-const RNID_CAUSES = {
-  citation: 'RNID, causes of tinnitus',
-  url: 'https://rnid.org.uk/information-and-support/tinnitus/tinnitus-causes',
+const RNID_FIRST_STEPS = {
+  citation: 'RNID, if you think you have tinnitus',
+  url: 'https://rnid.org.uk/information-and-support/get-support-online/what-to-do-if-you-think-you-have-tinnitus',
 };
-const RNID_MANAGING = {
-  citation: 'RNID, managing tinnitus',
-  url: 'https://rnid.org.uk/information-and-support/tinnitus/managing-tinnitus',
+const RNID_SLEEP = {
+  citation: 'RNID, if tinnitus is affecting your sleep',
+  url: 'https://rnid.org.uk/information-and-support/get-support-online/what-to-do-if-tinnitus-is-affecting-your-sleep/',
 };
-const FORTH_VALLEY = {
-  citation: 'NHS Forth Valley, tinnitus',
-  url: 'https://nhsforthvalley.com/health-services/az-of-services/audiology-services/tinnitus',
+const NHS_GRAMPIAN = {
+  citation: 'NHS Grampian, tinnitus service',
+  url: 'https://www.nhsgrampian.org/service-hub/audiology/adult-audiology/tinnitus-service',
 };
 const TINNITUS_UK_SLEEP = {
   citation: 'Tinnitus UK, tips for a good night’s sleep',
@@ -38,35 +38,23 @@ const TINNITUS_UK_SLEEP = {
 export const ARTICLE_SOURCES: Record<ArticleId, readonly ArticleSource[]> = {
   newToTinnitus: [
     NICE_GUIDELINE,
+    NHS_GRAMPIAN,
     {
-      citation: 'UCLH NHS, tinnitus toolkit',
-      url: 'https://www.uclh.nhs.uk/patients-and-visitors/patient-information-pages/tinnitus-toolkit',
+      citation: 'Wirral University Hospital NHS, all about tinnitus',
+      url: 'https://www.wuth.nhs.uk/our-departments/a-z-of-departments/audiology-hearing-aids/adult-audiology-and-hearing-aids/tinnitus/all-about-tinnitus/',
     },
-    RNID_CAUSES,
-    RNID_MANAGING,
+    RNID_FIRST_STEPS,
   ],
-  flareUps: [
-    RNID_CAUSES,
-    FORTH_VALLEY,
-    {
-      citation: 'Tinnitus UK, taming tinnitus',
-      url: 'https://tinnitus.org.uk/understanding-tinnitus/living-with-tinnitus/taming-tinnitus/',
-    },
-    NICE_GUIDELINE,
-  ],
+  flareUps: [NHS_GRAMPIAN, RNID_SLEEP, RNID_FIRST_STEPS, NICE_GUIDELINE],
   sleep: [
     TINNITUS_UK_SLEEP,
     {
       citation: 'Newcastle Hospitals NHS, tinnitus and sleep disturbance',
       url: 'https://newcastle-hospitals.nhs.uk/services/neurosciences/neurology/neurological-sleep-disorders/tinnitus-and-sleep-disturbance',
     },
-    {
-      citation: 'RNID, if tinnitus is affecting your sleep',
-      url: 'https://rnid.org.uk/information-and-support/get-support-online/what-to-do-if-tinnitus-is-affecting-your-sleep/',
-    },
+    RNID_SLEEP,
   ],
   hearingAids: [
-    RNID_CAUSES,
     VA_GUIDELINE,
     AAO_GUIDELINE,
     NICE_GUIDELINE,
@@ -77,8 +65,13 @@ export const ARTICLE_SOURCES: Record<ArticleId, readonly ArticleSource[]> = {
   ],
   soundSensitivity: [
     {
-      citation: 'NHS, hyperacusis',
-      url: 'https://www.nhs.uk/conditions/hyperacusis/',
+      citation: 'nidirect (Northern Ireland government), hyperacusis',
+      url: 'https://www.nidirect.gov.uk/conditions/hyperacusis',
+    },
+    {
+      citation:
+        'Sheffield Teaching Hospitals NHS, altered sound tolerance (reprint)',
+      url: 'https://readkong.com/page/altered-sound-tolerance-information-for-patients-regional-2133314',
     },
   ],
   pills: [
@@ -88,11 +81,11 @@ export const ARTICLE_SOURCES: Record<ArticleId, readonly ArticleSource[]> = {
       citation: 'St Claire and others, caffeine abstinence trial, 2010',
       url: 'https://research-information.bris.ac.uk/en/publications/caffeine-abstinence-an-ineffective-and-potentially-distressing-ti-2',
     },
-    FORTH_VALLEY,
     TINNITUS_UK_SLEEP,
   ],
   usingSound: [
-    RNID_MANAGING,
+    RNID_SLEEP,
+    AAO_GUIDELINE,
     VA_GUIDELINE,
     {
       citation: 'Stein and others, notched music trial, 2016',
@@ -126,9 +119,6 @@ export const ARTICLE_SOURCES: Record<ArticleId, readonly ArticleSource[]> = {
       citation: 'American Tinnitus Association, audiological care',
       url: 'https://www.ata.org/about-tinnitus/therapy-and-treatment-options/audiological/',
     },
-    {
-      citation: 'Hearing Health Foundation, diagnosing tinnitus',
-      url: 'https://hearinghealthfoundation.org/diagnosing_tinnitus',
-    },
+    NHS_GRAMPIAN,
   ],
 };

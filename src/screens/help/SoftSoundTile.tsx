@@ -7,6 +7,7 @@ import {
   usePlayingValue,
 } from '../../hooks/playback/usePlayback';
 import { useVolume } from '../../hooks/playback/useVolume';
+import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useLocale';
 import { playSound } from '../../playback/soundActions';
@@ -15,7 +16,8 @@ import { ToolTile } from './ToolTile';
 export function SoftSoundTile({ choice }: { choice: SoundChoice }) {
   const { noiseType } = choice.sound;
   const { t } = useTranslation();
-  const { formatPercent, joinDetails } = useFormatters();
+  const { joinDetails } = useFormatters();
+  const formatVolume = useVolumeFormatter();
   const playback = usePlayback();
   const runPlaySound = useAction(playSound);
   const { value: volume } = useVolume('help');
@@ -39,7 +41,7 @@ export function SoftSoundTile({ choice }: { choice: SoundChoice }) {
       title={t('help.sound.title')}
       subtitle={joinDetails([
         t(`sound.noiseName.${noiseType}`),
-        formatPercent(volume),
+        formatVolume(volume),
       ])}
       note={hasOtherSound ? t('help.sound.replaces') : undefined}
       isActive={isPlaying}

@@ -55,7 +55,11 @@ export function TalkToSomeoneScreen() {
           {t('talk.emergencyTitle')}
         </AppText>
         {emergencyLine ? (
-          <PhoneLineView line={emergencyLine} variant="destructive" />
+          <PhoneLineView
+            key={emergencyLine.number}
+            line={emergencyLine}
+            variant="destructive"
+          />
         ) : (
           <AppText
             variant="label"

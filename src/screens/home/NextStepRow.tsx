@@ -59,24 +59,32 @@ export function NextStepRow() {
     );
   }
 
-  // A free user could neither start a program nor dismiss its row.
-  const newProgramId =
-    isPremium && intake ? getFollowUpProgramId(intake, programs) : null;
-  if (newProgramId) {
-    return (
+  const newProgramId = intake && getFollowUpProgramId(intake, programs);
+  if (!newProgramId) {
+    return <SoundSuggestionRow />;
+  }
+  return (
+    <>
+      {/* A free user keeps one suggestion that is not locked. */}
+      {!isPremium && <SoundSuggestionRow />}
       <LinkRow
         title={t('home.nextProgram', {
           program: t(`programs.name.${newProgramId}`),
         })}
         subtitle={t(`programs.tagline.${newProgramId}`)}
         leading={<Thumbnail subject={newProgramId} />}
+        isLocked={!isPremium}
         onPress={() =>
           navigation.navigate('Program', { programId: newProgramId })
         }
       />
-    );
-  }
+    </>
+  );
+}
 
+function SoundSuggestionRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <LinkRow
       title={t('home.soundTitle')}

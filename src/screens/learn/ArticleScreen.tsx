@@ -43,6 +43,11 @@ export function ArticleScreen({
           label={t('doctorAdvice.title')}
           onPress={() => navigation.navigate('DoctorAdvice')}
         />
+        <SettingsRow
+          icon="call-outline"
+          label={t('talk.title')}
+          onPress={() => navigation.navigate('TalkToSomeone')}
+        />
       </SettingsGroup>
       <SourceList articleId={articleId} />
       <AppText variant="caption" color={colors.textSecondary}>

@@ -1,28 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { createExclusions } from '../../../../dev/testing/createExclusions';
 import {
   advanceTimers,
   dragSlider,
   pressButton,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { NOISE_TYPES, type NoiseType } from '../../../domain/schemas/sound';
+import { NOISE_TYPES } from '../../../domain/schemas/sound';
 import { colors, sleepColors } from '../../../theme/colors';
 
 async function openHelp(...options: Parameters<typeof renderApp>) {
   const { playback } = await renderApp(...options);
   await pressButton('Help');
   return { getPlaybackState: playback.stateStore.getState };
-}
-
-function createExclusion(soundKey: NoiseType) {
-  return {
-    soundKey,
-    wins: 0,
-    trials: 0,
-    score: 0.5,
-    lastUsedAt: null,
-    isExcluded: true,
-  };
 }
 
 describe('Help before the intake', () => {
@@ -103,9 +93,19 @@ describe('the soft sound', () => {
     });
   });
 
+  it('shows a volume below 1% without rounding it', async () => {
+    await openHelp();
+    await pressButton('Soft sound');
+    await dragSlider('Volume', 0.01);
+
+    await pressButton('Quieter');
+
+    expect(screen.getByText('Pink noise · 0.94%')).toBeOnTheScreen();
+  });
+
   it('avoids an excluded noise', async () => {
     const { getPlaybackState } = await openHelp({
-      data: { relief: [createExclusion('pink')] },
+      data: { relief: createExclusions('pink') },
     });
 
     await pressButton('Soft sound');
@@ -116,7 +116,7 @@ describe('the soft sound', () => {
   });
 
   it('is not offered when every noise is excluded', async () => {
-    await openHelp({ data: { relief: NOISE_TYPES.map(createExclusion) } });
+    await openHelp({ data: { relief: createExclusions(...NOISE_TYPES) } });
 
     expect(screen.queryByText('Soft sound')).not.toBeOnTheScreen();
   });

@@ -79,6 +79,18 @@ describe('TalkToSomeoneScreen', () => {
     expect(screen.getByText(/dial 988 from another phone/)).toBeOnTheScreen();
   });
 
+  it('does not report a failed call for another region’s number', async () => {
+    expectLoggedErrors('systemLinks.openUrl');
+    const { systemLinks } = await openTalkToSomeone('US');
+    systemLinks.hasHandlerApp = false;
+    await pressButton('Call 911');
+
+    await chooseRegion('France');
+
+    await screen.findByRole('button', { name: 'Call 15' });
+    expect(screen.queryByText(/The call didn’t start/)).not.toBeOnTheScreen();
+  });
+
   it('isolates a number with spaces from right-to-left text', async () => {
     const services = createTestServices({ deviceLanguage: 'ar' });
     services.localization.regionCode = 'GB';

@@ -44,6 +44,14 @@ describe('ArticleScreen', () => {
     expect(screen.getByText(/The page didn’t open/)).toBeOnTheScreen();
   });
 
+  it('leads to the helplines', async () => {
+    await openFirstArticle();
+
+    await pressButton('Talk to someone');
+
+    expect(screen.getByText('Someone to listen')).toBeOnTheScreen();
+  });
+
   it('continues to the next article', async () => {
     await openFirstArticle();
 

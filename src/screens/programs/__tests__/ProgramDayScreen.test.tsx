@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createProgramProgress } from '../../../../dev/testing/createProgramProgress';
+import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
 import {
   openTab,
   pressAndroidBack,
@@ -81,6 +82,16 @@ describe('a lesson answer', () => {
     expect(store.getState().lessonAnswers).toMatchObject([
       { answer: 'Read in bed' },
     ]);
+  });
+
+  it('is typed without rendering the lesson text again', async () => {
+    await renderLesson(DAY_1_TITLE);
+
+    const texts = await findRerenderedTexts(() =>
+      typeText(DAY_1_QUESTION, 'R'),
+    );
+
+    expect(texts).not.toContain('Your brain can learn to notice it less.');
   });
 
   it('from day 1 shows on day 21', async () => {

@@ -1,37 +1,47 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Notice } from '../../../components/feedback/Notice';
 import { HeroScreen } from '../../../components/layout/HeroScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { AppText } from '../../../components/text/AppText';
 import { getLesson } from '../../../domain/programs/curriculum';
-import { useFormatters } from '../../../hooks/useLocale';
+import { useAction } from '../../../hooks/useAction';
+import { useAutosave } from '../../../hooks/useAutosave';
+import { useServices } from '../../../hooks/useServices';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { colors } from '../../../theme/colors';
-import { DiagramCard } from '../diagrams/DiagramCard';
-import { LESSON_DIAGRAMS } from '../diagrams/lessonDiagrams';
+import {
+  completeProgramDay,
+  saveLessonAnswer,
+} from '../../../state/programActions';
+import type { LocalDate } from '../../../utils/localDate';
 import { LESSON_SCENES } from '../lessonScenes';
 import { useProgram } from '../useProgram';
 import { DayCompletedView } from './DayCompletedView';
-import { KeySentence } from './KeySentence';
+import { LessonText } from './LessonText';
+import { MarkDoneButton } from './MarkDoneButton';
 import { TaskSection } from './TaskSection';
-
-const PARAGRAPH_SEPARATOR = '\n\n';
+import { useStoredAnswer } from './useStoredAnswer';
 
 export function ProgramDayScreen({ route }: StackScreenProps<'ProgramDay'>) {
-  const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
   const day = route.params;
   const { programId, dayNumber } = day;
-  const { dayCount, getStatus } = useProgram(programId);
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const runCompleteProgramDay = useAction(completeProgramDay);
+  const runSaveLessonAnswer = useAction(saveLessonAnswer);
   const [isJustCompleted, setIsJustCompleted] = useState(false);
-  const status = getStatus(dayNumber);
+  const status = useProgram(programId).getStatus(dayNumber);
   const lessonId = getLesson(day).id;
-  const diagram = LESSON_DIAGRAMS[lessonId];
-  const [firstParagraph, secondParagraph] = t(`lessons.${lessonId}.text`).split(
-    PARAGRAPH_SEPARATOR,
+  const answer = useAutosave(useStoredAnswer(lessonId), text =>
+    runSaveLessonAnswer(lessonId, text),
   );
-  const keySentence = <KeySentence lessonId={lessonId} />;
+
+  // Completing the day replaces the lesson, so an unsaved answer must be stored first.
+  function handleMarkDone(date: LocalDate) {
+    if (answer.flushValue() && runCompleteProgramDay(day, date).isSaved) {
+      haptics.playEffect('success');
+      setIsJustCompleted(true);
+    }
+  }
 
   if (isJustCompleted && status === 'done') {
     return <DayCompletedView day={day} />;
@@ -39,29 +49,18 @@ export function ProgramDayScreen({ route }: StackScreenProps<'ProgramDay'>) {
   return (
     <HeroScreen
       subject={LESSON_SCENES[lessonId]}
-      stepKey={lessonId}
       header={<ScreenHeader />}
+      footer={
+        status === 'available' && (
+          <MarkDoneButton programId={programId} onMarkDone={handleMarkDone} />
+        )
+      }
     >
-      <View>
-        <AppText variant="label">
-          {joinDetails([
-            t(`programs.name.${programId}`),
-            t('programs.dayProgress', { dayNumber, dayCount }),
-          ])}
-        </AppText>
-        <AppText role="heading" variant="title">
-          {t(`lessons.${lessonId}.title`)}
-        </AppText>
-      </View>
-      <AppText color={colors.textBody}>{firstParagraph}</AppText>
-      {diagram ? <DiagramCard diagram={diagram} /> : keySentence}
-      <AppText color={colors.textBody}>{secondParagraph}</AppText>
-      {diagram && keySentence}
-      <TaskSection
-        day={day}
-        status={status}
-        onCompleted={() => setIsJustCompleted(true)}
-      />
+      <LessonText programId={programId} dayNumber={dayNumber} />
+      <TaskSection day={day} answer={answer} />
+      {status !== 'available' && (
+        <Notice message={t(`programs.dayNote.${status}`)} />
+      )}
     </HeroScreen>
   );
 }
