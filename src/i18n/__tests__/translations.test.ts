@@ -1,5 +1,7 @@
 import PluralRules from 'intl-pluralrules/plural-rules';
 import { LANGUAGE_CODES, type LanguageCode } from '../../domain/language';
+import { createI18n } from '../createI18n';
+import { loadArticles } from '../loadArticles';
 import { loadTranslation } from '../loadTranslation';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -38,6 +40,23 @@ const englishTexts = new Map(getEntries('en'));
 
 function getEnglishText(key: string): string {
   return englishTexts.get(key.replace(PLURAL_SUFFIX, '_other')) ?? '';
+}
+
+/** Returns the translations, articles included, of the English texts that match `englishTerm`. */
+function findTranslations(
+  language: LanguageCode,
+  englishTerm: RegExp,
+): string[] {
+  const getAllEntries = (code: LanguageCode) => [
+    ...getEntries(code),
+    ...flattenEntries(loadArticles(code), 'articles.'),
+  ];
+  const matchingKeys = getAllEntries('en')
+    .filter(([, text]) => englishTerm.test(text.replace(PLACEHOLDER, '')))
+    .map(([key]) => key);
+  return getAllEntries(language)
+    .filter(([key]) => matchingKeys.includes(key))
+    .map(([, text]) => text);
 }
 
 describe.each(LANGUAGE_CODES)('the %s translation', language => {
@@ -84,3 +103,48 @@ it.each(LANGUAGE_CODES.filter(language => language !== 'en'))(
     expect(untranslatedEntries).toEqual([]);
   },
 );
+
+describe('glossary terms', () => {
+  // A word for "filtered" would also describe narrowband noise.
+  it.each<[LanguageCode, string]>([
+    ['es', 'muesca'],
+    ['fr', 'encoche'],
+    ['pa', 'ਨੌਚ'],
+    ['ar', 'فجوة'],
+    ['ur', 'کٹاؤ'],
+    ['zh', '切迹'],
+    ['ja', 'ノッチ'],
+    ['vi', 'khuyết'],
+  ])('%s always translates "notch" as %s', (language, term) => {
+    const texts = findTranslations(language, /notch/i);
+
+    expect(texts.filter(text => !text.toLowerCase().includes(term))).toEqual(
+      [],
+    );
+  });
+
+  it('Arabic names the ears wherever English says "binaural"', () => {
+    const texts = findTranslations('ar', /binaural/i);
+
+    expect(texts.filter(text => !text.includes('أذن'))).toEqual([]);
+  });
+
+  it('Spanish has different words for pitch, tone and match', () => {
+    const { t } = createI18n('es', 'ES');
+
+    expect([t('tune.pitch'), t('tune.pureTone'), t('tune.saved')]).toEqual([
+      'Frecuencia',
+      'Tono puro',
+      'Resultado guardado',
+    ]);
+  });
+
+  it('Spanish says "tono" only where English says "tone"', () => {
+    const toneTranslations = findTranslations('es', /\btones?\b/i);
+    const textsWithTono = getEntries('es')
+      .map(([, text]) => text)
+      .filter(text => /\btonos?\b/i.test(text));
+
+    expect(toneTranslations).toEqual(expect.arrayContaining(textsWithTono));
+  });
+});
