@@ -105,9 +105,10 @@ describe('the position', () => {
 });
 
 describe('retuning', () => {
-  it('moves the notch', async () => {
-    const { playback, audioOutput } = await startMusic();
-    playback.updateSource(createMusicSource({ centerHz: 440 }));
+  it.each(['centerHz', 'secondCenterHz'])('moves the notch at %s', async field => {
+    const notch = { centerHz: 250, secondCenterHz: 8000 };
+    const { playback, audioOutput } = await startMusic(notch);
+    playback.updateSource(createMusicSource({ ...notch, [field]: 440 }));
     await audioOutput.advanceTime(SETTLE_SEC);
     const { left } = await renderRecording(audioOutput);
     const attenuationDb =

@@ -17,10 +17,10 @@ interface ConnectedFilter {
 }
 
 function getFilterDesign(
-  { centerHz, notchWidthOct }: Music,
+  { centerHz, secondCenterHz, notchWidthOct }: Music,
   earGains: EarGains,
 ) {
-  return { centerHz, notchWidthOct, ...earGains };
+  return { centerHz, secondCenterHz, notchWidthOct, ...earGains };
 }
 
 /**
