@@ -25,7 +25,7 @@ const STOPPED_STATE: PlaybackState = { status: 'stopped', request: null };
 interface ControllerListener {
   onSongEnded(): void;
   onSongUnplayable(): void;
-  /** Called once per minute of uninterrupted sound. */
+  /** Called after each song, and once per minute of uninterrupted sound. */
   onCheckpoint(): void;
 }
 
@@ -42,22 +42,23 @@ export class PlaybackController implements Playback {
     private readonly context: StateContext,
     listener: ControllerListener,
   ) {
+    const saveCheckpoint = () => {
+      listener.onCheckpoint();
+      this.recorder.saveCheckpoint();
+    };
     this.engine = new PlaybackEngine(
       new AudioDevice(context.services),
       {
         onStarted: () =>
           this.updateState(request => ({ status: 'playing', request })),
-        onAudioUnavailable: () => this.failPlayback('audioUnavailable'),
+        onAudioUnavailable: () => this.reportFailure('audioUnavailable'),
         onTimerEnded: () => this.stop(),
         onSongUnplayable: () => listener.onSongUnplayable(),
         onSongEnded: () => {
           listener.onSongEnded();
-          this.recorder.saveCheckpoint();
+          saveCheckpoint();
         },
-        onCheckpoint: () => {
-          listener.onCheckpoint();
-          this.recorder.saveCheckpoint();
-        },
+        onCheckpoint: saveCheckpoint,
       },
       context.services.logger,
     );
@@ -169,11 +170,10 @@ export class PlaybackController implements Playback {
     }
   }
 
-  /** Releases the device, and keeps the request so that `resume` can retry it. */
+  /** Releases the audio session, and keeps the request so that `resume` can retry it. */
   failPlayback(reason: FailureReason): void {
     this.engine.stop();
-    this.recorder.pause();
-    this.updateState(request => ({ status: 'failed', request, reason }));
+    this.reportFailure(reason);
   }
 
   /** Turns a stream that has stopped under a sound into the status `failed`, from which `PlaybackRecovery` resumes. */
@@ -183,7 +183,7 @@ export class PlaybackController implements Playback {
     }
     this.engine.silenceImmediately();
     if (isPlayingOrStarting(this.stateStore.getState())) {
-      this.failPlayback('audioUnavailable');
+      this.reportFailure('audioUnavailable');
     }
   }
 
@@ -207,6 +207,12 @@ export class PlaybackController implements Playback {
     if (isPlayingOrStarting(this.stateStore.getState())) {
       this.resume();
     }
+  }
+
+  /** Keeps the audio session, since `PlaybackRecovery` may retry. */
+  private reportFailure(reason: FailureReason): void {
+    this.recorder.pause();
+    this.updateState(request => ({ status: 'failed', request, reason }));
   }
 
   private startOutput(uncappedRequest: PlaybackRequest): PlaybackState {

@@ -11,6 +11,8 @@ const MAX_RETRY_COUNT = 26;
 /**
  * Brings back a sound that the system cut off, unless that would move it from
  * headphones to the speaker. A sound that never started is left to the user.
+ * The audio session is kept between retries: without it, Android reports no
+ * interruption, and iOS may refuse a new one in the background.
  */
 export class PlaybackRecovery {
   /** Whether the sound has played, and nothing but the system has silenced it since. */
@@ -51,8 +53,8 @@ export class PlaybackRecovery {
     this.scheduleResume(Promise.resolve());
   }
 
-  /** Retries at once, and starts the backoff again. */
-  handleForeground(): void {
+  /** Also starts the backoff again. */
+  retryImmediately(): void {
     if (this.shouldRetry()) {
       this.retryCount = 0;
       this.scheduleResume(Promise.resolve());
@@ -79,6 +81,8 @@ export class PlaybackRecovery {
       );
       this.retryCount += 1;
       this.scheduleResume(this.services.audioOutput.waitForDelay(delaySec));
+    } else if (this.controller.isAudioUnavailable()) {
+      this.controller.failPlayback('audioUnavailable');
     }
   }
 

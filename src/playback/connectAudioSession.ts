@@ -10,7 +10,10 @@ export function connectAudioSession(
   const recovery = new PlaybackRecovery(controller, services);
 
   function handleInterruptionEnded(shouldResume: boolean): void {
-    if (!controller.isInterrupted()) {
+    if (controller.isAudioUnavailable() && shouldResume) {
+      // Play was pressed, and refused, during the interruption.
+      recovery.retryImmediately();
+    } else if (!controller.isInterrupted()) {
       controller.setDucked(false);
     } else if (shouldResume) {
       recovery.handleInterruptionEnded();
@@ -40,7 +43,7 @@ export function connectAudioSession(
   services.appLifecycle.addChangeListener(isInForeground => {
     if (isInForeground) {
       controller.checkOutput();
-      recovery.handleForeground();
+      recovery.retryImmediately();
     }
   });
 }

@@ -75,6 +75,14 @@ describe('at the end of a song', () => {
     expect(measureLevelDb(sliceSignal(left, 3, 4))).toBeLessThan(-100);
   });
 
+  it('lastPlayingAt is renewed', async () => {
+    const { playback, audioOutput, store } = await startPlaylist();
+    playback.seekMusic(SONG_SEC - 29);
+    await audioOutput.advanceTime(40);
+
+    expect(store.getState().lastPlayingAt).toMatch('T20:00:30');
+  });
+
   it('audio focus is not requested again', async () => {
     const { audioOutput, audioSession } = await startPlaylist();
     const activateSession = jest.spyOn(audioSession, 'activate');

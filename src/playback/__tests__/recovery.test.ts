@@ -96,6 +96,15 @@ describe('when the stream fails', () => {
     expect(getState().status).toBe('playing');
   });
 
+  it('keeps the audio session', async () => {
+    const { audioOutput, audioSession } = await startPlayback();
+    audioOutput.failStream();
+    audioSession.emitEvent({ type: 'outputLost' });
+    await audioOutput.advanceTime(0);
+
+    expect(audioSession.state).toBe('exclusive');
+  });
+
   it('does not continue on the speaker after an unreported loss of headphones', async () => {
     const { audioOutput, audioRoute, audioSession, getState } =
       await startPlayback();
@@ -182,6 +191,18 @@ describe('when the device is unavailable at the end of a call', () => {
     expect(getState().status).toBe('failed');
   });
 
+  it('the audio session is kept between retries', async () => {
+    const { audioSession } = await endCallWithOutage(5);
+
+    expect(audioSession.state).toBe('exclusive');
+  });
+
+  it('the audio session is released after the last retry', async () => {
+    const { audioSession } = await endCallWithOutage(620);
+
+    expect(audioSession.state).toBe('inactive');
+  });
+
   it('opening the app retries even after that', async () => {
     const { audioOutput, appLifecycle, getState } =
       await endCallWithOutage(620);
@@ -209,6 +230,21 @@ describe('when the device is unavailable at the end of a call', () => {
 
     expect(audioOutput.isRunning()).toBe(false);
   });
+});
+
+it('resumes as soon as a call ends, although Play was refused during it', async () => {
+  expectLoggedErrors('playback.start');
+  const { playback, audioOutput, audioSession, getState } =
+    await startPlayback();
+  audioSession.beginInterruption();
+  audioOutput.isAvailable = false;
+  playback.resume();
+  await audioOutput.advanceTime(100);
+  audioOutput.isAvailable = true;
+  audioSession.endInterruption();
+  await audioOutput.advanceTime(0);
+
+  expect(getState().status).toBe('playing');
 });
 
 describe('lastPlayingAt', () => {

@@ -8,9 +8,9 @@ import {
 import { Player, type PlayerListener } from './Player';
 
 /**
- * No method is called synchronously from an engine command. After either song
- * event the engine is silent but keeps the audio session, which iOS would not
- * grant again in the background, so the listener must call `play` or `stop`.
+ * No method is called synchronously from an engine command. After a failure or the
+ * end of a song the engine is silent but keeps the audio session, which iOS would
+ * not grant again in the background, so the listener must call `play` or `stop`.
  */
 interface EngineListener extends PlayerListener {
   onStarted(): void;
@@ -172,9 +172,8 @@ export class PlaybackEngine {
     if (this.state !== state) {
       return;
     }
-    this.stop();
     // Closing the context also frees a partly built graph.
-    this.abortFades();
+    this.silenceImmediately();
     this.listener.onAudioUnavailable();
   }
 
