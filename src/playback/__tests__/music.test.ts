@@ -105,18 +105,21 @@ describe('the position', () => {
 });
 
 describe('retuning', () => {
-  it.each(['centerHz', 'secondCenterHz'])('moves the notch at %s', async field => {
-    const notch = { centerHz: 250, secondCenterHz: 8000 };
-    const { playback, audioOutput } = await startMusic(notch);
-    playback.updateSource(createMusicSource({ ...notch, [field]: 440 }));
-    await audioOutput.advanceTime(SETTLE_SEC);
-    const { left } = await renderRecording(audioOutput);
-    const attenuationDb =
-      measureLevelDb(sliceSignal(left, 2, 3)) -
-      measureLevelDb(sliceSignal(left, 5, 6));
+  it.each(['centerHz', 'secondCenterHz'])(
+    'moves the notch at %s',
+    async field => {
+      const notch = { centerHz: 250, secondCenterHz: 8000 };
+      const { playback, audioOutput } = await startMusic(notch);
+      playback.updateSource(createMusicSource({ ...notch, [field]: 440 }));
+      await audioOutput.advanceTime(SETTLE_SEC);
+      const { left } = await renderRecording(audioOutput);
+      const attenuationDb =
+        measureLevelDb(sliceSignal(left, 2, 3)) -
+        measureLevelDb(sliceSignal(left, 5, 6));
 
-    expect(attenuationDb).toBeGreaterThan(80);
-  });
+      expect(attenuationDb).toBeGreaterThan(80);
+    },
+  );
 
   it('keeps the position', async () => {
     const { playback, audioOutput } = await startMusic();

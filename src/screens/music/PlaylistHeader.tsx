@@ -4,28 +4,17 @@ import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
-import { calculateTotalBytes } from '../../domain/music/playlist';
 import type { Song } from '../../domain/schemas/song';
-import { useFormatters } from '../../hooks/useLocale';
 import { spacing } from '../../theme/layout';
 import { ImportProgress } from './ImportProgress';
 import { useAddMusicButton } from './useAddMusicButton';
-
-const BYTES_IN_MEGABYTE = 1_000_000;
-const MEGABYTES_IN_GIGABYTE = 1000;
+import { usePlaylistSummary } from './usePlaylistSummary';
 
 /** The song count, the storage total and the way to add music. */
 export function PlaylistHeader({ songs }: { songs: readonly Song[] }) {
   const { t } = useTranslation();
-  const { formatDecimal, formatNumber, joinDetails } = useFormatters();
   const addButtonProps = useAddMusicButton();
-  const megabytes = Math.ceil(calculateTotalBytes(songs) / BYTES_IN_MEGABYTE);
-  const sizeText =
-    megabytes < MEGABYTES_IN_GIGABYTE
-      ? t('music.megabytes', { size: formatNumber(megabytes) })
-      : t('music.gigabytes', {
-          size: formatDecimal(megabytes / MEGABYTES_IN_GIGABYTE),
-        });
+  const summaryText = usePlaylistSummary(songs);
 
   return (
     <View style={styles.container}>
@@ -34,10 +23,7 @@ export function PlaylistHeader({ songs }: { songs: readonly Song[] }) {
       )}
       <Row gap={0} justify="space-between" style={styles.row}>
         <AppText role="heading" variant="heading" style={styles.shrinking}>
-          {joinDetails([
-            t('music.songCount', { count: songs.length }),
-            sizeText,
-          ])}
+          {summaryText}
         </AppText>
         <Button {...addButtonProps} variant="text" style={styles.shrinking} />
       </Row>

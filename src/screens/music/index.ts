@@ -1,1 +1,2 @@
+export { MusicSettingsGroup } from './MusicSettingsGroup';
 export { NotchedMusicScreen } from './NotchedMusicScreen';
