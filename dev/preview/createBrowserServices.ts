@@ -33,6 +33,9 @@ export function createBrowserServices(
     options.notifications === 'denied' ? 'denied' : 'granted';
   reminderScheduler.shouldFail = options.notifications === 'fail';
 
+  const systemLinks = new FakeSystemLinks();
+  systemLinks.hasHandlerApp = options.links !== 'fail';
+
   return {
     ...createBrowserAudioServices(
       path => files.getFileUrl(path),
@@ -55,6 +58,6 @@ export function createBrowserServices(
     random: Math.random,
     reminderScheduler,
     screenWakeLock: new FakeScreenWakeLock(),
-    systemLinks: new FakeSystemLinks(),
+    systemLinks,
   };
 }
