@@ -10,6 +10,7 @@ import { clearIntakeDraft } from '../../state/intakeActions';
 import { DataSettingsGroup, DeleteDataGroup } from '../backup';
 import { LanguageSettingsRow } from '../language';
 import { LegalSettingsRow } from '../legal';
+import { MusicSettingsGroup } from '../music';
 import { ReminderSettingsRow } from '../reminders';
 import { PremiumSettingsGroup } from '../subscription';
 import { SoundSettingsGroup } from './SoundSettingsGroup';
@@ -34,6 +35,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
       <SoundSettingsGroup />
       <PremiumSettingsGroup />
       <DataSettingsGroup />
+      <MusicSettingsGroup />
       <SettingsGroup title={t('settings.health')}>
         <SettingsRow
           icon="medkit-outline"
