@@ -3,6 +3,7 @@ import which from 'which';
 import type { PreviewTestOptions } from './e2e/support/test';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 3417);
+const LAYOUT_SPEC = 'smallScreen.spec.ts';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {
@@ -21,6 +22,10 @@ function findChromiumPath(): string {
 
 export default defineConfig<PreviewTestOptions>({
   testDir: 'e2e',
+  projects: [
+    { name: 'app', testIgnore: LAYOUT_SPEC },
+    { name: 'layout', testMatch: LAYOUT_SPEC },
+  ],
   outputDir: 'build/playwright',
   fullyParallel: true,
   // Tests spend most of their time waiting for animations.

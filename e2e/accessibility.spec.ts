@@ -5,6 +5,7 @@ import { test } from './support/test';
 
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     // Both concern a browser's Tab key, which the phone app does not have.
     .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
     .setLegacyMode()

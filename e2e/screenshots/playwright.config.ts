@@ -11,7 +11,7 @@ const previewOptions = parsePreviewOptions(QUERY);
 export default defineConfig<PreviewTestOptions>({
   ...baseConfig,
   // Also the name of the output directory.
-  name: [VIEWPORT, ...Object.values(previewOptions)].join('-'),
+  projects: [{ name: [VIEWPORT, ...Object.values(previewOptions)].join('-') }],
   testDir: '.',
   testMatch: 'captureScreens.ts',
   outputDir: '../../build/playwright',
