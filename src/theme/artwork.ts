@@ -1,59 +1,13 @@
 import type { NoiseType } from '../domain/schemas/sound';
 
-export type WaveShape = 'valley' | 'peak' | 'ripples' | 'slope' | 'dunes';
-
-interface WaveStyle {
-  gradientStartColor: string;
-  gradientEndColor: string;
-  circleColor: string;
-  foregroundColor: string;
-  waveShape: WaveShape;
-  hasStars: boolean;
-}
-
-/** The abstract artwork of the plain noises. */
-export const waveStyles = {
-  notched: {
-    gradientStartColor: '#0B3340',
-    gradientEndColor: '#4ECDC4',
-    circleColor: '#E2FFF8',
-    foregroundColor: '#07202A',
-    waveShape: 'valley',
-    hasStars: true,
-  },
-  narrowband: {
-    gradientStartColor: '#1B2468',
-    gradientEndColor: '#6FA0F5',
-    circleColor: '#E0ECFF',
-    foregroundColor: '#101542',
-    waveShape: 'peak',
-    hasStars: true,
-  },
-  white: {
-    gradientStartColor: '#39425E',
-    gradientEndColor: '#C9D3E8',
-    circleColor: '#FFFFFF',
-    foregroundColor: '#1E2438',
-    waveShape: 'ripples',
-    hasStars: false,
-  },
-  pink: {
-    gradientStartColor: '#4A1D52',
-    gradientEndColor: '#F08BA8',
-    circleColor: '#FFE3D6',
-    foregroundColor: '#2A1033',
-    waveShape: 'slope',
-    hasStars: false,
-  },
-  brown: {
-    gradientStartColor: '#35190F',
-    gradientEndColor: '#D98A4B',
-    circleColor: '#FFE2B0',
-    foregroundColor: '#1F0F0A',
-    waveShape: 'dunes',
-    hasStars: false,
-  },
-} satisfies Record<NoiseType, WaveStyle>;
+/** The color of the nearest hill in the artwork of each plain noise. */
+export const waveColors: Record<NoiseType, string> = {
+  notched: '#07202A',
+  narrowband: '#101542',
+  white: '#1E2438',
+  pink: '#2A1033',
+  brown: '#1F0F0A',
+};
 
 /** The color of the plain lower half of each illustration. */
 export const sceneColors = {
@@ -88,7 +42,7 @@ export function isSceneName(subject: ArtworkSubject): subject is SceneName {
 export function getArtworkBaseColor(subject: ArtworkSubject): string {
   return isSceneName(subject)
     ? sceneColors[subject]
-    : waveStyles[subject].foregroundColor;
+    : waveColors[subject];
 }
 
 /** Sotto's mark, a wave that decays to a flat line. Stroke it with round caps. */

@@ -1,49 +1,37 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { type ArtworkSubject, isSceneName } from '../../theme/artwork';
+import type { ArtworkSubject } from '../../theme/artwork';
 import { colors } from '../../theme/colors';
-import type { CompositionName } from './artworkGeometry';
 import { BottomFade } from './BottomFade';
-import { SCENE_IMAGES } from './sceneImages';
-import { WaveArtwork } from './WaveArtwork';
-
-const SCENE_CROPS: Record<CompositionName, keyof typeof SCENE_IMAGES> = {
-  square: 'square',
-  portrait: 'square',
-  banner: 'banner',
-  header: 'banner',
-  fullScreen: 'fullScreen',
-};
+import { type CropName, getSceneImage } from './sceneImages';
 
 interface ArtworkProps {
   subject: ArtworkSubject;
-  /** `header` fades into the screen's background at its bottom edge. */
-  composition: CompositionName;
+  /** `header` is a banner that fades into the screen's background at its bottom edge. */
+  composition: CropName | 'header';
 }
 
 /** A decorative picture that covers its parent: an illustration, or the waves of a plain noise. */
-export function Artwork({ subject, composition }: ArtworkProps) {
+export const Artwork = memo(function ArtworkImage({ subject, composition }: ArtworkProps) {
+  const isHeader = composition === 'header';
   return (
     <View aria-hidden style={styles.container}>
-      {isSceneName(subject) ? (
-        <View style={styles.imageFrame}>
-          <Image
-            source={SCENE_IMAGES[SCENE_CROPS[composition]][subject]}
-            fadeDuration={0}
-            accessibilityIgnoresInvertColors
-            style={composition === 'header' ? styles.headerImage : styles.image}
-          />
-        </View>
-      ) : (
-        <WaveArtwork noiseType={subject} composition={composition} />
-      )}
-      {composition === 'header' && (
+      <View style={styles.imageFrame}>
+        <Image
+          source={getSceneImage(subject, isHeader ? 'banner' : composition)}
+          fadeDuration={0}
+          accessibilityIgnoresInvertColors
+          style={isHeader ? styles.headerImage : styles.image}
+        />
+      </View>
+      {isHeader && (
         <View style={styles.fade}>
           <BottomFade color={colors.background} startOffset={0.68} />
         </View>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -9,14 +9,15 @@ interface BottomFadeProps {
 }
 
 /** Covers its parent with a gradient from transparent to `color`. */
-export function BottomFade({ color, startOffset }: BottomFadeProps) {
+export const BottomFade = memo(function Fade({ color, startOffset }: BottomFadeProps) {
   const gradientId = useId();
   return (
-    <View aria-hidden style={styles.container}>
+    // Android draws an SVG into a bitmap of its size, so it covers only the gradient.
+    <View aria-hidden style={[styles.container, { top: `${100 * startOffset}%` }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={startOffset} stopColor={color} stopOpacity={0} />
+            <Stop offset={0} stopColor={color} stopOpacity={0} />
             <Stop offset={0.98} stopColor={color} />
           </LinearGradient>
         </Defs>
@@ -24,7 +25,7 @@ export function BottomFade({ color, startOffset }: BottomFadeProps) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

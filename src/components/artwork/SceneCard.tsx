@@ -12,7 +12,7 @@ import { BottomFade } from './BottomFade';
 const VARIANTS = {
   banner: {
     composition: 'banner',
-    minHeight: 176,
+    minHeight: 160,
     padding: spacing.lg,
     titleVariant: 'section',
     subtitleVariant: 'label',

@@ -1,10 +1,11 @@
-import type { WaveShape } from '../../theme/artwork';
-import { createRange } from '../../utils/math';
+import { createRange } from '../../src/utils/math';
 
 const MAX_SEGMENT_WIDTH = 5;
 
+export type WaveShape = 'valley' | 'peak' | 'ripples' | 'slope' | 'dunes';
+
 /** Coordinates in the units of `width` and `height`. */
-interface Composition {
+export interface Composition {
   width: number;
   height: number;
   circle: { cx: number; cy: number; r: number };
@@ -25,32 +26,15 @@ export const COMPOSITIONS = {
     waveAmplitude: 5,
     particleCount: 0,
   },
+  // A card shows only the middle half of the height.
   banner: {
-    width: 350,
-    height: 180,
-    circle: { cx: 246, cy: 58, r: 23 },
-    horizonY: 80,
-    layerSpacing: 25,
-    waveAmplitude: 11,
-    particleCount: 26,
-  },
-  portrait: {
-    width: 170,
-    height: 200,
-    circle: { cx: 98, cy: 52, r: 22 },
-    horizonY: 84,
-    layerSpacing: 27,
-    waveAmplitude: 8,
-    particleCount: 18,
-  },
-  header: {
-    width: 390,
-    height: 240,
-    circle: { cx: 195, cy: 108, r: 30 },
-    horizonY: 134,
-    layerSpacing: 24,
-    waveAmplitude: 10,
-    particleCount: 34,
+    width: 400,
+    height: 400,
+    circle: { cx: 270, cy: 158, r: 27 },
+    horizonY: 186,
+    layerSpacing: 28,
+    waveAmplitude: 12,
+    particleCount: 46,
   },
   fullScreen: {
     width: 390,
@@ -62,8 +46,6 @@ export const COMPOSITIONS = {
     particleCount: 56,
   },
 } satisfies Record<string, Composition>;
-
-export type CompositionName = keyof typeof COMPOSITIONS;
 
 function calculateSine(cycles: number): number {
   return Math.sin(2 * Math.PI * cycles);
