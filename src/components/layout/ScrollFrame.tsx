@@ -64,7 +64,7 @@ export function ScrollFrame({
   const [frameHeight, handleFrameLayout] = useMeasuredHeight();
   const [headerHeight, handleHeaderLayout] = useMeasuredHeight();
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
-  const [contentHeight, setContentHeight] = useState(0);
+  const [contentHeight, handleContentLayout] = useMeasuredHeight();
   // The indicator cannot be tinted amber.
   const hasScrollIndicator = usePalette() !== 'sleep';
   const [isAtTop, setIsAtTop] = useState(true);
@@ -88,24 +88,28 @@ export function ScrollFrame({
     isCramped || isMeasuringContent ? styles.growing : styles.fill;
 
   const scrollViewRef = useRef<ScrollView>(null);
-  const viewportRef = useRef<View>(null);
+  const contentRef = useRef<View>(null);
   const offsetYRef = useRef(0);
+  const contentY = isCramped ? headerHeight : 0;
+
+  // The scroll view that takes over starts at its top, as does a new step.
+  useEffect(() => {
+    offsetYRef.current = 0;
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isCramped, stepKey]);
+
   const fieldReveal = useFieldReveal(
     isCramped ? frameHeight : freeHeight,
     useCallback(
       () => ({
         scrollView: scrollViewRef.current,
-        frame: viewportRef.current,
+        content: contentRef.current,
+        contentY,
         offsetY: offsetYRef.current,
       }),
-      [],
+      [contentY],
     ),
   );
-
-  useEffect(() => {
-    offsetYRef.current = 0;
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [stepKey]);
 
   function getScrollProps(isActive: boolean): ScrollViewProps {
     return {
@@ -133,7 +137,6 @@ export function ScrollFrame({
 
   return (
     <View
-      ref={isCramped ? viewportRef : null}
       style={frameStyle}
       onLayout={handleFrameLayout}
     >
@@ -144,21 +147,18 @@ export function ScrollFrame({
       >
         <View onLayout={handleHeaderLayout}>{header}</View>
         <View
-          ref={isCramped ? null : viewportRef}
-          collapsable={false}
           style={sectionStyle}
         >
           <ScrollView
             {...getScrollProps(!isCramped)}
             ref={isCramped ? null : scrollViewRef}
-            contentContainerStyle={contentStyle}
-            onContentSizeChange={(_width, height) =>
-              setContentHeight(Math.ceil(height))
-            }
+            contentContainerStyle={styles.growing}
           >
+            <View ref={contentRef} style={contentStyle} onLayout={handleContentLayout}>
             <FieldRevealContext value={fieldReveal}>
               {children}
             </FieldRevealContext>
+            </View>
           </ScrollView>
           {!isCramped && fade}
         </View>
@@ -170,7 +170,9 @@ export function ScrollFrame({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  // Yoga keeps the measured flex basis of a view that changes from `growing` to `fill`.
+  // Without `flexShrink`, a long sheet would neither scroll nor show its footer on a phone.
+  fill: { flex: 1, flexShrink: 1 },
   growing: { flexGrow: 1 },
   shrinking: { flexShrink: 1 },
 });

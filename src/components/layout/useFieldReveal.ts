@@ -15,10 +15,12 @@ export const FieldRevealContext = createContext<FieldReveal>({
   revealField() {},
 });
 
-export interface ScrollViewport {
+interface ScrollViewport {
   scrollView: ScrollView | null;
-  /** Has the bounds of `scrollView`. */
-  frame: View | null;
+  /** An ancestor of the fields that scrolls with them. */
+  content: View | null;
+  /** The position of `content` in `scrollView`. */
+  contentY: number;
   offsetY: number;
 }
 
@@ -33,24 +35,22 @@ export function useFieldReveal(
   const focusedFieldRef = useRef<View | null>(null);
 
   const revealFocusedField = useCallback(() => {
-    const { scrollView, frame, offsetY } = getViewport();
-    focusedFieldRef.current?.measureInWindow(
-      (_fieldX, fieldY, _fieldWidth, fieldHeight) =>
-        frame?.measureInWindow((_frameX, frameY, _frameWidth, frameHeight) => {
-          const hiddenHeight =
-            fieldY + fieldHeight + sizes.scrollFade - (frameY + frameHeight);
-          if (hiddenHeight > 0) {
-            scrollView?.scrollTo({
-              y: offsetY + hiddenHeight,
-              animated: false,
-            });
-          }
-        }),
-    );
-  }, [getViewport]);
+    const { scrollView, content, contentY, offsetY } = getViewport();
+    if (!content) {
+      return;
+    }
+    // Unlike a position in the window, this one does not wait for the native scroll offset.
+    focusedFieldRef.current?.measureLayout(content, (_x, y, _width, height) => {
+      const minOffsetY =
+        contentY + y + height + sizes.scrollFade - viewportHeight;
+      if (offsetY < minOffsetY) {
+        scrollView?.scrollTo({ y: minOffsetY, animated: false });
+      }
+    });
+  }, [getViewport, viewportHeight]);
 
   // The keyboard changes the height of the viewport after the field has received the focus.
-  useEffect(revealFocusedField, [revealFocusedField, viewportHeight]);
+  useEffect(revealFocusedField, [revealFocusedField]);
 
   return useMemo<FieldReveal>(
     () => ({
