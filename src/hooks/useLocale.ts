@@ -1,11 +1,25 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import type { LanguageCode, LayoutDirection } from '../domain/language';
-import { createFormatters, type Formatters } from '../i18n/createFormatters';
-import { getActiveLanguage } from '../i18n/createI18n';
+import type { Formatters } from '../i18n/createFormatters';
 import { useServices } from './useServices';
 
+interface Locale {
+  language: LanguageCode;
+  formatters: Formatters;
+}
+
+export const LocaleContext = createContext<Locale | null>(null);
+
+function useLocale(): Locale {
+  const locale = useContext(LocaleContext);
+  if (!locale) {
+    throw new Error('useLocale requires a LocaleProvider');
+  }
+  return locale;
+}
+
 export function useLanguage(): LanguageCode {
-  return getActiveLanguage(useTranslation().i18n);
+  return useLocale().language;
 }
 
 export function useLayoutDirection(): LayoutDirection {
@@ -16,6 +30,7 @@ export function useIsRtl(): boolean {
   return useLayoutDirection() === 'rtl';
 }
 
+/** Returns the same object until the language changes. */
 export function useFormatters(): Formatters {
-  return createFormatters(useTranslation().i18n, useServices().localization);
+  return useLocale().formatters;
 }

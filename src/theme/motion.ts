@@ -1,6 +1,6 @@
 export const motion = {
   pressedScale: 0.96,
-  pressSpring: { duration: 180, dampingRatio: 0.8 },
+  pressMs: 180,
   switchMs: 150,
   overlayOpenMs: 300,
   overlayCloseMs: 250,

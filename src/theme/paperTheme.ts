@@ -1,10 +1,14 @@
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { colors } from './colors';
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+/**
+ * Overrides every color that Paper's outlined input, divider, ripple and spinner read.
+ * It does not extend `MD3DarkTheme`, because importing that name bundles all of Paper.
+ */
+export const paperTheme = {
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     background: colors.background,
     surface: colors.surfaceElevated,

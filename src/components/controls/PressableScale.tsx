@@ -1,4 +1,7 @@
+import { useState } from 'react';
 import {
+  Animated,
+  Easing,
   type GestureResponderEvent,
   Pressable,
   type PressableProps,
@@ -6,15 +9,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../../hooks/useServices';
 import type { HapticEffect } from '../../services/deviceServices';
 import { motion } from '../../theme/motion';
 
+// Reanimated would copy a worklet to the UI thread for every control that mounts.
+// `Animated` creates its native nodes at the first press.
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface PressableScaleProps extends Omit<
@@ -36,10 +37,17 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps) {
   const { haptics } = useServices();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  const [scale] = useState(() => new Animated.Value(1));
+  const duration = useReducedMotion() ? 0 : motion.pressMs;
+
+  function animateScale(toValue: number) {
+    Animated.timing(scale, {
+      toValue,
+      duration,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }
 
   function handlePress() {
     haptics.playEffect(hapticEffect);
@@ -47,18 +55,16 @@ export function PressableScale({
   }
 
   function handlePressOut(event: GestureResponderEvent) {
-    scale.set(withSpring(1, motion.pressSpring));
+    animateScale(1);
     onPressOut?.(event);
   }
 
   return (
     <AnimatedPressable
       {...pressableProps}
-      style={[style, scaleStyle]}
+      style={[style, { transform: [{ scale }] }]}
       onPress={handlePress}
-      onPressIn={() =>
-        scale.set(withSpring(motion.pressedScale, motion.pressSpring))
-      }
+      onPressIn={() => animateScale(motion.pressedScale)}
       onPressOut={handlePressOut}
     />
   );

@@ -11,6 +11,7 @@ import type { Services } from '../../services/Services';
 import { colors } from '../../theme/colors';
 import { paperTheme } from '../../theme/paperTheme';
 import { ToastHost } from '../overlays/ToastHost';
+import { LocaleProvider } from './LocaleProvider';
 
 interface AppProvidersProps extends PropsWithChildren {
   services: Services;
@@ -30,10 +31,12 @@ export function AppProviders({
       <ServicesContext value={services}>
         <RuntimeContext value={runtime}>
           <I18nextProvider i18n={i18n}>
-            {/* PaperProvider also provides the safe-area insets. */}
+            <LocaleProvider>
+{/* PaperProvider also provides the safe-area insets. */}
             <PaperProvider theme={paperTheme}>
               <ToastHost>{children}</ToastHost>
             </PaperProvider>
+</LocaleProvider>
           </I18nextProvider>
         </RuntimeContext>
       </ServicesContext>
