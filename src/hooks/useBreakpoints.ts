@@ -16,3 +16,9 @@ export function useIsShortScreen(): boolean {
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= breakpoints.minLargeFontScale;
 }
+
+/** Returns whether a row has no room for four labeled controls, given the system text size. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < breakpoints.minRegularWidth;
+}

@@ -2,6 +2,8 @@
 export const breakpoints = {
   /** From this system text size, side-by-side content stacks. */
   minLargeFontScale: 1.35,
+  /** Below this width, divided by the system text size, a row has no room for four labeled controls. */
+  minRegularWidth: 350,
   /** Up to this height, screens shrink or drop their decoration. */
   maxShortHeight: 700,
   /** Below this height, a hint above a text field pushes the field behind the keyboard. */

@@ -19,10 +19,6 @@ const VARIANT_COLORS = {
   secondary: { backgroundColor: colors.control, color: colors.textPrimary },
   destructive: { backgroundColor: colors.errorTint, color: colors.error },
   text: { backgroundColor: colors.transparent, color: colors.accent },
-  sleep: {
-    backgroundColor: sleepColors.surface,
-    color: sleepColors.textPrimary,
-  },
 };
 
 /** Keeps two stacked buttons and some content in view on the smallest phones. */
@@ -53,6 +49,7 @@ export function Button({
   const { backgroundColor, color } = VARIANT_COLORS[variant];
   const contentColor = isDisabled ? colors.textDisabled : color;
   const isTextButton = variant === 'text';
+  const isProminent = !isDisabled && (variant === 'primary' || variant === 'destructive');
   const isSleepPalette = usePalette() === 'sleep';
   const isSmallWindow =
     useWindowDimensions().height <= breakpoints.maxShortHeight;
@@ -66,6 +63,7 @@ export function Button({
         { backgroundColor },
         isDisabled && styles.disabled,
         isSleepPalette && !isTextButton && styles.sleep,
+        isSleepPalette && isProminent && styles.sleepProminent,
         isTextButton && styles.textButton,
         style,
       ]}
@@ -104,6 +102,7 @@ const styles = StyleSheet.create({
     borderColor: sleepColors.outline,
     backgroundColor: sleepColors.surface,
   },
+  sleepProminent: { borderColor: sleepColors.textPrimary },
   textButton: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

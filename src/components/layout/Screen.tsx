@@ -14,8 +14,6 @@ export interface ScreenProps extends Pick<
   ScrollFrameProps,
   'children' | 'header' | 'footer' | 'onScroll'
 > {
-  /** @deprecated The footer stays fixed whenever there is room for it. */
-  isFooterAlwaysFixed?: boolean;
   /** Fills the screen behind everything else. */
   background?: ReactNode;
   /** Set it to false when `children` is a list that scrolls by itself. */

@@ -10,7 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '../../hooks/usePalette';
-import { overlayPalettes, type PaletteName } from '../../theme/colors';
+import { overlayPalettes } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import { Button } from '../controls/Button';
 import { ScrollFade } from '../layout/ScrollFade';
@@ -29,7 +29,6 @@ export interface BottomSheetProps
   extends OverlayControlProps, PropsWithChildren {
   title: string;
   subtitle?: string;
-  palette?: PaletteName;
   /** Replaces the Done button. */
   footer?: ReactNode;
   /** Set it to false when `children` is a list that scrolls by itself. The sheet then has a fixed height. */
@@ -38,16 +37,13 @@ export interface BottomSheetProps
 
 export function BottomSheet({
   isVisible,
-  palette,
   ...contentProps
 }: BottomSheetProps) {
-  const screenPalette = usePalette();
   return (
     <Overlay
       isVisible={isVisible}
       label={contentProps.title}
       placement="bottom"
-      palette={palette ?? screenPalette}
       onDismiss={contentProps.onDismiss}
     >
       <SheetContent {...contentProps} />
@@ -62,12 +58,11 @@ function SheetContent({
   footer,
   onDismiss,
   children,
-}: Omit<BottomSheetProps, 'isVisible' | 'palette'>) {
-  const palette = usePalette();
+}: Omit<BottomSheetProps, 'isVisible'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { backgroundColor, borderColor, titleColor, messageColor } =
-    overlayPalettes[palette];
+    overlayPalettes[usePalette()];
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: dragDistance.get() }],

@@ -16,7 +16,6 @@ export function ConfirmDialog({
       isVisible={isVisible}
       title={title}
       message={message}
-      palette={buttonProps.palette}
       footer={<DialogButtons {...buttonProps} />}
       onDismiss={buttonProps.onDismiss}
     >

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
-import { overlayPalettes, type PaletteName } from '../../theme/colors';
+import { overlayPalettes } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { ScrollFrame } from '../layout/ScrollFrame';
 import { AppText } from '../text/AppText';
@@ -15,7 +15,6 @@ import {
 export interface DialogProps extends OverlayControlProps, PropsWithChildren {
   title: string;
   message?: string;
-  palette?: PaletteName;
   /** The buttons, which stay in view while the rest scrolls. */
   footer?: ReactNode;
 }
@@ -25,22 +24,18 @@ export function Dialog({
   isVisible,
   title,
   message,
-  palette: requestedPalette,
   footer,
   onDismiss,
   children,
 }: DialogProps) {
-  const screenPalette = usePalette();
-  const palette = requestedPalette ?? screenPalette;
   const insets = useSafeAreaInsets();
   const { backgroundColor, borderColor, titleColor, messageColor } =
-    overlayPalettes[palette];
+    overlayPalettes[usePalette()];
   return (
     <Overlay
       isVisible={isVisible}
       label={title}
       placement="center"
-      palette={palette}
       onDismiss={onDismiss}
     >
       <View

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PaletteName } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { Button } from '../controls/Button';
 
@@ -8,7 +7,6 @@ export interface DialogButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  palette?: PaletteName;
   onConfirm(): void;
   onDismiss(): void;
 }
@@ -17,23 +15,20 @@ export function DialogButtons({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
-  palette,
   onConfirm,
   onDismiss,
 }: DialogButtonsProps) {
   const { t } = useTranslation();
-  const confirmVariant = isDestructive ? 'destructive' : 'primary';
-  const isSleepPalette = palette === 'sleep';
   return (
     <View style={styles.buttons}>
       <Button
         label={confirmLabel}
-        variant={isSleepPalette ? 'sleep' : confirmVariant}
+        variant={isDestructive ? 'destructive' : 'primary'}
         onPress={onConfirm}
       />
       <Button
         label={cancelLabel ?? t('common.cancel')}
-        variant={isSleepPalette ? 'sleep' : 'secondary'}
+        variant="secondary"
         onPress={onDismiss}
       />
     </View>

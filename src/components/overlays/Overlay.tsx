@@ -23,8 +23,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
-import { PaletteContext } from '../../hooks/usePalette';
-import { colors, type PaletteName } from '../../theme/colors';
+import { PaletteContext, usePalette } from '../../hooks/usePalette';
+import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { motion } from '../../theme/motion';
 import { TouchDelay } from '../layout/TouchDelay';
@@ -43,8 +43,6 @@ interface OverlayProps extends OverlayControlProps, PropsWithChildren {
   /** Read by screen readers. */
   label: string;
   placement: 'bottom' | 'center';
-  /** Provided again, because a portal does not inherit context. */
-  palette: PaletteName;
 }
 
 /** Skips every render while closing, so the animation shows the last visible content. */
@@ -59,6 +57,7 @@ const OverlayContent = memo(
  */
 export function Overlay({ children, ...layerProps }: OverlayProps) {
   const { isVisible } = layerProps;
+  const palette = usePalette();
   const [isMounted, setIsMounted] = useState(isVisible);
 
   if (isVisible && !isMounted) {
@@ -88,7 +87,8 @@ export function Overlay({ children, ...layerProps }: OverlayProps) {
   return isMounted ? (
     <Portal>
       <OverlayLayer {...layerProps}>
-        <PaletteContext value={layerProps.palette}>
+        {/* A portal does not inherit context. */}
+        <PaletteContext value={palette}>
           <OverlayContent isVisible={isVisible}>{children}</OverlayContent>
         </PaletteContext>
       </OverlayLayer>

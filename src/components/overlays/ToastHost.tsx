@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '../../hooks/showToast';
+import { PaletteContext, usePalette } from '../../hooks/usePalette';
 import { colors, overlayPalettes, type PaletteName } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { Button } from '../controls/Button';
@@ -43,11 +44,9 @@ function ToastPill({
   isVisible,
   props: { action },
   hide,
-  palette,
-}: ToastParams & { palette: PaletteName }) {
-  const { backgroundColor, borderColor, titleColor } = overlayPalettes[palette];
+}: ToastParams) {
+  const { backgroundColor, borderColor, titleColor } = overlayPalettes[usePalette()];
   const isError = type === 'error';
-  const statusColor = isError ? colors.error : colors.success;
 
   function handleActionPress() {
     hide();
@@ -63,7 +62,7 @@ function ToastPill({
       <Row gap={spacing.sm} style={styles.message}>
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}
-          color={palette === 'sleep' ? titleColor : statusColor}
+          color={isError ? colors.error : colors.success}
         />
         <AppText
           variant="label"
@@ -76,7 +75,7 @@ function ToastPill({
       </Row>
       {action && isVisible && (
         <Button
-          variant={palette === 'sleep' ? 'sleep' : 'text'}
+          variant="text"
           label={action.label}
           style={styles.action}
           onPress={handleActionPress}
@@ -92,7 +91,7 @@ export function ToastHost({ children }: PropsWithChildren) {
   const [sleepScreenCount, setSleepScreenCount] = useState(0);
   const palette = sleepScreenCount > 0 ? 'sleep' : 'default';
   const renderToast = (params: ToastParams) => (
-    <ToastPill {...params} palette={palette} />
+    <PaletteContext value={palette}><ToastPill {...params} /></PaletteContext>
   );
 
   return (

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm + spacing.xxs,
+    paddingVertical: spacing.md,
     paddingStart: spacing.md,
     paddingEnd: spacing.sm,
   },
