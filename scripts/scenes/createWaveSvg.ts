@@ -58,10 +58,17 @@ const WAVE_STYLES: Record<NoiseType, WaveStyle> = {
 };
 
 /** Interpolates between two #RRGGBB colors. */
-function mixColors(startColor: string, endColor: string, ratio: number): string {
+function mixColors(
+  startColor: string,
+  endColor: string,
+  ratio: number,
+): string {
   const channels = [1, 3, 5].map(offset => {
-    const readChannel = (color: string) => parseInt(color.slice(offset, offset + 2), 16);
-    return Math.round((1 - ratio) * readChannel(startColor) + ratio * readChannel(endColor));
+    const readChannel = (color: string) =>
+      parseInt(color.slice(offset, offset + 2), 16);
+    return Math.round(
+      (1 - ratio) * readChannel(startColor) + ratio * readChannel(endColor),
+    );
   });
   return `rgb(${channels.join(',')})`;
 }
@@ -71,8 +78,13 @@ export function createWaveSvg(
   noiseType: NoiseType,
   composition: Composition,
 ): string {
-  const { gradientStartColor, gradientEndColor, circleColor, waveShape, hasStars } =
-    WAVE_STYLES[noiseType];
+  const {
+    gradientStartColor,
+    gradientEndColor,
+    circleColor,
+    waveShape,
+    hasStars,
+  } = WAVE_STYLES[noiseType];
   const { width, height, circle, horizonY, layerSpacing } = composition;
   const stars = createParticles(composition).map(
     ({ x, y, weight }) =>

@@ -40,9 +40,7 @@ export function isSceneName(subject: ArtworkSubject): subject is SceneName {
 
 /** Returns the dark color at the bottom of the artwork, for scrims. */
 export function getArtworkBaseColor(subject: ArtworkSubject): string {
-  return isSceneName(subject)
-    ? sceneColors[subject]
-    : waveColors[subject];
+  return isSceneName(subject) ? sceneColors[subject] : waveColors[subject];
 }
 
 /** Sotto's mark, a wave that decays to a flat line. Stroke it with round caps. */

@@ -12,7 +12,10 @@ interface ArtworkProps {
 }
 
 /** A decorative picture that covers its parent: an illustration, or the waves of a plain noise. */
-export const Artwork = memo(function ArtworkImage({ subject, composition }: ArtworkProps) {
+export const Artwork = memo(function ArtworkImage({
+  subject,
+  composition,
+}: ArtworkProps) {
   const isHeader = composition === 'header';
   return (
     <View aria-hidden style={styles.container}>

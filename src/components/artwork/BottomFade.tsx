@@ -9,11 +9,17 @@ interface BottomFadeProps {
 }
 
 /** Covers its parent with a gradient from transparent to `color`. */
-export const BottomFade = memo(function Fade({ color, startOffset }: BottomFadeProps) {
+export const BottomFade = memo(function Fade({
+  color,
+  startOffset,
+}: BottomFadeProps) {
   const gradientId = useId();
   return (
     // Android draws an SVG into a bitmap of its size, so it covers only the gradient.
-    <View aria-hidden style={[styles.container, { top: `${100 * startOffset}%` }]}>
+    <View
+      aria-hidden
+      style={[styles.container, { top: `${100 * startOffset}%` }]}
+    >
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">

@@ -4,7 +4,10 @@ import type { ArtworkSubject } from '../../theme/artwork';
 export type CropName = 'square' | 'banner' | 'fullScreen';
 
 // Each image is a module, so the launch evaluates only the subjects that it shows.
-const IMAGE_LOADERS: Record<ArtworkSubject, () => Record<CropName, ImageSourcePropType>> = {
+const IMAGE_LOADERS: Record<
+  ArtworkSubject,
+  () => Record<CropName, ImageSourcePropType>
+> = {
   attentionShift: () => ({
     square: require('../../assets/scenes/square/attentionShift.webp'),
     banner: require('../../assets/scenes/banner/attentionShift.webp'),
@@ -123,6 +126,9 @@ const IMAGE_LOADERS: Record<ArtworkSubject, () => Record<CropName, ImageSourcePr
 };
 
 /** Returns one of the files that `npm run scenes` renders. */
-export function getSceneImage(subject: ArtworkSubject, cropName: CropName): ImageSourcePropType {
+export function getSceneImage(
+  subject: ArtworkSubject,
+  cropName: CropName,
+): ImageSourcePropType {
   return IMAGE_LOADERS[subject]()[cropName];
 }

@@ -49,7 +49,8 @@ export function Button({
   const { backgroundColor, color } = VARIANT_COLORS[variant];
   const contentColor = isDisabled ? colors.textDisabled : color;
   const isTextButton = variant === 'text';
-  const isProminent = !isDisabled && (variant === 'primary' || variant === 'destructive');
+  const isProminent =
+    !isDisabled && (variant === 'primary' || variant === 'destructive');
   const isSleepPalette = usePalette() === 'sleep';
   const isSmallWindow =
     useWindowDimensions().height <= breakpoints.maxShortHeight;

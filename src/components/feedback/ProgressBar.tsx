@@ -1,4 +1,5 @@
 import { Bar } from 'react-native-progress';
+import { usePaletteColor } from '../../hooks/usePalette';
 import { colors } from '../../theme/colors';
 
 interface ProgressBarProps {
@@ -12,6 +13,7 @@ export function ProgressBar({
   progress,
   color = colors.accent,
 }: ProgressBarProps) {
+  const trackColor = usePaletteColor(colors.track, 'outline');
   return (
     <Bar
       animated={false}
@@ -19,7 +21,7 @@ export function ProgressBar({
       width={null}
       borderWidth={0}
       color={color}
-      unfilledColor={colors.track}
+      unfilledColor={trackColor}
     />
   );
 }

@@ -32,11 +32,11 @@ export function AppProviders({
         <RuntimeContext value={runtime}>
           <I18nextProvider i18n={i18n}>
             <LocaleProvider>
-{/* PaperProvider also provides the safe-area insets. */}
-            <PaperProvider theme={paperTheme}>
-              <ToastHost>{children}</ToastHost>
-            </PaperProvider>
-</LocaleProvider>
+              {/* PaperProvider also provides the safe-area insets. */}
+              <PaperProvider theme={paperTheme}>
+                <ToastHost>{children}</ToastHost>
+              </PaperProvider>
+            </LocaleProvider>
           </I18nextProvider>
         </RuntimeContext>
       </ServicesContext>

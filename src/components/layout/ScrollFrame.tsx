@@ -136,28 +136,27 @@ export function ScrollFrame({
   ) : null;
 
   return (
-    <View
-      style={frameStyle}
-      onLayout={handleFrameLayout}
-    >
+    <View style={frameStyle} onLayout={handleFrameLayout}>
       <ScrollView
         {...getScrollProps(isCramped)}
         ref={isCramped ? scrollViewRef : null}
         contentContainerStyle={sectionStyle}
       >
         <View onLayout={handleHeaderLayout}>{header}</View>
-        <View
-          style={sectionStyle}
-        >
+        <View style={sectionStyle}>
           <ScrollView
             {...getScrollProps(!isCramped)}
             ref={isCramped ? null : scrollViewRef}
             contentContainerStyle={styles.growing}
           >
-            <View ref={contentRef} style={contentStyle} onLayout={handleContentLayout}>
-            <FieldRevealContext value={fieldReveal}>
-              {children}
-            </FieldRevealContext>
+            <View
+              ref={contentRef}
+              style={contentStyle}
+              onLayout={handleContentLayout}
+            >
+              <FieldRevealContext value={fieldReveal}>
+                {children}
+              </FieldRevealContext>
             </View>
           </ScrollView>
           {!isCramped && fade}

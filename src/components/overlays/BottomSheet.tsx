@@ -35,10 +35,7 @@ export interface BottomSheetProps
   isScrollable?: boolean;
 }
 
-export function BottomSheet({
-  isVisible,
-  ...contentProps
-}: BottomSheetProps) {
+export function BottomSheet({ isVisible, ...contentProps }: BottomSheetProps) {
   return (
     <Overlay
       isVisible={isVisible}

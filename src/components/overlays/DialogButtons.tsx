@@ -7,6 +7,7 @@ export interface DialogButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm(): void;
   onDismiss(): void;
 }
@@ -15,6 +16,7 @@ export function DialogButtons({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isConfirmDisabled,
   onConfirm,
   onDismiss,
 }: DialogButtonsProps) {
@@ -24,6 +26,7 @@ export function DialogButtons({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
+        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
       <Button

@@ -45,7 +45,8 @@ function ToastPill({
   props: { action },
   hide,
 }: ToastParams) {
-  const { backgroundColor, borderColor, titleColor } = overlayPalettes[usePalette()];
+  const { backgroundColor, borderColor, titleColor } =
+    overlayPalettes[usePalette()];
   const isError = type === 'error';
 
   function handleActionPress() {
@@ -91,7 +92,9 @@ export function ToastHost({ children }: PropsWithChildren) {
   const [sleepScreenCount, setSleepScreenCount] = useState(0);
   const palette = sleepScreenCount > 0 ? 'sleep' : 'default';
   const renderToast = (params: ToastParams) => (
-    <PaletteContext value={palette}><ToastPill {...params} /></PaletteContext>
+    <PaletteContext value={palette}>
+      <ToastPill {...params} />
+    </PaletteContext>
   );
 
   return (
