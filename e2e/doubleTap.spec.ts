@@ -86,6 +86,35 @@ test('a double tap on the mini player does not stop the sound', async ({
   await expect(getButton(page, 'Stop')).toBeVisible();
 });
 
+test('a double tap on Stop in the mini player does not restart the sound', async ({
+  app,
+  page,
+}) => {
+  await app.openPreview({ scenario: 'free' });
+  await app.openTab('Sounds');
+  await app.pressButton('Play Pink noise');
+  await app.pressButton('Pause');
+
+  await pauseOverTarget(getButton(page, 'Stop'));
+  await doubleTapAtPointer(page);
+
+  await expect(getButton(page, 'Play Pink noise')).toBeVisible();
+});
+
+test('a double tap on Play in Sleep Mode does not stop the sound', async ({
+  app,
+  page,
+}) => {
+  await app.openPreview({ scenario: 'free' });
+  await app.pressButton('Sleep Mode');
+  await app.pressButton('Stop');
+
+  await pauseOverTarget(getButton(page, 'Play'));
+  await doubleTapAtPointer(page);
+
+  await expect(getButton(page, 'Stop')).toBeVisible();
+});
+
 test('Pause responds at once after another button', async ({ app, page }) => {
   await app.openPreview({ scenario: 'free' });
   await app.openTab('Sounds');

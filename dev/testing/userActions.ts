@@ -20,7 +20,10 @@ import {
 } from '../../src/domain/sound/soundCatalog';
 import { SOUNDSCAPES } from '../../src/domain/sound/soundscapes';
 import { getMaxVolume } from '../../src/domain/sound/volume';
-import { playPreset } from '../../src/playback/editorPlayback';
+import {
+  playPreset,
+  selectEditorSoundscape,
+} from '../../src/playback/editorPlayback';
 import { startQuickRelief } from '../../src/playback/quickReliefPlayback';
 import { playSelection } from '../../src/playback/selectionPlayback';
 import {
@@ -42,7 +45,6 @@ import {
 import {
   editSound,
   selectEditorNoiseType,
-  selectEditorSoundscape,
 } from '../../src/state/selectionActions';
 import { setVolumeCapEnabled } from '../../src/state/settingsActions';
 import { selectSleepSound } from '../../src/state/sleepActions';

@@ -12,7 +12,7 @@ function isDuplicateName(name: string, usedNames: readonly string[]): boolean {
   return usedNames.some(usedName => usedName.toLowerCase() === lowerCaseName);
 }
 
-/** Validates the normalized `name` of a preset or a folder. */
+/** Validates the normalized `name` of a preset, a folder or a tag. */
 export function getNameError(
   name: string,
   usedNames: readonly string[],

@@ -76,7 +76,7 @@ export function createSoundLabels(t: TFunction) {
   }
 
   /** "Pink noise with rain and wind", then shorter descriptions of the same mix. */
-  function listMixDescriptions(sound: Sound): string[] {
+  function listMixDescriptions(sound: Sound): [string, ...string[]] {
     const name = getMixName(sound);
     const layers = formatAmbiences(sound) ?? getBinauralLabel(sound);
     if (layers === null || layers === name) {

@@ -1,6 +1,12 @@
 import type { Preset } from '../domain/schemas/preset';
 import { createEditorSelection } from '../domain/sound/presets';
-import { selectEditorPreset } from '../state/selectionActions';
+import {
+  createSoundscapeSound,
+  type Soundscape,
+} from '../domain/sound/soundscapes';
+import { scaleSound } from '../domain/sound/soundVolume';
+import { getMaxVolume } from '../domain/sound/volume';
+import { selectEditorPreset, updateSelection } from '../state/selectionActions';
 import { updateSettings } from '../state/settingsActions';
 import type { Runtime } from './Runtime';
 import { playSelection } from './selectionPlayback';
@@ -20,6 +26,28 @@ export function playPreset(runtime: Runtime, preset: Preset): void {
     playSelection(runtime, 'sounds');
     updateSettings(runtime, { lastPresetId: preset.id });
   }
+}
+
+/**
+ * Shows `soundscape` on the Sounds tab. It takes the loudness of the current noise,
+ * whichever feature plays it, or else that of the tab's sound.
+ */
+export function selectEditorSoundscape(
+  runtime: Runtime,
+  soundscape: Soundscape,
+): void {
+  const { settings } = runtime.store.getState();
+  const { sound } = settings.editorSelection;
+  const source = runtime.playback.stateStore.getState().request?.source;
+  const masterVolume = source?.kind === 'noise' ? source.masterVolume : null;
+  updateSelection(runtime, 'sounds', {
+    sound: createSoundscapeSound(
+      soundscape,
+      masterVolume === null ? sound : scaleSound(sound, masterVolume),
+      getMaxVolume(settings),
+    ),
+    presetId: soundscape.presetId,
+  });
 }
 
 /** Changes the balance of the Sounds tab's playing sound without writing to storage. */

@@ -2,7 +2,11 @@ import type { Sound, SoundChoice } from '../domain/schemas/sound';
 import { findLoudestAmbience } from '../domain/sound/layers';
 import type { PlaybackOrigin } from '../domain/sound/origins';
 import { findMatchingSoundscape } from '../domain/sound/soundscapes';
-import type { ArtworkSubject } from '../theme/artwork';
+import {
+  type ArtworkSubject,
+  isSceneName,
+  type SceneName,
+} from '../theme/artwork';
 import type { NoiseSource, PlaybackState } from './PlaybackState';
 
 export function getNoiseSound({ request }: PlaybackState): Sound | null {
@@ -44,4 +48,9 @@ export function getArtworkSubject({
     default:
       return null;
   }
+}
+
+/** Quick Relief shows the scene of its ambience, and its own scene for a plain noise. */
+export function getQuickReliefScene(subject: ArtworkSubject | null): SceneName {
+  return subject && isSceneName(subject) ? subject : 'ocean';
 }

@@ -2,12 +2,19 @@ import { chooseQuickReliefSound } from '../domain/relief/quickRelief';
 import type { AppData } from '../domain/schemas/appData';
 import type { SoundChoice } from '../domain/schemas/sound';
 import { getOriginNoiseSource } from './playbackSelectors';
-import { isPlayingOrStarting, type PlaybackState } from './PlaybackState';
+import {
+  isPlayingOrStarting,
+  type PauseReason,
+  type PlaybackState,
+} from './PlaybackState';
 import type { Runtime } from './Runtime';
 import { createOriginSource, playSound } from './soundActions';
 
+/** Any other pause stays, so that the sound cannot start during a call or move to the speaker. */
+const RESUMABLE_REASONS: PauseReason[] = ['user', 'otherAudio'];
+
 /** Returns what Quick Relief is playing, or else what `startQuickRelief` would play. */
-export function getQuickReliefChoice(
+function getQuickReliefChoice(
   data: AppData,
   state: PlaybackState,
 ): SoundChoice | null {
@@ -33,8 +40,7 @@ export function startQuickRelief(runtime: Runtime): void {
   playback.updateSource(
     createOriginSource(data.settings, 'quickRelief', choice),
   );
-  // Other pauses stay, so that a headphone disconnection cannot resume on the speaker.
-  if (state.status === 'paused' && state.reason === 'user') {
+  if (state.status === 'paused' && RESUMABLE_REASONS.includes(state.reason)) {
     playback.resume();
   }
 }

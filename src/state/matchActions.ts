@@ -64,10 +64,10 @@ export function savePitchMatch(
         sound: createMatchedSound(editorSelection.sound, tuning, relief),
         presetId: null,
       },
-      sleepSelection:
-        sleepSelection.presetId === null
-          ? retuneSelection(sleepSelection, tuning)
-          : sleepSelection,
+      // A preset keeps its pitch until `retunePresets`.
+      sleepSelection: presets.some(({ id }) => id === sleepSelection.presetId)
+        ? sleepSelection
+        : retuneSelection(sleepSelection, tuning),
     },
   });
   return presets.filter(preset => needsRetuning(preset, tuning)).length;

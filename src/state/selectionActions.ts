@@ -3,12 +3,7 @@ import type { NoiseType, Sound, SoundSelection } from '../domain/schemas/sound';
 import { setNoiseType } from '../domain/sound/mixer';
 import { SELECTION_KEYS, type SelectionOrigin } from '../domain/sound/origins';
 import { createEditorSelection } from '../domain/sound/presets';
-import {
-  createSoundscapeSound,
-  type Soundscape,
-} from '../domain/sound/soundscapes';
 import { getProfileTuning } from '../domain/sound/tuning';
-import { getMaxVolume } from '../domain/sound/volume';
 import { updateSettings } from './settingsActions';
 import type { StateContext } from './StateContext';
 
@@ -56,22 +51,6 @@ export function selectEditorNoiseType(
 ): void {
   const tuning = getProfileTuning(context.store.getState().profile);
   editSound(context, sound => setNoiseType({ ...sound, ...tuning }, noiseType));
-}
-
-/** Switches to `soundscape`, keeping the loudness, the balance and the timer. */
-export function selectEditorSoundscape(
-  context: StateContext,
-  soundscape: Soundscape,
-): void {
-  const { settings } = context.store.getState();
-  updateSelection(context, 'sounds', {
-    sound: createSoundscapeSound(
-      soundscape,
-      settings.editorSelection.sound,
-      getMaxVolume(settings),
-    ),
-    presetId: soundscape.presetId,
-  });
 }
 
 export function selectEditorPreset(

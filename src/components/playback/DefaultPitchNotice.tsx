@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { hasMatchedPitch } from '../../domain/sound/tuning';
 import { useAppData } from '../../hooks/useAppData';
 import { Notice } from '../feedback/Notice';
 
@@ -7,9 +8,7 @@ import { Notice } from '../feedback/Notice';
 export function DefaultPitchNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isDefaultPitch = useAppData(
-    data => data.profile.matchedFreqHz === null,
-  );
+  const isDefaultPitch = useAppData(data => !hasMatchedPitch(data.profile));
   return isDefaultPitch ? (
     <Notice
       icon="pulse"

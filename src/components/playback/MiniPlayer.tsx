@@ -24,6 +24,7 @@ import { Thumbnail } from '../artwork/Thumbnail';
 import { IconButton } from '../controls/IconButton';
 import { PressableScale } from '../controls/PressableScale';
 import { Row } from '../layout/Row';
+import { TouchDelay } from '../layout/TouchDelay';
 import { AppText } from '../text/AppText';
 import { PlaybackToggle } from './PlaybackToggle';
 
@@ -52,7 +53,12 @@ export function MiniPlayer() {
     request?.origin === 'sleep' ? 'SleepMode' : 'Player',
   );
   if (subject === null) {
-    return null;
+    // The second tap of a double tap on Stop must not reach what replaces the pill.
+    return (
+      <View style={styles.formerBounds}>
+        <TouchDelay />
+      </View>
+    );
   }
 
   return (
@@ -133,6 +139,14 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     borderColor: colors.outline,
     backgroundColor: colors.surfaceElevated,
+  },
+  formerBounds: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    top: -(PILL_HEIGHT + spacing.sm),
+    height: PILL_HEIGHT,
+    pointerEvents: 'box-none',
   },
   summary: {
     flex: 1,

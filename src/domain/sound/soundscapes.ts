@@ -103,7 +103,7 @@ export function findSoundscape(
   return SOUNDSCAPES.find(soundscape => soundscape.presetId === presetId);
 }
 
-/** Returns the soundscape `presetId` while `sound` is the same mix, at any volume, balance and pitch. */
+/** Returns the soundscape `presetId` while `sound` is the same mix, at any volume, balance and notch. */
 export function findMatchingSoundscape({
   sound,
   presetId,
@@ -126,8 +126,15 @@ export function createSoundscapeSound(
   return scaleWithinLimit(scaleSound(sound, effectiveVolume), maxVolume);
 }
 
-/** The pitch and the balance describe the user's ears, not a soundscape. */
+/** The notch and the balance describe the user's ears, not a soundscape. */
 function copyHearingFields(target: Sound, source: Sound): Sound {
-  const { centerHz, leftCenterHz, rightCenterHz, balance } = source;
-  return { ...target, centerHz, leftCenterHz, rightCenterHz, balance };
+  return {
+    ...target,
+    centerHz: source.centerHz,
+    leftCenterHz: source.leftCenterHz,
+    rightCenterHz: source.rightCenterHz,
+    notchWidthOct: source.notchWidthOct,
+    notchBase: source.notchBase,
+    balance: source.balance,
+  };
 }

@@ -15,6 +15,7 @@ export function useSourceName(): string {
   const presets = useAppData(data => data.presets);
   const editedPreset = useAppData(findEditedPreset);
   const { getSoundName } = useSoundLabels();
+  const { isolateText } = useFormatters();
   return usePlaybackState(({ request }) => {
     switch (request?.source.kind) {
       case 'noise':
@@ -23,7 +24,7 @@ export function useSourceName(): string {
           ? t('sound.editedName', { name: editedPreset.name })
           : getSoundName(request.source, presets);
       case 'music':
-        return request.source.music.title;
+        return isolateText(request.source.music.title);
       default:
         return '';
     }

@@ -17,6 +17,7 @@ import {
   FIRST_TRIAL,
   TEST_POINT_COUNT,
 } from '../../domain/hearing/calibration';
+import { usePlaybackState } from '../../hooks/playback/usePlayback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../hooks/useBreakpoints';
 import { useFormatters } from '../../hooks/useLocale';
@@ -41,6 +42,10 @@ export function ThresholdTest({
   const { formatFrequency, joinDetails } = useFormatters();
   const { audioRoute } = useServices();
   const isShortScreen = useIsShortScreen();
+  // An answer to a tone that is not playing would be stored as a threshold.
+  const isSilent = usePlaybackState(
+    ({ status }) => status === 'paused' || status === 'failed',
+  );
   // Every trial after the first, so that Back can undo an answer.
   const [laterTrials, setLaterTrials] = useState<CalibrationTrial[]>([]);
   const [isCancelVisible, setIsCancelVisible] = useState(false);
@@ -94,10 +99,15 @@ export function ThresholdTest({
       }
       footer={
         <Columns>
-          <Button label={t('intake.yes')} onPress={() => handleAnswer(true)} />
+          <Button
+            label={t('intake.yes')}
+            isDisabled={isSilent}
+            onPress={() => handleAnswer(true)}
+          />
           <Button
             variant="secondary"
             label={t('intake.no')}
+            isDisabled={isSilent}
             onPress={() => handleAnswer(false)}
           />
         </Columns>

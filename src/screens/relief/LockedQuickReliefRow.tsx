@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Thumbnail } from '../../components/artwork/Thumbnail';
 import { LinkRow } from '../../components/rows/LinkRow';
 import { useIsPremium } from '../../hooks/useSubscription';
-import { getQuickReliefScene } from './getQuickReliefScene';
+import { getQuickReliefScene } from '../../playback/playbackSelectors';
 import { useOpenQuickRelief } from './useOpenQuickRelief';
 
 /** Renders nothing for a subscriber. Keep it mounted, so that Quick Relief starts after a purchase. */

@@ -15,9 +15,9 @@ import { useFormatters } from '../../hooks/useLocale';
 import {
   getArtworkSubject,
   getChoiceArtworkSubject,
+  getQuickReliefScene,
 } from '../../playback/playbackSelectors';
 import { sizes } from '../../theme/layout';
-import { getQuickReliefScene } from './getQuickReliefScene';
 import { useOpenQuickRelief } from './useOpenQuickRelief';
 
 /** Names the sound that Quick Relief is playing, or else the one that a press starts. */

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { PlayerView } from '../../components/playback/player/PlayerView';
 import type { StackScreenProps } from '../../navigation/routes';
+import { getQuickReliefScene } from '../../playback/playbackSelectors';
 import { FlareUpPlanCard } from '../flareUpPlan';
-import { getQuickReliefScene } from './getQuickReliefScene';
 
 export function QuickReliefScreen({
   navigation,

@@ -2,7 +2,10 @@ import { Screen } from '../../components/layout/Screen';
 import { TouchDelay } from '../../components/layout/TouchDelay';
 import { VolumeControl } from '../../components/playback/VolumeControl';
 import { chooseSleepSound } from '../../domain/relief/sleepSound';
-import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
+import {
+  useIsCurrentOrigin,
+  useIsPlaying,
+} from '../../hooks/playback/usePlayback';
 import { useAppData } from '../../hooks/useAppData';
 import { PaletteContext } from '../../hooks/usePalette';
 import { SleepButtons } from './SleepButtons';
@@ -14,6 +17,7 @@ import { SleepTimerChoices } from './SleepTimerChoices';
 /** Stays open when the sound ends, so that a bright screen never appears by itself. */
 export function SleepModeScreen() {
   const isActive = useIsCurrentOrigin('sleep');
+  const isPlaying = useIsPlaying('sleep');
   const hasSound = useAppData(data => chooseSleepSound(data) !== null);
   return (
     <PaletteContext value="sleep">
@@ -21,8 +25,8 @@ export function SleepModeScreen() {
         footer={
           <>
             <SleepButtons isActive={isActive} hasSound={hasSound} />
-            {/* Play and Done appear where Stop was. */}
-            {!isActive && <TouchDelay />}
+            {/* Play and Stop replace each other under the finger. */}
+            <TouchDelay key={`${isActive}-${isPlaying}`} />
           </>
         }
       >

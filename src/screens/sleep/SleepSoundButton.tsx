@@ -5,8 +5,10 @@ import { PressableScale } from '../../components/controls/PressableScale';
 import { Icon } from '../../components/icons/Icon';
 import { SoundPickerSheet } from '../../components/playback/soundPicker/SoundPickerSheet';
 import { AppText } from '../../components/text/AppText';
+import { isSoundExcluded } from '../../domain/relief/exclusions';
 import { chooseSleepSound } from '../../domain/relief/sleepSound';
 import { getSoundKey } from '../../domain/sound/soundCatalog';
+import { useSoundLabels } from '../../hooks/playback/useSoundLabels';
 import { useAction } from '../../hooks/useAction';
 import { useAppData } from '../../hooks/useAppData';
 import { selectSleepSound } from '../../state/sleepActions';
@@ -21,6 +23,14 @@ export function SleepSoundButton() {
     const choice = chooseSleepSound(data);
     return choice && getSoundKey(choice);
   });
+  const { getSoundName } = useSoundLabels();
+  const excludedPresetName = useAppData(
+    ({ presets, relief, settings: { sleepSelection } }) =>
+      sleepSelection.presetId !== null &&
+      isSoundExcluded(relief, sleepSelection)
+        ? getSoundName(sleepSelection, presets)
+        : null,
+  );
   const runSelectSleepSound = useAction(selectSleepSound);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -37,6 +47,11 @@ export function SleepSoundButton() {
         </AppText>
         <Icon name="chevron-expand" size={iconSizes.sm} />
       </PressableScale>
+      {excludedPresetName !== null && (
+        <AppText variant="caption" align="center">
+          {t('relief.excludedToast', { name: excludedPresetName })}
+        </AppText>
+      )}
       <SoundPickerSheet
         isVisible={isSheetVisible}
         title={t('sleep.soundTitle')}

@@ -53,7 +53,12 @@ export function SoundsFooter({ onResize }: { onResize(height: number): void }) {
 function PlaySoundButton() {
   const { t } = useTranslation();
   const { startPlayback } = useSelectionControls('sounds');
-  const name = useEditorSound(useSoundLabels().getMixName);
+  const { getMixName, listMixDescriptions } = useSoundLabels();
+  // With large text, the full description would cover the list.
+  const isLargeText = useIsLargeText();
+  const name = useEditorSound(sound =>
+    isLargeText ? getMixName(sound) : listMixDescriptions(sound)[0],
+  );
   return (
     <Button
       icon="play"

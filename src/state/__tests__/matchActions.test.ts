@@ -1,4 +1,5 @@
 import { FAKE_NOW } from '../../../dev/fakes/FakeClock';
+import { createExclusions } from '../../../dev/testing/createExclusions';
 import { createTestContext } from '../../../dev/testing/createTestContext';
 import type { PitchMatch } from '../../domain/hearing/pitchMatch';
 import { DEFAULT_SOUND, type Sound } from '../../domain/schemas/sound';
@@ -35,18 +36,7 @@ describe('savePitchMatch', () => {
 
   it('does not select notched noise when it is excluded', () => {
     const context = createTestContext({
-      data: {
-        relief: [
-          {
-            soundKey: 'notched',
-            wins: 0,
-            trials: 0,
-            score: 0.5,
-            lastUsedAt: null,
-            isExcluded: true,
-          },
-        ],
-      },
+      data: { relief: createExclusions('notched') },
     });
 
     savePitchMatch(context, MATCH);
@@ -54,6 +44,19 @@ describe('savePitchMatch', () => {
     expect(
       context.store.getState().settings.editorSelection.sound.noiseType,
     ).toBe('pink');
+  });
+
+  it('retunes a sound that Sleep Mode kept from a deleted preset', () => {
+    const context = createTestContext();
+    const sound: Sound = { ...DEFAULT_SOUND, noiseType: 'notched' };
+    updateSettings(context, {
+      sleepSelection: { sound, presetId: 'deleted', timerMin: null },
+    });
+
+    savePitchMatch(context, MATCH);
+
+    const { sleepSelection } = context.store.getState().settings;
+    expect(sleepSelection.sound.centerHz).toBe(8000);
   });
 
   it('records the time of the match', () => {

@@ -11,6 +11,7 @@ import { BottomFade } from '../../artwork/BottomFade';
 import { IconButtonFillContext } from '../../controls/IconButton';
 import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '../../layout/ScreenHeader';
 import { ScrollFrame } from '../../layout/ScrollFrame';
+import { TouchDelay } from '../../layout/TouchDelay';
 import { AppText } from '../../text/AppText';
 import { AnimatedArtwork } from './AnimatedArtwork';
 
@@ -27,6 +28,8 @@ interface PlayerFrameProps extends PropsWithChildren {
   subject: ArtworkSubject;
   /** Stays in view while `children` scroll. */
   footer: ReactNode;
+  /** Identifies the set of controls. A new one starts the touch delay. */
+  stepKey: string;
 }
 
 /** A screen over full-bleed artwork. Long content moves the picture up instead of covering it. */
@@ -34,6 +37,7 @@ export function PlayerFrame({
   title,
   subject,
   footer,
+  stepKey,
   children,
 }: PlayerFrameProps) {
   const insets = useSafeAreaInsets();
@@ -78,6 +82,7 @@ export function PlayerFrame({
           {children}
         </View>
       </ScrollFrame>
+      <TouchDelay key={stepKey} />
     </View>
   );
 }

@@ -60,6 +60,7 @@ export function PlayerView({
       <PlayerFrame
         title={title}
         subject={shownSubject}
+        stepKey="ended"
         footer={<EndedButtons request={stateBeforeStop.request} />}
       >
         <AppText role="heading" variant="title" align="center">
@@ -72,6 +73,7 @@ export function PlayerView({
     <PlayerFrame
       title={title}
       subject={shownSubject}
+      stepKey="active"
       footer={<PlayerControls origin={origin} />}
     >
       <PlayerHeading />

@@ -4,6 +4,7 @@ import {
   dragSlider,
   openMoreItem,
   pressButton,
+  runAndRender,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
 import { NOISE_TYPES } from '../../../domain/schemas/sound';
@@ -65,6 +66,30 @@ describe('Quick Relief', () => {
     await pressButton('Quick Relief');
 
     expect(playback.stateStore.getState().status).toBe('stopped');
+  });
+
+  it('starts after a purchase from its locked row', async () => {
+    const { playback } = await renderApp({ scenario: 'free' });
+    await pressButton('Quick Relief');
+
+    await pressButton('Subscribe');
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: { origin: 'quickRelief' },
+    });
+  });
+
+  it('resumes with one tap after another app paused it', async () => {
+    const { playback, services } = await startWithPinkNoise();
+    await runAndRender(() => {
+      services.audioSession.beginInterruption();
+      services.audioSession.endInterruption({ shouldResume: false });
+    });
+
+    await pressButton('Quick Relief');
+
+    expect(playback.stateStore.getState().status).toBe('playing');
   });
 
   it('starts a preset at its lowered volume after a restart', async () => {

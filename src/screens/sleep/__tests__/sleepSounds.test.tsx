@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { createExclusions } from '../../../../dev/testing/createExclusions';
 import type { TestOptions } from '../../../../dev/testing/createTestServices';
 import {
@@ -93,6 +94,14 @@ describe('after the noise in the sound of Sleep Mode is excluded', () => {
     await pressButton(/^Pink noise · 30/);
 
     expect(getSource()?.sound.noiseType).toBe('pink');
+  });
+
+  it('names the sound that was replaced', async () => {
+    await excludeNoiseOfCabinRain();
+
+    await pressButton(/^Sleep Mode/);
+
+    expect(screen.getByText('Cabin rain is set aside')).toBeOnTheScreen();
   });
 
   it('returns to the chosen sound once the noise is brought back', async () => {

@@ -11,6 +11,7 @@ import {
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { renderSounds } from '../../../../dev/testing/renderSounds';
 import { getEffectiveVolume } from '../../../domain/sound/soundVolume';
+import { getNoiseSound } from '../../../playback/playbackSelectors';
 
 describe('a soundscape on the Sounds tab', () => {
   it('plays at the current level', async () => {
@@ -41,6 +42,15 @@ describe('a soundscape on the Sounds tab', () => {
     await pressButton('Play Summer night');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
+  it('is described by the play button after a stop', async () => {
+    const { playback } = await renderSounds('newSubscriber');
+    await pressButton('Play Cabin rain');
+
+    await runAndRender(playback.stop);
+
+    expect(screen.getByText('Play Brown noise with rain')).toBeOnTheScreen();
   });
 
   it('can be edited and saved as a preset', async () => {
@@ -92,6 +102,30 @@ describe('the shelf on Home', () => {
         origin: 'sounds',
         source: { presetId: 'soundscape.cabinRain' },
       },
+    });
+  });
+
+  it('keeps the level of another feature’s sound', async () => {
+    const { playback } = await renderApp({ scenario: 'newSubscriber' });
+    await pressButton('Quick Relief');
+    await dragSlider('Volume', 0.05);
+    await pressButton('Close');
+
+    await pressButton('Play Cabin rain');
+
+    const sound = getNoiseSound(playback.stateStore.getState());
+    expect(getEffectiveVolume(sound!)).toBeCloseTo(0.05);
+  });
+
+  it('plays a locked soundscape after the purchase', async () => {
+    const { playback } = await renderApp({ scenario: 'free' });
+    await pressButton(/Play Cabin rain/);
+
+    await pressButton('Subscribe');
+
+    expect(playback.stateStore.getState()).toMatchObject({
+      status: 'playing',
+      request: { source: { presetId: 'soundscape.cabinRain' } },
     });
   });
 

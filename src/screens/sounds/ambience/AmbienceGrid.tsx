@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SceneCard } from '../../../components/artwork/SceneCard';
 import { IconDisc } from '../../../components/icons/IconDisc';
+import { BADGE_SIZE, LockBadge } from '../../../components/icons/LockBadge';
 import { AMBIENCE_IDS, type AmbienceId } from '../../../domain/schemas/sound';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/layout';
-import { BADGE_SIZE, LockBadge } from '../LockBadge';
 
 const TILE_HEIGHT = 120;
 /** Fits the longest word of any ambience's name at the default text size. */

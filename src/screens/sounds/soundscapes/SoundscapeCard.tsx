@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { SceneCard } from '../../../components/artwork/SceneCard';
+import { BADGE_SIZE, LockBadge } from '../../../components/icons/LockBadge';
 import { PlayDisc } from '../../../components/playback/PlayDisc';
 import type { Soundscape } from '../../../domain/sound/soundscapes';
 import {
@@ -10,7 +11,6 @@ import {
 import { useSoundLabels } from '../../../hooks/playback/useSoundLabels';
 import { useFormatters } from '../../../hooks/useLocale';
 import { isPlayingOrStarting } from '../../../playback/PlaybackState';
-import { BADGE_SIZE, LockBadge } from '../LockBadge';
 import type { SoundscapePlayback } from './useSoundscapePlayback';
 
 const CARD_HEIGHT = 156;

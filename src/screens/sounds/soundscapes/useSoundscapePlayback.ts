@@ -2,7 +2,7 @@ import type { Soundscape } from '../../../domain/sound/soundscapes';
 import { useSelectionControls } from '../../../hooks/playback/useSelectionControls';
 import { useAction } from '../../../hooks/useAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
-import { selectEditorSoundscape } from '../../../state/selectionActions';
+import { selectEditorSoundscape } from '../../../playback/editorPlayback';
 
 export interface SoundscapePlayback {
   isLocked: boolean;

@@ -23,7 +23,7 @@ export function GuidedMatchScreen({
   }
   if (state.phase === 'done') {
     const { ear, toneType, volume } = tone;
-    const { pitches = { both: null, left: null, right: null } } = route.params;
+    const { pitches } = route.params;
     return (
       <MatchResult
         match={setMatchPitch(
