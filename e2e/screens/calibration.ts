@@ -52,11 +52,6 @@ export const calibrationFlows: ScreenFlow[] = [
     options: { scenario: 'newSubscriber', output: 'speaker' },
     async visitStates(app, captureState) {
       const { t } = app;
-      await app.openTab('Sounds');
-      await app.pressButton(t('sounds.binaural'));
-      await captureState('binaural');
-      await app.pressButton(t('common.done'));
-      await app.openTab('Home');
       await app.openMoreItem(t('more.Calibration.title'));
       await captureState('calibration');
     },

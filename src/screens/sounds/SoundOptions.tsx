@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useBreakpoints';
 import { spacing } from '../../theme/layout';
 import { AmbienceOption } from './ambience/AmbienceOption';
 import { BinauralOption } from './binaural/BinauralOption';
 import { ShapeOption } from './shape/ShapeOption';
 import { TimerOption } from './TimerOption';
-import { useIsNarrow } from './useIsNarrow';
 
 /** Four tiles, each of which opens a sheet. */
 export function SoundOptions() {

@@ -10,7 +10,9 @@ import {
   usePlayback,
   usePlaybackState,
 } from '../../../hooks/playback/usePlayback';
+import { useAction } from '../../../hooks/useAction';
 import { useIsShortScreen } from '../../../hooks/useBreakpoints';
+import { playMusic } from '../../../playback/musicPlayback';
 import {
   getArtworkSubject,
   getNoiseSound,
@@ -106,13 +108,17 @@ function EndedButtons({ request }: { request: PlaybackRequest | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const playback = usePlayback();
+  const runPlayMusic = useAction(playMusic);
   return (
     <>
       {request && (
         <Button
           icon="play"
           label={t('player.playAgain')}
-          onPress={() => playback.play(request)}
+          onPress={() =>
+            // A music request holds only the last song of the playlist.
+            request.origin === 'music' ? runPlayMusic() : playback.play(request)
+          }
         />
       )}
       <Button

@@ -55,6 +55,14 @@ async function renderPlayer(request?: Partial<PlaybackRequest>) {
   return app;
 }
 
+async function renderPlaylistPlayer() {
+  const songs = ['Dawn', 'Harbour'].map(createSong);
+  const app = await renderApp({ scenario: 'newSubscriber', data: { songs } });
+  await runAndRender(() => playMusic(app));
+  await pressButton('Dawn');
+  return app;
+}
+
 describe('the mini player', () => {
   it('counts the timer down', async () => {
     const { services } = await renderMiniPlayer();
@@ -135,14 +143,20 @@ describe('the player', () => {
   });
 
   it('skips to the next song', async () => {
-    const songs = ['Dawn', 'Harbour'].map(createSong);
-    const app = await renderApp({ scenario: 'newSubscriber', data: { songs } });
-    await runAndRender(() => playMusic(app));
-    await pressButton('Dawn');
+    await renderPlaylistPlayer();
 
     await pressButton(/^Next/);
 
     expect(screen.getByRole('heading', { name: 'Harbour' })).toBeOnTheScreen();
+  });
+
+  it('plays a finished playlist again from its first song', async () => {
+    const { services } = await renderPlaylistPlayer();
+    await advancePlayback(services, 400);
+
+    await pressButton(/Play again/);
+
+    expect(screen.getByRole('heading', { name: 'Dawn' })).toBeOnTheScreen();
   });
 
   it('links music to its screen', async () => {

@@ -7,10 +7,10 @@ import { TouchDelay } from '../../../components/layout/TouchDelay';
 import { AppText } from '../../../components/text/AppText';
 import type { Preset } from '../../../domain/schemas/preset';
 import { useAction } from '../../../hooks/useAction';
+import { useIsNarrow } from '../../../hooks/useBreakpoints';
 import { updateSelection } from '../../../state/selectionActions';
 import { colors } from '../../../theme/colors';
 import { radii, sizes, spacing } from '../../../theme/layout';
-import { useIsNarrow } from '../useIsNarrow';
 import { usePresetChanges } from './usePresetChanges';
 
 /** Offers to revert or save the unsaved changes of `preset`. Closing it keeps the sound, detached from the preset. */

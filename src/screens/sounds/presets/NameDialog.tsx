@@ -72,7 +72,8 @@ function NameForm({
         label={t('presets.name.label')}
         value={text}
         errorMessage={
-          error && t(`presets.name.${error}`, { maxLength: MAX_NAME_LENGTH })
+          error &&
+          t(`common.nameError.${error}`, { maxLength: MAX_NAME_LENGTH })
         }
         onChangeText={handleChangeText}
         onSubmitEditing={submitName}

@@ -33,7 +33,7 @@ export function SoundscapeShelf() {
   }
 
   return (
-    <View>
+    <View style={styles.shelf}>
       <SectionHeader
         title={t('soundscapes.title')}
         action={
@@ -80,8 +80,10 @@ export function SoundscapeShelf() {
 }
 
 const styles = StyleSheet.create({
+  // The touch target of "See all" already pads the heading.
+  shelf: { marginTop: -spacing.sm },
   list: { marginHorizontal: -spacing.gutter },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  card: { width: 148 },
+  card: { width: 148, minHeight: 136 },
   wideCard: { width: 240 },
 });
