@@ -16,15 +16,3 @@ export function listJournalRecords(
     .reduce<JournalRecord[]>(upsertByDate, journal.slice())
     .reverse();
 }
-
-/** Returns the records whose note contains every word of `query`, in any case. */
-export function searchNotes(
-  records: readonly JournalRecord[],
-  query: string,
-): JournalRecord[] {
-  const words = query.toLowerCase().trim().split(/\s+/);
-  return records.filter(({ note }) => {
-    const lowerCaseNote = note.toLowerCase();
-    return words.every(word => lowerCaseNote.includes(word));
-  });
-}

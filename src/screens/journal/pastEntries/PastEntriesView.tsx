@@ -5,10 +5,8 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '../../../components/controls/TextField';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
-import {
-  listJournalRecords,
-  searchNotes,
-} from '../../../domain/journal/journalList';
+import { listJournalRecords } from '../../../domain/journal/journalList';
+import { searchNotes } from '../../../domain/journal/searchNotes';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppData } from '../../../hooks/useAppData';
 import { useToday } from '../../../hooks/useClockValue';
