@@ -1,8 +1,12 @@
 import type { DateRange } from '../../utils/dateRange';
 import type { LocalDate } from '../../utils/localDate';
 import { calculateMean } from '../../utils/math';
-import { getEntriesInRange } from '../journal/journal';
-import type { JournalEntry, JournalTag } from '../schemas/journal';
+import { getEntriesInRange, hasAnyTag } from '../journal/journal';
+import {
+  JOURNAL_TAGS,
+  type JournalEntry,
+  type JournalTag,
+} from '../schemas/journal';
 import type { Session } from '../schemas/session';
 import { hasClearDifference, MIN_GROUP_SIZE } from './compareRatings';
 
@@ -34,22 +38,31 @@ interface FactorRule {
   isPresent(entry: JournalEntry): boolean | null;
 }
 
-/** An entry from before a tag's first use says nothing about it: the tag may not have existed. */
-function listTagRules<Tag extends string>(
-  journal: readonly JournalEntry[],
-  getTags: (entry: JournalEntry) => Tag[],
-  createFactor: (tag: Tag) => Factor,
-): FactorRule[] {
-  const firstDates = new Map<Tag, LocalDate>();
-  for (const entry of journal) {
-    for (const tag of getTags(entry)) {
-      firstDates.set(tag, firstDates.get(tag) ?? entry.date);
+/** Entries from before the first tag of any kind are left out, since format 1 had no tags. */
+function listTagRules(journal: readonly JournalEntry[]): FactorRule[] {
+  const firstTaggedEntry = journal.find(hasAnyTag);
+  if (!firstTaggedEntry) {
+    return [];
+  }
+  return JOURNAL_TAGS.map(tag => ({
+    factor: { kind: 'tag', tag },
+    isPresent: ({ date, tags }) =>
+      date < firstTaggedEntry.date ? null : tags.includes(tag),
+  }));
+}
+
+/** Entries from before a tag's first use are left out, since the tag did not exist. */
+function listCustomTagRules(journal: readonly JournalEntry[]): FactorRule[] {
+  const firstDates = new Map<string, LocalDate>();
+  for (const { date, customTags } of journal) {
+    for (const name of customTags) {
+      firstDates.set(name, firstDates.get(name) ?? date);
     }
   }
-  return [...firstDates].map(([tag, firstDate]) => ({
-    factor: createFactor(tag),
-    isPresent: entry =>
-      entry.date < firstDate ? null : getTags(entry).includes(tag),
+  return [...firstDates].map(([name, firstDate]) => ({
+    factor: { kind: 'customTag', name },
+    isPresent: ({ date, customTags }) =>
+      date < firstDate ? null : customTags.includes(name),
   }));
 }
 
@@ -73,16 +86,8 @@ function listFactorRules(
       factor: { kind: 'listening' },
       isPresent: ({ date }) => listeningDates.has(date),
     },
-    ...listTagRules(
-      journal,
-      entry => entry.tags,
-      tag => ({ kind: 'tag', tag }),
-    ),
-    ...listTagRules(
-      journal,
-      entry => entry.customTags,
-      name => ({ kind: 'customTag', name }),
-    ),
+    ...listTagRules(journal),
+    ...listCustomTagRules(journal),
   ];
 }
 

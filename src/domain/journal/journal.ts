@@ -100,13 +100,12 @@ export function hasAnyRating(draft: JournalDraft): boolean {
   return JOURNAL_METRICS.some(metric => draft[metric] !== null);
 }
 
+export function hasAnyTag({ tags, customTags }: JournalDraft): boolean {
+  return tags.length + customTags.length > 0;
+}
+
 export function isDraftEmpty(draft: JournalDraft): boolean {
-  const { tags, customTags, note } = draft;
-  return (
-    !hasAnyRating(draft) &&
-    tags.length + customTags.length === 0 &&
-    note.trim() === ''
-  );
+  return !hasAnyRating(draft) && !hasAnyTag(draft) && draft.note.trim() === '';
 }
 
 export function shouldOfferSupport({ distress, mood }: JournalDraft): boolean {

@@ -66,9 +66,25 @@ describe('findPatterns', () => {
     ).toEqual([]);
   });
 
-  it('does not count the days before a tag’s first use as days without it', () => {
+  it('does not count the days before any tag as days without one', () => {
     expect(
       findPatterns(createJournal({}, { tags: ['caffeine'] }), [], RANGE),
+    ).toEqual([]);
+  });
+
+  it('compares a built-in tag with earlier days once any tag was used', () => {
+    const journal = createJournal({ tags: ['unwell'] }, { tags: ['exercise'] });
+
+    expect(findPatterns(journal, [], RANGE)).toContainEqual({
+      factor: { kind: 'tag', tag: 'exercise' },
+      withFactor: { dayCount: 14, meanDistress: 3 },
+      withoutFactor: { dayCount: 6, meanDistress: 8 },
+    });
+  });
+
+  it('does not count the days before a custom tag as days without it', () => {
+    expect(
+      findPatterns(createJournal({}, { customTags: ['Travel'] }), [], RANGE),
     ).toEqual([]);
   });
 
