@@ -42,7 +42,6 @@ export function LabeledSlider({
       <Row aria-hidden gap={0} justify="space-between" style={styles.labels}>
         <AppText
           variant="label"
-
           style={[styles.label, isStacked && styles.stackedLabel]}
         >
           {label}

@@ -1,7 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   type AccessibilityActionEvent,
+  type GestureResponderEvent,
   I18nManager,
   Platform,
   StyleSheet,
@@ -13,10 +14,17 @@ import { sizes } from '../../theme/layout';
 import { clamp } from '../../utils/math';
 
 const THUMB_SIZE = 24;
+/** Below the 10 points at which iOS begins to scroll. */
+const MAX_TAP_DISTANCE = 8;
 // Android multiplies the track color by the opacity of its own drawable.
 const TRACK_COLORS = Platform.select({
   android: { default: colors.textSecondary, sleep: sleepColors.textSecondary },
   default: { default: colors.track, sleep: sleepColors.outline },
+});
+// Android draws the fill over the track, and iOS beside it.
+const UNSET_FILL_COLOR = Platform.select({
+  android: colors.transparent,
+  default: colors.track,
 });
 const THUMB_COLORS = {
   default: colors.inverseSurface,
@@ -61,6 +69,7 @@ export function Slider({
 }: SliderProps) {
   // Sending values back to the native slider during a drag makes its thumb jump.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  const touchRef = useRef({ startY: 0, currentY: 0 });
   const palette = usePalette();
   const fillColor = usePaletteColor(color, 'textSecondary');
   const isUnset = unsetLabel !== undefined;
@@ -70,9 +79,23 @@ export function Slider({
     return clamp(Number(rawValue.toFixed(6)), minimumValue, upperLimit);
   }
 
+  function handleTouchStart({ nativeEvent: { pageY } }: GestureResponderEvent) {
+    touchRef.current = { startY: pageY, currentY: pageY };
+  }
+
+  function handleTouchMove({ nativeEvent: { pageY } }: GestureResponderEvent) {
+    touchRef.current.currentY = pageY;
+  }
+
   function handleSlidingComplete(rawValue: number) {
     setDragStartValue(null);
-    onCommit(normalizeValue(rawValue));
+    // iOS also completes a touch on the thumb that became a scroll, which must not set the slider.
+    const { startY, currentY } = touchRef.current;
+    const isScroll =
+      rawValue === value && Math.abs(currentY - startY) > MAX_TAP_DISTANCE;
+    if (!(isUnset && isScroll)) {
+      onCommit(normalizeValue(rawValue));
+    }
   }
 
   function handleAccessibilityAction({
@@ -99,6 +122,8 @@ export function Slider({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       style={styles.container}
       onAccessibilityAction={handleAccessibilityAction}
+      onTouchStart={handleTouchStart}
+      onTouchMove={handleTouchMove}
     >
       <View aria-hidden>
         <NativeSlider
