@@ -10,11 +10,14 @@ import type { UserData } from '../src/domain/schemas/appData';
 import { EARS } from '../src/domain/schemas/calibration';
 import { EXERCISE_IDS } from '../src/domain/schemas/cbt';
 import { PROGRAM_IDS } from '../src/domain/schemas/program';
+import { DEFAULT_SOUND } from '../src/domain/schemas/sound';
+import { createRange } from '../src/utils/math';
 import type { AppDriver } from './support/AppDriver';
 import { test } from './support/test';
 
 /** WebKit prints a CSS pixel at 0.8 pt, and Chromium at 0.75 pt. */
 const WEBKIT_PRINT_SCALE = 0.8 / 0.75;
+const LONG_NAME = 'WOODWORK WITH MY GRANDSON ON WEDNESDAY';
 const LONG_QUESTION =
   'Could my jaw or my neck have something to do with the way it changes between morning and evening?';
 
@@ -52,11 +55,33 @@ async function substituteBundledFont(page: Page) {
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** Fills every section, with all six red flags, three patterns and three long questions. */
+function createLongNames(nameCount: number): string[] {
+  return createRange(nameCount).map(index => `${LONG_NAME} ${index}`);
+}
+
+/** Fills every section, with all six red flags, three patterns, six exclusions, and long questions and names. */
 function createFullData(): UserData {
   const data = createScenarioData('premium', new Date(FAKE_NOW));
+  const presets = createLongNames(10).map((name, index) => ({
+    ...DEFAULT_SOUND,
+    id: `preset-${index}`,
+    name,
+    volume: (index + 1) / 20,
+    folderId: null,
+    timerMin: null,
+    createdAt: FAKE_NOW,
+  }));
   return {
     ...data,
+    presets,
+    relief: presets.map(({ id }, index) => ({
+      soundKey: `preset:${id}`,
+      wins: 10,
+      trials: 20,
+      score: 0.5,
+      lastUsedAt: null,
+      isExcluded: index >= 4,
+    })),
     profile: {
       ...data.profile,
       leftMatchedFreqHz: 6250,
@@ -73,7 +98,7 @@ function createFullData(): UserData {
     },
     journal: data.journal.map(entry =>
       entry.tags.length > 0
-        ? { ...entry, tags: ['loudPlace', 'caffeine', 'jawOrNeck'] }
+        ? { ...entry, tags: [], customTags: createLongNames(3) }
         : entry,
     ),
     programs: PROGRAM_IDS.map(programId =>

@@ -77,10 +77,12 @@ function renderBody(
       ? renderPatternSection(context, summary.patterns)
       : null,
     renderColumns(
-      renderListeningSection(context, summary),
+      [
+        renderListeningSection(context, summary),
+        renderPracticeSection(context, data, summary.range),
+      ],
       renderReliefSection(context, data),
     ),
-    renderPracticeSection(context, data, summary.range),
     html`<footer>${context.t('report.disclaimer')}</footer>`,
   ];
 }

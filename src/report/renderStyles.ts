@@ -45,10 +45,10 @@ export function renderStyles({
     p,
     ol {
       margin: 3px 0 0;
+      overflow-wrap: break-word;
     }
     ol {
       padding-inline-start: 16px;
-      overflow-wrap: break-word;
     }
     section,
     footer {
@@ -72,7 +72,7 @@ export function renderStyles({
     }
     section th,
     section td {
-      padding: 1.5px 0;
+      padding: 1px 0;
       border-bottom: 1px solid ${REPORT_COLORS.border};
     }
     section tr > * + * {
@@ -95,6 +95,15 @@ export function renderStyles({
     }
     .values td {
       font-weight: bold;
+    }
+    .ranking th {
+      width: 100%;
+      max-width: 0;
+      overflow: hidden;
+      text-overflow: ellipsis;
+    }
+    .ranking tr {
+      white-space: nowrap;
     }
     .note,
     thead th {

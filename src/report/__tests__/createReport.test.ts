@@ -1,4 +1,5 @@
 import { FAKE_NOW } from '../../../dev/fakes/FakeClock';
+import { createExclusions } from '../../../dev/testing/createExclusions';
 import { createProgramProgress } from '../../../dev/testing/createProgramProgress';
 import {
   createTestEntry,
@@ -9,6 +10,7 @@ import {
   createTestReport,
   getReportText,
 } from '../../../dev/testing/reportFixtures';
+import { NOISE_TYPES } from '../../domain/schemas/sound';
 
 const TODAY = '2027-01-08';
 
@@ -152,6 +154,12 @@ describe('createReport', () => {
 
     expect(text).toContain(
       '1. Pink noise Preferred in 2 of 3 2. Brown noise Preferred in 0 of 3 Made it worse · White noise',
+    );
+  });
+
+  it('counts the excluded sounds after the first four', () => {
+    expect(getReportText({ relief: createExclusions(...NOISE_TYPES) })).toMatch(
+      /Made it worse( · \w+ noise){4} · 1 more/,
     );
   });
 

@@ -17,7 +17,6 @@ export function renderPitchSection(
   const { t, formatFrequency } = context;
   const title = t('report.pitch.title');
   const datedTitle = renderDatedTitle(context, title, matchedAt);
-  const isFromFormat1 = matchedAt === null;
 
   function formatPitch(frequencyHz: number | null): string {
     return frequencyHz === null
@@ -26,22 +25,21 @@ export function renderPitchSection(
   }
 
   if (leftMatchedFreqHz !== null || rightMatchedFreqHz !== null) {
-    // Format 1 filled in a shared pitch whenever one ear was matched.
-    const sharedHz = isFromFormat1 ? null : matchedFreqHz;
+    // `matchedFreqHz` is left out: format 1 filled it in when one ear was matched, and later saves keep it.
     return renderSection(
       datedTitle,
       renderValueTable([
-        [t('intake.side.left'), formatPitch(leftMatchedFreqHz ?? sharedHz)],
-        [t('intake.side.right'), formatPitch(rightMatchedFreqHz ?? sharedHz)],
+        [t('intake.side.left'), formatPitch(leftMatchedFreqHz)],
+        [t('intake.side.right'), formatPitch(rightMatchedFreqHz)],
       ]),
     );
   }
   if (matchedFreqHz === null) {
     return renderSection(title, renderParagraph(t('report.pitch.notMatched')));
   }
-  // Format 1 also saved a slider that was never moved.
+  // Format 1, which has no `matchedAt`, also saved a slider that was never moved.
   const mayBeUnmatched =
-    isFromFormat1 && matchedFreqHz === DEFAULT_FREQUENCY_HZ;
+    matchedAt === null && matchedFreqHz === DEFAULT_FREQUENCY_HZ;
   return renderSection(datedTitle, [
     renderValueTable([[t('report.pitch.shared'), formatPitch(matchedFreqHz)]]),
     mayBeUnmatched ? renderNote(t('report.pitch.defaultNote')) : null,

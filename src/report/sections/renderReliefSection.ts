@@ -15,12 +15,15 @@ import {
   type ValueRow,
 } from '../layout';
 
-const MAX_RANK_COUNT = 4;
+/** Limits the ranking and the exclusions, so that the report fits one page. */
+const MAX_SOUND_COUNT = 4;
 
 export function renderReliefSection(
-  { t, formatNumber, isolateText, joinDetails }: ReportContext,
+  context: ReportContext,
   data: UserData,
 ): Html {
+  const { t, formatNumber, isolateText } = context;
+
   function getSoundName({ sound, presetId }: SoundChoice): string {
     return (
       getPresetName(t, data.presets, presetId) ??
@@ -29,7 +32,7 @@ export function renderReliefSection(
   }
 
   const rankedRows = listRankedSounds(data)
-    .slice(0, MAX_RANK_COUNT)
+    .slice(0, MAX_SOUND_COUNT)
     .map(({ choice, wins, trials }, index): ValueRow => [
       `${formatNumber(index + 1)}. ${isolateText(getSoundName(choice))}`,
       t('report.relief.result', { winCount: wins, trialCount: trials }),
@@ -42,11 +45,19 @@ export function renderReliefSection(
     return renderSection(title, renderParagraph(t('report.noData')));
   }
   return renderSection(renderTitle(title, t('insights.period.all.name')), [
-    renderValueTable(rankedRows),
-    excludedNames.length > 0
-      ? html`<p>
-          <b>${t('report.relief.worse')}</b> · ${joinDetails(excludedNames)}
-        </p>`
-      : null,
+    html`<div class="ranking">${renderValueTable(rankedRows)}</div>`,
+    excludedNames.length > 0 ? renderExclusions(context, excludedNames) : null,
   ]);
+}
+
+function renderExclusions(
+  { t, joinDetails }: ReportContext,
+  soundNames: readonly string[],
+): Html {
+  const omittedCount = soundNames.length - MAX_SOUND_COUNT;
+  const nameList = joinDetails([
+    ...soundNames.slice(0, MAX_SOUND_COUNT),
+    omittedCount > 0 ? t('report.relief.more', { count: omittedCount }) : null,
+  ]);
+  return html`<p><b>${t('report.relief.worse')}</b> · ${nameList}</p>`;
 }
