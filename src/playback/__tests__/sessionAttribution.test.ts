@@ -1,8 +1,10 @@
 import {
   createNoiseSource,
+  createRequest,
   startPlayback,
 } from '../../../dev/audio/playbackFixtures';
 import { setTimeZone } from '../../../dev/testing/setTimeZone';
+import { getMostUsedSound } from '../../domain/insights/listening';
 import { DEFAULT_SOUND } from '../../domain/schemas/sound';
 
 jest.useFakeTimers();
@@ -40,6 +42,21 @@ describe('the sounds of a session', () => {
       { noiseType: 'pink', durationSec: 35 },
       { noiseType: 'brown', durationSec: 30 },
     ]);
+  });
+
+  it('add up across sessions to the most-used one', async () => {
+    const { playback, audioOutput, store } = await startPlayback();
+    for (const noiseType of ['white', 'pink'] as const) {
+      playback.play(
+        createRequest({ source: createNoiseSource({ noiseType }) }),
+      );
+      await audioOutput.advanceTime(35);
+      playback.updateSource(createNoiseSource({ noiseType: 'brown' }));
+      await audioOutput.advanceTime(30);
+    }
+    playback.stop();
+
+    expect(getMostUsedSound(store.getState().sessions)).toBe('brown');
   });
 
   it('omit a noise at 0%', async () => {

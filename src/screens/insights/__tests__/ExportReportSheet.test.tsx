@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
-  openMoreItem,
   pressButton,
   selectRadio,
   typeText,
 } from '../../../../dev/testing/interactions';
 import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderComponent } from '../../../../dev/testing/renderApp';
+import { ExportReportSheet } from '../ExportReportSheet';
 
 const QUESTION = 'Would a hearing aid help?';
 
@@ -16,11 +16,13 @@ async function addQuestion(questionNumber: number) {
 }
 
 describe('the PDF export', () => {
-  async function openExportSheet() {
-    const app = await renderApp({ scenario: 'premium' });
-    await openMoreItem('Insights');
-    await pressButton('Export PDF');
-    return app;
+  function openExportSheet() {
+    return renderComponent(
+      <ExportReportSheet isVisible onDismiss={() => {}} />,
+      {
+        scenario: 'newSubscriber',
+      },
+    );
   }
 
   it('uses the chosen language for the report only', async () => {

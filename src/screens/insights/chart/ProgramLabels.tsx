@@ -17,10 +17,18 @@ interface ProgramLabelsProps {
   geometry: PlotGeometry;
 }
 
+/** A label that was moved inside the plot keeps its text on the side of its span. */
+function getJustification(x: number, centeredX: number) {
+  if (x === centeredX) {
+    return 'center';
+  }
+  return x < centeredX ? 'flex-end' : 'flex-start';
+}
+
 /** Names the spans at the foot of the plot, except where a name would cover another. */
 export function ProgramLabels({ programSpans, geometry }: ProgramLabelsProps) {
   const { t } = useTranslation();
-  const labels: { x: number; text: string }[] = [];
+  const labels: { x: number; centeredX: number; text: string }[] = [];
   for (const span of programSpans) {
     const bounds = getSpanBounds(span, geometry);
     const centeredX = bounds.x + (bounds.width - LABEL_WIDTH) / 2;
@@ -29,21 +37,29 @@ export function ProgramLabels({ programSpans, geometry }: ProgramLabelsProps) {
       bounds.width >= MIN_SPAN_WIDTH &&
       labels.every(label => Math.abs(label.x - x) >= LABEL_WIDTH)
     ) {
-      labels.push({ x, text: t(`programs.name.${span.programId}`) });
+      labels.push({ x, centeredX, text: t(`programs.name.${span.programId}`) });
     }
   }
   // A spacer positions each label, because phones swap `left` and `right` in a right-to-left layout.
-  return labels.map(({ x, text }) => (
+  return labels.map(({ x, centeredX, text }) => (
     <Row key={x} aria-hidden isAlwaysLtr gap={0} style={styles.row}>
       <View style={{ width: x }} />
-      <AppText
-        variant="tab"
-        align="center"
-        color={colors.accent}
-        style={styles.label}
+      <Row
+        isAlwaysLtr
+        style={[
+          styles.label,
+          { justifyContent: getJustification(x, centeredX) },
+        ]}
       >
-        {text}
-      </AppText>
+        <AppText
+          variant="tab"
+          align="center"
+          color={colors.accent}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+      </Row>
     </Row>
   ));
 }
@@ -54,5 +70,6 @@ const styles = StyleSheet.create({
     bottom: PLOT_PADDING + spacing.xs,
     width: '100%',
   },
-  label: { width: LABEL_WIDTH },
+  label: { width: LABEL_WIDTH, paddingHorizontal: spacing.xs },
+  text: { flexShrink: 1 },
 });

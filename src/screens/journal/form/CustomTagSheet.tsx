@@ -76,7 +76,8 @@ export function CustomTagSheet({
         placeholder={t('journal.tags.placeholder')}
         value={text}
         errorMessage={
-          error && t(`presets.name.${error}`, { maxLength: MAX_NAME_LENGTH })
+          error &&
+          t(`common.nameError.${error}`, { maxLength: MAX_NAME_LENGTH })
         }
         onChangeText={changeText}
         onSubmitEditing={submitTag}

@@ -55,10 +55,11 @@ const styles = StyleSheet.create({
   ratings: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-between',
     gap: spacing.xs + spacing.xxs,
   },
   // Reversed, so that a screen reader says the name before the value.
   rating: { flexDirection: 'column-reverse', gap: spacing.xxs },
-  fifth: { flexGrow: 1, minWidth: '17%' },
+  fifth: { minWidth: '17%' },
   half: { minWidth: '48%', maxWidth: '100%' },
 });
