@@ -26,11 +26,14 @@ export const helpFlows: ScreenFlow[] = [
   },
   {
     name: 'help-talk',
-    options: { scenario: 'free', region: 'GB' },
+    options: { scenario: 'free', region: 'GB', links: 'fail' },
     async visitStates(app, captureState) {
       const { t } = app;
       await openHelpItem(app, t('talk.title'));
       await captureState('default');
+      app.allowLoggedErrors('systemLinks.openUrl');
+      await app.pressButton('116 123');
+      await captureState('call-failed');
       await app.pressButton(t('talk.regionTitle'));
       await captureState('regions');
       await app.selectRadio(t('talk.region.JP'));
@@ -49,8 +52,6 @@ export const helpFlows: ScreenFlow[] = [
       await captureState('list');
       await app.pressButton(t('learn.article.newToTinnitus'));
       await captureState('article');
-      await app.page.getByRole('link').first().scrollIntoViewIfNeeded();
-      await captureState('sources');
     },
   },
   {

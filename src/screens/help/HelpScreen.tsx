@@ -13,7 +13,7 @@ import { CalmingTools } from './CalmingTools';
 import { ReassuranceCards } from './ReassuranceCards';
 import { useHelplines } from './useHelplines';
 
-/** Free, and usable before the intake. Nothing here leads to the tabs or to the Paywall. */
+/** Free, and usable before the intake. Nothing here leads to the tabs. */
 export function HelpScreen({ navigation }: StackScreenProps<'Help'>) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();

@@ -34,7 +34,7 @@ export function HomeHeader() {
   );
   return (
     <>
-      <Row gap={spacing.xs} style={styles.row}>
+      <Row gap={spacing.xs}>
         <HelpButton />
         <View style={styles.center}>
           <Row justify="center">
@@ -56,7 +56,6 @@ export function HomeHeader() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
   center: { flex: 1 },
   moreButton: { alignItems: 'flex-end', width: MORE_BUTTON_WIDTH },
 });

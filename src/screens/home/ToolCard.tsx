@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Artwork } from '../../components/artwork/Artwork';
 import { SceneCard } from '../../components/artwork/SceneCard';
-import { LockIcon } from '../../components/icons/LockIcon';
+import { LockBadge } from '../../components/icons/LockBadge';
 import { PressableCard } from '../../components/layout/Card';
 import { AppText } from '../../components/text/AppText';
 import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 
 const TOOL_SCENES = {
   ReliefEngine: 'ocean',
@@ -30,11 +30,7 @@ export function ToolCard({ routeName, isBanner, isLocked }: ToolCardProps) {
   const subject = TOOL_SCENES[routeName];
   const title = t(`more.${routeName}.title`);
   const description = t(`more.${routeName}.description`);
-  const badge = isLocked && (
-    <View style={styles.badge}>
-      <LockIcon />
-    </View>
-  );
+  const badge = isLocked && <LockBadge />;
 
   function openTool() {
     navigation.navigate(routeName);
@@ -46,7 +42,6 @@ export function ToolCard({ routeName, isBanner, isLocked }: ToolCardProps) {
       title={title}
       subtitle={description}
       badge={badge}
-      style={styles.banner}
       onPress={openTool}
     />
   ) : (
@@ -66,13 +61,7 @@ export function ToolCard({ routeName, isBanner, isLocked }: ToolCardProps) {
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: 156 },
   card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   scene: { alignItems: 'flex-end', height: 92, padding: spacing.sm },
   text: { padding: spacing.md, paddingTop: spacing.sm },
-  badge: {
-    padding: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.backdrop,
-  },
 });
