@@ -1,5 +1,8 @@
 import type { ScreenFlow } from './ScreenFlow';
 
+/** These questions have the layout and the options of the one before them. */
+const REPEATED_LAYOUTS = ['focus', 'hearing', 'dizziness'];
+
 export const onboardingFlows: ScreenFlow[] = [
   {
     name: 'welcome',
@@ -30,7 +33,9 @@ export const onboardingFlows: ScreenFlow[] = [
       await app.pressButton(t('welcome.start'));
       for (const [stateName, answer] of Object.entries(answers)) {
         await app.selectRadio(answer);
-        await captureState(stateName);
+        if (!REPEATED_LAYOUTS.includes(stateName)) {
+ await captureState(stateName);
+}
         await app.pressButton(t('common.continue'));
       }
       await captureState('advice');

@@ -6,21 +6,22 @@ import { PlayButton } from '../../components/playback/PlayButton';
 import { AppText } from '../../components/text/AppText';
 import type { SoundChoice, SoundKey } from '../../domain/schemas/sound';
 import type { PlaybackOrigin } from '../../domain/sound/origins';
-import { getSoundKey } from '../../domain/sound/soundCatalog';
 import {
   isCurrentOrigin,
   usePlayback,
-  usePlaybackState,
-  usePlayingValue,
 } from '../../hooks/playback/usePlayback';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useVolume } from '../../hooks/playback/useVolume';
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
+import { useAction } from '../../hooks/useAction';
 import { useAppDataReader } from '../../hooks/useAppData';
 import { useFormatters } from '../../hooks/useLocale';
 import { createOriginSource } from '../../playback/soundActions';
+import { selectSleepSound } from '../../state/sleepActions';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { usePlanSound } from './usePlanSound';
+import { useSoundStatus } from './useSoundStatus';
 
 interface PlanSoundRowProps {
   soundKey: SoundKey;
@@ -35,16 +36,18 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
   const readAppData = useAppDataReader();
   const { value: volume } = useVolume(origin);
   const planSound = usePlanSound(soundKey);
-  const playingSoundKey = usePlayingValue(origin, source =>
-    source.kind === 'noise' ? getSoundKey(source) : null,
-  );
-  const hasOtherSound = usePlaybackState(
-    ({ request }) => request !== null && request.origin !== origin,
-  );
-  const isPlaying = playingSoundKey === soundKey;
+  const { isPlaying, hasOtherOrigin } = useSoundStatus(origin, soundKey);
+  const runSelectSleepSound = useAction(selectSleepSound);
+  const sleepControls = useSelectionControls('sleep');
 
   /** Within a session of `origin`, changes the sound and keeps the timer. */
   function playChoice(choice: SoundChoice) {
+    // Sleep Mode plays and names its stored selection.
+    if (origin === 'sleep') {
+      runSelectSleepSound(choice);
+      sleepControls.startPlayback();
+      return;
+    }
     const source = createOriginSource(readAppData().settings, origin, choice);
     if (isCurrentOrigin(playback, origin)) {
       playback.updateSource(source);
@@ -67,7 +70,7 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
       <Icon name="musical-notes-outline" />
       <View style={styles.name}>
         <AppText>{joinDetails([name, formatVolume(volume)])}</AppText>
-        {hasOtherSound && (
+        {hasOtherOrigin && (
           <AppText variant="caption" color={colors.textSecondary}>
             {t('help.sound.replaces')}
           </AppText>

@@ -1,2 +1,3 @@
 export { FlareUpPlanCard } from './FlareUpPlanCard';
 export { FlareUpPlanScreen } from './FlareUpPlanScreen';
+export { useSoundStatus } from './useSoundStatus';

@@ -5,6 +5,8 @@ import { Columns } from '../../components/layout/Columns';
 import { PlaybackNotice } from '../../components/playback/PlaybackNotice';
 import { VolumeControl } from '../../components/playback/VolumeControl';
 import { findFallbackNoise } from '../../domain/relief/exclusions';
+import { chooseSleepSound } from '../../domain/relief/sleepSound';
+import type { PlaybackOrigin } from '../../domain/sound/origins';
 import { useIsCurrentOrigin } from '../../hooks/playback/usePlayback';
 import { useAppData } from '../../hooks/useAppData';
 import { HELP_BREATHING_MIN } from './HelpBreathingScreen';
@@ -12,17 +14,21 @@ import { SoftSoundTile } from './SoftSoundTile';
 import { StopHelpSoundButton } from './StopHelpSoundButton';
 import { ToolTile } from './ToolTile';
 
-export function CalmingTools() {
+export function CalmingTools({ origin }: { origin: PlaybackOrigin }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useAppData(data => data.profile);
   const relief = useAppData(data => data.relief);
-  const hasHelpSound = useIsCurrentOrigin('help');
-  const softSound = findFallbackNoise({ profile, relief });
+  const settings = useAppData(data => data.settings);
+  const hasOwnSound = useIsCurrentOrigin(origin);
+  const softSound =
+    origin === 'sleep'
+      ? chooseSleepSound({ profile, relief, settings })
+      : findFallbackNoise({ profile, relief });
   return (
     <>
       <Columns>
-        {softSound && <SoftSoundTile choice={softSound} />}
+        {softSound && <SoftSoundTile origin={origin} choice={softSound} />}
         <ToolTile
           subject="relaxedBreathing"
           icon="leaf-outline"
@@ -31,11 +37,11 @@ export function CalmingTools() {
           onPress={() => navigation.navigate('HelpBreathing')}
         />
       </Columns>
-      {hasHelpSound && (
+      {hasOwnSound && (
         <Card>
-          <PlaybackNotice origin="help" />
-          <VolumeControl origin="help" />
-          <StopHelpSoundButton />
+          <PlaybackNotice origin={origin} />
+          <VolumeControl origin={origin} />
+          <StopHelpSoundButton origin={origin} />
         </Card>
       )}
     </>

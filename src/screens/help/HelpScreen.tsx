@@ -14,16 +14,18 @@ import { ReassuranceCards } from './ReassuranceCards';
 import { useHelplines } from './useHelplines';
 
 /** Free, and usable before the intake. Nothing here leads to the tabs. */
-export function HelpScreen({ navigation }: StackScreenProps<'Help'>) {
+export function HelpScreen({ navigation, route }: StackScreenProps<'Help'>) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const { crisisLines } = useHelplines();
+  // Sleep Mode has no mini player, so a sound that starts over it must be its own.
+  const origin = route.params?.palette === 'sleep' ? 'sleep' : 'help';
 
   return (
     <HeroScreen subject="help" header={<ScreenHeader backIcon="close" />}>
       <PageTitle title={t('help.heading')} />
       <ReassuranceCards />
-      <CalmingTools />
+      <CalmingTools origin={origin} />
       <SettingsGroup>
         <SettingsRow
           icon="call-outline"
@@ -42,7 +44,7 @@ export function HelpScreen({ navigation }: StackScreenProps<'Help'>) {
           onPress={() => navigation.navigate('Learn')}
         />
       </SettingsGroup>
-      <FlareUpPlanCard origin="help" />
+      <FlareUpPlanCard origin={origin} />
       <AppText variant="caption" align="center" color={colors.textSecondary}>
         {t('help.notice')}
       </AppText>

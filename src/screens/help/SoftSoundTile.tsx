@@ -1,49 +1,51 @@
 import { useTranslation } from 'react-i18next';
 import type { SoundChoice } from '../../domain/schemas/sound';
+import type { PlaybackOrigin } from '../../domain/sound/origins';
 import { getSoundKey } from '../../domain/sound/soundCatalog';
-import {
-  usePlayback,
-  usePlaybackState,
-  usePlayingValue,
-} from '../../hooks/playback/usePlayback';
+import { usePlayback } from '../../hooks/playback/usePlayback';
+import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
+import { useSoundName } from '../../hooks/playback/useSoundName';
 import { useVolume } from '../../hooks/playback/useVolume';
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useLocale';
+import { getChoiceArtworkSubject } from '../../playback/playbackSelectors';
 import { playSound } from '../../playback/soundActions';
+import { useSoundStatus } from '../flareUpPlan';
 import { ToolTile } from './ToolTile';
 
-export function SoftSoundTile({ choice }: { choice: SoundChoice }) {
-  const { noiseType } = choice.sound;
+interface SoftSoundTileProps {
+  origin: PlaybackOrigin;
+  choice: SoundChoice;
+}
+
+export function SoftSoundTile({ origin, choice }: SoftSoundTileProps) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
   const formatVolume = useVolumeFormatter();
   const playback = usePlayback();
   const runPlaySound = useAction(playSound);
-  const { value: volume } = useVolume('help');
-  const playingSoundKey = usePlayingValue('help', source =>
-    source.kind === 'noise' ? getSoundKey(source) : null,
-  );
-  const hasOtherSound = usePlaybackState(
-    ({ request }) => request !== null && request.origin !== 'help',
-  );
-  const isPlaying = playingSoundKey === noiseType;
+  const sleepControls = useSelectionControls('sleep');
+  const name = useSoundName(choice);
+  const { value: volume } = useVolume(origin);
+  const { isPlaying, hasOtherOrigin } = useSoundStatus(origin, getSoundKey(choice));
 
   function playSoftSound() {
-    runPlaySound('help', { ...choice, timerMin: null });
+    if (origin === 'sleep') {
+      sleepControls.startPlayback();
+    } else {
+      runPlaySound(origin, { ...choice, timerMin: null });
+    }
   }
 
   return (
     <ToolTile
-      subject={noiseType}
+      subject={getChoiceArtworkSubject(choice)}
       icon={isPlaying ? 'stop' : 'play'}
       isIconOverArtwork
       title={t('help.sound.title')}
-      subtitle={joinDetails([
-        t(`sound.noiseName.${noiseType}`),
-        formatVolume(volume),
-      ])}
-      note={hasOtherSound ? t('help.sound.replaces') : undefined}
+      subtitle={joinDetails([name, formatVolume(volume)])}
+      note={hasOtherOrigin ? t('help.sound.replaces') : undefined}
       isActive={isPlaying}
       onPress={isPlaying ? playback.stop : playSoftSound}
     />

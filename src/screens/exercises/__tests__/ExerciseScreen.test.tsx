@@ -9,19 +9,18 @@ import {
   selectRadio,
   typeText,
 } from '../../../../dev/testing/interactions';
-import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { restartApp } from '../../../../dev/testing/renderApp';
+import { renderRoutes } from '../../../../dev/testing/renderRoutes';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 
-async function openListItem(name: RegExp) {
-  await openTab('Programs');
-  await selectRadio('Exercises');
-  await pressButton(name);
+function renderList(data?: TestOptions['data']) {
+  return renderRoutes([{ name: 'Exercises' }], { scenario: 'newSubscriber', data });
 }
 
 async function renderListItem(name: RegExp, data?: TestOptions['data']) {
-  const app = await renderApp({ scenario: 'newSubscriber', data });
-  await openListItem(name);
+  const app = await renderList(data);
+  await pressButton(name);
   return app;
 }
 
@@ -67,7 +66,9 @@ describe('written exercise', () => {
     await typeText('What went through your mind?', 'Not again');
 
     await restartApp(services);
-    await openListItem(/Continue your draft/);
+    await openTab('Programs');
+    await selectRadio('Exercises');
+    await pressButton(/Continue your draft/);
 
     expect(screen.getByDisplayValue('Not again')).toBeOnTheScreen();
   });
@@ -160,10 +161,14 @@ describe('relaxed breathing', () => {
     expect(screen.getByText('Breath 2 of 18')).toBeOnTheScreen();
   });
 
-  it('keeps the display on until it is paused', async () => {
+  it('keeps the display on while it runs', async () => {
     const { services } = await renderListItem(/Relaxed breathing/);
-    expect(services.screenWakeLock.isHeld).toBe(true);
 
+    expect(services.screenWakeLock.isHeld).toBe(true);
+  });
+
+  it('lets the display turn off while it is paused', async () => {
+    const { services } = await renderListItem(/Relaxed breathing/);
     await pressButton('Pause');
 
     expect(services.screenWakeLock.isHeld).toBe(false);
@@ -185,7 +190,7 @@ describe('relaxed breathing', () => {
   });
 
   it('leaves a playing sound running', async () => {
-    const { playback } = await renderApp({ scenario: 'newSubscriber' });
+    const { playback } = await renderList();
     await runAndRender(() =>
       playback.play({
         origin: 'quickRelief',
@@ -198,7 +203,7 @@ describe('relaxed breathing', () => {
         timerMin: null,
       }),
     );
-    await openListItem(/Relaxed breathing/);
+    await pressButton(/Relaxed breathing/);
     await pressButton('Pause');
     await pressButton('Close');
 

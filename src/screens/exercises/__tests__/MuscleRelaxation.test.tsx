@@ -1,21 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTimers,
-  openTab,
   pressButton,
   runAndRender,
   selectRadio,
 } from '../../../../dev/testing/interactions';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderRoutes } from '../../../../dev/testing/renderRoutes';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 import { playSound } from '../../../playback/soundActions';
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: Awaited<ReturnType<typeof renderRoutes>>;
 
 beforeEach(async () => {
-  app = await renderApp({ scenario: 'newSubscriber', data: { presets: [] } });
-  await openTab('Programs');
-  await selectRadio('Exercises');
+  app = await renderRoutes([{ name: 'Exercises' }], { scenario: 'newSubscriber' });
 });
 
 describe('without a sound', () => {

@@ -8,6 +8,7 @@ import {
   typeText,
 } from '../../../../dev/testing/interactions';
 import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { renderRoutes } from '../../../../dev/testing/renderRoutes';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 import { setExclusion } from '../../../domain/relief/relief';
 import type { FlareUpPlan } from '../../../domain/schemas/program';
@@ -20,13 +21,11 @@ const PLAN: FlareUpPlan = {
   updatedAt: '2027-01-05T10:00:00.000Z',
 };
 
-async function openHelp({ scenario = 'premium', data }: TestOptions = {}) {
-  const app = await renderApp({
+function openHelp({ scenario = 'newSubscriber', data }: TestOptions = {}) {
+  return renderRoutes([{ name: 'Help' }], {
     scenario,
     data: { flareUpPlan: PLAN, ...data },
   });
-  await pressButton('Help');
-  return app;
 }
 
 describe('the card', () => {
@@ -62,9 +61,27 @@ describe('the card', () => {
     expect(playback.stateStore.getState().status).toBe('paused');
   });
 
-  it('says that its sound would replace Sleep Mode’s', async () => {
-    await renderApp({ scenario: 'premium', data: { flareUpPlan: PLAN } });
+  it('plays its sound within Sleep Mode when Help was opened from there', async () => {
+    const { playback, services } = await renderApp({
+      scenario: 'newSubscriber',
+      data: { flareUpPlan: PLAN },
+    });
     await pressButton(/Sleep Mode/);
+    await advancePlayback(services, 300);
+    await pressButton('Help');
+    await pressButton('Play White noise');
+
+    expect(playback.stateStore.getState().request).toMatchObject({
+      origin: 'sleep',
+      source: { sound: { noiseType: 'white' } },
+    });
+    expect(playback.getRemainingSec()).toBeCloseTo(1500, 0);
+  });
+
+  it('says that its sound would replace another', async () => {
+    await renderApp({ scenario: 'newSubscriber', data: { flareUpPlan: PLAN } });
+    await pressButton(/Sleep Mode/);
+    await pressButton('Close and keep playing');
     await pressButton('Help');
 
     // Help's own soft sound has the same note.
@@ -73,7 +90,7 @@ describe('the card', () => {
 
   it('keeps the running timer of Quick Relief', async () => {
     const { playback, services } = await renderApp({
-      scenario: 'premium',
+      scenario: 'newSubscriber',
       data: { flareUpPlan: PLAN },
     });
     await pressButton(/Quick Relief/);

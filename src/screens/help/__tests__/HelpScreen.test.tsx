@@ -103,6 +103,16 @@ describe('the soft sound', () => {
     expect(screen.getByText('Pink noise · 0.94%')).toBeOnTheScreen();
   });
 
+  it('says that it would replace another sound', async () => {
+    await renderApp();
+    await pressButton('Sleep Mode');
+    await pressButton('Close and keep playing');
+
+    await pressButton('Help');
+
+    expect(screen.getByText('Replaces the current sound')).toBeOnTheScreen();
+  });
+
   it('avoids an excluded noise', async () => {
     const { getPlaybackState } = await openHelp({
       data: { relief: createExclusions('pink') },
@@ -158,10 +168,24 @@ describe('Help from Sleep Mode', () => {
     });
   });
 
-  it('says that the soft sound would replace it', async () => {
-    await openHelpFromSleepMode();
+  it('changes the volume of the sleep sound', async () => {
+    const { store } = await openHelpFromSleepMode();
 
-    expect(screen.getByText('Replaces the current sound')).toBeOnTheScreen();
+    await dragSlider('Volume', 0.1);
+
+    expect(store.getState().settings.sleepVolume).toBe(0.1);
+  });
+
+  it('starts its soft sound as Sleep Mode, with the timer', async () => {
+    const { playback } = await openHelpFromSleepMode();
+    await pressButton('Stop the sound');
+
+    await pressButton('Soft sound');
+
+    expect(playback.stateStore.getState().request).toMatchObject({
+      origin: 'sleep',
+      timerMin: 30,
+    });
   });
 
   it('keeps the amber palette two screens further on', async () => {

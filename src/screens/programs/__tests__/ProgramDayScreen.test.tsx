@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createProgramProgress } from '../../../../dev/testing/createProgramProgress';
+import type { TestOptions } from '../../../../dev/testing/createTestServices';
 import { findRerenderedTexts } from '../../../../dev/testing/findRerenderedTexts';
 import {
   openTab,
@@ -8,33 +9,40 @@ import {
   runAndRender,
   typeText,
 } from '../../../../dev/testing/interactions';
-import { renderApp, restartApp } from '../../../../dev/testing/renderApp';
+import { restartApp } from '../../../../dev/testing/renderApp';
+import { renderRoutes } from '../../../../dev/testing/renderRoutes';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
 
 const DAY_1_TITLE = /What you are hearing/;
 const DAY_1_QUESTION = 'What would you like to do more easily?';
 
-async function openHabituationLesson(title: RegExp) {
-  await openTab('Programs');
-  await pressButton(/Habituation/);
-  await pressButton(title);
+function createLessonRoute(dayNumber: number) {
+  return {
+    name: 'ProgramDay',
+    params: { programId: 'habituation', dayNumber },
+  } as const;
 }
 
-async function renderLesson(title: RegExp) {
-  const app = await renderApp({ scenario: 'newSubscriber' });
-  await openHabituationLesson(title);
-  return app;
+function renderLesson(dayNumber: number) {
+  return renderRoutes([createLessonRoute(dayNumber)], { scenario: 'newSubscriber' });
+}
+
+function renderLessonOverProgram(dayNumber: number, data?: TestOptions['data']) {
+  return renderRoutes(
+    [{ name: 'Program', params: { programId: 'habituation' } }, createLessonRoute(dayNumber)],
+    { scenario: 'newSubscriber', data },
+  );
 }
 
 describe('lesson content', () => {
   it('shows the key sentence', async () => {
-    await renderLesson(DAY_1_TITLE);
+    await renderLesson(1);
 
     expect(screen.getByText(/can learn to notice it less/)).toBeOnTheScreen();
   });
 
   it('names a cycle diagram with its steps in order', async () => {
-    await renderLesson(/Why you keep noticing it/);
+    await renderLesson(2);
 
     expect(
       screen.getByRole('img', {
@@ -44,7 +52,7 @@ describe('lesson content', () => {
   });
 
   it('names every urgent sign in the flare-up lesson', async () => {
-    await renderLesson(/A plan for hard days/);
+    await renderLesson(20);
     const signs = [
       /weakness/,
       /vertigo/,
@@ -62,17 +70,19 @@ describe('lesson content', () => {
 
 describe('a lesson answer', () => {
   it('returns in its field after an app restart', async () => {
-    const { services } = await renderLesson(DAY_1_TITLE);
+    const { services } = await renderLesson(1);
     await typeText(DAY_1_QUESTION, 'Read in bed');
 
     await restartApp(services);
-    await openHabituationLesson(DAY_1_TITLE);
+    await openTab('Programs');
+    await pressButton(/Habituation/);
+    await pressButton(DAY_1_TITLE);
 
     expect(screen.getByDisplayValue('Read in bed')).toBeOnTheScreen();
   });
 
   it('can be edited after its day is done', async () => {
-    const { store } = await renderLesson(DAY_1_TITLE);
+    const { store } = await renderLessonOverProgram(1);
     await typeText(DAY_1_QUESTION, 'Read');
     await pressButton('Mark done');
     await pressButton('Close');
@@ -85,7 +95,7 @@ describe('a lesson answer', () => {
   });
 
   it('is typed without rendering the lesson text again', async () => {
-    await renderLesson(DAY_1_TITLE);
+    await renderLesson(1);
 
     const texts = await findRerenderedTexts(() =>
       typeText(DAY_1_QUESTION, 'R'),
@@ -95,7 +105,7 @@ describe('a lesson answer', () => {
   });
 
   it('from day 1 shows on day 21', async () => {
-    await renderLesson(DAY_1_TITLE);
+    await renderLessonOverProgram(1);
     await typeText(DAY_1_QUESTION, 'Read in bed');
     await pressButton('Back');
     await pressButton(/Looking ahead/);
@@ -105,10 +115,10 @@ describe('a lesson answer', () => {
 });
 
 describe('an answer typed on a full disk', () => {
-  let app: Awaited<ReturnType<typeof renderApp>>;
+  let app: Awaited<ReturnType<typeof renderRoutes>>;
 
   beforeEach(async () => {
-    app = await renderLesson(DAY_1_TITLE);
+    app = await renderLessonOverProgram(1);
     setDiskFull(app.services, true);
     await typeText(DAY_1_QUESTION, 'Read in bed');
   });
@@ -133,18 +143,14 @@ describe('an answer typed on a full disk', () => {
 });
 
 describe('Mark done at 00:30, after lessons on the two evenings before', () => {
-  let app: Awaited<ReturnType<typeof renderApp>>;
+  let app: Awaited<ReturnType<typeof renderRoutes>>;
 
   beforeEach(async () => {
     const progress = createProgramProgress('habituation', [
       '2027-01-06',
       '2027-01-07',
     ]);
-    app = await renderApp({
-      scenario: 'newSubscriber',
-      data: { programs: [progress] },
-    });
-    await openHabituationLesson(/Just enough sound/);
+    app = await renderLessonOverProgram(3, { programs: [progress] });
     await runAndRender(() => app.services.clock.setNow('2027-01-09T00:30Z'));
     await pressButton('Mark done');
   });
@@ -176,7 +182,7 @@ describe('Mark done at 00:30, after lessons on the two evenings before', () => {
 });
 
 it('shows the program’s progress after Mark done', async () => {
-  await renderLesson(DAY_1_TITLE);
+  await renderLesson(1);
   await pressButton('Mark done');
 
   expect(screen.getByText('1 of 21 done')).toBeOnTheScreen();

@@ -10,19 +10,24 @@ import {
 } from '../../../../dev/testing/interactions';
 import { expectLoggedErrors } from '../../../../dev/testing/loggedErrors';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { renderRoutes } from '../../../../dev/testing/renderRoutes';
 import { setDiskFull } from '../../../../dev/testing/storageServices';
+import type { ProgramDay } from '../../../domain/programs/program';
+import type { ProgramId } from '../../../domain/schemas/program';
 
 /** In the default scenario, Focus is on day 4 and Sleep reset is complete. */
-async function openProgram(name: RegExp, data?: TestOptions['data']) {
-  const app = await renderApp({ scenario: 'premium', data });
-  await openTab('Programs');
-  await pressButton(name);
-  return app;
+function openProgram(programId: ProgramId, data?: TestOptions['data']) {
+  return renderRoutes([{ name: 'Program', params: { programId } }], {
+    scenario: 'premium',
+    data,
+  });
 }
 
 describe('program progress', () => {
   it('names tomorrow’s lesson after a day is marked done', async () => {
-    await openProgram(/Focus/);
+    await renderApp({ scenario: 'premium' });
+    await openTab('Programs');
+    await pressButton(/Focus/);
     await pressButton('Open day 4');
     await pressButton('Mark done');
 
@@ -30,7 +35,7 @@ describe('program progress', () => {
   });
 
   it('offers the next day at midnight', async () => {
-    const { services } = await openProgram(/Focus/, {
+    const { services } = await openProgram('focus', {
       programs: [createProgramProgress('focus', ['2027-01-08'])],
     });
     expect(screen.queryByText('Open day 2')).toBeNull();
@@ -41,7 +46,7 @@ describe('program progress', () => {
   });
 
   it('still offers Mark done after a failed write', async () => {
-    const { services } = await openProgram(/Focus/);
+    const { services } = await openProgram('focus');
     await pressButton('Open day 4');
     setDiskFull(services, true);
     await pressButton('Mark done');
@@ -53,7 +58,7 @@ describe('program progress', () => {
     ['a finished day', /Why focus feels harder/, /^Attention is limited/],
     ['a later day', /Your own routine/, /^A routine saves you/],
   ])('shows %s without Mark done', async (_description, title, lessonText) => {
-    await openProgram(/Focus/);
+    await openProgram('focus');
     await pressButton(title);
 
     expect(screen.getByText(lessonText)).toBeOnTheScreen();
@@ -65,7 +70,7 @@ describe('program progress', () => {
       ...createProgramProgress('sleepReset', ['2027-01-07']),
       completedDays: [1, 2, 3, 4, 5, 6],
     };
-    await openProgram(/Sleep reset/, { programs: [progress] });
+    await openProgram('sleepReset', { programs: [progress] });
     await pressButton('Open day 7');
     await pressButton('Mark done');
 
@@ -75,7 +80,7 @@ describe('program progress', () => {
   });
 
   it('returns to day 1 after a confirmed restart', async () => {
-    await openProgram(/Sleep reset/);
+    await openProgram('sleepReset');
     await pressButton('Start again');
     await pressButton('Start again');
 
@@ -84,10 +89,19 @@ describe('program progress', () => {
 });
 
 describe('listen task', () => {
-  async function openListenDay() {
-    const app = await openProgram(/Focus/);
-    await pressButton(/Ten minutes, one task/);
-    return app;
+  const LISTEN_DAY_ROUTE = {
+    name: 'ProgramDay',
+    params: { programId: 'focus', dayNumber: 3 },
+  } as const;
+
+  /** Back leads to `previousDay`. */
+  function openListenDay(previousDay?: ProgramDay) {
+    return renderRoutes(
+      previousDay
+        ? [{ name: 'ProgramDay', params: previousDay }, LISTEN_DAY_ROUTE]
+        : [LISTEN_DAY_ROUTE],
+      { scenario: 'newSubscriber' },
+    );
   }
 
   it('plays its sound for the task’s duration', async () => {
@@ -113,7 +127,7 @@ describe('listen task', () => {
   });
 
   it('gets its own duration after another day was paused', async () => {
-    const { playback } = await openProgram(/Focus/);
+    const { playback } = await openProgram('focus');
     await pressButton(/A background for work/);
     await pressButton('Play Pink noise');
     await pressButton('Pause Pink noise');
@@ -125,21 +139,19 @@ describe('listen task', () => {
   });
 
   it('does not continue the timer of an identical task in another program', async () => {
-    const { playback, services } = await openListenDay();
+    const { playback, services } = await openListenDay({ programId: 'habituation', dayNumber: 3 });
     await pressButton('Play Pink noise');
     await advancePlayback(services, 240);
     await pressButton('Pause Pink noise');
     await pressButton('Back');
-    await pressButton('Back');
-    await pressButton(/Habituation/);
-    await pressButton(/Just enough sound/);
     await pressButton('Play Pink noise');
 
     expect(playback.getRemainingSec()).toBeCloseTo(600, 0);
   });
 
   it('continues its own timer when the lesson is reopened', async () => {
-    const { playback, services } = await openListenDay();
+    const { playback, services } = await openProgram('focus');
+    await pressButton(/Ten minutes, one task/);
     await pressButton('Play Pink noise');
     await advancePlayback(services, 240);
     await pressButton('Pause Pink noise');
@@ -171,10 +183,9 @@ describe('listen task', () => {
   });
 
   it('starts at the volume chosen on another day', async () => {
-    const { playback } = await openListenDay();
+    const { playback } = await openListenDay({ programId: 'focus', dayNumber: 5 });
     await dragSlider('Volume', 0.15);
     await pressButton('Back');
-    await pressButton(/A little longer/);
     await pressButton('Play Pink noise');
 
     expect(playback.stateStore.getState().request?.source).toMatchObject({
@@ -194,7 +205,7 @@ describe('listen task', () => {
 
 describe('tasks on other screens', () => {
   it('returns to the day after its exercise is saved', async () => {
-    await openProgram(/Focus/);
+    await openProgram('focus');
     await pressButton(/Breaks that give rest/);
     await pressButton(/Relaxed breathing/);
     await pressButton('Pause');
@@ -207,7 +218,7 @@ describe('tasks on other screens', () => {
   });
 
   it('returns to the day after its journal entry is saved', async () => {
-    await openProgram(/Habituation/, { journal: [] });
+    await openProgram('habituation', { journal: [] });
     await pressButton('Open day 1');
     await pressButton(/Today’s journal/);
     await dragSlider('Loudness', 4);
