@@ -34,8 +34,8 @@ export const onboardingFlows: ScreenFlow[] = [
       for (const [stateName, answer] of Object.entries(answers)) {
         await app.selectRadio(answer);
         if (!REPEATED_LAYOUTS.includes(stateName)) {
- await captureState(stateName);
-}
+          await captureState(stateName);
+        }
         await app.pressButton(t('common.continue'));
       }
       await captureState('advice');

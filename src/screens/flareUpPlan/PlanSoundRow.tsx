@@ -6,10 +6,7 @@ import { PlayButton } from '../../components/playback/PlayButton';
 import { AppText } from '../../components/text/AppText';
 import type { SoundChoice, SoundKey } from '../../domain/schemas/sound';
 import type { PlaybackOrigin } from '../../domain/sound/origins';
-import {
-  isCurrentOrigin,
-  usePlayback,
-} from '../../hooks/playback/usePlayback';
+import { isCurrentOrigin, usePlayback } from '../../hooks/playback/usePlayback';
 import { useSelectionControls } from '../../hooks/playback/useSelectionControls';
 import { useVolume } from '../../hooks/playback/useVolume';
 import { useVolumeFormatter } from '../../hooks/playback/useVolumeFormatter';

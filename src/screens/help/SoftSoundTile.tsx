@@ -28,7 +28,10 @@ export function SoftSoundTile({ origin, choice }: SoftSoundTileProps) {
   const sleepControls = useSelectionControls('sleep');
   const name = useSoundName(choice);
   const { value: volume } = useVolume(origin);
-  const { isPlaying, hasOtherOrigin } = useSoundStatus(origin, getSoundKey(choice));
+  const { isPlaying, hasOtherOrigin } = useSoundStatus(
+    origin,
+    getSoundKey(choice),
+  );
 
   function playSoftSound() {
     if (origin === 'sleep') {

@@ -7,7 +7,11 @@ import {
 } from '../../hooks/playback/usePlayback';
 
 /** Shows while Help's sound is on. Onboarding needs it too, because it has no mini player. */
-export function StopHelpSoundButton({ origin = 'help' }: { origin?: PlaybackOrigin }) {
+export function StopHelpSoundButton({
+  origin = 'help',
+}: {
+  origin?: PlaybackOrigin;
+}) {
   const { t } = useTranslation();
   const playback = usePlayback();
   return useIsCurrentOrigin(origin) ? (

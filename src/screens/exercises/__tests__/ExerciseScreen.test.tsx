@@ -15,7 +15,10 @@ import { setDiskFull } from '../../../../dev/testing/storageServices';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 
 function renderList(data?: TestOptions['data']) {
-  return renderRoutes([{ name: 'Exercises' }], { scenario: 'newSubscriber', data });
+  return renderRoutes([{ name: 'Exercises' }], {
+    scenario: 'newSubscriber',
+    data,
+  });
 }
 
 async function renderListItem(name: RegExp, data?: TestOptions['data']) {

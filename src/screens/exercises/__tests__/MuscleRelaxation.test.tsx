@@ -12,7 +12,9 @@ import { playSound } from '../../../playback/soundActions';
 let app: Awaited<ReturnType<typeof renderRoutes>>;
 
 beforeEach(async () => {
-  app = await renderRoutes([{ name: 'Exercises' }], { scenario: 'newSubscriber' });
+  app = await renderRoutes([{ name: 'Exercises' }], {
+    scenario: 'newSubscriber',
+  });
 });
 
 describe('without a sound', () => {

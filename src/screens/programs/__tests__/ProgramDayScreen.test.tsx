@@ -24,14 +24,15 @@ function createLessonRoute(dayNumber: number) {
 }
 
 function renderLesson(dayNumber: number) {
-  return renderRoutes([createLessonRoute(dayNumber)], { scenario: 'newSubscriber' });
+  return renderLessonStack([dayNumber]);
 }
 
-function renderLessonOverProgram(dayNumber: number, data?: TestOptions['data']) {
-  return renderRoutes(
-    [{ name: 'Program', params: { programId: 'habituation' } }, createLessonRoute(dayNumber)],
-    { scenario: 'newSubscriber', data },
-  );
+/** The last of `dayNumbers` is on top. */
+function renderLessonStack(dayNumbers: number[], data?: TestOptions['data']) {
+  return renderRoutes(dayNumbers.map(createLessonRoute), {
+    scenario: 'newSubscriber',
+    data,
+  });
 }
 
 describe('lesson content', () => {
@@ -82,7 +83,13 @@ describe('a lesson answer', () => {
   });
 
   it('can be edited after its day is done', async () => {
-    const { store } = await renderLessonOverProgram(1);
+    const { store } = await renderRoutes(
+      [
+        { name: 'Program', params: { programId: 'habituation' } },
+        createLessonRoute(1),
+      ],
+      { scenario: 'newSubscriber' },
+    );
     await typeText(DAY_1_QUESTION, 'Read');
     await pressButton('Mark done');
     await pressButton('Close');
@@ -105,10 +112,9 @@ describe('a lesson answer', () => {
   });
 
   it('from day 1 shows on day 21', async () => {
-    await renderLessonOverProgram(1);
+    await renderLessonStack([21, 1]);
     await typeText(DAY_1_QUESTION, 'Read in bed');
     await pressButton('Back');
-    await pressButton(/Looking ahead/);
 
     expect(screen.getByText('Read in bed')).toBeOnTheScreen();
   });
@@ -118,7 +124,7 @@ describe('an answer typed on a full disk', () => {
   let app: Awaited<ReturnType<typeof renderRoutes>>;
 
   beforeEach(async () => {
-    app = await renderLessonOverProgram(1);
+    app = await renderLessonStack([4, 1]);
     setDiskFull(app.services, true);
     await typeText(DAY_1_QUESTION, 'Read in bed');
   });
@@ -150,7 +156,7 @@ describe('Mark done at 00:30, after lessons on the two evenings before', () => {
       '2027-01-06',
       '2027-01-07',
     ]);
-    app = await renderLessonOverProgram(3, { programs: [progress] });
+    app = await renderLessonStack([4, 3], { programs: [progress] });
     await runAndRender(() => app.services.clock.setNow('2027-01-09T00:30Z'));
     await pressButton('Mark done');
   });
@@ -165,7 +171,8 @@ describe('Mark done at 00:30, after lessons on the two evenings before', () => {
     await pressButton('Count for yesterday');
     await pressButton('Close');
 
-    expect(screen.getByText('Open day 4')).toBeOnTheScreen();
+    expect(screen.getByText('Habituation · Day 4 of 21')).toBeOnTheScreen();
+    expect(screen.getByText('Mark done')).toBeOnTheScreen();
   });
 
   it('gives a streak of 1 when counted for today', async () => {

@@ -139,7 +139,10 @@ describe('listen task', () => {
   });
 
   it('does not continue the timer of an identical task in another program', async () => {
-    const { playback, services } = await openListenDay({ programId: 'habituation', dayNumber: 3 });
+    const { playback, services } = await openListenDay({
+      programId: 'habituation',
+      dayNumber: 3,
+    });
     await pressButton('Play Pink noise');
     await advancePlayback(services, 240);
     await pressButton('Pause Pink noise');
@@ -183,7 +186,10 @@ describe('listen task', () => {
   });
 
   it('starts at the volume chosen on another day', async () => {
-    const { playback } = await openListenDay({ programId: 'focus', dayNumber: 5 });
+    const { playback } = await openListenDay({
+      programId: 'focus',
+      dayNumber: 5,
+    });
     await dragSlider('Volume', 0.15);
     await pressButton('Back');
     await pressButton('Play Pink noise');
