@@ -54,56 +54,64 @@ export const SongRow = memo(function PlaylistRow({
   const failureText = song.failure ? t(`music.failure.${song.failure}`) : null;
 
   return (
-    <View
-      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
-    >
-      {!isFirst && <Divider bold horizontalInset />}
-      <Row gap={0}>
-        <PressableScale
-          role="button"
-          aria-label={joinDetails([
-            song.title,
-            durationText,
-            isCurrent ? t('music.currentSong') : null,
-            failureText,
-          ])}
-          style={styles.summary}
-          onPress={isCurrent ? runPlayMusic : () => runPlaySong(song)}
-        >
-          <SongIcon song={song} isCurrent={isCurrent} />
-          <View style={styles.text}>
-            <AppText color={isCurrent ? colors.accent : colors.textPrimary}>
-              {isolateText(song.title)}
-            </AppText>
-            {failureText && (
-              <AppText variant="caption" color={colors.warning}>
-                {failureText}
+    <View style={styles.cell}>
+      <View
+        style={[
+          styles.row,
+          isFirst && styles.firstRow,
+          isLast && styles.lastRow,
+        ]}
+      >
+        {!isFirst && <Divider bold horizontalInset />}
+        <Row gap={0}>
+          <PressableScale
+            role="button"
+            aria-label={joinDetails([
+              song.title,
+              durationText,
+              isCurrent ? t('music.currentSong') : null,
+              failureText,
+            ])}
+            style={styles.summary}
+            onPress={isCurrent ? runPlayMusic : () => runPlaySong(song)}
+          >
+            <SongIcon song={song} isCurrent={isCurrent} />
+            <View style={styles.text}>
+              <AppText color={isCurrent ? colors.accent : colors.textPrimary}>
+                {isolateText(song.title)}
+              </AppText>
+              {failureText && (
+                <AppText variant="caption" color={colors.warning}>
+                  {failureText}
+                </AppText>
+              )}
+            </View>
+            {!isLargeText && (
+              <AppText
+                variant="label"
+                weight="regular"
+                color={colors.textSecondary}
+              >
+                {durationText}
               </AppText>
             )}
-          </View>
-          {!isLargeText && (
-            <AppText
-              variant="label"
-              weight="regular"
-              color={colors.textSecondary}
-            >
-              {durationText}
-            </AppText>
-          )}
-        </PressableScale>
-        <IconButton
-          icon="ellipsis-vertical"
-          label={t('music.edit.open', { name: song.title })}
-          color={colors.textSecondary}
-          backgroundColor={colors.transparent}
-          onPress={() => onEdit(song.fileName)}
-        />
-      </Row>
+          </PressableScale>
+          <IconButton
+            icon="ellipsis-vertical"
+            label={t('music.edit.open', { name: song.title })}
+            color={colors.textSecondary}
+            backgroundColor={colors.transparent}
+            onPress={() => onEdit(song.fileName)}
+          />
+        </Row>
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  // FlashList can misplace a row by one pixel, so opaque cells overlap to hide the seam.
+  cell: { marginTop: -1, backgroundColor: colors.background },
   row: {
     borderStartWidth: sizes.border,
     borderEndWidth: sizes.border,

@@ -186,6 +186,19 @@ describe('the playlist', () => {
   });
 });
 
+it('removes all songs from Settings after a lapse', async () => {
+  const { store } = await renderApp({
+    scenario: 'lapsed',
+    data: { songs: [createSong('Dawn')] },
+  });
+  await openMoreItem('Settings');
+
+  await pressButton(/^Remove all songs/);
+  await pressButton('Remove');
+
+  expect(store.getState().songs).toEqual([]);
+});
+
 describe('adding music', () => {
   const FILE_DELAY_MS = 5000;
 
