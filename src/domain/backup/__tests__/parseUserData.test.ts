@@ -72,10 +72,10 @@ describe('a long collection', () => {
   }));
 
   /** Returns invalid records, and a spy on the reads of the last one's fields. */
-  function createEmptyRecords() {
+  function createEmptyRecords(recordCount = 100_000) {
     const readLastField = jest.fn();
     const lastRecord = new Proxy({}, { get: readLastField });
-    const records = [...new Array(100_000).fill({}), lastRecord];
+    const records = [...new Array(recordCount - 1).fill({}), lastRecord];
     return { records, readLastField };
   }
 
@@ -106,6 +106,25 @@ describe('a long collection', () => {
 
     expect(() =>
       parseUserData({ ...data, calibrations: [{ thresholds }] }),
+    ).toThrow(matchError('invalidValue', { key: 'calibrations', index: 0 }));
+    expect(readLastField).not.toHaveBeenCalled();
+  });
+
+  it('deep inside the settings is refused without parsing to its end', () => {
+    const { records: extraLayers, readLastField } = createEmptyRecords();
+    const settings = { sleepSelection: { sound: { extraLayers } } };
+
+    expect(() => parseUserData({ ...data, settings })).toThrow(
+      matchError('invalidValue', { key: 'settings' }),
+    );
+    expect(readLastField).not.toHaveBeenCalled();
+  });
+
+  it('is not parsed beyond its first invalid record', () => {
+    const { records: thresholds, readLastField } = createEmptyRecords(10);
+
+    expect(() =>
+      parseUserData({ ...data, calibrations: [{}, { thresholds }] }),
     ).toThrow(matchError('invalidValue', { key: 'calibrations', index: 0 }));
     expect(readLastField).not.toHaveBeenCalled();
   });
