@@ -72,7 +72,7 @@ export function listLostRecords(
       reminders.filter(({ enabled }) => enabled),
     ),
     plan: countChanged(planStepSchema, ({ plan }) =>
-      plan.filter(({ done }) => done),
+      plan.filter(({ done, isSkipped }) => done || isSkipped),
     ),
     flareUpPlan: countChanged(flareUpPlanSchema, ({ flareUpPlan }) =>
       flareUpPlan ? [flareUpPlan] : [],

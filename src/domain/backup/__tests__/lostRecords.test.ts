@@ -58,6 +58,14 @@ it.each<[RecordKind, Partial<AppData>]>([
         .map(preset => ({ ...preset, name: 'Office' })),
     },
   ],
+  [
+    'plan',
+    {
+      plan: data.plan
+        .slice(-1)
+        .map(step => ({ ...step, done: false, isSkipped: true })),
+    },
+  ],
   ['profile', { profile: { ...data.profile, matchedFreqHz: 8000 } }],
   ['settings', { settings: { ...data.settings, sleepVolume: 0.1 } }],
 ])('lists a change to %s that was made after the backup', (kind, changes) => {
