@@ -6,6 +6,7 @@
 declare function atob(base64: string): string;
 declare function btoa(binaryText: string): string;
 
+/** Throws `URIError` for an unpaired surrogate, which `JSON.stringify` never outputs. */
 export function encodeBase64(text: string): string {
   return btoa(unescape(encodeURIComponent(text)));
 }

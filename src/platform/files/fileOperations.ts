@@ -27,13 +27,18 @@ export function createBackupExcludedDirectory(
   return fileSystem.mkdir(path, { NSURLIsExcludedFromBackupKey: true });
 }
 
-/** Deletes a file, or a directory with its contents. */
+/**
+ * Deletes a file, or a directory with its contents. A rejection omits the
+ * native message, because iOS gives a picked file's copy the user's file name.
+ */
 export async function deleteIfExists(
   fileSystem: FileSystem,
   path: string,
 ): Promise<void> {
   if (await fileSystem.exists(path)) {
-    await fileSystem.unlink(path);
+    await fileSystem.unlink(path).catch((error: { code?: string }) => {
+      throw new Error(`unlink failed with code ${error.code}`);
+    });
   }
 }
 

@@ -114,6 +114,16 @@ it('never deletes the user’s own file on release', async () => {
   expect(fileSystem.textsByPath).toEqual({ '/sdcard/a.mp3': 'audio' });
 });
 
+it('rejects a failed release without the name of the user’s file', async () => {
+  const { files, fileSystem, song } = await pickSong('ios');
+  fileSystem.unlink = path =>
+    Promise.reject(Object.assign(new Error(path), { code: 'EBUSY' }));
+
+  await expect(files.releasePickedFile(song)).rejects.toThrow(
+    /^unlink failed with code EBUSY$/,
+  );
+});
+
 describe('text', () => {
   it('is written as UTF-8', async () => {
     const { files, fileSystem } = createPhoneFiles('ios');
