@@ -10,16 +10,15 @@ import { createTestContext } from '../../dev/testing/createTestContext';
 import { expectLoggedErrors } from '../../dev/testing/loggedErrors';
 import { openReadyStore } from '../../dev/testing/storageServices';
 import { userDataArbitrary } from '../../dev/testing/userDataArbitrary';
-import type { AppData } from '../../src/domain/schemas/appData';
 import { capStoredVolumes } from '../../src/domain/sound/origins';
 import { createPdfExporter } from '../../src/platform/files/createPdfExporter';
 import { exportBackup, restoreBackup } from '../../src/state/backupActions';
 import { deleteAllData } from '../../src/state/dataActions';
 import { updateSettings } from '../../src/state/settingsActions';
 
-function createPhone(platformName: PlatformName, data?: Partial<AppData>) {
+function createPhone(platformName: PlatformName) {
   const phone = createPhoneFiles(platformName);
-  const context = createTestContext({ data });
+  const context = createTestContext();
   const services = { ...context.services, files: phone.files };
   return { ...phone, context: { ...context, services } };
 }
@@ -88,15 +87,29 @@ it.each(['latin1', 'utf16le'] as const)(
   },
 );
 
+it('reads a backup while an earlier read is still running', async () => {
+  const { files, documentPicker } = createPhone('android');
+  documentPicker.addDocument('backup.json', createBackupText());
+  const earlierRead = pickBackup(files);
+  const readText = (path: string) =>
+    earlierRead.then(() => files.readText(path));
+
+  await expect(pickBackup({ ...files, readText })).resolves.toHaveProperty(
+    'userData',
+  );
+});
+
 it('reproduces any exported data on another phone', async () => {
+  const source = createPhone('android');
+  const target = createPhone('ios');
+
   await fc.assert(
     fc.asyncProperty(userDataArbitrary, async data => {
-      const source = createPhone('android', data);
-      const target = createPhone('ios');
+      source.context.store.commitChanges(data);
       updateSettings(target.context, { isVolumeCapEnabled: false });
 
       await exportBackup(source.context);
-      target.documentPicker.documents = source.documentPicker.documents;
+      target.documentPicker.documents = source.documentPicker.documents.slice(-1);
       restoreBackup(target.context, await pickBackup(target.files));
 
       expect(openReadyStore(target.context.services).getState()).toMatchObject({

@@ -15,7 +15,8 @@ import type {
 import { attemptWrite } from '../storage/storageErrors';
 import type { StateContext } from './StateContext';
 
-const PICKED_FILE_NAME = 'picked-backup.json';
+/** Gives each read its own copy, because a canceled read may still be running. */
+let readCount = 0;
 
 /** `tooLarge`: nothing was saved, because a restore would refuse the file. */
 export type ExportOutcome = SaveOutcome | 'tooLarge';
@@ -49,7 +50,8 @@ export async function readBackupFile(
   files: FileService,
   file: PickedFile,
 ): Promise<Backup> {
-  const path = files.getPath('transfer', PICKED_FILE_NAME);
+  readCount += 1;
+  const path = files.getPath('transfer', `picked-backup-${readCount}.json`);
   try {
     assertBackupSize(file.sizeBytes ?? 0);
     await files.copyPickedFile(file, path);
