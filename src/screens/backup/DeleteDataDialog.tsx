@@ -7,12 +7,14 @@ import { useServices } from '../../hooks/useServices';
 import { StorageWriteError } from '../../storage/storageErrors';
 
 interface DeleteDataDialogProps extends OverlayControlProps, PropsWithChildren {
+  isConfirmDisabled?: boolean;
   deleteData(): Promise<void>;
   onDeleted(): void;
 }
 
 export function DeleteDataDialog({
   isVisible,
+  isConfirmDisabled,
   deleteData,
   onDeleted,
   onDismiss,
@@ -42,6 +44,7 @@ export function DeleteDataDialog({
     <ConfirmDialog
       isDestructive
       isVisible={isVisible}
+      isConfirmDisabled={isConfirmDisabled}
       title={t('data.delete.title')}
       message={t('data.delete.message')}
       confirmLabel={t('data.delete.confirm')}

@@ -41,6 +41,8 @@ export function DeleteDataGroup() {
       </SettingsGroup>
       <DeleteDataDialog
         isVisible={isConfirming}
+        // The deletion would also remove the file that is being saved.
+        isConfirmDisabled={isExporting}
         deleteData={deleteData}
         onDeleted={resetNavigation}
         onDismiss={() => setIsConfirming(false)}

@@ -50,6 +50,18 @@ describe('Delete all data', () => {
     expect(services.reminderScheduler.scheduledReminders.size).toBe(0);
   });
 
+  it('cannot be confirmed while a backup is being saved', async () => {
+    const { services } = await renderSettings();
+    services.files.saveFile = () => new Promise(() => {});
+
+    await pressButton('Delete all data');
+    await pressButton('Back up first');
+
+    expect(
+      screen.getByRole('button', { name: 'Delete everything' }),
+    ).toBeDisabled();
+  });
+
   it('shows an error when the deletion fails', async () => {
     expectLoggedErrors('data.delete');
     const { services } = await renderSettings();
