@@ -128,6 +128,15 @@ describe('a pending payment', () => {
     expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
   });
 
+  it('is still shown when the Paywall reopens offline', async () => {
+    await pressButton('Close');
+    await advanceTimers(1000);
+    await runAndRender(() => services.network.setIsConnected(false));
+    await pressButton('See Premium');
+
+    expect(screen.getByText(PENDING_TITLE)).toBeOnTheScreen();
+  });
+
   it('makes Subscribe ask before a second purchase', async () => {
     await pressButton('Subscribe');
 

@@ -11,6 +11,7 @@ import { BillingResultDialog } from './BillingResultDialog';
 import { PaywallLinks } from './PaywallLinks';
 import { SubscribeButton } from './SubscribeButton';
 import { useBillingRequest } from './useBillingRequest';
+import { useIsPaymentPending } from './useIsPaymentPending';
 
 interface PaywallFooterProps {
   /** Undefined until the products have loaded. */
@@ -34,6 +35,7 @@ export function PaywallFooter({
     startPurchase,
     startRestore,
   } = useBillingRequest();
+  const isPaymentPending = useIsPaymentPending();
   const cancelledMessage =
     result === 'cancelled' ? t('paywall.cancelled') : null;
   useAnnouncement(cancelledMessage);
@@ -41,6 +43,12 @@ export function PaywallFooter({
   return (
     <>
       {cancelledMessage !== null && <Notice message={cancelledMessage} />}
+      {isPaymentPending && (
+        <Notice
+          icon="hourglass-outline"
+          message={t('paywall.notice.pending.title')}
+        />
+      )}
       {hasLoadFailed ? (
         <Button label={t('common.retry')} onPress={onReload} />
       ) : (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
-import { Notice } from '../../components/feedback/Notice';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useIsPaymentPending } from './useIsPaymentPending';
 
@@ -27,12 +26,6 @@ export function SubscribeButton({
 
   return (
     <>
-      {isPaymentPending && (
-        <Notice
-          icon="hourglass-outline"
-          message={t('paywall.notice.pending.title')}
-        />
-      )}
       <Button
         {...buttonProps}
         variant={isPaymentPending ? 'secondary' : 'primary'}
