@@ -14,14 +14,15 @@ import type { Clock } from '../src/services/deviceServices';
 import { ListenerSet } from './fakes/ListenerSet';
 
 /**
- * `cancel`, `pending` and `refuse` affect only a purchase. `timeout` leaves
- * every call unanswered, and `fail` rejects every call.
+ * `cancel`, `pending`, `refuse` and `stall` affect only a purchase. `timeout`
+ * leaves every call unanswered, and `fail` rejects every call.
  */
 export const BILLING_BEHAVIORS = [
   'succeed',
   'cancel',
   'pending',
   'refuse',
+  'stall',
   'timeout',
   'fail',
 ] as const;
@@ -63,6 +64,8 @@ export class FakeBilling implements BillingService {
         return 'pending';
       case 'refuse':
         throw new Error(`The store refused productId "${productId}"`);
+      case 'stall':
+        return new Promise(() => {});
       default:
         this.entitlement = this.createEntitlement(productId);
         return 'purchased';

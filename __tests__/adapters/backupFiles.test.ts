@@ -109,7 +109,8 @@ it('reproduces any exported data on another phone', async () => {
       updateSettings(target.context, { isVolumeCapEnabled: false });
 
       await exportBackup(source.context);
-      target.documentPicker.documents = source.documentPicker.documents.slice(-1);
+      target.documentPicker.documents =
+        source.documentPicker.documents.slice(-1);
       restoreBackup(target.context, await pickBackup(target.files));
 
       expect(openReadyStore(target.context.services).getState()).toMatchObject({

@@ -1,3 +1,4 @@
+import { STORE_TIMEOUT_MS } from '../../src/state/entitlementActions';
 import type { AppDriver } from '../support/AppDriver';
 import type { ScreenFlow } from './ScreenFlow';
 
@@ -13,10 +14,6 @@ export const paywallFlows: ScreenFlow[] = [
     async visitStates(app, captureState) {
       await openPaywall(app);
       await captureState('annual');
-      await app.page
-        .getByText(app.t('paywall.feature.reminders'))
-        .scrollIntoViewIfNeeded();
-      await captureState('features');
       await app.selectRadio(app.t('paywall.monthly.name'));
       await app.pressButton(app.t('paywall.restore'));
       await captureState('nothing-to-restore');
@@ -56,14 +53,24 @@ export const paywallFlows: ScreenFlow[] = [
       await app.openPreview({ scenario: 'free', billing: 'fail' });
       await openPaywall(app);
       await captureState('unreachable');
-      await app.openPreview({ scenario: 'free', billing: 'timeout' });
+    },
+  },
+  {
+    name: 'paywall-timeout',
+    options: { scenario: 'free', billing: 'timeout' },
+    async visitStates(app, captureState) {
       await openPaywall(app);
       await captureState('loading');
-      await app.pressButton(app.t('paywall.restore'));
+      await app.page.clock.install();
+      await app.openPreview({ scenario: 'free', billing: 'stall' });
+      await openPaywall(app);
+      await app.pressButton(app.t('paywall.subscribe'));
+      await captureState('purchasing');
+      await app.page.clock.fastForward(STORE_TIMEOUT_MS);
       await app.page
-        .getByRole('button', { name: app.t('common.done') })
+        .getByText(app.t('paywall.notice.stalled.message'))
         .waitFor();
-      await captureState('timeout');
+      await captureState('stalled');
     },
   },
 ];
