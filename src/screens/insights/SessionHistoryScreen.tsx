@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
@@ -15,6 +15,9 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/layout';
 import { HistoryDayHeader } from './HistoryDayHeader';
 import { SessionRow } from './SessionRow';
+
+/** FlashList lays out every item that it is given, so a long history is added in pages. */
+const PAGE_ITEM_COUNT = 200;
 
 function renderItem({ item }: ListRenderItemInfo<HistoryItem>) {
   return item.type === 'day' ? (
@@ -34,6 +37,11 @@ export function SessionHistoryScreen({
   const { t } = useTranslation();
   const sessions = useSessions();
   const items = useMemo(() => listHistoryItems(sessions), [sessions]);
+  const [itemCount, setItemCount] = useState(PAGE_ITEM_COUNT);
+  const loadedItems = useMemo(
+    () => items.slice(0, itemCount),
+    [items, itemCount],
+  );
   const header = <ScreenHeader title={t('insights.history.title')} />;
 
   if (items.length === 0) {
@@ -61,11 +69,13 @@ export function SessionHistoryScreen({
   return (
     <Screen isScrollable={false} header={header}>
       <FlashList
-        data={items}
+        data={loadedItems}
         keyExtractor={getItemKey}
         getItemType={item => item.type}
         renderItem={renderItem}
         contentContainerStyle={styles.content}
+        onEndReachedThreshold={2}
+        onEndReached={() => setItemCount(loadedItems.length + PAGE_ITEM_COUNT)}
       />
     </Screen>
   );
