@@ -135,7 +135,7 @@ export function Slider({
           maximumValue={maximumValue}
           upperLimit={upperLimit}
           step={step}
-          minimumTrackTintColor={isUnset ? colors.track : fillColor}
+          minimumTrackTintColor={isUnset ? UNSET_FILL_COLOR : fillColor}
           maximumTrackTintColor={TRACK_COLORS[palette]}
           thumbTintColor={
             isUnset ? colors.surfaceElevated : THUMB_COLORS[palette]

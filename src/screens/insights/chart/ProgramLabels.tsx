@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     bottom: PLOT_PADDING + spacing.xs,
     width: '100%',
   },
-  label: { width: LABEL_WIDTH, paddingHorizontal: spacing.xs },
+  label: { width: LABEL_WIDTH },
   text: { flexShrink: 1 },
 });

@@ -51,7 +51,7 @@ export function CalendarDay({
         });
   }
 
-  // A month of `PressableScale`s would start 31 animated styles.
+  // A month of `PressableScale`s would mount 31 animated components.
   return (
     <Pressable
       role="button"

@@ -27,7 +27,7 @@ interface JournalEntryRowProps {
 
 function JournalEntryRowView({ record, isNoteExpanded }: JournalEntryRowProps) {
   const { t } = useTranslation();
-  const { joinDetails } = useFormatters();
+  const { isolateText, joinDetails } = useFormatters();
   const navigation = useNavigation();
   const { date, note, tags, customTags } = record;
   const dayLabel = useDayLabel(date);
@@ -57,7 +57,7 @@ function JournalEntryRowView({ record, isNoteExpanded }: JournalEntryRowProps) {
           color={colors.textBody}
           numberOfLines={isNoteExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}
         >
-          {note}
+          {isolateText(note)}
         </AppText>
       )}
     </PressableCard>
