@@ -8,6 +8,8 @@ import { useFormatters } from '../../hooks/useLocale';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { colors } from '../../theme/colors';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PhoneLineViewProps {
   line: PhoneLine;
   variant: 'primary' | 'destructive';
@@ -18,8 +20,8 @@ export function PhoneLineView({ line, variant }: PhoneLineViewProps) {
   const { t } = useTranslation();
   const { isolateText, joinDetails } = useFormatters();
   const { openUrl, hasFailed } = useOpenUrl();
-  // Right-to-left text would otherwise show "116 123" as "123 116".
-  const number = isolateText(line.number);
+  // "116 123" must neither wrap nor read "123 116" in right-to-left text.
+  const number = isolateText(line.number.replace(/ /g, NO_BREAK_SPACE));
 
   return (
     <>

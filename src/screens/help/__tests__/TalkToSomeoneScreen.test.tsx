@@ -91,6 +91,14 @@ describe('TalkToSomeoneScreen', () => {
     expect(screen.queryByText(/The call didn’t start/)).not.toBeOnTheScreen();
   });
 
+  it('keeps a number with spaces on one line', async () => {
+    await openTalkToSomeone('GB');
+
+    expect(
+      screen.getByText('116\u00a0123', { normalizer: text => text }),
+    ).toBeOnTheScreen();
+  });
+
   it('isolates a number with spaces from right-to-left text', async () => {
     const services = createTestServices({ deviceLanguage: 'ar' });
     services.localization.regionCode = 'GB';
