@@ -78,7 +78,7 @@ export function RestoreDialog({ flow, hasExistingData }: RestoreDialogProps) {
         {state.hasWriteFailed && (
           <Notice variant="error" message={t('common.saveFailed')} />
         )}
-        <BackupSummary backup={state.backup} />
+        {/* A small screen shows only the first card without scrolling. */}
         {hasExistingData && state.lostRecords.length > 0 && (
           <RecordCountCard
             isWarning
@@ -86,6 +86,7 @@ export function RestoreDialog({ flow, hasExistingData }: RestoreDialogProps) {
             counts={state.lostRecords}
           />
         )}
+        <BackupSummary backup={state.backup} />
       </Dialog>
     );
   }
