@@ -5,6 +5,7 @@ import { SceneCard } from '../../components/artwork/SceneCard';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { PressableScale } from '../../components/controls/PressableScale';
+import { Row } from '../../components/layout/Row';
 import { PlayDisc } from '../../components/playback/PlayDisc';
 import { SoundPickerSheet } from '../../components/playback/soundPicker/SoundPickerSheet';
 import { AppText } from '../../components/text/AppText';
@@ -65,17 +66,18 @@ export function CandidateCard({
         style={styles.card}
         onPress={() => comparison.toggleSound(choice)}
       />
-      <View style={styles.playDisc}>
+      {/* Artwork is not mirrored, and its left side is the plain one. */}
+      <Row isAlwaysLtr style={styles.playDisc}>
         <PlayDisc isPlaying={isPlaying} />
-      </View>
-      <View style={styles.swapButton}>
+      </Row>
+      <Row isAlwaysLtr style={styles.swapButton}>
         <IconButton
           icon="swap-horizontal"
           label={t(`relief.change.${side}`)}
           backgroundColor={colors.scrim}
           onPress={() => setIsSheetVisible(true)}
         />
-      </View>
+      </Row>
       <Button
         variant="secondary"
         label={t(`relief.helpsMore.${side}`)}
@@ -118,8 +120,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: PLAY_DISC_OFFSET,
     start: spacing.md,
+    end: spacing.md,
     pointerEvents: 'none',
   },
-  swapButton: { position: 'absolute', top: spacing.sm, start: spacing.sm },
+  swapButton: {
+    position: 'absolute',
+    top: spacing.sm,
+    start: spacing.sm,
+    end: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   excludeButton: { justifyContent: 'center', minHeight: sizes.touchTarget },
 });

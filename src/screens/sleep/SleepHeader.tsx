@@ -7,7 +7,7 @@ import { Icon } from '../../components/icons/Icon';
 import { Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { useIsPlaying } from '../../hooks/playback/usePlayback';
-import { useIsLargeText } from '../../hooks/useBreakpoints';
+import { useIsLargeText, useIsShortScreen } from '../../hooks/useBreakpoints';
 import { sizes, spacing } from '../../theme/layout';
 
 export function SleepHeader() {
@@ -15,6 +15,7 @@ export function SleepHeader() {
   const navigation = useNavigation();
   const isPlaying = useIsPlaying('sleep');
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const title = (
     <AppText role="heading" variant="heading" align="center">
       {t('sleep.title')}
@@ -33,7 +34,7 @@ export function SleepHeader() {
         </View>
         {!isLargeText && (
           <View style={styles.title}>
-            <Icon name="moon" />
+            {!isShortScreen && <Icon name="moon" />}
             {title}
           </View>
         )}

@@ -7,6 +7,7 @@ import {
   useIsPlaying,
 } from '../../hooks/playback/usePlayback';
 import { useAppData } from '../../hooks/useAppData';
+import { useIsShortScreen } from '../../hooks/useBreakpoints';
 import { PaletteContext } from '../../hooks/usePalette';
 import { SleepButtons } from './SleepButtons';
 import { SleepHeader } from './SleepHeader';
@@ -18,6 +19,7 @@ import { SleepTimerChoices } from './SleepTimerChoices';
 export function SleepModeScreen() {
   const isActive = useIsCurrentOrigin('sleep');
   const isPlaying = useIsPlaying('sleep');
+  const isShortScreen = useIsShortScreen();
   const hasSound = useAppData(data => chooseSleepSound(data) !== null);
   return (
     <PaletteContext value="sleep">
@@ -33,8 +35,10 @@ export function SleepModeScreen() {
         <SleepHeader />
         <SleepSoundButton />
         <SleepRing isActive={isActive} hasSound={hasSound} />
-        <SleepTimerChoices />
+        {/* Where only one of them fits, the volume stays in view. */}
+        {!isShortScreen && <SleepTimerChoices />}
         <VolumeControl origin="sleep" />
+        {isShortScreen && <SleepTimerChoices />}
       </Screen>
     </PaletteContext>
   );

@@ -10,6 +10,8 @@ import {
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { TouchDelay } from '../../../components/layout/TouchDelay';
+import { PlayerFrame } from '../../../components/playback/player/PlayerFrame';
 import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 import { playMusic } from '../../../playback/musicPlayback';
 import type {
@@ -17,6 +19,7 @@ import type {
   PlaybackRequest,
   PlaybackSource,
 } from '../../../playback/PlaybackState';
+import { setLocale } from '../../../state/settingsActions';
 
 const NOISE: NoiseSource = {
   kind: 'noise',
@@ -90,6 +93,15 @@ describe('the mini player', () => {
     expect(
       screen.getByText('Paused: headphones disconnected'),
     ).toBeOnTheScreen();
+  });
+
+  it('isolates a song title in a right-to-left language', async () => {
+    const app = await renderMiniPlayer({ origin: 'music', source: MUSIC });
+
+    await runAndRender(() => setLocale(app, 'ar'));
+    await pressButton(app.i18n.t('language.later'));
+
+    expect(screen.getByText('\u2068Canción 1\u2069')).toBeOnTheScreen();
   });
 
   it('closes when a paused sound is stopped', async () => {
@@ -215,6 +227,16 @@ describe('the player', () => {
 
     expect(playback.stateStore.getState().status).toBe('stopped');
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('covers the sliders that appear under "Play again"', async () => {
+    const { services } = await renderPlayer();
+    await advancePlayback(services, 901);
+
+    await pressButton(/Play again/);
+
+    const frame = screen.UNSAFE_getByType(PlayerFrame);
+    expect(frame.findByType(TouchDelay).children).toHaveLength(1);
   });
 
   it('plays the same sound again after its timer ended', async () => {
