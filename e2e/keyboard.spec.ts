@@ -3,7 +3,10 @@ import { test } from './support/test';
 
 /** What an iPhone's keyboard leaves of a 390 × 844 screen. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 390, height: 508 };
+/** So low that the header and the footer scroll with the content. */
+const CRAMPED_VIEWPORT = { width: 390, height: 200 };
 
+test.describe('with a fixed footer', () => {
 test.beforeEach(async ({ app, page }) => {
   await app.openPreview({ scenario: 'newSubscriber' });
   await app.openTab('Journal');
@@ -25,4 +28,19 @@ test('a focused field stays in view as it grows', async ({ page }) => {
   await field.evaluate(element => element.setAttribute('rows', '8'));
 
   await expect(field).toBeInViewport({ ratio: 1 });
+});
+});
+
+test('a focused field stays in view when the header starts to scroll', async ({ app, page }) => {
+  await app.openPreview({ scenario: 'premium' });
+  await app.openTab('Journal');
+  await app.selectRadio(app.t('journal.pastEntries'));
+  await page.getByLabel(app.t('journal.search.label')).fill('rain');
+  await app.pressButton('Rain helped');
+  await page.getByRole('textbox').click();
+
+  await page.setViewportSize(CRAMPED_VIEWPORT);
+
+  await expect(page.getByRole('button', { name: app.t('common.back') })).not.toBeInViewport();
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
 });

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
+  clamp,
   type SharedValue,
   useAnimatedStyle,
   useSharedValue,
@@ -23,7 +24,6 @@ const ARTWORK_ASPECT_RATIOS = { full: 0.77, compact: 0.52 };
 const CONTENT_OVERLAP = 52;
 /** The scroll distance over which the header becomes opaque. */
 const HEADER_FADE_DISTANCE = 72;
-const SHORT_SCREEN_HEADER_OPACITY = 0.5;
 
 interface HeroScreenProps extends Pick<
   ScreenProps,
@@ -55,17 +55,13 @@ function HeroHeader({
   children,
 }: PropsWithChildren<{ scrollOffsetY: SharedValue<number> }>) {
   const insets = useSafeAreaInsets();
-  // On a short screen the title reaches the bright part of the artwork.
-  const minOpacity = useIsShortScreen() ? SHORT_SCREEN_HEADER_OPACITY : 0;
+  const isShortScreen = useIsShortScreen();
   const fillStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(
-      Math.max(scrollOffsetY.get() / HEADER_FADE_DISTANCE, minOpacity),
-      1,
-    ),
+    opacity: clamp(scrollOffsetY.get() / HEADER_FADE_DISTANCE, 0, 1),
   }));
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <View style={styles.headerScrim}>
+      <View style={[styles.headerScrim, isShortScreen && styles.darkScrim]}>
         <BottomFade color={colors.background} startOffset={0} />
       </View>
       <Animated.View style={[styles.headerFill, fillStyle]} />
@@ -155,6 +151,8 @@ const styles = StyleSheet.create({
     opacity: 0.6,
     transform: [{ scaleY: -1 }],
   },
+  // On a short screen the title reaches the bright part of the artwork.
+  darkScrim: { bottom: '-75%', opacity: 1 },
   headerFill: {
     ...StyleSheet.absoluteFill,
     backgroundColor: colors.background,
