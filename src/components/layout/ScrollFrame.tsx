@@ -87,7 +87,9 @@ export function ScrollFrame({
   const sectionStyle =
     isCramped || isMeasuringContent ? styles.growing : styles.fill;
 
-  const scrollViewRef = useRef<ScrollView>(null);
+  const outerScrollViewRef = useRef<ScrollView>(null);
+  const innerScrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = isCramped ? outerScrollViewRef : innerScrollViewRef;
   const contentRef = useRef<View>(null);
   const offsetYRef = useRef(0);
   const contentY = isCramped ? headerHeight : 0;
@@ -96,7 +98,7 @@ export function ScrollFrame({
   useEffect(() => {
     offsetYRef.current = 0;
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isCramped, stepKey]);
+  }, [scrollViewRef, stepKey]);
 
   const fieldReveal = useFieldReveal(
     isCramped ? frameHeight : freeHeight,
@@ -107,7 +109,7 @@ export function ScrollFrame({
         contentY,
         offsetY: offsetYRef.current,
       }),
-      [contentY],
+      [contentY, scrollViewRef],
     ),
   );
 
@@ -139,14 +141,14 @@ export function ScrollFrame({
     <View style={frameStyle} onLayout={handleFrameLayout}>
       <ScrollView
         {...getScrollProps(isCramped)}
-        ref={isCramped ? scrollViewRef : null}
+        ref={outerScrollViewRef}
         contentContainerStyle={sectionStyle}
       >
         <View onLayout={handleHeaderLayout}>{header}</View>
         <View style={sectionStyle}>
           <ScrollView
             {...getScrollProps(!isCramped)}
-            ref={isCramped ? null : scrollViewRef}
+            ref={innerScrollViewRef}
             contentContainerStyle={styles.growing}
           >
             <View
