@@ -1,4 +1,5 @@
 import type { Preset } from '../domain/schemas/preset';
+import type { SoundSelection } from '../domain/schemas/sound';
 import { createEditorSelection } from '../domain/sound/presets';
 import {
   createSoundscapeSound,
@@ -48,6 +49,18 @@ export function selectEditorSoundscape(
     ),
     presetId: soundscape.presetId,
   });
+}
+
+/** Returns the Sounds tab, and its sound if that is on, to an earlier `selection`. */
+export function restoreEditorSelection(
+  runtime: Runtime,
+  selection: SoundSelection,
+): void {
+  const { request } = runtime.playback.stateStore.getState();
+  if (request?.origin === 'sounds' && request.timerMin !== selection.timerMin) {
+    runtime.playback.setTimer(selection.timerMin);
+  }
+  updateSelection(runtime, 'sounds', selection);
 }
 
 /** Changes the balance of the Sounds tab's playing sound without writing to storage. */

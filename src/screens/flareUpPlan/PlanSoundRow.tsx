@@ -67,6 +67,11 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
       <Icon name="musical-notes-outline" />
       <View style={styles.name}>
         <AppText>{joinDetails([name, formatVolume(volume)])}</AppText>
+        {origin === 'sleep' && !isPlaying && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {t('flareUpPlan.sound.becomesSleepSound')}
+          </AppText>
+        )}
         {hasOtherOrigin && (
           <AppText variant="caption" color={colors.textSecondary}>
             {t('help.sound.replaces')}

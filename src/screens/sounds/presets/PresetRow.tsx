@@ -17,12 +17,13 @@ import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useAppData';
 import { useIsLargeText } from '../../../hooks/useBreakpoints';
 import { useFormatters } from '../../../hooks/useLocale';
+import { playPreset } from '../../../playback/editorPlayback';
 import { getSoundArtworkSubject } from '../../../playback/playbackSelectors';
 import { isPlayingOrStarting } from '../../../playback/PlaybackState';
-import { playPreset } from '../../../playback/editorPlayback';
 import { colors } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/layout';
 import { IndexedStack } from '../IndexedStack';
+import { useMixReplacement } from '../useMixReplacement';
 import { OptionsButton } from './OptionsButton';
 
 const PLAY_DISC_SIZE = 36;
@@ -38,6 +39,7 @@ export const PresetRow = memo(function PresetCard({
 }: PresetRowProps) {
   const { t } = useTranslation();
   const playback = usePlayback();
+  const replaceMix = useMixReplacement();
   const runPlayPreset = useAction(playPreset);
   const { joinDetails } = useFormatters();
   const { getTimerLabel, listLayerNames } = useSoundLabels();
@@ -69,7 +71,11 @@ export const PresetRow = memo(function PresetCard({
         })}
         accessibilityHint={isEdited ? undefined : details}
         style={styles.summary}
-        onPress={isPlaying ? playback.pause : () => runPlayPreset(preset)}
+        onPress={
+          isPlaying
+            ? playback.pause
+            : () => replaceMix(() => runPlayPreset(preset))
+        }
       >
         {!isLargeText && (
           <Thumbnail

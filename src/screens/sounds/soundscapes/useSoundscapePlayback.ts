@@ -3,6 +3,7 @@ import { useSelectionControls } from '../../../hooks/playback/useSelectionContro
 import { useAction } from '../../../hooks/useAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { selectEditorSoundscape } from '../../../playback/editorPlayback';
+import { useMixReplacement } from '../useMixReplacement';
 
 export interface SoundscapePlayback {
   isLocked: boolean;
@@ -14,11 +15,12 @@ export function useSoundscapePlayback(): SoundscapePlayback {
   const { isPremium, requirePremium } = usePremiumGate();
   const { startPlayback } = useSelectionControls('sounds');
   const runSelectEditorSoundscape = useAction(selectEditorSoundscape);
+  const replaceMix = useMixReplacement();
   return {
     isLocked: !isPremium,
     onPlay: soundscape =>
       requirePremium(() => {
-        runSelectEditorSoundscape(soundscape);
+        replaceMix(() => runSelectEditorSoundscape(soundscape));
         startPlayback();
       }),
   };
