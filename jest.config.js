@@ -16,6 +16,7 @@ const sharedConfig = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

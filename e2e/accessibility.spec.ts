@@ -15,6 +15,9 @@ async function findSeriousViolations(page: Page) {
     .map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }));
 }
 
+// Painting animations takes CPU time and changes no result.
+test.use({ reducedMotion: 'reduce' });
+
 for (const flow of screenFlows) {
   test(`${flow.name} has no serious accessibility violation`, async ({
     app,

@@ -8,6 +8,7 @@ for (const locale of ['ur', 'fr'] as const) {
   test.describe(`at 320 × 568 with 200% text in ${locale}`, () => {
     test.use({
       viewport: { width: 320, height: 568 },
+      reducedMotion: 'reduce',
       previewOptions: { locale, fontScale: 2 },
     });
 
