@@ -29,5 +29,5 @@ export function IconList({ items, iconColor }: IconListProps) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
