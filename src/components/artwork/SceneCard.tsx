@@ -117,7 +117,8 @@ const styles = StyleSheet.create({
     top: spacing.sm - SCRIM_FADE_HEIGHT,
     opacity: SCRIM_OPACITY,
   },
-  scrimFade: { height: SCRIM_FADE_HEIGHT },
+  // Overlaps the fill by 1 point, so that pixel rounding leaves no gap.
+  scrimFade: { height: SCRIM_FADE_HEIGHT, marginBottom: -1 },
   fill: { flex: 1 },
   badge: { position: 'absolute', top: spacing.sm, end: spacing.sm },
   activeOutline: {

@@ -19,7 +19,7 @@ export function IconDisc({
   color,
   backgroundColor = colors.control,
 }: IconDiscProps) {
-  const discColor = usePaletteColor(backgroundColor, 'surface');
+  const discColor = usePaletteColor(backgroundColor, 'outline');
   return (
     <View
       style={[

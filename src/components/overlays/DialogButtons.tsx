@@ -7,6 +7,8 @@ export interface DialogButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Emphasizes the cancel button, where confirming carries a risk. */
+  isCancelPreferred?: boolean;
   isConfirmDisabled?: boolean;
   onConfirm(): void;
   onDismiss(): void;
@@ -16,22 +18,24 @@ export function DialogButtons({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isCancelPreferred = false,
   isConfirmDisabled,
   onConfirm,
   onDismiss,
 }: DialogButtonsProps) {
   const { t } = useTranslation();
+  const confirmVariant = isCancelPreferred ? 'secondary' : 'primary';
   return (
     <View style={styles.buttons}>
       <Button
         label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
+        variant={isDestructive ? 'destructive' : confirmVariant}
         isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
       <Button
         label={cancelLabel ?? t('common.cancel')}
-        variant="secondary"
+        variant={isCancelPreferred ? 'primary' : 'secondary'}
         onPress={onDismiss}
       />
     </View>

@@ -20,6 +20,7 @@ export function VolumeCapDialog(dialogProps: OverlayControlProps) {
   return (
     <ConfirmDialog
       {...dialogProps}
+      isCancelPreferred
       title={t('common.volumeCap.title', { cap: formatPercent(VOLUME_CAP) })}
       message={t('common.volumeCap.message')}
       confirmLabel={t('common.volumeCap.confirm')}

@@ -33,7 +33,7 @@ function createAllHoursLine(
   return { name, number, notes: ['allHours', ...notes] };
 }
 
-/** Only confirmed numbers belong here. docs/features/help.md gives the rule and the sources. */
+/** Only confirmed numbers belong here. docs/helpline-sources.md gives the rule and the sources. */
 const HELPLINES = {
   AE: {
     crisisLines: [],

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../domain/backup/backup';
 import { useFormatters } from '../../hooks/useLocale';
 import { toLocalDate } from '../../utils/localDate';
@@ -6,14 +7,17 @@ import { RecordCountCard } from './RecordCountCard';
 const COUNTED_KINDS = ['journal', 'sessions', 'presets', 'cbt'] as const;
 
 export function BackupSummary({ backup }: { backup: Backup }) {
+  const { t } = useTranslation();
   const { formatDate, formatTime, joinDetails } = useFormatters();
   const exportTime = new Date(backup.exportedAt);
   return (
     <RecordCountCard
-      title={joinDetails([
-        formatDate(toLocalDate(exportTime), 'medium'),
-        formatTime(exportTime),
-      ])}
+      title={t('data.restore.backupDate', {
+        date: joinDetails([
+          formatDate(toLocalDate(exportTime), 'medium'),
+          formatTime(exportTime),
+        ]),
+      })}
       counts={COUNTED_KINDS.map(kind => ({
         kind,
         count: backup.userData[kind].length,

@@ -129,7 +129,7 @@ export function ThresholdTest({
         title={t('calibration.cancel.title')}
         message={t('calibration.cancel.message')}
         confirmLabel={t('calibration.cancel.confirm')}
-        cancelLabel={t('common.continue')}
+        cancelLabel={t('calibration.cancel.keep')}
         onConfirm={onBack}
         onDismiss={() => setIsCancelVisible(false)}
       />

@@ -46,7 +46,7 @@ export function DoctorAdvice({ intake }: { intake: Intake | null }) {
         }
       />
       <TierCard isIndicated tiers={indicatedTiers} />
-      {hasFlags ? (
+      {hasFlags && (
         <Card style={styles.flagCard}>
           <AppText role="heading" weight="bold" color={colors.warning}>
             {t('doctorAdvice.flagsTitle')}
@@ -59,13 +59,11 @@ export function DoctorAdvice({ intake }: { intake: Intake | null }) {
             }))}
           />
         </Card>
-      ) : (
-        <GeneralAdviceCard />
       )}
       <UrgentSigns
         tiers={URGENCY_TIERS.filter(tier => !indicatedTiers.includes(tier))}
       />
-      {hasFlags && <GeneralAdviceCard />}
+      <GeneralAdviceCard />
     </>
   );
 }

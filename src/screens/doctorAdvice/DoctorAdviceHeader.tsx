@@ -11,7 +11,7 @@ export function DoctorAdviceHeader() {
         <Row justify="center">
           <IconDisc
             name="medkit-outline"
-            size={sizes.button}
+            size={sizes.touchTarget}
             color={colors.warning}
             backgroundColor={colors.warningTint}
           />

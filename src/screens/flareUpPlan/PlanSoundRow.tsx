@@ -91,6 +91,6 @@ export function PlanSoundRow({ soundKey, origin }: PlanSoundRowProps) {
 
 const styles = StyleSheet.create({
   // The button is taller than a line of text, which would otherwise space this row apart.
-  row: { marginVertical: -spacing.sm },
+  row: { marginTop: -spacing.sm },
   name: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -66,5 +66,5 @@ export function PlanStepRow({ step, ...rowProps }: PlanStepRowProps) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 0, padding: 0, borderWidth: 0 },
+  group: { gap: 0, padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
 });

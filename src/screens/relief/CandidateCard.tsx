@@ -125,9 +125,9 @@ const styles = StyleSheet.create({
   },
   swapButton: {
     position: 'absolute',
-    top: spacing.sm,
-    start: spacing.sm,
-    end: spacing.sm,
+    top: spacing.md,
+    start: spacing.md,
+    end: spacing.md,
     pointerEvents: 'box-none',
   },
   excludeButton: { justifyContent: 'center', minHeight: sizes.touchTarget },

@@ -33,6 +33,7 @@ export function SubscribeButton({
         onPress={isPaymentPending ? () => setIsConfirming(true) : onSubscribe}
       />
       <ConfirmDialog
+        isCancelPreferred
         isVisible={isConfirming && isPaymentPending}
         title={t('paywall.secondPurchase.title')}
         message={t('paywall.secondPurchase.message')}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   type ArtworkSubject,
@@ -8,7 +9,7 @@ import {
 import { colors } from '../../../theme/colors';
 import { radii, spacing } from '../../../theme/layout';
 import { BottomFade } from '../../artwork/BottomFade';
-import { IconButtonFillContext } from '../../controls/IconButton';
+import { HeroHeader } from '../../layout/HeroHeader';
 import { MAX_HEADER_TEXT_SCALE, ScreenHeader } from '../../layout/ScreenHeader';
 import { ScrollFrame } from '../../layout/ScrollFrame';
 import { TouchDelay } from '../../layout/TouchDelay';
@@ -22,9 +23,11 @@ const MIN_PICTURE_HEIGHT = 280;
 /** Keeps white text at 4.5:1 over the brightest part of any artwork. */
 const SCRIM_OPACITY = 0.64;
 const SCRIM_FADE_HEIGHT = 64;
+/** The header stays transparent until the content is about to reach it. */
+const HEADER_FADE_START_Y = MIN_PICTURE_HEIGHT / 2;
 
 interface PlayerFrameProps extends PropsWithChildren {
-  title: string;
+  title?: string;
   subject: ArtworkSubject;
   /** Stays in view while `children` scroll. */
   footer: ReactNode;
@@ -42,6 +45,7 @@ export function PlayerFrame({
 }: PlayerFrameProps) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const scrollOffsetY = useSharedValue(0);
   const backgroundColor = getArtworkBaseColor(subject);
   const pictureSize = {
     minHeight: Math.min(MIN_PICTURE_HEIGHT, height * PICTURE_HEIGHT_RATIO),
@@ -49,10 +53,19 @@ export function PlayerFrame({
   };
   const artworkBounds = { height, bottom: pictureSize.maxHeight - height };
   const paddingBottom = insets.bottom + spacing.md;
-  const fade = <BottomFade color={backgroundColor} startOffset={0} />;
 
   return (
     <View style={[styles.screen, { backgroundColor }]}>
+      <HeroHeader
+        scrollOffsetY={scrollOffsetY}
+        fadeStartY={HEADER_FADE_START_Y}
+        backgroundColor={backgroundColor}
+      >
+        <ScreenHeader
+          center={title && <TitlePill title={title} />}
+          backIcon="chevron-down"
+        />
+      </HeroHeader>
       <ScrollFrame
         fadeColor={backgroundColor}
         arrowColor={colors.textSecondary}
@@ -60,24 +73,18 @@ export function PlayerFrame({
         footer={
           <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
         }
+        onScroll={offsetY => scrollOffsetY.set(offsetY)}
       >
         <View style={[styles.picture, pictureSize]}>
           <View style={[styles.artwork, artworkBounds]}>
             <AnimatedArtwork subject={subject} />
           </View>
-          <View style={{ paddingTop: insets.top }}>
-            <View style={[styles.scrim, styles.headerScrim]}>{fade}</View>
-            <IconButtonFillContext value={colors.scrim}>
-              <ScreenHeader
-                center={<TitlePill title={title} />}
-                backIcon="chevron-down"
-              />
-            </IconButtonFillContext>
-          </View>
         </View>
         <View style={styles.content}>
           <View style={[styles.scrim, { backgroundColor }]}>
-            <View style={styles.scrimFade}>{fade}</View>
+            <View style={styles.scrimFade}>
+              <BottomFade color={backgroundColor} startOffset={0} />
+            </View>
           </View>
           {children}
         </View>
@@ -113,7 +120,6 @@ const styles = StyleSheet.create({
   picture: { flexGrow: 1 },
   artwork: { position: 'absolute', start: 0, end: 0 },
   scrim: { ...StyleSheet.absoluteFill, opacity: SCRIM_OPACITY },
-  headerScrim: { bottom: -SCRIM_FADE_HEIGHT, transform: [{ scaleY: -1 }] },
   scrimFade: { height: SCRIM_FADE_HEIGHT, marginTop: -SCRIM_FADE_HEIGHT },
   titlePill: {
     alignSelf: 'center',

@@ -60,7 +60,6 @@ export function PlayerView({
   if (!origin || sourceSubject === null) {
     return (
       <PlayerFrame
-        title={title}
         subject={shownSubject}
         stepKey="ended"
         footer={<EndedButtons request={stateBeforeStop.request} />}

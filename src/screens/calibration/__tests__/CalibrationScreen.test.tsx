@@ -140,8 +140,8 @@ describe('Cancel', () => {
     await pressButton('Cancel');
   });
 
-  it('keeps the answers on "Continue"', async () => {
-    await pressButton('Continue');
+  it('keeps the answers on "Keep calibrating"', async () => {
+    await pressButton('Keep calibrating');
 
     expect(screen.getByText(/Sound 2/)).toBeOnTheScreen();
   });

@@ -26,7 +26,7 @@ async function openAdvice(answers: Partial<Intake>) {
 
 describe('DoctorAdvice', () => {
   it.each<[Partial<Intake>, string[]]>([
-    [{}, [GENERAL, EMERGENCY, TODAY, TWO_WEEKS, SUICIDE]],
+    [{}, [EMERGENCY, TODAY, TWO_WEEKS, SUICIDE, GENERAL]],
     [
       { suddenOnset: true, hearingLoss: true, duration: 'under3Months' },
       [TODAY, TWO_WEEKS, FLAGS, EMERGENCY, SUICIDE, GENERAL],

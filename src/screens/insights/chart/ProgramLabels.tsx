@@ -9,7 +9,7 @@ import { clamp } from '../../../utils/math';
 import { getSpanBounds, PLOT_PADDING, type PlotGeometry } from './plotGeometry';
 
 const LABEL_WIDTH = 92;
-/** A name under a narrower span would seem to cover much more time than it does. */
+/** A name on a narrower span would seem to cover much more time than it does. */
 const MIN_SPAN_WIDTH = 12;
 
 interface ProgramLabelsProps {
@@ -25,7 +25,7 @@ function getJustification(x: number, centeredX: number) {
   return x < centeredX ? 'flex-end' : 'flex-start';
 }
 
-/** Names the spans at the foot of the plot, except where a name would cover another. */
+/** Names the spans at the top of the plot, except where a name would cover another. */
 export function ProgramLabels({ programSpans, geometry }: ProgramLabelsProps) {
   const { t } = useTranslation();
   const labels: { x: number; centeredX: number; text: string }[] = [];
@@ -67,7 +67,7 @@ export function ProgramLabels({ programSpans, geometry }: ProgramLabelsProps) {
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
-    bottom: PLOT_PADDING + spacing.xs,
+    top: PLOT_PADDING + spacing.xs,
     width: '100%',
   },
   label: { width: LABEL_WIDTH },

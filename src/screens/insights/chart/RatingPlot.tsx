@@ -64,7 +64,7 @@ function RatingPlotView({ series, programSpans, geometry }: RatingPlotProps) {
       <Path
         d={createDotPath(series.points, geometry)}
         stroke={color}
-        strokeOpacity={DOT_OPACITY}
+        strokeOpacity={series.points.length > 1 ? DOT_OPACITY : 1}
         strokeWidth={clamp(dayWidth + 1, MIN_DOT_SIZE, MAX_DOT_SIZE)}
         strokeLinecap="round"
       />

@@ -6,6 +6,7 @@ import {
   type AmbienceId,
   MAX_AMBIENCE_COUNT,
 } from '../../../domain/schemas/sound';
+import { useIsPremium } from '../../../hooks/useSubscription';
 import { useTextStyle } from '../../../hooks/useTextStyle';
 import { colors } from '../../../theme/colors';
 import { radii, sizes, spacing } from '../../../theme/layout';
@@ -20,8 +21,11 @@ export function AmbienceMixer({
   selectedIds: readonly AmbienceId[];
 }) {
   const { t } = useTranslation();
+  const isPremium = useIsPremium();
   const { lineHeight } = useTextStyle({ variant: 'label' });
   const minHeight = MAX_AMBIENCE_COUNT * (lineHeight + TRACK_HEIGHT);
+  const hintKey =
+    selectedIds.length === 0 ? 'sounds.mixer.empty' : 'sounds.mixer.addMore';
   return (
     <View style={[styles.mixer, { minHeight }]}>
       {selectedIds.map(id => (
@@ -34,11 +38,7 @@ export function AmbienceMixer({
             align="center"
             color={colors.textSecondary}
           >
-            {t(
-              selectedIds.length === 0
-                ? 'sounds.mixer.empty'
-                : 'sounds.mixer.addMore',
-            )}
+            {t(isPremium ? hintKey : 'sounds.mixer.locked')}
           </AppText>
         </View>
       )}
