@@ -20,11 +20,13 @@ export function IconDisc({
   backgroundColor = colors.control,
 }: IconDiscProps) {
   const discColor = usePaletteColor(backgroundColor, 'outline');
+  const hasFill = backgroundColor !== colors.transparent;
   return (
     <View
       style={[
         styles.disc,
-        { width: size, height: size, backgroundColor: discColor },
+        { width: size, height: size },
+        hasFill && { backgroundColor: discColor },
       ]}
     >
       <Icon

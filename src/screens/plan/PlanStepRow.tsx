@@ -11,6 +11,7 @@ import { showToast } from '../../hooks/showToast';
 import { useAction } from '../../hooks/useAction';
 import { useIsPremium } from '../../hooks/useSubscription';
 import { setPlanStepSkipped } from '../../state/intakeActions';
+import { colors } from '../../theme/colors';
 import { useOpenPlanStep } from './useOpenPlanStep';
 
 const STEP_SUBJECTS = {
@@ -66,5 +67,10 @@ export function PlanStepRow({ step, ...rowProps }: PlanStepRowProps) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 0, padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
+  group: {
+    gap: 0,
+    padding: 0,
+    borderWidth: 0,
+    backgroundColor: colors.transparent,
+  },
 });
