@@ -3,6 +3,7 @@ import which from 'which';
 import type { PreviewTestOptions } from './e2e/support/test';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 3417);
+const ACCESSIBILITY_SPEC = 'accessibility.spec.ts';
 const LAYOUT_SPEC = 'smallScreen.spec.ts';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -23,7 +24,8 @@ function findChromiumPath(): string {
 export default defineConfig<PreviewTestOptions>({
   testDir: 'e2e',
   projects: [
-    { name: 'app', testIgnore: LAYOUT_SPEC },
+    { name: 'app', testIgnore: [ACCESSIBILITY_SPEC, LAYOUT_SPEC] },
+    { name: 'accessibility', testMatch: ACCESSIBILITY_SPEC },
     { name: 'layout', testMatch: LAYOUT_SPEC },
   ],
   outputDir: 'build/playwright',
