@@ -81,22 +81,25 @@ export function calculateDailyListening(
 export function getMostUsedSound(
   sessions: readonly Session[],
 ): SoundKind | null {
-  const totalsSec: Partial<Record<SoundKind, number>> = {};
+  const totalsSec = new Map<SoundKind, number>();
   let mostUsedSound: SoundKind | null = null;
   let highestTotalSec = 0;
-  for (const session of sessions) {
-    for (const usage of session.sounds ?? [session]) {
-      const soundKind = usage.noiseType ?? usage.ambience;
-      if (soundKind === undefined) {
-        continue;
-      }
-      const totalSec = (totalsSec[soundKind] ?? 0) + usage.durationSec;
-      totalsSec[soundKind] = totalSec;
-      if (totalSec >= highestTotalSec) {
-        mostUsedSound = soundKind;
-        highestTotalSec = totalSec;
-      }
+
+  function addUsage(
+    usage: Pick<Session, 'noiseType' | 'ambience' | 'durationSec'>,
+  ) {
+    const soundKind = usage.noiseType ?? usage.ambience;
+    if (soundKind === undefined) {
+      return;
+    }
+    const totalSec = (totalsSec.get(soundKind) ?? 0) + usage.durationSec;
+    totalsSec.set(soundKind, totalSec);
+    if (totalSec >= highestTotalSec) {
+      mostUsedSound = soundKind;
+      highestTotalSec = totalSec;
     }
   }
+
+  sessions.forEach(session => (session.sounds ?? [session]).forEach(addUsage));
   return mostUsedSound;
 }
