@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { AppDriver } from './support/AppDriver';
 import { test } from './support/test';
 
 const TAP_INTERVAL_MS = 200;
@@ -28,11 +29,15 @@ function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+async function openTabAsFreeUser(app: AppDriver, tabName: 'Tune' | 'Sounds') {
+  await app.openPreview({ scenario: 'free' });
+  await app.openTab(tabName);
+}
+
 test.beforeEach(({ page }) => page.clock.install());
 
 test('a double tap answers only one question', async ({ app, page }) => {
-  await app.openPreview({ scenario: 'free' });
-  await app.openTab('Tune');
+  await openTabAsFreeUser(app, 'Tune');
   await app.pressButton('step by step');
 
   await pauseOverTarget(getButton(page, 'A is closer'));
@@ -45,8 +50,7 @@ test('a double tap in a dialog does not reach the slider under it', async ({
   app,
   page,
 }) => {
-  await app.openPreview({ scenario: 'free' });
-  await app.openTab('Tune');
+  await openTabAsFreeUser(app, 'Tune');
   await app.pressButton('Type a pitch');
 
   await pauseOverTarget(getButton(page, 'Cancel'));
@@ -76,8 +80,7 @@ test('a double tap on the mini player does not stop the sound', async ({
   app,
   page,
 }) => {
-  await app.openPreview({ scenario: 'free' });
-  await app.openTab('Sounds');
+  await openTabAsFreeUser(app, 'Sounds');
   await app.pressButton('Play Pink noise');
 
   await pauseOverTarget(getButton(page, /until you stop/i), { x: 280, y: 30 });
@@ -90,8 +93,7 @@ test('a double tap on Stop in the mini player does not restart the sound', async
   app,
   page,
 }) => {
-  await app.openPreview({ scenario: 'free' });
-  await app.openTab('Sounds');
+  await openTabAsFreeUser(app, 'Sounds');
   await app.pressButton('Play Pink noise');
   await app.pressButton('Pause');
 
@@ -116,8 +118,7 @@ test('a double tap on Play in Sleep Mode does not stop the sound', async ({
 });
 
 test('Pause responds at once after another button', async ({ app, page }) => {
-  await app.openPreview({ scenario: 'free' });
-  await app.openTab('Sounds');
+  await openTabAsFreeUser(app, 'Sounds');
 
   await pauseOverTarget(getButton(page, 'Play Pink noise'));
   await tapAtPointer(page);
