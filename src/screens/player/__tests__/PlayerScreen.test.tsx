@@ -10,47 +10,15 @@ import {
   selectRadio,
 } from '../../../../dev/testing/interactions';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import {
+  MUSIC_SOURCE,
+  NOISE_SOURCE,
+  renderMiniPlayer,
+} from '../../../../dev/testing/renderMiniPlayer';
 import { TouchDelay } from '../../../components/layout/TouchDelay';
 import { PlayerFrame } from '../../../components/playback/player/PlayerFrame';
-import { DEFAULT_SOUND } from '../../../domain/schemas/sound';
 import { playMusic } from '../../../playback/musicPlayback';
-import type {
-  NoiseSource,
-  PlaybackRequest,
-  PlaybackSource,
-} from '../../../playback/PlaybackState';
-import { setLocale } from '../../../state/settingsActions';
-
-const NOISE: NoiseSource = {
-  kind: 'noise',
-  sound: { ...DEFAULT_SOUND, noiseType: 'brown', ambience: 'rain' },
-  presetId: null,
-  masterVolume: null,
-};
-const MUSIC: PlaybackSource = {
-  kind: 'music',
-  music: {
-    title: 'Canción 1',
-    path: '/music/track.mp3',
-    centerHz: 6000,
-    notchWidthOct: 1,
-    volume: 0.5,
-    shouldRepeat: false,
-  },
-};
-
-async function renderMiniPlayer(request: Partial<PlaybackRequest> = {}) {
-  const app = await renderApp({ scenario: 'newSubscriber' });
-  await runAndRender(() =>
-    app.playback.play({
-      origin: 'sounds',
-      source: NOISE,
-      timerMin: 15,
-      ...request,
-    }),
-  );
-  return app;
-}
+import type { PlaybackRequest } from '../../../playback/PlaybackState';
 
 async function renderPlayer(request?: Partial<PlaybackRequest>) {
   const app = await renderMiniPlayer(request);
@@ -65,54 +33,6 @@ async function renderPlaylistPlayer() {
   await pressButton('Dawn');
   return app;
 }
-
-describe('the mini player', () => {
-  it('counts the timer down', async () => {
-    const { services } = await renderMiniPlayer();
-
-    await advancePlayback(services, 310);
-
-    expect(screen.getByText(/10 min left/)).toBeOnTheScreen();
-  });
-
-  it('re-renders nothing within a minute', async () => {
-    const { services } = await renderMiniPlayer();
-
-    const rerenderedTexts = await findRerenderedTexts(async () => {
-      await advancePlayback(services, 10);
-    });
-
-    expect(rerenderedTexts).toEqual([]);
-  });
-
-  it('shows the pause reason after a headphone disconnection', async () => {
-    const { services } = await renderMiniPlayer();
-
-    await runAndRender(() => services.audioRoute.disconnectHeadphones());
-
-    expect(
-      screen.getByText('Paused: headphones disconnected'),
-    ).toBeOnTheScreen();
-  });
-
-  it('isolates a song title in a right-to-left language', async () => {
-    const app = await renderMiniPlayer({ origin: 'music', source: MUSIC });
-
-    await runAndRender(() => setLocale(app, 'ar'));
-    await pressButton(app.i18n.t('language.later'));
-
-    expect(screen.getByText('\u2068Canción 1\u2069')).toBeOnTheScreen();
-  });
-
-  it('closes when a paused sound is stopped', async () => {
-    await renderMiniPlayer();
-
-    await pressButton('Pause');
-    await pressButton('Stop');
-
-    expect(screen.queryByText('Brown noise')).toBeNull();
-  });
-});
 
 describe('the player', () => {
   it('saves the volume of one layer of a sound from Sounds', async () => {
@@ -131,7 +51,7 @@ describe('the player', () => {
     async (origin, volumeKey) => {
       const { store } = await renderPlayer({
         origin,
-        source: { ...NOISE, masterVolume: 0.3 },
+        source: { ...NOISE_SOURCE, masterVolume: 0.3 },
       });
 
       await dragSlider('Volume', 0.55);
@@ -143,7 +63,7 @@ describe('the player', () => {
   it('changes and saves the volume of music', async () => {
     const { playback, store } = await renderPlayer({
       origin: 'music',
-      source: MUSIC,
+      source: MUSIC_SOURCE,
     });
 
     await dragSlider('Volume', 0.2);
@@ -172,7 +92,7 @@ describe('the player', () => {
   });
 
   it('links music to its screen', async () => {
-    await renderPlayer({ origin: 'music', source: MUSIC });
+    await renderPlayer({ origin: 'music', source: MUSIC_SOURCE });
 
     await pressButton(/Open notched music/);
 
