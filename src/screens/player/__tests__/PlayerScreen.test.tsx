@@ -149,6 +149,15 @@ describe('the player', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
+  it('removes the "Now playing" title after the timer ended', async () => {
+    const { services } = await renderPlayer();
+    expect(screen.getByText('Now playing')).toBeOnTheScreen();
+
+    await advancePlayback(services, 901);
+
+    expect(screen.queryByText('Now playing')).toBeNull();
+  });
+
   it('covers the sliders that appear under "Play again"', async () => {
     const { services } = await renderPlayer();
     await advancePlayback(services, 901);

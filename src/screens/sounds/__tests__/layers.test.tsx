@@ -164,6 +164,16 @@ describe('after a lapse', () => {
     expect(getPlayingSound()?.binaural).toBe('none');
   });
 
+  it('the mixer shows that mixing needs Premium', async () => {
+    await playLayeredPreset();
+
+    await pressButton(/Ambience/);
+
+    expect(
+      screen.getByText('Mixing these sounds needs Premium.'),
+    ).toBeOnTheScreen();
+  });
+
   it('another ambience opens the Paywall and stays off', async () => {
     const { getPlayingSound } = await playLayeredPreset();
 
