@@ -8,16 +8,14 @@ const COUNTED_KINDS = ['journal', 'sessions', 'presets', 'cbt'] as const;
 
 export function BackupSummary({ backup }: { backup: Backup }) {
   const { t } = useTranslation();
-  const { formatDate, formatTime, joinDetails } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const exportTime = new Date(backup.exportedAt);
   return (
     <RecordCountCard
       title={t('data.restore.backupDate', {
-        date: joinDetails([
-          formatDate(toLocalDate(exportTime), 'medium'),
-          formatTime(exportTime),
-        ]),
+        date: formatDate(toLocalDate(exportTime), 'medium'),
       })}
+      subtitle={formatTime(exportTime)}
       counts={COUNTED_KINDS.map(kind => ({
         kind,
         count: backup.userData[kind].length,

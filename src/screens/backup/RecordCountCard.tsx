@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/icons/Icon';
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
@@ -10,12 +10,14 @@ import { RecordCountRow } from './RecordCountRow';
 
 interface RecordCountCardProps {
   title: string;
+  subtitle?: string;
   counts: readonly RecordCount[];
   isWarning?: boolean;
 }
 
 export function RecordCountCard({
   title,
+  subtitle,
   counts,
   isWarning = false,
 }: RecordCountCardProps) {
@@ -27,9 +29,16 @@ export function RecordCountCard({
         ) : (
           <Icon name="document-text-outline" />
         )}
-        <AppText role="heading" weight="bold" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText role="heading" weight="bold">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color={colors.textBody}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
       </Row>
       {counts.map(({ kind, count }) => (
         <RecordCountRow key={kind} kind={kind} count={count} />
